@@ -12,7 +12,7 @@ Archotermopsidae:
     de: eine Feuchtholztermite
   size: [10, 20]
   colours: [brown, white]
-  regions: [western-north-america]
+  regions: [western-north-america, central-america]
   habitats: [dead-wood, conifer-woods]
   danger: mild
   dangerNote:

@@ -60,6 +60,7 @@ Drymaplaneta heydeniana:
 
 Drymaplaneta semivitta:
   regions: [australia, new-zealand-pacific]
+  rarity: 2
 
 Eurycotis:
   phrase:
@@ -79,6 +80,7 @@ Eurycotis:
 
 Eurycotis floridana:
   regions: [eastern-north-america]
+  rarity: 2
   look: large glossy dark mahogany cockroach with tiny wing pads and exposed segments
 
 Maoriblatta novaeseelandiae:
@@ -142,4 +144,5 @@ Shelfordella lateralis:
   size: [18, 30]
   colours: [brown, red]
   regions: [western-north-america, central-america, north-africa-middle-east, northern-asia]
+  rarity: 2
   look: slender orange-tan winged cockroach, or dark red-brown with cream-edged wing stubs

@@ -12,7 +12,7 @@ Corydiidae:
     de: eine Sandschabe
   size: [15, 40]
   colours: [brown, black]
-  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, southern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
   habitats: [deserts, sandy-ground, woods]
   danger: harmless
   behaviour:

@@ -39,6 +39,7 @@ Blattella:
 
 Blattella asahinai:
   regions: [eastern-north-america, northern-asia, southern-asia]
+  rarity: 2
   look: small slim long-winged tan cockroach with two dark stripes behind the head
 
 Blattella germanica:
@@ -50,6 +51,7 @@ Blattella germanica:
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [houses, kitchens]
+  rarity: 1
   danger: mild
   behaviour:
     en: It hides in warm kitchen cracks and eats crumbs at night. The mother carries her egg case until it hatches. Despite its name, it comes from Asia.
@@ -75,6 +77,7 @@ Ectobius lapponicus:
 
 Ectobius pallidus:
   regions: [eastern-north-america, europe, north-africa-middle-east]
+  rarity: 2
   look: small straw-yellow cockroach with finely speckled wings and an amber shield
 
 Ectobius sylvestris:
@@ -127,7 +130,7 @@ Luridiblatta trivittata:
 
 Parcoblatta:
   size: [10, 25]
-  regions: [western-north-america, eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Parcoblatta americana:
   regions: [western-north-america, central-america]
@@ -135,6 +138,7 @@ Parcoblatta americana:
 
 Parcoblatta pennsylvanica:
   regions: [eastern-north-america]
+  rarity: 2
   look: flat chestnut-brown cockroach with cream edges on its shield and wing bases
 
 Planuncus vinzi:
@@ -178,6 +182,7 @@ Supella longipalpa:
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [houses, kitchens]
+  rarity: 2
   danger: mild
   dangerNote:
     en: It can carry germs and set off allergies. Wash your hands and tell an adult.

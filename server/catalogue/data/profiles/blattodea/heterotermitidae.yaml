@@ -38,6 +38,8 @@ Coptotermes formosanus:
   size: [4, 15]
   colours: [white, orange]
   regions: [western-north-america, eastern-north-america, northern-asia, southern-asia, new-zealand-pacific]
+  habitats: [houses, dead-wood]
+  rarity: 2
   danger: mild
   dangerNote:
     en: Soldiers may nip and ooze a white glue. Tell an adult if you find them indoors.
@@ -61,6 +63,7 @@ Reticulitermes flavipes:
   size: [3, 6]
   colours: [white, black]
   regions: [western-north-america, eastern-north-america, south-america, europe]
+  rarity: 2
   danger: harmless
   behaviour:
     en: Its blind workers tunnel through the soil to eat stumps, and sometimes the beams of houses. In spring, winged kings and queens pour out, fly a little and snap off their wings.
@@ -75,4 +78,5 @@ Reticulitermes hesperus:
   size: [4, 6]
   colours: [white, black]
   regions: [western-north-america, central-america]
+  rarity: 2
   look: small black termite with long smoky wings, or soft creamy white and wingless

@@ -29,3 +29,4 @@ Hodotermitidae:
 
 Hodotermes mossambicus:
   regions: [sub-saharan-africa]
+  rarity: 2

@@ -12,7 +12,7 @@ Kalotermitidae:
     de: eine Trockenholztermite
   size: [5, 12]
   colours: [white, brown]
-  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [dead-wood, houses]
   danger: harmless
   behaviour:
@@ -43,6 +43,7 @@ Incisitermes minor:
   size: [7, 12]
   colours: [brown, orange]
   regions: [western-north-america, central-america, northern-asia]
+  rarity: 2
   danger: harmless
   behaviour:
     en: It lives entirely inside dry wood, even furniture, and never needs soil. Small heaps of sand-like droppings show where it is at work.

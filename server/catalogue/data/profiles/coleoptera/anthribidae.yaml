@@ -28,6 +28,7 @@ Anthribus nebulosus:
 
 Araecerus fasciculatus:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  rarity: 2
   look: small humped brown weevil mottled with pale flecks, snoutless with thin clubbed antennae
 
 Eucorynus crassicornis:

@@ -42,7 +42,7 @@ Attelabus nitens:
 
 Byctiscus:
   size: [4, 7]
-  regions: [europe, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Byctiscus betulae:
   regions: [europe, north-africa-middle-east, northern-asia]

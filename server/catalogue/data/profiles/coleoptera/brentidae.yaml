@@ -25,7 +25,7 @@ Brentidae:
 Apion:
   size: [2.5, 4.5]
   colours: [red]
-  regions: [europe, north-africa-middle-east]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Apion frumentarium:
   regions: [europe, north-africa-middle-east, northern-asia]
@@ -52,7 +52,7 @@ Baryrhynchus poweri:
 Betulapion:
   size: [2, 2.5]
   colours: [black]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Betulapion simile:
   name:
@@ -69,10 +69,11 @@ Brentus anchorago:
 
 Cylas:
   size: [5, 7]
-  regions: [eastern-north-america, central-america, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Cylas formicarius:
   regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  rarity: 2
   look: ant-like weevil with blue-black wing cases, orange-red thorax and legs, black snout
 
 Exapion:
@@ -99,7 +100,7 @@ Malvapion malvae:
 
 Nanophyes:
   size: [1.5, 2.5]
-  regions: [western-north-america, eastern-north-america, europe]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Nanophyes marmoratus:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
@@ -115,7 +116,7 @@ Protapion fulvipes:
 Rhopalapion:
   size: [2.5, 3.5]
   colours: [grey]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Rhopalapion longirostre:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]

@@ -24,7 +24,7 @@ Buprestidae:
 
 Acmaeodera:
   size: [5, 15]
-  regions: [western-north-america, eastern-north-america, central-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Acmaeodera alicia:
   regions: [western-north-america]
@@ -90,6 +90,9 @@ Acmaeodera pulchella:
 Acmaeodera rubronotata:
   regions: [western-north-america, central-america]
   look: dark bullet-shaped jewel beetle with small yellow flecks and red marks near the tip
+
+Acmaeodera scalaris:
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Acmaeodera solitaria:
   regions: [western-north-america, central-america]
@@ -197,7 +200,7 @@ Brachys ovatus:
 
 Buprestis:
   size: [10, 25]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Buprestis aurulenta:
   size: [13, 20]
@@ -283,7 +286,7 @@ Castiarina xanthopilosa:
 
 Chalcophora:
   size: [20, 33]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Chalcophora angulicollis:
   regions: [western-north-america]
@@ -320,7 +323,7 @@ Chrysochroa fulgidissima:
 
 Coraebus:
   size: [5, 11]
-  regions: [europe, north-africa-middle-east]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Coraebus elatus:
   regions: [europe, north-africa-middle-east, northern-asia]
@@ -332,7 +335,7 @@ Coraebus rubi:
 
 Dicerca:
   size: [15, 23]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Dicerca aenea:
   regions: [europe, north-africa-middle-east, northern-asia]
@@ -384,7 +387,7 @@ Stigmodera macularia:
 
 Trachys:
   size: [2, 3.5]
-  regions: [europe, northern-asia]
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Trachys minutus:
   regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]

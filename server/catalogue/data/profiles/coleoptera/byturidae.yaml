@@ -28,4 +28,5 @@ Byturus ochraceus:
 
 Byturus tomentosus:
   regions: [europe, northern-asia]
+  rarity: 2
   look: small oval light brown beetle clothed in fine yellowish-grey down

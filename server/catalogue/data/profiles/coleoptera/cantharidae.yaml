@@ -42,7 +42,7 @@ Atalantycha neglecta:
 
 Cantharis:
   size: [5, 17]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Cantharis cryptica:
   regions: [europe]
@@ -166,6 +166,7 @@ Chauliognathus limbicollis:
 
 Chauliognathus lugubris:
   regions: [australia]
+  rarity: 2
   look: soldier beetle with dark olive wing cases, yellow-orange collar and yellow abdomen
 
 Chauliognathus marginatus:
@@ -253,6 +254,7 @@ Podabrus rugosulus:
 
 Podabrus tomentosus:
   regions: [western-north-america, eastern-north-america]
+  rarity: 2
   look: soldier beetle with downy blue-grey wing cases and yellow-orange head and thorax
 
 Podabrus tricostatus:

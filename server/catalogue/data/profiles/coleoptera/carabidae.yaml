@@ -30,7 +30,7 @@ Carabidae:
 Abax:
   size: [11, 22]
   colours: [black]
-  regions: [europe]
+  regions: [eastern-north-america, europe]
 
 Abax ovalis:
   regions: [europe]
@@ -41,7 +41,7 @@ Abax parallelepipedus:
 
 Agonum:
   size: [6, 10]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia]
 
 Agonum cupripenne:
   regions: [western-north-america, eastern-north-america]
@@ -56,6 +56,7 @@ Agonum extensicolle:
 
 Agonum muelleri:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  rarity: 2
   look: small shiny ground beetle with a greenish thorax and bronze wing cases
 
 Agonum punctiforme:
@@ -76,6 +77,7 @@ Amara aenea:
 
 Amara familiaris:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  rarity: 2
   look: small oval glossy bronze-black ground beetle with reddish legs
 
 Amphasia interstitialis:
@@ -131,7 +133,7 @@ Badister neopulchellus:
 
 Bembidion:
   size: [2.5, 4]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Bembidion articulatum:
   regions: [europe, northern-asia]
@@ -166,6 +168,7 @@ Brachinus crepitans:
   size: [6, 10]
   colours: [orange, blue]
   regions: [europe, north-africa-middle-east, northern-asia]
+  rarity: 2
   danger: caution
   behaviour:
     en: It hides under stones on dry, sunny ground. When attacked, it mixes two chemicals in its tail and they explode with a pop and a puff. It can even aim between its legs.
@@ -180,7 +183,7 @@ Broscus cephalotes:
 
 Calathus:
   size: [6, 14]
-  regions: [western-north-america, europe, north-africa-middle-east]
+  regions: [western-north-america, europe, north-africa-middle-east, northern-asia]
 
 Calathus fuscipes:
   regions: [western-north-america, europe, north-africa-middle-east]
@@ -440,7 +443,7 @@ Carabus violaceus:
 
 Chlaenius:
   size: [8, 17]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Chlaenius aestivus:
   regions: [eastern-north-america]
@@ -788,7 +791,7 @@ Cychrus caraboides:
 
 Cylindera:
   size: [7, 11]
-  regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia, southern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Cylindera germanica:
   regions: [europe, north-africa-middle-east, northern-asia]
@@ -803,6 +806,7 @@ Cylindera lemniscata:
 
 Demetrias atricapillus:
   regions: [europe, north-africa-middle-east]
+  rarity: 2
 
 Diachromus germanus:
   regions: [europe, north-africa-middle-east]
@@ -825,6 +829,7 @@ Drypta dentata:
 Elaphrus:
   size: [6, 9]
   regions: [europe, northern-asia]
+  habitats: [ponds, streams]
 
 Elaphrus cupreus:
   regions: [europe, northern-asia]
@@ -837,6 +842,7 @@ Elaphrus riparius:
 Ellipsoptera:
   size: [9, 14]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [sandy-ground, coasts]
 
 Ellipsoptera cuprascens:
   regions: [western-north-america, eastern-north-america]
@@ -860,6 +866,7 @@ Ellipsoptera marginata:
 Eunota:
   size: [9, 16]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [coasts, marshes]
 
 Eunota circumpicta:
   regions: [western-north-america, eastern-north-america, central-america]
@@ -901,7 +908,7 @@ Habroscelimorpha dorsalis:
 
 Harpalus:
   size: [8, 26]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
 
 Harpalus affinis:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
@@ -921,10 +928,12 @@ Harpalus distinguendus:
 
 Harpalus pensylvanicus:
   regions: [western-north-america, eastern-north-america, central-america]
+  rarity: 2
   look: oblong black ground beetle with grooved wing cases and yellowish-tan legs
 
 Harpalus rubripes:
   regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  rarity: 2
   look: stocky black ground beetle with a blue-green sheen and red legs
 
 Harpalus rufipes:
@@ -950,7 +959,7 @@ Laemostenus complanatus:
 
 Lebia:
   size: [4, 8]
-  regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Lebia analis:
   regions: [eastern-north-america, central-america]
@@ -1027,6 +1036,7 @@ Nebria brevicollis:
 
 Nebria complanata:
   regions: [europe, north-africa-middle-east]
+  habitats: [coasts]
   look: flat sandy-cream ground beetle with two ragged bands of black streaks
 
 Neocicindela:
@@ -1050,6 +1060,7 @@ Notiophilus:
 
 Notiophilus biguttatus:
   regions: [western-north-america, eastern-north-america, europe]
+  rarity: 2
   look: tiny shiny bronze ground beetle with huge eyes and pale wing tips
 
 Omus:
@@ -1093,7 +1104,7 @@ Paranchus albipes:
 Pasimachus:
   size: [20, 35]
   colours: [black]
-  regions: [western-north-america, eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Pasimachus californicus:
   regions: [western-north-america, eastern-north-america, central-america]
@@ -1115,10 +1126,11 @@ Plocamostethus planiusculus:
 
 Poecilus:
   size: [9, 14]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Poecilus chalcites:
   regions: [eastern-north-america]
+  rarity: 2
   look: shiny green-bronze ground beetle with deeply grooved wing cases and black legs
 
 Poecilus cupreus:
@@ -1129,10 +1141,12 @@ Poecilus lucublandus:
   name:
     en: null
   regions: [western-north-america, eastern-north-america]
+  rarity: 2
   look: dark metallic green or bronze ground beetle with broad flat-edged thorax and reddish legs
 
 Poecilus versicolor:
   regions: [europe, northern-asia]
+  rarity: 2
   look: glossy ground beetle with shifting copper, green and blue sheen and black legs
 
 Pseudoxycheila tarsalis:
@@ -1141,7 +1155,7 @@ Pseudoxycheila tarsalis:
 Pterostichus:
   size: [9, 30]
   colours: [black]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Pterostichus burmeisteri:
   regions: [europe]
@@ -1217,10 +1231,11 @@ Sphaeroderus stenostomus:
 
 Stenolophus:
   size: [5, 9]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east]
 
 Stenolophus lecontei:
   regions: [eastern-north-america]
+  rarity: 2
   look: small amber-brown ground beetle with black head and darkly clouded wing cases
 
 Stenolophus lineola:
@@ -1229,6 +1244,7 @@ Stenolophus lineola:
 
 Stenolophus ochropezus:
   regions: [western-north-america, eastern-north-america, central-america]
+  rarity: 2
   look: small glossy black ground beetle with thin pale edges and yellowish legs
 
 Stenolophus teutonus:

@@ -77,7 +77,7 @@ Aegolipton marginale:
 
 Aegomorphus:
   size: [7, 18]
-  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia]
 
 Aegomorphus circumflexus:
   regions: [central-america, south-america]
@@ -189,7 +189,7 @@ Analeptura lineola:
 
 Anastrangalia:
   size: [8, 15]
-  regions: [western-north-america, europe, northern-asia]
+  regions: [western-north-america, europe, north-africa-middle-east, northern-asia]
 
 Anastrangalia dubia:
   regions: [europe, north-africa-middle-east]
@@ -402,6 +402,7 @@ Cerambyx cerdo:
   size: [25, 55]
   colours: [black, brown]
   regions: [europe, north-africa-middle-east]
+  habitats: [oak-woods, dead-wood]
   look: huge black longhorn beetle with wrinkled thorax, reddish wing tips and long knotted antennae
 
 Cerambyx scopolii:
@@ -443,7 +444,7 @@ Chlorida festiva:
 
 Chlorophorus:
   size: [6, 16]
-  regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Chlorophorus annularis:
   regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
@@ -860,6 +861,7 @@ Hylotrupes bajulus:
   size: [8, 22]
   colours: [brown, black, grey]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [houses, dead-wood]
   danger: mild
   behaviour:
     en: Its grubs tunnel in the pine beams of roofs, sometimes for ten years. In a quiet attic you can hear them scraping. Oval holes in the wood show where the beetles came out.
@@ -873,7 +875,7 @@ Hyperplatys aspersus:
 
 Judolia:
   size: [7, 15]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Judolia cerambyciformis:
   regions: [europe]
@@ -939,7 +941,7 @@ Leptostylus transversus:
 
 Leptura:
   size: [11, 23]
-  regions: [europe, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Leptura aethiops:
   regions: [europe, northern-asia]
@@ -970,7 +972,7 @@ Leptura quadrifasciata:
 
 Lepturges:
   size: [6, 9]
-  regions: [eastern-north-america]
+  regions: [eastern-north-america, central-america]
 
 Lepturges angulatus:
   regions: [eastern-north-america, central-america]
@@ -1081,7 +1083,7 @@ Mesolita lineolata:
 
 Mesosa:
   size: [9, 17]
-  regions: [europe, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Mesosa curculionoides:
   regions: [europe, north-africa-middle-east]
@@ -1116,7 +1118,7 @@ Moneilema gigas:
 
 Monochamus:
   size: [13, 35]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
 
 Monochamus carolinensis:
   regions: [eastern-north-america]
@@ -1224,7 +1226,7 @@ Necydalis major:
 
 Neoclytus:
   size: [6, 20]
-  regions: [western-north-america, eastern-north-america, europe]
+  regions: [western-north-america, eastern-north-america, central-america, europe]
 
 Neoclytus acuminatus:
   size: [6, 18]
@@ -1263,7 +1265,7 @@ Nustera distigma:
 
 Oberea:
   size: [8, 21]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Oberea oculata:
   regions: [europe, north-africa-middle-east, northern-asia]
@@ -1278,7 +1280,7 @@ Obrida fascialis:
 
 Obrium:
   size: [4, 10]
-  regions: [eastern-north-america, europe]
+  regions: [eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Obrium brunneum:
   regions: [europe, north-africa-middle-east]
@@ -1306,6 +1308,7 @@ Oeme rigida:
 
 Oemona hirta:
   regions: [new-zealand-pacific]
+  rarity: 2
   look: slender brown longhorn beetle with fine yellowish hair and a cross-wrinkled thorax
 
 Olenecamptus bilobus:
@@ -1391,10 +1394,12 @@ Phoracantha punctata:
 
 Phoracantha recurva:
   regions: [western-north-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, australia, new-zealand-pacific]
+  rarity: 2
   look: brown longhorn beetle with mostly cream wing cases, small dark spots and dark rear band
 
 Phoracantha semipunctata:
   regions: [western-north-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, australia, new-zealand-pacific]
+  rarity: 2
   look: glossy dark brown longhorn beetle with cream band split by a zigzag, cream tip spots
 
 Phryneta spinator:
@@ -1443,7 +1448,7 @@ Placosternus erythropus:
 Plagionotus:
   size: [8, 20]
   colours: [black, yellow]
-  regions: [europe, north-africa-middle-east]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Plagionotus arcuatus:
   regions: [europe, north-africa-middle-east]
@@ -1478,7 +1483,7 @@ Plinthocoelium suaveolens:
 
 Pogonocherus:
   size: [4, 8]
-  regions: [europe, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Pogonocherus fasciculatus:
   regions: [europe, northern-asia]
@@ -1693,6 +1698,7 @@ Rosalia alpina:
   size: [15, 38]
   colours: [blue, grey, black]
   regions: [europe, north-africa-middle-east]
+  habitats: [woods, mountains, dead-wood]
   danger: mild
   behaviour:
     en: This rare blue beetle basks on dead beech trees in summer, where its grubs grow up. Its feelers carry little black pompoms. It is protected by law, so leave it where it is.
@@ -1729,7 +1735,7 @@ Rutpela maculata:
 
 Saperda:
   size: [8, 31]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Saperda calcarata:
   regions: [western-north-america, eastern-north-america]

@@ -34,6 +34,7 @@ Acalymma:
 
 Acalymma trivittatum:
   regions: [western-north-america, central-america]
+  rarity: 2
   look: small leaf beetle with orange thorax and three black stripes on pale yellow wing cases
 
 Acalymma vittatum:
@@ -175,9 +176,11 @@ Aulacophora:
 
 Aulacophora hilaris:
   regions: [australia]
+  rarity: 2
 
 Aulacophora indica:
   regions: [northern-asia, southern-asia]
+  rarity: 2
 
 Aulacophora nigripennis:
   regions: [northern-asia, southern-asia]
@@ -197,7 +200,7 @@ Bromius obscurus:
 
 Bruchidius:
   size: [2, 4]
-  regions: [western-north-america, eastern-north-america, europe, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, australia, new-zealand-pacific]
 
 Bruchidius imbricornis:
   regions: [europe, north-africa-middle-east]
@@ -208,7 +211,7 @@ Bruchidius villosus:
 
 Calligrapha:
   size: [6, 12]
-  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, australia]
 
 Calligrapha alni:
   regions: [eastern-north-america]
@@ -270,7 +273,7 @@ Calligrapha spiraeae:
 
 Cassida:
   size: [4, 10]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia, new-zealand-pacific]
 
 Cassida circumdata:
   regions: [northern-asia, southern-asia, new-zealand-pacific]
@@ -748,6 +751,7 @@ Diabrotica balteata:
 
 Diabrotica barberi:
   regions: [western-north-america, eastern-north-america]
+  rarity: 2
   look: small plain pale green or yellowish leaf beetle with long brownish antennae
 
 Diabrotica cristata:
@@ -762,6 +766,7 @@ Diabrotica limitata:
 
 Diabrotica speciosa:
   regions: [south-america]
+  rarity: 2
   look: bright green leaf beetle with six yellow spots and a reddish-brown head
 
 Diabrotica undecimpunctata:
@@ -786,6 +791,7 @@ Diabrotica virgifera:
   size: [4, 7]
   colours: [yellow, black]
   regions: [western-north-america, eastern-north-america, central-america, europe]
+  rarity: 2
   danger: mild
   behaviour:
     en: Its larvae eat maize roots until the plants topple over, and the adults nibble the silky tassels on the cobs. It probably reached Europe by aeroplane.
@@ -836,7 +842,8 @@ Disonycha xanthomelas:
 
 Donacia:
   size: [6, 13]
-  regions: [europe, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [ponds, marshes]
 
 Donacia aquatica:
   regions: [europe, northern-asia]
@@ -900,7 +907,7 @@ Galeruca tanaceti:
 Galerucella:
   size: [3.5, 8]
   colours: [brown]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Galerucella calmariensis:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
@@ -923,6 +930,7 @@ Gastrophysa:
 
 Gastrophysa cyanea:
   regions: [western-north-america, eastern-north-america]
+  rarity: 2
   look: small oval metallic green or blue leaf beetle, often with a swollen black abdomen
 
 Gastrophysa polygoni:
@@ -952,7 +960,7 @@ Gibbobruchus mimus:
 
 Gonioctena:
   size: [5, 8]
-  regions: [europe, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Gonioctena decemnotata:
   regions: [europe, northern-asia]
@@ -1032,7 +1040,7 @@ Lachnaia paradoxa:
 
 Lema:
   size: [4, 8]
-  regions: [western-north-america, eastern-north-america, central-america, south-america, sub-saharan-africa, australia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, sub-saharan-africa, southern-asia, australia]
 
 Lema bilineata:
   regions: [south-america, europe, sub-saharan-africa, australia]
@@ -1063,7 +1071,7 @@ Lema solani:
 
 Leptinotarsa:
   size: [7, 15]
-  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia]
 
 Leptinotarsa behrensi:
   regions: [central-america]
@@ -1147,7 +1155,7 @@ Lilioceris merdigera:
 
 Lochmaea:
   size: [4, 6]
-  regions: [europe, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Lochmaea capreae:
   name:
@@ -1161,6 +1169,7 @@ Lochmaea crataegi:
 
 Lochmaea suturalis:
   regions: [europe]
+  rarity: 2
   look: small olive-brown leaf beetle with a black head and thin dark seam
 
 Longitarsus dorsalis:
@@ -1288,6 +1297,7 @@ Oulema melanopus:
     en: Cereal Leaf Beetle
     fr: Criocère des céréales
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  rarity: 2
   look: narrow leaf beetle with metallic blue wing cases and orange-red thorax and legs
 
 Oulema obscura:
@@ -1299,14 +1309,16 @@ Paranapiacaba tricincta:
 
 Paropsis:
   size: [8, 14]
-  regions: [australia, new-zealand-pacific]
+  regions: [western-north-america, australia, new-zealand-pacific]
 
 Paropsis atomaria:
   regions: [western-north-america, australia]
+  rarity: 2
   look: domed creamy-orange leaf beetle densely speckled with tiny darker dots
 
 Paropsis charybdis:
   regions: [australia, new-zealand-pacific]
+  rarity: 2
   look: domed straw to pinkish leaf beetle with cloudy darker bands
 
 Paropsis maculata:
@@ -1331,7 +1343,11 @@ Phyllotreta:
 
 Phyllotreta striolata:
   regions: [western-north-america, eastern-north-america, europe, sub-saharan-africa, northern-asia, southern-asia]
+  rarity: 2
   look: tiny black flea beetle with a wavy yellow stripe on each wing case
+
+Phyllotreta vittula:
+  rarity: 2
 
 Physonota alutacea:
   regions: [central-america, south-america]
@@ -1384,6 +1400,7 @@ Prasocuris marginella:
 
 Psylliodes chrysocephala:
   regions: [europe, north-africa-middle-east]
+  rarity: 2
   look: small oval blue-black flea beetle with reddish head and thick hind thighs
 
 Pyrrhalta viburni:
@@ -1425,6 +1442,7 @@ Sumitrosis rosea:
 
 Systena frontalis:
   regions: [eastern-north-america]
+  rarity: 2
   look: small elongated shiny black flea beetle with a dark red head
 
 Thlaspida biramosa:
@@ -1480,7 +1498,7 @@ Trachymela sloanei:
 
 Trirhabda:
   size: [7, 12]
-  regions: [western-north-america, eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Trirhabda bacharidis:
   regions: [eastern-north-america]
@@ -1520,7 +1538,7 @@ Xanthogaleruca luteola:
 
 Zygogramma:
   size: [5, 8]
-  regions: [western-north-america, eastern-north-america, central-america, southern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, southern-asia, australia]
 
 Zygogramma bicolorata:
   regions: [central-america, southern-asia, australia]

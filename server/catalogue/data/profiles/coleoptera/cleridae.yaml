@@ -96,7 +96,7 @@ Tillus elongatus:
 
 Trichodes:
   size: [6, 18]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Trichodes alvearius:
   name:

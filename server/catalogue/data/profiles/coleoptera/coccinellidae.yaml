@@ -145,7 +145,7 @@ Brachiacantha ursina:
 
 Calvia:
   size: [4, 7]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia, southern-asia]
 
 Calvia decemguttata:
   regions: [europe, northern-asia]
@@ -171,7 +171,7 @@ Calvia quatuordecimguttata:
 
 Ceratomegilla:
   size: [4, 7]
-  regions: [europe, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Ceratomegilla alpina:
   regions: [europe]
@@ -230,10 +230,12 @@ Chilocorus bipustulatus:
   name:
     fr: Coccinelle des bruyères
   regions: [western-north-america, europe, north-africa-middle-east, northern-asia]
+  rarity: 2
   look: small domed glossy black ladybird with a line of tiny red spots across its middle
 
 Chilocorus cacti:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  rarity: 2
   look: domed glossy black ladybird with two large round red-orange spots
 
 Chilocorus nigritus:
@@ -423,7 +425,6 @@ Coleomegilla quadrifasciata:
 
 Cryptolaemus montrouzieri:
   name:
-    es: Criptolemus
     de: Australischer Marienkäfer
   size: [3.5, 5]
   colours: [black, orange]
@@ -505,10 +506,11 @@ Diomus notescens:
 
 Epilachna:
   size: [6, 10]
-  regions: [western-north-america, eastern-north-america, central-america, south-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, northern-asia]
 
 Epilachna borealis:
   regions: [eastern-north-america]
+  rarity: 2
   look: large downy yellow-orange ladybird with big black spots and a spotted thorax
 
 Epilachna mexicana:
@@ -538,6 +540,7 @@ Epilachna varivestis:
   size: [6, 8]
   colours: [orange, brown, black]
   regions: [western-north-america, eastern-north-america, central-america, northern-asia]
+  rarity: 2
   danger: harmless
   behaviour:
     en: This ladybird is a vegetarian. With its spiny yellow larvae it scrapes bean leaves from below until they look like lace.
@@ -707,6 +710,7 @@ Hippodamia glacialis:
 
 Hippodamia parenthesis:
   regions: [western-north-america, eastern-north-america]
+  rarity: 2
   look: small oval orange ladybird with curved black bracket marks at the rear
 
 Hippodamia quinquesignata:
@@ -764,6 +768,7 @@ Illeis koebelei:
 
 Micraspis discolor:
   regions: [southern-asia]
+  rarity: 2
   look: round plain orange-red ladybird with a thin dark seam and black-marked pale thorax
 
 Mulsantina:
@@ -819,6 +824,7 @@ Novius cardinalis:
   size: [2.5, 4]
   colours: [red, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  rarity: 2
   look: small downy crimson ladybird with curved black blotches and a black seam
 
 Oenopia:
@@ -873,6 +879,7 @@ Propylea:
 
 Propylea japonica:
   regions: [northern-asia, southern-asia]
+  rarity: 2
 
 Propylea quatuordecimpunctata:
   name:
@@ -896,7 +903,7 @@ Propylea quatuordecimpunctata:
 
 Psyllobora:
   size: [2, 5]
-  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
 
 Psyllobora bicongregata:
   regions: [south-america]
@@ -957,15 +964,17 @@ Rhyzobius chrysomeloides:
 
 Rhyzobius litura:
   regions: [europe, north-africa-middle-east]
+  rarity: 2
   look: tiny downy tan ladybird with a dark U mark at the rear
 
 Rhyzobius lophanthae:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, australia, new-zealand-pacific]
+  rarity: 2
   look: tiny bristly ladybird with blackish wing cases and reddish-brown head and thorax
 
 Scymnus:
   size: [1.5, 2.5]
-  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, new-zealand-pacific]
 
 Scymnus interruptus:
   regions: [europe, north-africa-middle-east]
@@ -984,6 +993,7 @@ Sospita vigintiguttata:
 
 Stethorus pusillus:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  rarity: 2
 
 Subcoccinella vigintiquatuorpunctata:
   regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
@@ -993,6 +1003,7 @@ Tytthaspis sedecimpunctata:
   name:
     fr: Coccinelle à 16 points
   regions: [europe, north-africa-middle-east, northern-asia]
+  rarity: 2
   look: tiny beige ladybird with a black seam and side spots fused into a zigzag
 
 Vibidia duodecimguttata:

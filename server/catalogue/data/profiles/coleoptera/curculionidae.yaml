@@ -27,7 +27,7 @@ Andrion regensteinense:
 
 Anthonomus:
   size: [2, 5]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Anthonomus pedicularius:
   regions: [europe]
@@ -35,6 +35,7 @@ Anthonomus pedicularius:
 
 Anthonomus pomorum:
   regions: [europe, north-africa-middle-east, northern-asia]
+  rarity: 2
   look: small grey-brown weevil with a pale V across its wing cases
 
 Anthonomus quadrigibbus:
@@ -61,6 +62,7 @@ Barynotus obscurus:
 
 Barypeithes pellucidus:
   regions: [western-north-america, eastern-north-america, europe]
+  rarity: 2
   look: tiny shiny brown short-snouted weevil with sparse upright hairs and amber legs
 
 Bothynoderes affinis:
@@ -121,7 +123,7 @@ Chrysolopus spectabilis:
 
 Cionus:
   size: [3.5, 5]
-  regions: [europe]
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Cionus scrophulariae:
   regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
@@ -162,6 +164,7 @@ Conotrachelus naso:
 
 Conotrachelus nenuphar:
   regions: [eastern-north-america]
+  rarity: 2
   look: small warty dark brown weevil with black humps and a whitish and ochre band
 
 Conotrachelus posticatus:
@@ -173,6 +176,7 @@ Conotrachelus seniculus:
 
 Cosmopolites sordidus:
   regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  rarity: 2
   look: elongated black weevil with a long pitted thorax, grooved wing cases and curved snout
 
 Cratosomus punctulatus:
@@ -186,6 +190,7 @@ Curculio:
   size: [4, 10]
   colours: [brown]
   regions: [europe, north-africa-middle-east]
+  habitats: [oak-woods, woods, hedges]
 
 Curculio elephas:
   regions: [europe, north-africa-middle-east]
@@ -209,6 +214,7 @@ Curculio nucum:
   size: [6, 9]
   colours: [brown]
   regions: [europe, north-africa-middle-east]
+  rarity: 2
   danger: harmless
   behaviour:
     en: The female drills into a young hazelnut with her long snout and lays an egg. The grub eats the kernel, then chews its way out. That is who makes the neat round hole in an empty nut.
@@ -331,6 +337,7 @@ Hylobius:
 
 Hylobius abietis:
   regions: [europe, northern-asia]
+  habitats: [conifer-woods]
   look: large dark brown weevil with broken bands of yellow flecks
 
 Hypera:
@@ -371,6 +378,8 @@ Ips typographus:
   size: [4, 5.5]
   colours: [brown]
   regions: [europe, northern-asia]
+  habitats: [conifer-woods]
+  rarity: 2
   danger: harmless
   behaviour:
     en: It bores under spruce bark and calls others in with a scent. Together they can kill a whole tree. The tunnels of a family look like the lines of an open book.
@@ -557,6 +566,7 @@ Naupactus auricinctus:
 
 Naupactus leucoloma:
   regions: [western-north-america, eastern-north-america, south-america, sub-saharan-africa, australia, new-zealand-pacific]
+  rarity: 2
   look: grey-brown short-snouted weevil with a white stripe along each side
 
 Naupactus peregrinus:
@@ -712,7 +722,7 @@ Phlyctinus callosus:
 
 Phyllobius:
   size: [3, 12]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Phyllobius arborator:
   regions: [europe]
@@ -764,7 +774,7 @@ Phyllobius roboretanus:
   regions: [europe]
 
 Phyllobius virideaeris:
-  regions: [europe]
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small pale green short-snouted weevil with yellowish legs and antennae
 
 Phyllobius viridicollis:
@@ -876,7 +886,7 @@ Rhyephenes maillei:
 
 Rhynchophorus:
   size: [25, 50]
-  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
 
 Rhynchophorus cruentatus:
   regions: [eastern-north-america]
@@ -933,6 +943,7 @@ Scolytus:
 
 Scolytus multistriatus:
   regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
+  rarity: 2
   look: tiny stubby glossy bark beetle with black thorax and red-brown wing cases
 
 Scolytus ratzeburgii:

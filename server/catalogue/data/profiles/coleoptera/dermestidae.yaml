@@ -38,6 +38,7 @@ Anthrenus angustefasciatus:
 
 Anthrenus fuscus:
   regions: [eastern-north-america, europe]
+  rarity: 2
   look: tiny round blackish carpet beetle with thin yellowish bands and pale thorax corners
 
 Anthrenus lepidus:
@@ -52,6 +53,7 @@ Anthrenus museorum:
   size: [2, 3.5]
   colours: [black, yellow, white]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  rarity: 2
   danger: mild
   adultDanger: harmless
   behaviour:
@@ -128,6 +130,7 @@ Attagenus smirnovi:
   size: [2.5, 4]
   colours: [brown]
   regions: [europe, sub-saharan-africa, northern-asia]
+  rarity: 2
   danger: mild
   adultDanger: harmless
   behaviour:

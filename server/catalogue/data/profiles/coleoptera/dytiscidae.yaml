@@ -53,6 +53,7 @@ Agabus disintegratus:
 
 Colymbetes fuscus:
   regions: [europe, north-africa-middle-east]
+  rarity: 2
   look: long oval olive-brown diving beetle with yellowish edges and very fine cross lines
 
 Copelatus chevrolati:
@@ -103,7 +104,7 @@ Dytiscus:
     de: ein Gelbrandkäfer
   size: [22, 40]
   colours: [black, green, yellow]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   danger: caution
   dangerNote:
     en: The larva's bite is painful. Do not hold it; wash a bite and tell an adult.
@@ -158,7 +159,7 @@ Dytiscus verticalis:
 
 Hydaticus:
   size: [11, 15]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia]
 
 Hydaticus aruspex:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
@@ -172,9 +173,11 @@ Hydaticus seminiger:
 
 Ilybius fuliginosus:
   regions: [europe, north-africa-middle-east, northern-asia]
+  rarity: 2
 
 Laccophilus maculosus:
   regions: [western-north-america, eastern-north-america, central-america]
+  rarity: 2
   look: small teardrop-shaped olive-tan diving beetle with pale blotches along its edges
 
 Neoporus dimidiatus:
@@ -187,10 +190,11 @@ Rhantus suturalis:
 
 Thermonectus:
   size: [9, 15]
-  regions: [western-north-america, eastern-north-america, central-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
 
 Thermonectus basillaris:
   regions: [eastern-north-america, central-america, south-america]
+  rarity: 2
   look: glossy black diving beetle with mottled yellow sides and a yellow thorax line
 
 Thermonectus marmoratus:

@@ -12,7 +12,7 @@ Geotrupidae:
     de: ein Mistkäfer
   size: [6, 26]
   colours: [black, blue]
-  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   habitats: [pastures, woods]
   danger: harmless
   behaviour:
@@ -39,7 +39,7 @@ Anoplotrupes stercorosus:
 
 Geotrupes:
   size: [11, 26]
-  regions: [eastern-north-america, europe, north-africa-middle-east]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
 
 Geotrupes balyi:
   regions: [eastern-north-america]

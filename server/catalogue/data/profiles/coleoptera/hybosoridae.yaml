@@ -12,7 +12,7 @@ Hybosoridae:
     de: ein Blatthornkäfer
   size: [7, 9]
   colours: [black, brown]
-  regions: [eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
+  regions: [eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
   habitats: [pastures, woods]
   danger: harmless
   behaviour:

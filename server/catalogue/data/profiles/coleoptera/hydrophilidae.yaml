@@ -63,8 +63,10 @@ Tropisternus:
 
 Tropisternus collaris:
   regions: [eastern-north-america, central-america, south-america]
+  rarity: 2
   look: small streamlined water beetle striped in yellow and dark green
 
 Tropisternus lateralis:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  rarity: 2
   look: small glossy olive-black water beetle with a thin yellow border

@@ -24,6 +24,8 @@ Latridiidae:
 
 Cartodere bifasciata:
   regions: [europe, australia, new-zealand-pacific]
+  rarity: 2
 
 Cartodere nodifer:
+  rarity: 2
   look: minute dark brown beetle with narrow thorax and ridged bumpy wing cases

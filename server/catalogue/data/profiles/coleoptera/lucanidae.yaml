@@ -12,7 +12,7 @@ Lucanidae:
     de: ein Hirschkäfer
   size: [8, 110]
   colours: [black, brown]
-  regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [dead-wood, woods]
   danger: mild
   dangerNote:
@@ -92,7 +92,7 @@ Lamprima aurata:
 
 Lucanus:
   size: [22, 85]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east]
 
 Lucanus barbarossa:
   regions: [europe, north-africa-middle-east]
@@ -218,7 +218,7 @@ Serrognathus titanus:
 Sinodendron:
   size: [10, 18]
   colours: [black]
-  regions: [western-north-america, europe, northern-asia]
+  regions: [western-north-america, europe, north-africa-middle-east, northern-asia]
 
 Sinodendron cylindricum:
   regions: [europe, north-africa-middle-east, northern-asia]

@@ -12,7 +12,7 @@ Lycidae:
     de: ein Rotdeckenkäfer
   size: [5, 25]
   colours: [orange, red, black]
-  regions: [western-north-america, eastern-north-america, central-america, europe, sub-saharan-africa, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
   habitats: [woods, dead-wood]
   danger: mild
   dangerNote:

@@ -149,7 +149,7 @@ Eupompha elegans:
 Hycleus:
   size: [10, 35]
   colours: [black, yellow, red]
-  regions: [europe, sub-saharan-africa, northern-asia]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
 
 Hycleus biundulatus:
   regions: [sub-saharan-africa]

@@ -54,6 +54,7 @@ Astylus:
 
 Astylus atromaculatus:
   regions: [south-america, sub-saharan-africa]
+  rarity: 2
 
 Astylus aulicus:
   regions: [south-america]
@@ -91,6 +92,7 @@ Collops bipunctatus:
 
 Collops quadrimaculatus:
   regions: [eastern-north-america, central-america]
+  rarity: 2
 
 Collops vittatus:
   regions: [western-north-america, eastern-north-america, central-america]

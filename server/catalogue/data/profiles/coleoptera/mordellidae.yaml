@@ -12,7 +12,7 @@ Mordellidae:
     de: ein Stachelkäfer
   size: [4, 15]
   colours: [black]
-  regions: [eastern-north-america, europe, northern-asia, southern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [meadows, hedges]
   danger: harmless
   dangerNote:

@@ -34,6 +34,7 @@ Brassicogethes aeneus:
   size: [2, 3]
   colours: [black, green]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  rarity: 1
   danger: harmless
   behaviour:
     en: It eats pollen and buds in fields of oilseed rape. Anything yellow attracts it. Wear a yellow shirt nearby in summer and you may be covered in harmless black dots.
@@ -44,6 +45,7 @@ Brassicogethes aeneus:
 
 Carpophilus hemipterus:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  rarity: 2
   look: tiny dark brown sap beetle with short wing cases patched with amber
 
 Cryptarcha ampla:
@@ -61,6 +63,7 @@ Glischrochilus:
 
 Glischrochilus fasciatus:
   regions: [western-north-america, eastern-north-america]
+  rarity: 2
   look: glossy black sap beetle with large lobed orange shoulder patches and rear bars
 
 Glischrochilus grandis:
@@ -76,6 +79,7 @@ Glischrochilus quadripunctatus:
 
 Glischrochilus quadrisignatus:
   regions: [western-north-america, eastern-north-america, europe]
+  rarity: 2
   look: oblong glossy black sap beetle with four cream-yellow spots and knobbed antennae
 
 Glischrochilus sanguinolentus:
@@ -87,4 +91,5 @@ Prometopia sexmaculata:
 
 Stelidota geminata:
   regions: [eastern-north-america, central-america, south-america, europe]
+  rarity: 2
   look: tiny oval brown sap beetle with fine ridges and faint pale blotches

@@ -12,7 +12,7 @@ Orsodacnidae:
     de: ein Blattkäfer
   size: [4, 8]
   colours: []
-  regions: [western-north-america, eastern-north-america, europe]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   habitats: [woods, hedges]
   danger: harmless
   behaviour:

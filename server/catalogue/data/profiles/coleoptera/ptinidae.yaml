@@ -46,6 +46,8 @@ Gibbium aequinoctiale:
   size: [2, 3.5]
   colours: [brown, red]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [houses, kitchens]
+  rarity: 2
   danger: harmless
   behaviour:
     en: It looks like a shiny droplet on legs and is often mistaken for a tick, but it never bites. It lives on dry crumbs in old buildings and can go for months without water.
@@ -63,6 +65,7 @@ Lasioderma serricorne:
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [kitchens, houses]
+  rarity: 2
   danger: harmless
   behaviour:
     en: Dried tobacco poisons most insects, but this one thrives on it. In kitchens it prefers paprika, tea and pet food. It flies at dusk and tucks in its head when disturbed.
@@ -87,6 +90,8 @@ Ptinus fur:
   size: [2.5, 4.5]
   colours: [brown, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [houses, kitchens]
+  rarity: 2
   danger: harmless
   behaviour:
     en: At night it tiptoes through attics and larders like a tiny spider, eating crumbs and dried herbs. Its scientific name means thief.
@@ -106,6 +111,7 @@ Stegobium paniceum:
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [kitchens, houses]
+  rarity: 2
   danger: harmless
   behaviour:
     en: It chews into packets of biscuits, pasta and spices, and even eats old books and medicines. Helpful yeasts inside it make its vitamins. Tiny round holes in a packet give it away.

@@ -12,7 +12,7 @@ Ripiphoridae:
     de: ein Fächerkäfer
   size: [5, 12]
   colours: [black, orange]
-  regions: [eastern-north-america, central-america, europe, northern-asia]
+  regions: [eastern-north-america, central-america, south-america, europe, northern-asia]
   habitats: [dry-grassland, meadows]
   danger: harmless
   behaviour:

@@ -78,8 +78,19 @@ Anomala flavipennis:
 Anomala pallida:
   regions: [southern-asia]
 
-Anoplognathus porosus:
+Anoplognathus:
+  name:
+    en: Christmas beetles
+    fr: Scarabées de Noël
+    es: Escarabajos de Navidad
+    de: Weihnachtskäfer
   regions: [australia]
+
+Anoplognathus porosus:
+  name:
+    en: Washerwoman
+  regions: [australia]
+  rarity: 2
   look: glossy biscuit-brown scarab beetle with rows of dark speckled pits
 
 Anoxia:
@@ -97,6 +108,8 @@ Anoxia villosa:
   regions: [europe]
 
 Aphodius fimetarius:
+  habitats: [pastures]
+  rarity: 2
   look: small oblong dung beetle with grooved red wing cases and glossy black thorax
 
 Aplidia transversa:
@@ -206,6 +219,7 @@ Copris:
   size: [13, 45]
   colours: [black]
   regions: [eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
+  habitats: [pastures]
 
 Copris elphenor:
   regions: [sub-saharan-africa]
@@ -264,6 +278,7 @@ Cyclocephala lunulata:
 
 Cyclocephala lurida:
   regions: [eastern-north-america]
+  rarity: 2
   look: smooth yellowish-tan chafer with a dark mask across its head
 
 Cyclocephala melanocephala:
@@ -349,6 +364,7 @@ Dynastes tityus:
 
 Dyscinetus morator:
   regions: [eastern-north-america]
+  rarity: 2
   look: smooth oval hornless black scarab beetle with a faint green sheen
 
 Enema pan:
@@ -434,6 +450,7 @@ Euphoria sepulcralis:
 
 Eupoecila australasiae:
   regions: [australia]
+  rarity: 2
   look: glossy dark brown flower chafer with lime-green or yellow violin-like markings
 
 Exomala orientalis:
@@ -457,6 +474,7 @@ Exomala orientalis:
 
 Gametis jucunda:
   regions: [northern-asia, southern-asia]
+  rarity: 2
   look: small matt green flower chafer with scattered white spots
 
 Garreta wahlbergi:
@@ -505,6 +523,7 @@ Hemiphileurus illatus:
 
 Heteronychus arator:
   regions: [south-america, sub-saharan-africa, australia, new-zealand-pacific]
+  rarity: 2
   look: small stout glossy black hornless scarab beetle with a reddish-brown underside
 
 Hologymnetis cinerea:
@@ -584,6 +603,7 @@ Maladera:
 
 Maladera formosae:
   regions: [eastern-north-america, northern-asia]
+  rarity: 2
   look: small plump cinnamon-brown chafer with a velvety iridescent sheen
 
 Maladera holosericea:
@@ -622,6 +642,7 @@ Megasoma occidentale:
 
 Melinopterus prodromus:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  rarity: 2
   look: small dung beetle with black thorax and straw wing cases with smoky patches
 
 Melolontha:
@@ -662,6 +683,7 @@ Nimbus contaminatus:
 Onthophagus:
   size: [5, 11]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia]
+  habitats: [pastures]
 
 Onthophagus coenobita:
   regions: [europe, north-africa-middle-east]
@@ -669,6 +691,7 @@ Onthophagus coenobita:
 
 Onthophagus hecate:
   regions: [western-north-america, eastern-north-america]
+  rarity: 2
   look: small matt black bristly dung beetle with a forked shelf jutting over its head
 
 Onthophagus nuchicornis:
@@ -677,6 +700,7 @@ Onthophagus nuchicornis:
 
 Onthophagus taurus:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia]
+  rarity: 2
   look: small round black dung beetle with two long curved bull-like horns
 
 Oryctes:
@@ -711,6 +735,7 @@ Oryctes rhinoceros:
   size: [30, 55]
   colours: [black, brown]
   regions: [southern-asia, australia, new-zealand-pacific]
+  rarity: 2
   look: large blackish rhinoceros beetle with one backward-curved horn and a scooped thorax
 
 Osmoderma:
@@ -754,7 +779,7 @@ Oxysternon conspicillatum:
 Oxythyrea:
   size: [8, 13]
   colours: [black, white]
-  regions: [europe, north-africa-middle-east, sub-saharan-africa]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
 
 Oxythyrea cinctella:
   regions: [europe, north-africa-middle-east, northern-asia]
@@ -785,6 +810,7 @@ Oxythyrea testaceoguttata:
 
 Pachnoda sinuata:
   regions: [sub-saharan-africa]
+  rarity: 2
 
 Pachylomera femoralis:
   regions: [sub-saharan-africa]
@@ -913,6 +939,13 @@ Phyllopertha horticola:
     de: An sonnigen Junivormittagen schwärmen sie dicht über Rasen und Wiesen. Sie knabbern Blätter und Blüten, ihre Engerlinge fressen Graswurzeln. Krähen und Dachse graben danach den Rasen um.
   look: small hairy chafer with a metallic green thorax and chestnut wing cases
 
+Phyllophaga:
+  name:
+    en: May beetles and June bugs
+    fr: Hannetons d'Amérique
+    es: Escarabajos de mayo
+    de: Amerikanische Maikäfer
+
 Phyllophaga cribrosa:
   regions: [western-north-america, eastern-north-america]
   look: plump glossy black flightless chafer with pitted thorax and furrowed wing cases
@@ -926,7 +959,7 @@ Phyllotocus macleayi:
 Polyphylla:
   size: [18, 38]
   colours: [brown, white]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east]
 
 Polyphylla crinita:
   regions: [western-north-america]
@@ -982,7 +1015,7 @@ Porphyronota maculatissima:
 
 Protaetia:
   size: [13, 30]
-  regions: [europe, north-africa-middle-east, northern-asia, southern-asia, australia, new-zealand-pacific]
+  regions: [eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Protaetia acuminata:
   regions: [southern-asia]
@@ -1048,6 +1081,7 @@ Scarabaeus:
   size: [15, 28]
   colours: [black]
   regions: [europe, north-africa-middle-east, sub-saharan-africa]
+  habitats: [pastures, sandy-ground]
 
 Scarabaeus convexus:
   regions: [sub-saharan-africa]
@@ -1105,6 +1139,7 @@ Thaumastopeus shangaicus:
 
 Tomarus gibbosus:
   regions: [western-north-america, eastern-north-america, central-america]
+  rarity: 2
 
 Trichiotinus:
   size: [8, 13]
@@ -1194,7 +1229,7 @@ Trigonopeltastes delta:
 Tropinota:
   size: [8, 14]
   colours: [black]
-  regions: [europe, north-africa-middle-east]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Tropinota hirta:
   regions: [europe, north-africa-middle-east, northern-asia]

@@ -91,6 +91,7 @@ Necrophila americana:
 Nicrophorus:
   size: [11, 28]
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  habitats: [woods, meadows]
 
 Nicrophorus carolina:
   regions: [western-north-america, eastern-north-america]
@@ -229,7 +230,7 @@ Phosphuga atrata:
 Silpha:
   size: [12, 23]
   colours: [black]
-  regions: [europe, northern-asia]
+  regions: [eastern-north-america, europe, northern-asia]
 
 Silpha carinata:
   regions: [europe, northern-asia]

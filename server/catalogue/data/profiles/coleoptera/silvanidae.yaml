@@ -31,6 +31,7 @@ Oryzaephilus surinamensis:
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [kitchens, houses]
+  rarity: 2
   danger: harmless
   behaviour:
     en: It is flat enough to creep into closed boxes of oats, flour and dried fruit. Under a magnifying glass, its sides look like two little saws. A tight jar keeps it out.

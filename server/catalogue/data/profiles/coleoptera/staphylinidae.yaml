@@ -149,6 +149,7 @@ Paederus fuscipes:
 Paederus littoralis:
   regions: [europe, north-africa-middle-east]
   habitats: [meadows, dry-grassland, under-stones]
+  rarity: 2
   behaviour:
     en: Although its scientific name means "of the shore", it often lives in fairly dry grassland. It cannot fly, and hunts on foot among the stems.
     fr: Son nom savant veut dire « du rivage », mais il vit souvent dans des prés assez secs. Il ne vole pas et chasse à pied entre les tiges.
@@ -158,6 +159,7 @@ Paederus littoralis:
 Paederus riparius:
   regions: [europe, northern-asia]
   habitats: [marshes, ponds]
+  rarity: 2
   behaviour:
     en: It clambers over reeds and sedges in Europe's fens, hunting small insects. It spends the winter as an adult in tussocks and heaps of dead reed.
     fr: Il escalade les roseaux et les laîches des marais d'Europe pour chasser de petits insectes. L'adulte passe l'hiver dans les touffes et les tas de roseaux morts.
@@ -181,13 +183,14 @@ Paederus sabaeus:
 
 Philonthus:
   size: [8, 15]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Philonthus caeruleipennis:
   regions: [eastern-north-america]
 
 Philonthus cognatus:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  rarity: 2
   look: slender black rove beetle with a polished thorax and bronze-green wing cases
 
 Philonthus decorus:
@@ -255,4 +258,5 @@ Tasgius ater:
 
 Thinopinus pictus:
   regions: [western-north-america]
+  habitats: [coasts]
   look: pale sandy rove beetle with black ring markings and long curved jaws

@@ -75,7 +75,7 @@ Cteniopus sulphureus:
 Diaperis:
   size: [5, 8]
   colours: [black, orange]
-  regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Diaperis boleti:
   regions: [europe, north-africa-middle-east, northern-asia]
@@ -98,6 +98,7 @@ Eleodes:
   size: [12, 40]
   colours: [black]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [deserts, dry-grassland, scrub]
   danger: mild
   dangerNote:
     en: When it stands on its head, it is about to spray a stinking liquid that burns eyes. Keep your face away; rinse with water and tell an adult if it hits you.
@@ -338,11 +339,14 @@ Tribolium confusum:
 Uloma:
   size: [7, 12]
   colours: [brown]
-  regions: [europe]
+  regions: [europe, australia]
 
 Uloma culinaris:
   regions: [europe]
   look: oblong glossy chestnut darkling beetle with grooved wing cases and short antennae
+
+Uloma tenebrionoides:
+  regions: [australia]
 
 Upis ceramboides:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]

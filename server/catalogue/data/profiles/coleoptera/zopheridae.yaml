@@ -12,7 +12,7 @@ Zopheridae:
     de: ein Rindenkäfer
   size: [2.5, 45]
   colours: []
-  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [dead-wood, woods]
   danger: harmless
   behaviour:

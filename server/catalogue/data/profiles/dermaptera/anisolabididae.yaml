@@ -29,7 +29,7 @@ Anisolabididae:
 
 Anisolabis:
   size: [18, 35]
-  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, new-zealand-pacific]
 
 Anisolabis littorea:
   regions: [new-zealand-pacific]

@@ -51,6 +51,7 @@ Chelidurella acanthopygia:
 
 Doru taeniatum:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  rarity: 2
 
 Forficula auricularia:
   name:

@@ -24,4 +24,5 @@ Spongiphoridae:
 
 Labia minor:
   regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  rarity: 2
   look: tiny downy yellowish-brown earwig with a dark head and short pincers

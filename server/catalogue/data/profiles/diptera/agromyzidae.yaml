@@ -104,6 +104,7 @@ Phytomyza aralivora:
 
 Phytomyza ilicicola:
   regions: [eastern-north-america]
+  rarity: 2
   look: tiny grey-black bristly fly with clear rounded wings
 
 Phytomyza ilicis:
@@ -127,6 +128,9 @@ Phytomyza scolopendri:
 
 Phytomyza spinaciae:
   regions: [europe]
+
+Phytomyza syngenesiae:
+  rarity: 2
 
 Phytomyza tiarellae:
   regions: [western-north-america]

@@ -24,16 +24,19 @@ Anisopodidae:
 
 Sylvicola:
   size: [4, 8]
-  regions: [western-north-america, eastern-north-america, europe]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Sylvicola alternatus:
   regions: [eastern-north-america]
+  rarity: 2
   look: small gnat with a striped thorax and wings boldly blotched with brown
 
 Sylvicola fenestralis:
   regions: [western-north-america, eastern-north-america, europe]
+  rarity: 2
   look: small brown gnat with three thorax stripes and spotted wings smudged at the tip
 
 Sylvicola punctatus:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  rarity: 2
   look: small gnat with a striped grey thorax and spotted wings with clear tips

@@ -234,7 +234,7 @@ Laphria virginica:
 
 Leptogaster:
   size: [8, 15]
-  regions: [europe, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Leptogaster cylindrica:
   regions: [europe, north-africa-middle-east, northern-asia]
@@ -242,7 +242,7 @@ Leptogaster cylindrica:
 
 Machimus:
   size: [13, 25]
-  regions: [eastern-north-america, europe]
+  regions: [eastern-north-america, europe, north-africa-middle-east]
 
 Machimus notatus:
   regions: [eastern-north-america]
@@ -405,7 +405,7 @@ Taracticus octopunctatus:
 
 Tolmerus:
   size: [10, 16]
-  regions: [europe]
+  regions: [europe, northern-asia]
 
 Tolmerus atricapillus:
   regions: [europe, northern-asia]

@@ -24,10 +24,11 @@ Bibionidae:
 
 Bibio:
   size: [5, 14]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
 
 Bibio albipennis:
   regions: [western-north-america, eastern-north-america]
+  rarity: 2
 
 Bibio articulatus:
   regions: [eastern-north-america]
@@ -37,6 +38,7 @@ Bibio femoratus:
 
 Bibio hortulanus:
   regions: [europe, north-africa-middle-east]
+  rarity: 2
 
 Bibio imitator:
   regions: [australia, new-zealand-pacific]
@@ -68,10 +70,11 @@ Bibio slossonae:
 
 Dilophus:
   size: [4, 8]
-  regions: [western-north-america, eastern-north-america, europe, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, new-zealand-pacific]
 
 Dilophus febrilis:
   regions: [europe, north-africa-middle-east]
+  rarity: 2
   look: small shiny black fly with spiny front legs and clear or blackish wings
 
 Dilophus nigrostigma:

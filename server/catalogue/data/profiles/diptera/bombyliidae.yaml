@@ -29,7 +29,7 @@ Bombyliidae:
 
 Anthrax:
   size: [6, 14]
-  regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, australia]
 
 Anthrax anthrax:
   regions: [europe, north-africa-middle-east, northern-asia]
@@ -199,7 +199,7 @@ Systoechus ctenopterus:
 
 Villa:
   size: [9, 17]
-  regions: [western-north-america, eastern-north-america, central-america, europe]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Villa fulviana:
   regions: [western-north-america, eastern-north-america]

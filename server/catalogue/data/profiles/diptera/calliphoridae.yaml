@@ -41,6 +41,7 @@ Calliphora quadrimaculata:
 
 Calliphora stygia:
   regions: [australia, new-zealand-pacific]
+  rarity: 2
   look: stout blowfly with grey thorax, mottled golden-haired abdomen and tawny legs
 
 Calliphora vicina:
@@ -62,6 +63,7 @@ Calliphora vicina:
 
 Calliphora vomitoria:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  rarity: 1
   look: large bristly blowfly with a metallic blue abdomen and ginger beard
 
 Chrysomya:
@@ -95,6 +97,7 @@ Chrysomya megacephala:
 
 Chrysomya rufifacies:
   regions: [western-north-america, eastern-north-america, central-america, south-america, northern-asia, southern-asia, australia, new-zealand-pacific]
+  rarity: 2
   look: stout shiny blue-green blowfly with dark-edged abdominal segments and silvery cheeks
 
 Cochliomyia:
@@ -138,6 +141,7 @@ Cochliomyia hominivorax:
 
 Cochliomyia macellaria:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  rarity: 2
   look: metallic blue-green blowfly with three black thorax stripes and an orange face
 
 Compsomyiops callipes:
@@ -186,6 +190,7 @@ Cynomya:
 
 Cynomya cadaverina:
   regions: [western-north-america, eastern-north-america]
+  rarity: 2
   look: large blowfly with a dark striped thorax and polished blue abdomen
 
 Cynomya mortuorum:
@@ -200,14 +205,17 @@ Lucilia:
 
 Lucilia coeruleiviridis:
   regions: [eastern-north-america]
+  rarity: 2
   look: brilliant metallic green to blue-green blowfly with red-brown eyes
 
 Lucilia cuprina:
   regions: [western-north-america, eastern-north-america, central-america, south-america, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  rarity: 2
   look: slim coppery-green metallic blowfly with red eyes and silvery cheeks
 
 Lucilia illustris:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  rarity: 2
   look: shiny blue-green blowfly with black legs, red eyes and a silver face
 
 Lucilia sericata:

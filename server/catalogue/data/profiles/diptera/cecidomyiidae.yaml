@@ -82,6 +82,7 @@ Asteromyia carbonifera:
     en: Carbonifera Goldenrod Gall Midge
   size: [1, 3]
   regions: [western-north-america, eastern-north-america]
+  rarity: 2
 
 Asteromyia euthamiae:
   regions: [eastern-north-america]
@@ -92,6 +93,7 @@ Bruggmanniella bumeliae:
 Caryomyia:
   size: [1, 4]
   regions: [eastern-north-america]
+  habitats: [woods]
 
 Caryomyia aggregata:
   regions: [eastern-north-america]
@@ -171,7 +173,7 @@ Celticecis supina:
 
 Contarinia:
   size: [1, 3]
-  regions: [western-north-america, eastern-north-america, europe]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Contarinia cerasiserotinae:
   regions: [eastern-north-america]
@@ -245,7 +247,7 @@ Hartigiola annulipes:
 
 Iteomyia:
   size: [2, 3]
-  regions: [europe]
+  regions: [europe, northern-asia]
 
 Iteomyia capreae:
   regions: [europe, northern-asia]

@@ -24,4 +24,5 @@ Chaoboridae:
 
 Chaoborus punctipennis:
   regions: [western-north-america, eastern-north-america]
+  rarity: 2
   look: small pale midge with spotted wings, finely dotted legs and feathery antennae

@@ -10,9 +10,9 @@ Chironomidae:
     fr: un chironome
     es: un quironómido
     de: eine Zuckmücke
-  size: [2, 5]
+  size: [1, 13]
   colours: []
-  regions: [western-north-america, eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [ponds, streams]
   danger: harmless
   behaviour:

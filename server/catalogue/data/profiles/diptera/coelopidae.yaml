@@ -24,4 +24,5 @@ Coelopidae:
 
 Coelopa frigida:
   regions: [eastern-north-america, europe]
+  rarity: 2
   look: flattened dark brown fly with a small head and stout bristly legs

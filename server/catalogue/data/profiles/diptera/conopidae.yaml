@@ -29,7 +29,7 @@ Conopidae:
 
 Conops:
   size: [9, 15]
-  regions: [europe]
+  regions: [europe, northern-asia]
 
 Conops flavipes:
   regions: [europe, northern-asia]

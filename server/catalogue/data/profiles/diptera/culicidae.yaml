@@ -89,6 +89,8 @@ Aedes albopictus:
   look: black mosquito with white-banded legs and a single white stripe down the thorax
 
 Aedes alternans:
+  name:
+    en: Hexham Grey
   size: [7, 11]
   regions: [australia, new-zealand-pacific]
 
@@ -105,6 +107,7 @@ Aedes camptorhynchus:
     de: eine Aedes-Mücke
   regions: [australia]
   habitats: [coasts, marshes]
+  rarity: 2
   danger: dangerous
   dangerNote:
     en: Its bites itch, and mosquitoes of this group can pass on serious viruses. Cover your skin, and see a doctor if fever follows a bite.
@@ -119,12 +122,15 @@ Aedes camptorhynchus:
 
 Aedes canadensis:
   regions: [western-north-america, eastern-north-america]
+  rarity: 2
 
 Aedes caspius:
   regions: [europe, north-africa-middle-east, northern-asia]
+  rarity: 2
 
 Aedes geniculatus:
   regions: [europe, north-africa-middle-east]
+  rarity: 2
   look: blackish mosquito with white knee spots, cream-striped thorax and white abdominal side patches
 
 Aedes japonicus:
@@ -180,12 +186,15 @@ Aedes notoscriptus:
 
 Aedes sierrensis:
   regions: [western-north-america]
+  rarity: 2
 
 Aedes sollicitans:
   regions: [western-north-america, eastern-north-america, central-america]
+  rarity: 2
 
 Aedes taeniorhynchus:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  rarity: 2
 
 Aedes triseriatus:
   name:
@@ -213,6 +222,7 @@ Aedes triseriatus:
 
 Aedes trivittatus:
   regions: [western-north-america, eastern-north-america, central-america]
+  rarity: 2
 
 Aedes vexans:
   name:
@@ -268,7 +278,8 @@ Anopheles:
     es: un mosquito anófeles
     de: eine Malariamücke
   size: [3, 7]
-  regions: [western-north-america, eastern-north-america, central-america, north-africa-middle-east, sub-saharan-africa, southern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
+  habitats: [ponds, marshes]
   danger: dangerous
   dangerNote:
     en: Where malaria occurs, its bite can pass it on. Sleep under a net there, and see a doctor at once about any fever, even weeks later.
@@ -355,10 +366,12 @@ Anopheles stephensi:
 
 Armigeres subalbatus:
   regions: [northern-asia, southern-asia]
+  rarity: 2
   look: large dark mosquito with white belly bands, pale-rimmed thorax and a drooping proboscis
 
 Coquillettidia perturbans:
   regions: [western-north-america, eastern-north-america, central-america]
+  rarity: 2
   look: salt-and-pepper speckled mosquito with banded legs and a pale-ringed proboscis
 
 Culex:
@@ -396,6 +409,7 @@ Culex pipiens:
   colours: [brown]
   regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
   habitats: [houses, gardens]
+  rarity: 1
   danger: dangerous
   behaviour:
     en: This is the mosquito that whines in bedrooms at night, though it often prefers birds. It lays its eggs on still water in tiny floating rafts.
@@ -431,7 +445,7 @@ Culex tarsalis:
 
 Culiseta:
   size: [5, 9]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
 
 Culiseta annulata:
   regions: [europe, north-africa-middle-east]
@@ -439,18 +453,22 @@ Culiseta annulata:
 
 Culiseta incidens:
   regions: [western-north-america]
+  rarity: 2
   look: large dark mosquito with spotted wings, white abdominal bands and faintly ringed legs
 
 Culiseta inornata:
   regions: [western-north-america, eastern-north-america, central-america]
+  rarity: 2
   look: large dusty tan mosquito with unspotted wings and speckled unbanded legs
 
 Culiseta longiareolata:
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
+  rarity: 2
   look: large brown mosquito with white thorax lines and white-spotted legs
 
 Mansonia titillans:
   regions: [eastern-north-america, central-america, south-america]
+  rarity: 2
   look: dark brown mosquito with broad speckled wing scales, banded legs and blunt abdomen
 
 Psorophora:
@@ -472,6 +490,7 @@ Psorophora ciliata:
 
 Psorophora columbiae:
   regions: [western-north-america, eastern-north-america, central-america]
+  rarity: 2
   look: dark mosquito peppered with white, with banded legs and a pale-banded proboscis
 
 Psorophora cyanescens:
@@ -480,6 +499,7 @@ Psorophora cyanescens:
 
 Psorophora ferox:
   regions: [eastern-north-america, central-america, south-america]
+  rarity: 2
   look: iridescent purple mosquito with gold-flecked thorax and white hind feet
 
 Psorophora howardii:

@@ -35,6 +35,7 @@ Condylostylus longicornis:
 
 Condylostylus mundus:
   regions: [eastern-north-america, central-america, south-america]
+  rarity: 2
 
 Condylostylus occidentalis:
   regions: [western-north-america]
@@ -42,6 +43,7 @@ Condylostylus occidentalis:
 
 Condylostylus patibulatus:
   regions: [eastern-north-america]
+  rarity: 2
   look: metallic blue-green long-legged fly with black legs and joined dark wing bands
 
 Liancalus virens:

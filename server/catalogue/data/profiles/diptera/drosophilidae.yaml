@@ -36,6 +36,7 @@ Drosophila:
 
 Drosophila busckii:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  rarity: 2
   look: tiny yellow fruit fly with dark-striped thorax, spotted abdomen and red eyes
 
 Drosophila immigrans:
@@ -52,6 +53,7 @@ Drosophila melanogaster:
   colours: [yellow, brown, red]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [kitchens, houses]
+  rarity: 1
   danger: harmless
   behaviour:
     en: This is the tiny fly around the fruit bowl, which grows from egg to adult in ten days. Scientists have learned much about genes from it. It was even the first animal sent into space.
@@ -62,6 +64,7 @@ Drosophila melanogaster:
 
 Drosophila repleta:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  rarity: 2
   look: tiny grey-brown fruit fly with darkly speckled thorax and deep red eyes
 
 Drosophila suzukii:
@@ -71,6 +74,8 @@ Drosophila suzukii:
   size: [2, 3.5]
   colours: [yellow, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, new-zealand-pacific]
+  habitats: [orchards, gardens]
+  rarity: 2
   danger: harmless
   behaviour:
     en: Unlike its cousins, it does not wait for fruit to rot. The female saws into fresh cherries and berries to lay her eggs. Males have a dark spot on each wing.
@@ -81,8 +86,10 @@ Drosophila suzukii:
 
 Scaptomyza pallida:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  rarity: 2
   look: tiny slender greyish-tan fly with red eyes and a brown stripe along its thorax
 
 Zaprionus indianus:
   regions: [eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
+  rarity: 2
   look: tiny orange fruit fly with black-edged white stripes along head and thorax

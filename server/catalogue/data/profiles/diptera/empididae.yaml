@@ -12,7 +12,7 @@ Empididae:
     de: eine Tanzfliege
   size: [6, 12]
   colours: [grey, brown]
-  regions: [eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [meadows, hedges]
   danger: harmless
   behaviour:
@@ -24,10 +24,11 @@ Empididae:
 
 Empis:
   size: [7, 12]
-  regions: [europe]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Empis livida:
   regions: [europe]
+  rarity: 2
   look: slender brownish dance fly with striped thorax, orange legs and long downward proboscis
 
 Empis tessellata:

@@ -28,14 +28,15 @@ Arachnocampa luminosa:
   size: [9, 16]
   colours: [brown]
   regions: [new-zealand-pacific]
+  habitats: [caves, woods]
   danger: harmless
   behaviour:
     en: Its larvae light up cave roofs in New Zealand like a starry sky. Each lowers sticky fishing lines to catch the insects drawn to its blue glow.
     fr: Ses larves illuminent le plafond des grottes de Nouvelle-Zélande comme un ciel étoilé. Chacune laisse pendre des fils collants pour pêcher les insectes attirés par sa lueur bleue.
     es: Sus larvas iluminan los techos de las cuevas de Nueva Zelanda como un cielo estrellado. Cada una descuelga hilos pegajosos para pescar los insectos que atrae su luz azul.
     de: Ihre Larven lassen Höhlendecken in Neuseeland wie einen Sternenhimmel leuchten. Jede lässt klebrige Angelfäden herab und fängt Insekten, die ihr blaues Licht anlockt.
-  larvaLook: glowing blue worm-like larva among hanging beaded silk threads on a cave roof
   look: slender brown mosquito-like gnat with long thin legs and a banded abdomen
+  larvaLook: glowing blue worm-like larva among hanging beaded silk threads on a cave roof
 
 Macrocera scoparia:
   regions: [new-zealand-pacific]

@@ -12,7 +12,7 @@ Lauxaniidae:
     de: eine Faulfliege
   size: [3, 6]
   colours: []
-  regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia, australia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [woods, hedges]
   danger: harmless
   behaviour:

@@ -36,13 +36,14 @@ Discobola dohrni:
 
 Epiphragma:
   size: [9, 14]
-  regions: [western-north-america, eastern-north-america, europe]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Epiphragma fasciapenne:
   regions: [eastern-north-america]
   look: brown crane fly with wings crossed by dark-edged bands of joined brown circles
 
 Epiphragma ocellare:
+  regions: [europe, northern-asia]
   look: crane fly with brown eye-like rings on its wings and dark-banded thighs
 
 Epiphragma solatrix:
@@ -55,6 +56,7 @@ Gnophomyia tristissima:
 
 Limonia nubeculosa:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+  rarity: 2
   look: brown crane fly with cloudy mottled wings and three dark rings on each thigh
 
 Rhamphophila sinistra:

@@ -36,13 +36,14 @@ Coenosia tigrina:
 
 Eudasyphora:
   size: [6, 9]
-  regions: [western-north-america, eastern-north-america, europe]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Eudasyphora cyanella:
   regions: [europe]
   look: metallic green to bronze fly with two dark stripes on its white-dusted front thorax
 
 Eudasyphora cyanicolor:
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: dark metallic blue fly with a whitish dusted stripe behind its head
 
 Graphomya maculata:
@@ -50,7 +51,7 @@ Graphomya maculata:
 
 Mesembrina:
   size: [9, 18]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Mesembrina latreillii:
   regions: [western-north-america, eastern-north-america]

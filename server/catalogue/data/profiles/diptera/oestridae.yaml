@@ -28,6 +28,8 @@ Oestridae:
   look: stout furry bumblebee-like fly with tiny antennae and one pair of wings
 
 Cephenemyia stimulator:
+  name:
+    de: Rehrachenbremse
   size: [13, 17]
   regions: [europe, northern-asia]
 

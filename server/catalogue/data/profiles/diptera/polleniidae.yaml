@@ -12,7 +12,7 @@ Polleniidae:
     de: eine Polleniide
   size: [6, 12]
   colours: [grey, black]
-  regions: [western-north-america, eastern-north-america, europe]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
   habitats: [meadows, gardens]
   danger: harmless
   behaviour:

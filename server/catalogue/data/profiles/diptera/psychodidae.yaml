@@ -72,6 +72,7 @@ Phlebotomus:
   size: [2, 3]
   colours: [yellow, brown]
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  habitats: [scrub, deserts, houses]
   danger: dangerous
   dangerNote:
     en: Its bite can pass on leishmaniasis or a fever. Cover your skin at night, and see a doctor about fever or a sore that will not heal.
@@ -114,9 +115,11 @@ Phlebotomus perniciosus:
 Psychoda:
   size: [2, 4]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [houses, marshes]
 
 Psychoda alternata:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  rarity: 2
   look: tiny fuzzy grey-tan moth fly with roof-like wings dotted dark along their edges
 
 Psychoda sigma:

@@ -24,7 +24,7 @@ Rhagionidae:
 
 Chrysopilus:
   size: [5, 15]
-  regions: [eastern-north-america, europe]
+  regions: [western-north-america, eastern-north-america, europe]
 
 Chrysopilus asiliformis:
   regions: [europe]

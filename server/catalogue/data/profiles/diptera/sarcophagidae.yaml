@@ -10,9 +10,9 @@ Sarcophagidae:
     fr: une mouche à damier
     es: una mosca de la carne
     de: eine Fleischfliege
-  size: [5, 10]
+  size: [4, 22]
   colours: [grey, black, yellow]
-  regions: [south-america, australia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [towns, pastures, gardens]
   danger: mild
   dangerNote:

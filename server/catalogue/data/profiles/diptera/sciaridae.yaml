@@ -12,7 +12,7 @@ Sciaridae:
     de: eine Trauermücke
   size: [4, 7]
   colours: [black, yellow]
-  regions: [europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [woods, gardens]
   danger: harmless
   behaviour:

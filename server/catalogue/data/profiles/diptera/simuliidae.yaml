@@ -56,6 +56,7 @@ Simulium damnosum:
   colours: [black]
   regions: [north-africa-middle-east, sub-saharan-africa]
   habitats: [streams]
+  rarity: 2
   danger: dangerous
   dangerNote:
     en: Bites itch and swell, and in tropical Africa many bites can pass on river blindness. Cover your skin near rivers and tell an adult if bitten.

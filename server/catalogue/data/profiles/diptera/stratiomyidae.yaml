@@ -138,7 +138,7 @@ Ptecticus trivittatus:
 
 Sargus:
   size: [7, 14]
-  regions: [western-north-america, eastern-north-america, central-america, south-america, europe]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east]
 
 Sargus bipunctatus:
   regions: [western-north-america, europe, north-africa-middle-east]

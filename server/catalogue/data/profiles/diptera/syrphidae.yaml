@@ -33,6 +33,7 @@ Allograpta:
 
 Allograpta exotica:
   regions: [western-north-america, eastern-north-america, central-america, south-america, new-zealand-pacific]
+  rarity: 2
   look: small slim hoverfly with yellow bands and slanted yellow stripes at the tail
 
 Allograpta obliqua:
@@ -205,7 +206,7 @@ Copestylum vittatum:
 
 Dasysyrphus:
   size: [8, 12]
-  regions: [europe, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Dasysyrphus albostriatus:
   regions: [europe, north-africa-middle-east, northern-asia]
@@ -245,7 +246,7 @@ Dioprosopa clavata:
 
 Epistrophe:
   size: [9, 14]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Epistrophe eligans:
   regions: [europe, north-africa-middle-east]
@@ -350,6 +351,7 @@ Eristalis bogotensis:
 
 Eristalis cerealis:
   regions: [northern-asia, southern-asia]
+  rarity: 2
 
 Eristalis dimidiata:
   size: [10, 14]
@@ -477,6 +479,7 @@ Eupeodes:
 
 Eupeodes americanus:
   regions: [western-north-america, eastern-north-america, central-america]
+  rarity: 2
   look: hoverfly with shiny bronze thorax and black abdomen with yellow spots and broad bands
 
 Eupeodes corollae:
@@ -496,6 +499,7 @@ Eupeodes corollae:
 
 Eupeodes fumipennis:
   regions: [western-north-america]
+  rarity: 2
   look: black and yellow banded hoverfly with glossy dark thorax and lightly smoky wings
 
 Eupeodes latifasciatus:
@@ -525,7 +529,7 @@ Eupeodes volucris:
 
 Ferdinandea:
   size: [9, 14]
-  regions: [western-north-america, europe]
+  regions: [western-north-america, europe, north-africa-middle-east, northern-asia]
 
 Ferdinandea croesus:
   regions: [western-north-america]
@@ -620,6 +624,7 @@ Ischiodon aegyptius:
 
 Ischiodon scutellaris:
   regions: [north-africa-middle-east, northern-asia, southern-asia, australia, new-zealand-pacific]
+  rarity: 2
 
 Lapposyrphus lapponicus:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
@@ -678,6 +683,7 @@ Melangyna novaezelandiae:
 
 Melangyna viridiceps:
   regions: [australia]
+  rarity: 2
 
 Melanostoma:
   size: [5, 9]
@@ -685,6 +691,7 @@ Melanostoma:
 
 Melanostoma fasciatum:
   regions: [new-zealand-pacific]
+  rarity: 2
   look: small narrow glossy black hoverfly with paired orange patches on its abdomen
 
 Melanostoma mellinum:
@@ -788,6 +795,7 @@ Ocyptamus fuscipennis:
 
 Ornidia obesa:
   regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  rarity: 2
   look: stout brilliant metallic green hoverfly with small black spots on its wings
 
 Orthonevra nitida:
@@ -993,6 +1001,7 @@ Sericomyia superbiens:
 
 Simosyrphus grandicornis:
   regions: [australia, new-zealand-pacific]
+  rarity: 2
   look: slim hoverfly with glossy black thorax, yellow face and black and yellow-orange bands
 
 Somula decora:
@@ -1001,17 +1010,20 @@ Somula decora:
 
 Sphaerophoria:
   size: [5, 12]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia]
 
 Sphaerophoria contigua:
   regions: [western-north-america, eastern-north-america, central-america]
+  rarity: 2
   look: tiny slender hoverfly with yellow-edged thorax and yellow-banded abdomen ending in orange
 
 Sphaerophoria macrogaster:
   regions: [northern-asia, southern-asia, australia]
+  rarity: 2
 
 Sphaerophoria philanthus:
   regions: [western-north-america, eastern-north-america]
+  rarity: 2
   look: small narrow cylindrical hoverfly with yellow thorax sides and black and yellow bands
 
 Sphaerophoria rueppellii:
@@ -1101,6 +1113,7 @@ Syrphus knabi:
 
 Syrphus opinator:
   regions: [western-north-america]
+  rarity: 2
   look: hoverfly with dull olive thorax and yellow bands stopping short of the abdomen's edge
 
 Syrphus rectus:
@@ -1109,6 +1122,7 @@ Syrphus rectus:
 
 Syrphus ribesii:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  rarity: 1
   look: hoverfly with dull olive thorax, yellow legs, two yellow spots and moustache-shaped bands
 
 Syrphus torvus:
@@ -1117,6 +1131,7 @@ Syrphus torvus:
 
 Syrphus vitripennis:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  rarity: 2
   look: yellow-banded hoverfly with dull greenish thorax, clear wings and mostly black hind thighs
 
 Temnostoma:
@@ -1318,7 +1333,7 @@ Xanthogramma pedissequum:
 
 Xylota:
   size: [10, 16]
-  regions: [eastern-north-america, europe, northern-asia]
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Xylota segnis:
   regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]

@@ -69,6 +69,7 @@ Chrysops relictus:
 
 Chrysops univittatus:
   regions: [eastern-north-america]
+  rarity: 2
   look: dark deer fly with one yellow stripe down its abdomen and banded wings
 
 Chrysops viduatus:
@@ -79,10 +80,12 @@ Chrysops vittatus:
   name:
     en: Striped Deer Fly
   regions: [eastern-north-america]
+  rarity: 2
   look: yellow deer fly with dark lengthwise stripes on thorax and abdomen and brown-patched wings
 
 Diachlorus ferrugatus:
   regions: [eastern-north-america, central-america]
+  rarity: 2
 
 Goniops chrysocoma:
   regions: [eastern-north-america]
@@ -109,7 +112,7 @@ Stonemyia tranquilla:
 
 Tabanus:
   size: [10, 28]
-  regions: [western-north-america, eastern-north-america, central-america, europe, sub-saharan-africa]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
 
 Tabanus atratus:
   name:
@@ -154,6 +157,7 @@ Tabanus calens:
 
 Tabanus lineola:
   regions: [eastern-north-america]
+  rarity: 2
   look: grey-brown horse fly with pale central abdominal stripe and green-striped purple eyes
 
 Tabanus nigrovittatus:
@@ -180,6 +184,7 @@ Tabanus sudeticus:
 
 Tabanus sulcifrons:
   regions: [eastern-north-america]
+  rarity: 2
   look: large reddish-brown horse fly with whitish abdominal triangles and brown-spotted wings
 
 Tabanus trimaculatus:

@@ -138,7 +138,7 @@ Phania funesta:
 
 Phasia:
   size: [4, 13]
-  regions: [europe, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Phasia aurigera:
   regions: [europe, northern-asia]

@@ -44,6 +44,7 @@ Aciurina trixa:
 
 Anastrepha ludens:
   regions: [central-america]
+  rarity: 2
   look: yellow-brown fruit fly with green eyes, looping amber wing bands and long ovipositor
 
 Anomoia purmunda:
@@ -55,6 +56,7 @@ Bactrocera:
 
 Bactrocera dorsalis:
   regions: [sub-saharan-africa, southern-asia, new-zealand-pacific]
+  rarity: 2
   look: wasp-like fruit fly with yellow-marked dark thorax and black T on orange abdomen
 
 Bactrocera oleae:
@@ -65,6 +67,8 @@ Bactrocera oleae:
   size: [4, 5]
   colours: [brown, orange]
   regions: [western-north-america, central-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
+  habitats: [orchards]
+  rarity: 2
   danger: harmless
   behaviour:
     en: The female lays one egg in an olive, and the larva tunnels through the flesh. Helpful bacteria in its gut let it eat the bitter, unripe fruit.
@@ -75,6 +79,7 @@ Bactrocera oleae:
 
 Bactrocera tryoni:
   regions: [australia, new-zealand-pacific]
+  rarity: 2
   look: reddish-brown wasp-like fruit fly with yellow thorax patches and dark-edged clear wings
 
 Ceratitis capitata:
@@ -85,6 +90,8 @@ Ceratitis capitata:
   size: [4, 5]
   colours: [yellow, brown, black]
   regions: [central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, australia, new-zealand-pacific]
+  habitats: [orchards]
+  rarity: 2
   danger: harmless
   behaviour:
     en: This colourful little fly comes from Africa and has travelled widely in fruit. Its larvae feed in oranges, peaches and over two hundred other kinds.
@@ -164,6 +171,8 @@ Rhagoletis cerasi:
   size: [3, 5]
   colours: [black, yellow]
   regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  habitats: [orchards]
+  rarity: 2
   danger: harmless
   behaviour:
     en: The little white maggot in a cherry is usually this fly's larva. After laying an egg, the mother marks the fruit with a scent that tells others it is taken.
@@ -188,7 +197,7 @@ Sphenella ruficeps:
 
 Tephritis:
   size: [4, 6]
-  regions: [europe]
+  regions: [europe, north-africa-middle-east]
 
 Tephritis bardanae:
   regions: [europe, north-africa-middle-east]
@@ -204,7 +213,7 @@ Terellia tussilaginis:
 
 Urophora:
   size: [3, 7]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
 
 Urophora cardui:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]

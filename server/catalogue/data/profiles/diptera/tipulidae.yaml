@@ -71,7 +71,7 @@ Leptotarsus huttoni:
 
 Nephrotoma:
   size: [11, 20]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia, australia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia]
 
 Nephrotoma appendiculata:
   regions: [europe, north-africa-middle-east]
@@ -88,6 +88,7 @@ Nephrotoma ferruginea:
   name:
     en: Ferruginous Tiger Crane Fly
   regions: [western-north-america, eastern-north-america]
+  rarity: 2
   look: orange crane fly with rusty-striped thorax and row of black abdominal spots
 
 Nephrotoma flavescens:
@@ -120,7 +121,7 @@ Tanyptera dorsalis:
 
 Tipula:
   size: [12, 40]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+  regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east]
 
 Tipula abdominalis:
   size: [25, 40]
@@ -148,6 +149,7 @@ Tipula metacomet:
 
 Tipula oleracea:
   regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east]
+  rarity: 1
   look: grey-brown crane fly with long wings edged brown above a pale streak
 
 Tipula paludosa:
@@ -156,6 +158,8 @@ Tipula paludosa:
   size: [16, 25]
   colours: [brown, grey]
   regions: [western-north-america, eastern-north-america, europe]
+  habitats: [meadows, gardens, pastures]
+  rarity: 1
   look: dull tan crane fly with grey thorax and plain brown-edged wings
 
 Tipula vernalis:

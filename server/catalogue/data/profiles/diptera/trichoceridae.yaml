@@ -12,7 +12,7 @@ Trichoceridae:
     de: eine Wintermücke
   size: [5, 8]
   colours: [grey, brown]
-  regions: [western-north-america, eastern-north-america, europe, australia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, australia, new-zealand-pacific]
   habitats: [woods, gardens]
   danger: harmless
   behaviour:
@@ -24,3 +24,4 @@ Trichoceridae:
 
 Trichocera annulata:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, australia, new-zealand-pacific]
+  rarity: 2

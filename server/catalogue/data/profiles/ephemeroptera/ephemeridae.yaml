@@ -12,7 +12,7 @@ Ephemeridae:
     de: eine große Eintagsfliege
   size: [12, 32]
   colours: [yellow, brown]
-  regions: [western-north-america, eastern-north-america, europe]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
   habitats: [streams, ponds]
   danger: harmless
   behaviour:
@@ -24,7 +24,7 @@ Ephemeridae:
 
 Ephemera:
   size: [12, 25]
-  regions: [europe]
+  regions: [europe, north-africa-middle-east]
 
 Ephemera danica:
   name:
@@ -48,6 +48,7 @@ Hexagenia:
 
 Hexagenia bilineata:
   regions: [eastern-north-america]
+  rarity: 2
   look: large dark brown mayfly with pale-striped body, brown-edged wings and two long tails
 
 Hexagenia limbata:

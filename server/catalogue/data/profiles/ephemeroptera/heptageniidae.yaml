@@ -32,6 +32,7 @@ Maccaffertium vicarium:
 
 Stenacron interpunctatum:
   regions: [eastern-north-america]
+  rarity: 2
   look: pale yellow mayfly with greenish eyes, black-flecked wing edges and two long tails
 
 Stenonema femoratum:

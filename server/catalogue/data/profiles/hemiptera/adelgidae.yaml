@@ -12,7 +12,7 @@ Adelgidae:
     de: eine Fichtengallenlaus
   size: [1, 2]
   colours: [white]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia, southern-asia]
   habitats: [conifer-woods]
   danger: harmless
   behaviour:
@@ -24,6 +24,7 @@ Adelgidae:
 
 Adelges abietis:
   regions: [eastern-north-america, europe]
+  rarity: 2
 
 Adelges tsugae:
   name:

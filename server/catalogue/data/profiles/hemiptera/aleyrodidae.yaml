@@ -12,7 +12,7 @@ Aleyrodidae:
     de: eine Weiße Fliege
   size: [1, 2]
   colours: [white, black]
-  regions: [western-north-america, eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [gardens, woods, orchards]
   danger: harmless
   behaviour:

@@ -74,6 +74,7 @@ Hyalymenus tarsatus:
 
 Leptocorisa acuta:
   regions: [southern-asia, australia, new-zealand-pacific]
+  rarity: 2
   look: very slender green and brown bug with long thin legs and antennae
 
 Megalotomus quinquespinosus:

@@ -38,4 +38,5 @@ Orius insidiosus:
   name:
     de: null
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  rarity: 2
   look: minute oval black bug with pointed head and whitish patches on its wings

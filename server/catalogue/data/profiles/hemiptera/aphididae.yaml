@@ -40,6 +40,7 @@ Aphis craccivora:
   size: [1.4, 2.2]
   colours: [black]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  rarity: 2
   danger: harmless
   look: shiny black aphids with whitish legs clustered on pea-family shoots
 
@@ -50,6 +51,7 @@ Aphis fabae:
   size: [1.5, 3]
   colours: [black]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia]
+  rarity: 1
   danger: harmless
   behaviour:
     en: It blackens the tips of beans, poppies and nasturtiums in summer. Ants stand guard and stroke it for drops of sweet honeydew.
@@ -66,6 +68,7 @@ Aphis gossypii:
   size: [1, 2]
   colours: [green, yellow, black]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  rarity: 1
   danger: harmless
   behaviour:
     en: It sucks sap under the leaves of cotton, melons and hundreds of other plants. In warm weather a newborn can be a mother within a week.
@@ -111,11 +114,13 @@ Aphis sambuci:
   size: [2, 3.5]
   colours: [grey, black]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  rarity: 2
   danger: harmless
   look: thick sleeves of dark grey aphids around elder stems
 
 Aphis spiraecola:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  rarity: 2
   look: small bright yellow-green aphid with black tail tubes and black tail
 
 Aploneura lentisci:
@@ -146,6 +151,7 @@ Colopha ulmicola:
 
 Cryptomyzus ribis:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  rarity: 2
   look: delicate pale yellow-green aphid with long thin antennae and tail tubes
 
 Eriosoma lanuginosum:
@@ -159,6 +165,7 @@ Grylloprociphilus imbricator:
   size: [2, 5]
   colours: [white]
   regions: [eastern-north-america]
+  rarity: 2
   danger: harmless
   behaviour:
     en: They cover beech twigs like snow as they sip sap. When disturbed, they all wave their woolly tails as if dancing.
@@ -191,6 +198,7 @@ Hyalopterus pruni:
   size: [1.5, 2.6]
   colours: [green, white]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  rarity: 2
   danger: harmless
   look: elongate pale green aphid dusted with white mealy wax
 
@@ -206,6 +214,7 @@ Macrosiphum euphorbiae:
   size: [2, 4]
   colours: [green]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  rarity: 2
   danger: harmless
   behaviour:
     en: This long-legged aphid feeds on potatoes, tomatoes and many garden flowers. When danger comes, it often just lets go and drops.
@@ -222,6 +231,7 @@ Macrosiphum rosae:
   size: [2, 4]
   colours: [green, red]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  rarity: 1
   danger: harmless
   behaviour:
     en: Green and pink ones sit side by side on rosebuds, sipping sap. Watch for a while and you may see a ladybird arrive for lunch.
@@ -254,6 +264,7 @@ Myzus cerasi:
   size: [1.5, 2.6]
   colours: [black]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
+  rarity: 2
   danger: harmless
   look: glossy black aphids inside curled cherry leaves
 
@@ -293,6 +304,7 @@ Pemphigus spyrothecae:
 
 Phyllaphis fagi:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, australia, new-zealand-pacific]
+  rarity: 2
   look: pale yellow-green aphid covered in fluffy bluish-white wax wool
 
 Prociphilus tessellatus:

@@ -52,7 +52,7 @@ Clovia conifera:
 
 Lepyronia:
   size: [5, 9]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Lepyronia coleoptrata:
   regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]

@@ -72,7 +72,7 @@ Locris arithmetica:
 
 Prosapia:
   size: [7, 10]
-  regions: [eastern-north-america, central-america]
+  regions: [eastern-north-america, central-america, south-america]
 
 Prosapia bicincta:
   size: [8, 10]

@@ -38,6 +38,7 @@ Agallia:
 
 Agallia constricta:
   regions: [eastern-north-america]
+  rarity: 2
 
 Agallia quadripunctata:
   regions: [western-north-america, eastern-north-america]
@@ -64,6 +65,7 @@ Bothrogonia addita:
 
 Bothrogonia ferruginea:
   regions: [northern-asia, southern-asia]
+  rarity: 2
 
 Cicadella viridis:
   name:
@@ -125,7 +127,7 @@ Dikrella maculata:
 
 Draeculacephala:
   size: [5, 11]
-  regions: [western-north-america, eastern-north-america, central-america]
+  regions: [western-north-america, eastern-north-america, central-america, new-zealand-pacific]
 
 Draeculacephala angulifera:
   regions: [eastern-north-america]
@@ -148,6 +150,7 @@ Draeculacephala robinsoni:
 
 Empoasca fabae:
   regions: [eastern-north-america, central-america]
+  rarity: 2
   look: tiny wedge-shaped lime green leafhopper with white flecks behind its head
 
 Endria inimicus:
@@ -189,6 +192,7 @@ Eupteryx:
 
 Eupteryx aurata:
   regions: [europe]
+  rarity: 2
 
 Eupteryx decemnotata:
   regions: [western-north-america, eastern-north-america, europe]
@@ -196,6 +200,7 @@ Eupteryx decemnotata:
 
 Eupteryx melissae:
   regions: [western-north-america, eastern-north-america, europe]
+  rarity: 2
   look: tiny pale blue-green leafhopper with black-spotted head and brown-dappled wings
 
 Eutettix pictus:
@@ -208,11 +213,13 @@ Excultanus excultus:
   size: [5, 7]
   colours: [brown, yellow]
   regions: [western-north-america, eastern-north-america, central-america]
+  habitats: [meadows, scrub]
   danger: harmless
   look: finely netted brown leafhopper with a yellowish head and pale back spots
 
 Exitianus exitiosus:
   regions: [western-north-america, eastern-north-america, central-america]
+  rarity: 2
   look: grey-tan leafhopper with dark-veined translucent wings and two round black head spots
 
 Fieberiella florii:
@@ -225,6 +232,7 @@ Graminella:
 
 Graminella nigrifrons:
   regions: [eastern-north-america, central-america]
+  rarity: 2
   look: tiny yellowish-green leafhopper with a row of black spots along its forehead
 
 Graminella sonora:
@@ -324,7 +332,7 @@ Helochara communis:
 
 Homalodisca:
   size: [9, 14]
-  regions: [western-north-america, eastern-north-america, central-america]
+  regions: [western-north-america, eastern-north-america, central-america, new-zealand-pacific]
 
 Homalodisca ichthyocephala:
   regions: [central-america]

@@ -30,6 +30,7 @@ Cicadidae:
 
 Aleeta curvicosta:
   regions: [australia]
+  rarity: 2
   look: brown cicada dusted with flour-like white, with pale thorax stripe and spotted clear wings
 
 Amphipsalta:
@@ -38,6 +39,7 @@ Amphipsalta:
 
 Amphipsalta cingulata:
   regions: [new-zealand-pacific]
+  rarity: 2
   look: olive green cicada with black markings, banded abdomen and clear wings
 
 Amphipsalta zelandica:
@@ -118,9 +120,11 @@ Cryptotympana:
 
 Cryptotympana atrata:
   regions: [northern-asia, southern-asia]
+  rarity: 2
 
 Cryptotympana facialis:
   regions: [northern-asia]
+  rarity: 2
 
 Cryptotympana takasagona:
   regions: [southern-asia]
@@ -148,6 +152,7 @@ Diceroprocta:
 
 Diceroprocta apache:
   regions: [western-north-america, central-america]
+  rarity: 2
   look: dark brown cicada with a pale tan collar and straw-veined clear wings
 
 Diceroprocta cinctifera:
@@ -237,6 +242,7 @@ Huechys sanguinea:
 
 Hyalessa maculaticollis:
   regions: [northern-asia]
+  rarity: 2
   look: stout green and black cicada with white powdery waist and long clear wings
 
 Kikihia:
@@ -275,6 +281,7 @@ Magicicada cassinii:
   size: [23, 28]
   colours: [black, red, orange]
   regions: [eastern-north-america]
+  rarity: 2
   look: black cicada with red eyes, orange wing veins and an all-black belly
 
 Magicicada septendecim:
@@ -303,7 +310,7 @@ Magicicada septendecula:
 
 Megatibicen:
   size: [32, 45]
-  regions: [western-north-america, eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Megatibicen auletes:
   size: [38, 45]
@@ -366,6 +373,7 @@ Megatibicen resonans:
 
 Meimuna opalifera:
   regions: [northern-asia, southern-asia]
+  rarity: 2
   look: slender black cicada with olive green markings, tapering abdomen and clear wings
 
 Mogannia hebes:
@@ -412,6 +420,7 @@ Neotibicen latifasciatus:
 
 Neotibicen linnei:
   regions: [eastern-north-america]
+  rarity: 2
   look: green and black cicada with glossy black abdomen and sharply bowed front wing edge
 
 Neotibicen lyricen:
@@ -546,6 +555,7 @@ Platypleura hilpa:
 
 Platypleura kaempferi:
   regions: [northern-asia, southern-asia]
+  rarity: 2
 
 Popplepsalta notialis:
   regions: [australia]
@@ -562,6 +572,7 @@ Psaltoda harrisii:
 
 Psaltoda moerens:
   regions: [australia]
+  rarity: 2
   look: large black cicada with red eyes and black-veined clear wings
 
 Psaltoda plaga:
@@ -583,6 +594,7 @@ Quesada:
 
 Quesada gigas:
   regions: [eastern-north-america, central-america, south-america]
+  rarity: 2
   look: very large olive and brown cicada with black markings and long clear wings
 
 Tamasa tristigma:
@@ -590,6 +602,7 @@ Tamasa tristigma:
 
 Tanna japonensis:
   regions: [northern-asia]
+  rarity: 2
   look: reddish-brown cicada with green and black thorax markings and dotted clear wings
 
 Thopha:

@@ -12,7 +12,7 @@ Coccidae:
     de: eine Schildlaus
   size: [2, 7]
   colours: [white, brown]
-  regions: [western-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, australia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [woods, orchards, gardens]
   danger: harmless
   behaviour:
@@ -21,6 +21,9 @@ Coccidae:
     es: Las hembras se fijan a una planta para chupar savia y parecen más bultitos que insectos. Las hormigas las visitan por las gotas dulces que sueltan.
     de: Die Weibchen setzen sich an einer Pflanze fest, saugen Saft und sehen eher wie Pocken aus als wie Insekten. Ameisen holen sich ihre süßen Tropfen.
   look: waxy or shiny legless-looking bumps stuck to a stem or leaf
+
+Ceroplastes sinensis:
+  rarity: 2
 
 Coccus hesperidum:
   name:

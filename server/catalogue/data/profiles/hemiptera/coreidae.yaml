@@ -187,7 +187,7 @@ Catorhintha selector:
 
 Centrocoris:
   size: [8, 12]
-  regions: [europe, north-africa-middle-east]
+  regions: [western-north-america, europe, north-africa-middle-east]
 
 Centrocoris spiniger:
   regions: [europe, north-africa-middle-east]
@@ -444,13 +444,14 @@ Leptoglossus zonatus:
 
 Mictis:
   size: [20, 30]
-  regions: [southern-asia, australia]
+  regions: [southern-asia, australia, new-zealand-pacific]
 
 Mictis longicornis:
   regions: [southern-asia]
 
 Mictis profana:
   regions: [australia, new-zealand-pacific]
+  rarity: 2
   look: large brown bug with a pale yellow diagonal cross on its back
 
 Mictis serina:

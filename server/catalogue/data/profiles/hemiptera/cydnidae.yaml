@@ -49,7 +49,7 @@ Pangaeus bilineatus:
 
 Sehirus:
   size: [4, 9]
-  regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Sehirus cinctus:
   size: [4, 7]

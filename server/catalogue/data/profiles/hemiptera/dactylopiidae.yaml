@@ -30,6 +30,7 @@ Dactylopius coccus:
   size: [3, 6]
   colours: [white, grey, red]
   regions: [central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa]
+  rarity: 2
   danger: harmless
   behaviour:
     en: The female spends her life in one spot on a prickly pear, drinking sap. The Aztecs farmed her for red dye. The same colour, carmine, still goes into some foods and lipsticks.
@@ -40,4 +41,5 @@ Dactylopius coccus:
 
 Dactylopius opuntiae:
   regions: [western-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia]
+  rarity: 2
   look: crimson scale insect hidden under clumps of white cottony wax on cactus

@@ -12,7 +12,7 @@ Delphacidae:
     de: eine Spornzikade
   size: [2, 6]
   colours: [brown]
-  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [meadows, marshes]
   danger: harmless
   behaviour:

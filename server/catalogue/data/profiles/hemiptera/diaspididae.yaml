@@ -12,7 +12,7 @@ Diaspididae:
     de: eine Schildlaus
   size: [1, 2]
   colours: [white, brown]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [woods, orchards, gardens]
   danger: harmless
   behaviour:
@@ -28,4 +28,5 @@ Fiorinia externa:
 
 Unaspis euonymi:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  rarity: 2
   look: tiny brown oyster-shaped scale insects mixed with narrow white ones

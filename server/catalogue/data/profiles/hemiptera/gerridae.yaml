@@ -24,7 +24,7 @@ Gerridae:
 
 Aquarius:
   size: [12, 17]
-  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Aquarius najas:
   regions: [europe, north-africa-middle-east]
@@ -55,6 +55,8 @@ Gerris lacustris:
   size: [8, 10]
   colours: [brown, black]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [ponds]
+  rarity: 1
   danger: harmless
   behaviour:
     en: It is often the first insect to find a new garden pond. It rows with its middle legs, steers with the back ones and grabs fallen flies with the front pair. In winter it shelters on land.

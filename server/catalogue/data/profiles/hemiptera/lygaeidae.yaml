@@ -243,7 +243,7 @@ Orsillus depressus:
 
 Spilostethus:
   size: [9, 15]
-  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
 
 Spilostethus furcula:
   regions: [europe, north-africa-middle-east, sub-saharan-africa]

@@ -157,17 +157,19 @@ Smilia fasciata:
 
 Spissistilus festinus:
   regions: [western-north-america, eastern-north-america, central-america]
+  rarity: 2
   look: small green wedge-shaped treehopper with rounded shoulders thinly edged red
 
 Stictocephala:
   size: [6, 10]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Stictocephala basalis:
   regions: [western-north-america, eastern-north-america]
 
 Stictocephala bisonia:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  rarity: 2
   look: bright green humpbacked triangular treehopper with two short sideways horns
 
 Stictocephala diceros:

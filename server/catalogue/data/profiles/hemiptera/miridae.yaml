@@ -91,7 +91,7 @@ Campyloneura virgula:
 
 Capsodes:
   size: [5, 8]
-  regions: [europe, north-africa-middle-east]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Capsodes flavomarginatus:
   regions: [europe]
@@ -114,7 +114,7 @@ Closterocoris amoenus:
 
 Closterotomus:
   size: [6, 8]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, australia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
 
 Closterotomus biclavatus:
   regions: [europe]
@@ -289,6 +289,7 @@ Lopidea major:
 
 Lygocoris pabulinus:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  rarity: 2
   look: slim plain bright green plant bug with long antennae and pale wingtips
 
 Lygus:
@@ -344,6 +345,7 @@ Neurocolpus nubilus:
 
 Notostira elongata:
   regions: [europe, north-africa-middle-east, northern-asia]
+  rarity: 2
   look: very narrow grass bug, pale green or straw, males with a black back
 
 Oncerometopus nigriclavus:
@@ -386,7 +388,7 @@ Pinalitus cervinus:
 
 Plagiognathus:
   size: [3, 5]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Plagiognathus arbustorum:
   regions: [western-north-america, europe, north-africa-middle-east, northern-asia]
@@ -481,6 +483,7 @@ Stenotus binotatus:
 
 Taylorilygus apicalis:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  rarity: 2
   look: small oval pale green plant bug with faint brown markings
 
 Trigonotylus caelestialium:

@@ -31,6 +31,7 @@ Icerya purchasi:
   size: [4, 10]
   colours: [white, orange]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  rarity: 2
   danger: harmless
   behaviour:
     en: It sucks sap from citrus trees and shrubs, sitting on a grooved white bag of eggs. It once nearly ruined California's orange groves. A ladybird brought from Australia saved them.

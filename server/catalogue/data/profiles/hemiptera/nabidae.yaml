@@ -60,6 +60,7 @@ Nabis:
 
 Nabis americoferus:
   regions: [western-north-america, eastern-north-america, central-america]
+  rarity: 2
   look: slender greyish-tan damsel bug with dark midline and thickened front legs
 
 Nabis capsiformis:
@@ -71,6 +72,7 @@ Nabis flavomarginatus:
 
 Nabis kinbergii:
   regions: [australia, new-zealand-pacific]
+  rarity: 2
   look: slender pale grey-tan damsel bug with narrow head and grasping front legs
 
 Nabis limbatus:

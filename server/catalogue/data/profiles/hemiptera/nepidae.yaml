@@ -52,6 +52,7 @@ Ranatra:
 
 Ranatra fusca:
   regions: [western-north-america, eastern-north-america]
+  rarity: 2
   look: long brown stick-like water bug with mantis-like forelegs and a thin tail tube
 
 Ranatra linearis:

@@ -34,6 +34,7 @@ Notonecta glauca:
   size: [13, 16]
   colours: [brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  rarity: 1
   look: boat-shaped backswimmer with pale tan wings, black triangle and oar-like hind legs
 
 Notonecta irrorata:
@@ -42,8 +43,10 @@ Notonecta irrorata:
 
 Notonecta kirbyi:
   regions: [western-north-america]
+  rarity: 2
   look: large backswimmer with black triangle, dark-clouded tan wings and oar-like hind legs
 
 Notonecta maculata:
   regions: [europe, north-africa-middle-east]
+  rarity: 2
   look: backswimmer with mottled orange-brown wings, red eyes and long oar-like hind legs

@@ -38,7 +38,6 @@ Oxycarenus hyalinipennis:
 Oxycarenus lavaterae:
   name:
     fr: Punaise du tilleul
-    es: Chinche de las malvas
     de: Lindenwanze
   size: [4, 6]
   colours: [red, black, white]

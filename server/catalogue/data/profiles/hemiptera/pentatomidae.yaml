@@ -172,6 +172,7 @@ Brochymena arborea:
 
 Brochymena quadripustulata:
   regions: [western-north-america, eastern-north-america, central-america]
+  rarity: 2
   look: flat rough grey bark-like stink bug with toothed shoulders and banded edges
 
 Brontocoris nigrolimbatus:
@@ -265,7 +266,7 @@ Chinavia marginata:
 
 Chlorochroa:
   size: [9, 19]
-  regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Chlorochroa juniperina:
   regions: [europe, north-africa-middle-east, northern-asia]
@@ -412,6 +413,7 @@ Edessa leucogramma:
 
 Edessa meditabunda:
   regions: [central-america, south-america]
+  rarity: 2
 
 Edessa rufomarginata:
   regions: [central-america, south-america]
@@ -548,6 +550,7 @@ Euschistus tristigmus:
 
 Euschistus variolarius:
   regions: [western-north-america, eastern-north-america]
+  rarity: 2
   look: speckled yellowish-brown stink bug with pointed orange-tinged shoulders and dark antenna tips
 
 Euthyrhynchus floridanus:
@@ -642,7 +645,7 @@ Holcogaster fibulata:
 Holcostethus:
   size: [7, 10]
   colours: [brown]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east]
 
 Holcostethus abbreviatus:
   regions: [western-north-america]
@@ -917,6 +920,7 @@ Piezodorus:
 
 Piezodorus guildinii:
   regions: [eastern-north-america, central-america, south-america]
+  rarity: 2
   look: small glossy pale green stink bug with a reddish band across its shoulders
 
 Piezodorus lituratus:
@@ -945,13 +949,14 @@ Pinthaeus sanguinipes:
 Plautia:
   size: [9, 12]
   colours: [green, brown]
-  regions: [northern-asia, southern-asia]
+  regions: [northern-asia, southern-asia, new-zealand-pacific]
 
 Plautia crossota:
   regions: [southern-asia]
 
 Plautia stali:
   regions: [northern-asia, new-zealand-pacific]
+  rarity: 2
   look: glossy bright green stink bug with contrasting brown wings
 
 Podisus:
@@ -961,6 +966,7 @@ Podisus:
 
 Podisus maculiventris:
   regions: [western-north-america, eastern-north-america, central-america]
+  rarity: 2
   look: mottled brown stink bug with sharp shoulder spines and a dark wingtip streak
 
 Podisus placidus:

@@ -12,7 +12,7 @@ Plataspidae:
     de: eine Kugelwanze
   size: [3, 6]
   colours: [black, brown]
-  regions: [eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
+  regions: [eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia]
   habitats: [fields, tropical-forests]
   danger: mild
   dangerNote:

@@ -29,6 +29,7 @@ Diaphorina citri:
   size: [3, 4]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, north-africa-middle-east, sub-saharan-africa, southern-asia, new-zealand-pacific]
+  rarity: 2
   danger: harmless
   behaviour:
     en: It feeds on new orange and lemon shoots with its head down and its tail in the air. Growers fear it because it spreads a disease that kills citrus trees, though not one that people can catch.
@@ -39,6 +40,7 @@ Diaphorina citri:
 
 Psylla alni:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  rarity: 2
   look: green jumping plant louse with long antennae and clear green-veined wings
 
 Psylla buxi:

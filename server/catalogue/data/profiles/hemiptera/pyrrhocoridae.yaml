@@ -57,7 +57,7 @@ Dindymus versicolor:
 
 Dysdercus:
   size: [8, 20]
-  regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
 
 Dysdercus albofasciatus:
   regions: [south-america]

@@ -246,6 +246,7 @@ Phymata pennsylvanica:
 
 Pristhesancus plagipennis:
   regions: [australia]
+  rarity: 2
   look: large downy brown assassin bug with upturned abdomen edges and a curved beak
 
 Pselliopus:
@@ -372,7 +373,7 @@ Rhodnius prolixus:
 
 Rhynocoris:
   size: [10, 18]
-  regions: [western-north-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Rhynocoris annulatus:
   regions: [europe, northern-asia]
@@ -405,6 +406,7 @@ Sinea:
 
 Sinea diadema:
   regions: [western-north-america, eastern-north-america, central-america]
+  rarity: 2
   look: brown assassin bug with spiny head and forelegs and wavy-edged abdomen
 
 Sinea spinipes:
@@ -440,6 +442,7 @@ Triatoma:
   size: [13, 35]
   colours: [black, brown, orange]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  habitats: [scrub, houses, woods]
   danger: dangerous
   dangerNote:
     en: Its droppings can pass on Chagas disease, so never touch or squash it. Wash a bite without scratching and tell an adult, who should call a doctor; get help at once if breathing is hard.
@@ -462,6 +465,7 @@ Triatoma dimidiata:
   colours: [black, yellow, orange]
   regions: [central-america, south-america]
   habitats: [houses, tropical-forests, caves]
+  rarity: 2
   danger: dangerous
   behaviour:
     en: It is the main carrier of Chagas disease in Central America, living in caves and forests as well as houses. The young hide by covering themselves with dust.
@@ -504,6 +508,7 @@ Triatoma protracta:
   colours: [black, brown]
   regions: [western-north-america, central-america]
   habitats: [scrub, deserts]
+  rarity: 3
   danger: dangerous
   behaviour:
     en: This plain black bug shares the stick nests of woodrats in California and nearby deserts. Its bite is painless, but some people are badly allergic to it.

@@ -109,6 +109,7 @@ Leptocoris:
 
 Leptocoris augur:
   regions: [southern-asia]
+  rarity: 2
 
 Leptocoris vicinus:
   regions: [southern-asia]

@@ -199,7 +199,7 @@ Rhyparochromus vulgaris:
 
 Scolopostethus:
   size: [3, 5]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Scolopostethus pictus:
   regions: [europe, north-africa-middle-east]
@@ -207,6 +207,7 @@ Scolopostethus pictus:
 
 Scolopostethus thomsoni:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  rarity: 2
   look: tiny brown, black and cream ground bug with dark-tipped antennae and often short wings
 
 Sphragisticus nebulosus:

@@ -37,6 +37,7 @@ Musgraveia sulciventris:
   size: [20, 25]
   colours: [brown, black]
   regions: [australia]
+  rarity: 2
   danger: caution
   look: large bronze-black shield bug on a citrus shoot
   larvaLook: flat oval green or orange nymph with a central black dot on citrus

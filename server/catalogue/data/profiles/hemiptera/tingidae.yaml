@@ -12,7 +12,7 @@ Tingidae:
     de: eine Netzwanze
   size: [2, 5]
   colours: [white, brown]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [woods, orchards, gardens]
   danger: mild
   dangerNote:
@@ -29,20 +29,23 @@ Tingidae:
 
 Corythucha:
   size: [3, 4]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, northern-asia, australia]
 
 Corythucha arcuata:
   regions: [eastern-north-america, europe, north-africa-middle-east]
+  rarity: 2
   look: tiny flat rectangular lace bug with netted clear wings and a brown front band
 
 Corythucha ciliata:
   regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, northern-asia, australia]
+  rarity: 2
   look: tiny milky white lace bug with netted wings and two small brown spots
 
 Corythucha marmorata:
   name:
     en: Chrysanthemum Lace Bug
   regions: [western-north-america, eastern-north-america, northern-asia]
+  rarity: 2
   look: tiny whitish lace bug with netted wings marbled with brown bands
 
 Derephysia foliacea:
@@ -76,7 +79,7 @@ Stephanitis takeyai:
 
 Tingis:
   size: [3, 4.5]
-  regions: [europe, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Tingis ampliata:
   regions: [europe, northern-asia]

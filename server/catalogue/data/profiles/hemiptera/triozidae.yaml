@@ -12,7 +12,7 @@ Triozidae:
     de: ein Blattfloh
   size: [2, 4]
   colours: []
-  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, australia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [hedges, gardens]
   danger: harmless
   behaviour:
@@ -30,6 +30,7 @@ Bactericera cockerelli:
 
 Lauritrioza alacris:
   regions: [western-north-america, south-america, europe, north-africa-middle-east]
+  rarity: 2
 
 Trioza adventicia:
   regions: [western-north-america, australia, new-zealand-pacific]

@@ -41,6 +41,7 @@ Andrena asteris:
 
 Andrena bicolor:
   regions: [europe, north-africa-middle-east, northern-asia]
+  rarity: 2
   look: small mining bee with ginger thorax, black-haired face and orange hind leg brushes
 
 Andrena carlini:
@@ -164,6 +165,7 @@ Andrena rudbeckiae:
 
 Andrena scotica:
   regions: [europe]
+  rarity: 2
   look: dark chocolate brown mining bee with dull brown thorax fur and unbanded abdomen
 
 Andrena thoracica:

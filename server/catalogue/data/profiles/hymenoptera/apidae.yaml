@@ -42,7 +42,10 @@ Amegilla bombiformis:
   look: plump bee covered in golden-orange fur like a teddy bear, with thin dark bands
 
 Amegilla cingulata:
+  name:
+    en: Blue-banded Bee
   regions: [australia]
+  rarity: 2
   look: stout bee with golden thorax, green eyes and pale blue bands on black abdomen
 
 Amegilla garrula:
@@ -123,6 +126,11 @@ Anthophora villosula:
   look: plump densely furry grey-brown bee with long tongue and faint bands
 
 Apis:
+  name:
+    en: Honey bees
+    fr: Abeilles à miel
+    es: Abejas melíferas
+    de: Honigbienen
   phrase:
     en: a honey bee
     fr: une abeille à miel
@@ -218,8 +226,18 @@ Apis mellifera:
     dark form: slim blackish-brown bee with a fuzzy thorax and narrow grey abdominal bands
 
 Bombus:
+  name:
+    en: Bumblebees
+    fr: Bourdons
+    es: Abejorros
+    de: Hummeln
+  phrase:
+    en: a bumblebee
+    fr: un bourdon
+    es: un abejorro
+    de: eine Hummel
   size: [8, 33]
-  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [meadows, gardens, woods]
   behaviour:
     en: Bumblebees live in small colonies and gather nectar and pollen even in cool weather, warming up by shivering. A few kinds, the cuckoo bumblebees, take over another's nest instead.
@@ -229,6 +247,7 @@ Bombus:
 
 Bombus affinis:
   name:
+    en: Rusty Patched Bumble Bee
     fr: Bourdon à tache rousse
   regions: [eastern-north-america]
   look: yellow bumblebee with black head and tail and a rusty patch on its abdomen
@@ -347,6 +366,9 @@ Bombus cryptarum:
   look: black bumblebee with white tail, two yellow bands and a black notch in its collar
 
 Bombus dahlbomii:
+  name:
+    en: Patagonian Bumblebee
+    es: Abejorro chileno
   regions: [south-america]
   look: huge bumblebee covered in bright ginger-orange fur, with black legs and underside
 
@@ -356,6 +378,7 @@ Bombus distinguendus:
 
 Bombus ephippiatus:
   regions: [central-america]
+  rarity: 2
   look: black bumblebee with yellow sides and a yellow or rusty orange abdominal saddle
 
 Bombus eximius:
@@ -428,6 +451,10 @@ Bombus griseocollis:
     male: bumblebee with very large eyes, yellow face and thorax and a brown abdominal belt
 
 Bombus hortorum:
+  name:
+    en: Garden Bumblebee
+    fr: Bourdon des jardins
+    de: Gartenhummel
   regions: [europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
   look: long-faced black bumblebee with three yellow bands and a white tail
 
@@ -516,7 +543,11 @@ Bombus lapidarius:
     male: black bumblebee with a yellow face, yellow collar and orange-red tail
 
 Bombus lucorum:
+  name:
+    en: White-tailed Bumblebee
+    de: Helle Erdhummel
   regions: [europe, north-africa-middle-east, northern-asia]
+  rarity: 1
   look: black bumblebee with two lemon yellow bands and a pure white tail
 
 Bombus medius:
@@ -583,6 +614,9 @@ Bombus nevadensis:
     male: golden-yellow bumblebee with huge eyes, a yellow face and a rusty tail tip
 
 Bombus occidentalis:
+  name:
+    en: Western Bumble Bee
+    fr: Bourdon de l'Ouest
   regions: [western-north-america]
   look: black bumblebee with yellow shoulders and a white tail
 
@@ -611,6 +645,7 @@ Bombus patagiatus:
 
 Bombus pauloensis:
   regions: [south-america]
+  rarity: 2
 
 Bombus pensylvanicus:
   name:
@@ -900,6 +935,7 @@ Ceratina arizonensis:
 
 Ceratina calcarata:
   regions: [eastern-north-america]
+  rarity: 2
   look: small nearly hairless dark metallic blue-green bee with a blunt barrel-shaped abdomen
 
 Ceratina cucurbitina:
@@ -938,7 +974,7 @@ Epeoloides coecutiens:
 
 Epeolus:
   size: [6, 11]
-  regions: [western-north-america, eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Epeolus bifasciatus:
   regions: [eastern-north-america, central-america]
@@ -1040,6 +1076,8 @@ Melipona:
     de: Sie hat keinen Stachel, kann am Nest aber zwicken und ins Haar krabbeln. Geh einfach weg.
 
 Melipona beecheii:
+  name:
+    es: Xunán kab
   regions: [central-america]
   look: stocky stingless bee with orange-fringed thorax and thin yellow bands on black abdomen
 
@@ -1102,6 +1140,7 @@ Nannotrigona:
 
 Nannotrigona perilampoides:
   regions: [central-america, south-america]
+  rarity: 2
 
 Nannotrigona testaceicornis:
   regions: [south-america]
@@ -1109,7 +1148,7 @@ Nannotrigona testaceicornis:
 
 Nomada:
   size: [7, 14]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Nomada fervida:
   regions: [eastern-north-america]
@@ -1144,6 +1183,7 @@ Peponapis:
 
 Peponapis pruinosa:
   regions: [western-north-america, eastern-north-america, central-america]
+  rarity: 2
   look: stout bee with tawny furry thorax and neat whitish bands on dark abdomen
 
 Plebeia:
@@ -1271,6 +1311,7 @@ Tetragonula:
 
 Tetragonula carbonaria:
   regions: [australia]
+  rarity: 2
   look: tiny black stingless bee with fine whitish hair on its face and sides
 
 Tetragonula valdezi:
@@ -1357,9 +1398,20 @@ Trigona fulviventris:
 
 Trigona spinipes:
   regions: [south-america]
+  rarity: 2
   look: small shiny black stingless bee with smoky wings and orange-brown hind legs
 
 Xylocopa:
+  name:
+    en: Large carpenter bees
+    fr: Xylocopes
+    es: Abejorros carpinteros
+    de: Holzbienen
+  phrase:
+    en: a carpenter bee
+    fr: une abeille charpentière
+    es: un abejorro carpintero
+    de: eine Holzbiene
   size: [12, 35]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   behaviour:
@@ -1370,18 +1422,22 @@ Xylocopa:
 
 Xylocopa aestuans:
   regions: [southern-asia]
+  rarity: 2
   look: large black carpenter bee with bright yellow thorax and dark wings
 
 Xylocopa appendiculata:
   regions: [northern-asia]
+  rarity: 2
   look: large carpenter bee with yellow furry thorax, glossy black abdomen and smoky wings
 
 Xylocopa augusti:
   regions: [south-america]
+  rarity: 2
   look: large black carpenter bee with rusty fringes along its abdomen, males all tawny
 
 Xylocopa caffra:
   regions: [sub-saharan-africa]
+  rarity: 2
   look: black carpenter bee with two yellow or white bands, males all greenish-yellow
 
 Xylocopa californica:
@@ -1420,10 +1476,12 @@ Xylocopa flavorufa:
 
 Xylocopa frontalis:
   regions: [central-america, south-america]
+  rarity: 2
   look: huge black carpenter bee often with red-brown abdominal bands, males golden orange
 
 Xylocopa latipes:
   regions: [southern-asia]
+  rarity: 2
   look: huge shiny black carpenter bee with metallic blue-green and purple wings
 
 Xylocopa micans:
@@ -1454,6 +1512,7 @@ Xylocopa phalothorax:
 
 Xylocopa pubescens:
   regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
+  rarity: 2
   look: large black carpenter bee with yellow furry thorax, males olive yellow all over
 
 Xylocopa ruficornis:
@@ -1486,7 +1545,7 @@ Xylocopa tabaniformis:
   danger: caution
   behaviour:
     en: This smallish carpenter bee is named for its likeness to a horse fly. It flies from early morning until dusk, and often steals nectar from sage flowers.
-    fr: Ce xylocope assez petit doit son nom à sa ressemblance avec un taon. Il vole de l'aube au crépuscule et vole souvent le nectar des sauges.
+    fr: Ce xylocope assez petit doit son nom à sa ressemblance avec un taon. Il vole de l'aube au crépuscule et dérobe souvent le nectar des sauges.
     es: Esta abeja carpintera, más bien pequeña, debe su nombre a su parecido con un tábano. Vuela del alba al anochecer y suele robar néctar de las salvias.
     de: Diese eher kleine Holzbiene ist nach ihrer Ähnlichkeit mit einer Bremse benannt. Sie fliegt von früh bis zur Dämmerung und stiehlt oft Nektar aus Salbeiblüten.
   look: stocky black carpenter bee with pale tufts on the abdomen sides; male with grey-blue eyes

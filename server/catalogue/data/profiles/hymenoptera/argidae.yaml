@@ -12,7 +12,7 @@ Argidae:
     de: eine Bürstenhornblattwespe
   size: [4, 12]
   colours: []
-  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
   habitats: [hedges, gardens]
   danger: mild
   dangerNote:
@@ -34,7 +34,7 @@ Aproceros leucopoda:
 
 Arge:
   size: [6, 12]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Arge berberidis:
   regions: [europe]

@@ -62,6 +62,7 @@ Cotesia congregata:
 
 Cotesia glomerata:
   regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia, new-zealand-pacific]
+  rarity: 2
   look: tiny black wasp with yellow-brown legs, long antennae and clear wings
 
 Dinocampus coccinellae:

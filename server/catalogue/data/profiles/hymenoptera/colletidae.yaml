@@ -64,10 +64,11 @@ Diphaglossa gayi:
 
 Hylaeus:
   size: [4, 9]
-  regions: [western-north-america, eastern-north-america, europe, australia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
 
 Hylaeus communis:
   regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  rarity: 2
   look: tiny slender hairless black bee with small yellow face marks
 
 Hylaeus euxanthus:

@@ -85,7 +85,7 @@ Bicyrtes ventralis:
 
 Cerceris:
   size: [7, 22]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Cerceris bicornuta:
   regions: [western-north-america, eastern-north-america, central-america]
@@ -115,7 +115,7 @@ Crabro latipes:
 
 Ectemnius:
   size: [7, 17]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Ectemnius cephalotes:
   regions: [eastern-north-america, europe, north-africa-middle-east]

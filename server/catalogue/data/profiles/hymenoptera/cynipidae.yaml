@@ -12,7 +12,7 @@ Cynipidae:
     de: eine Gallwespe
   size: [1, 8]
   colours: []
-  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, australia, new-zealand-pacific]
   habitats: [oak-woods, hedges]
   danger: harmless
   dangerNote:
@@ -114,6 +114,7 @@ Amphibolips quercuspomiformis:
 Andricus:
   size: [1, 6]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+  habitats: [oak-woods]
 
 Andricus aciculatus:
   regions: [eastern-north-america]
@@ -310,6 +311,7 @@ Biorhiza pallida:
 Callirhytis:
   size: [1, 5]
   regions: [western-north-america, eastern-north-america]
+  habitats: [oak-woods]
 
 Callirhytis balanacea:
   regions: [eastern-north-america]
@@ -321,7 +323,7 @@ Callirhytis congregata:
   regions: [western-north-america]
 
 Callirhytis flavipes:
-  regions: [western-north-america]
+  regions: [eastern-north-america]
 
 Callirhytis furva:
   regions: [eastern-north-america]
@@ -380,6 +382,9 @@ Callirhytis seminator:
 
 Callirhytis serricornis:
   regions: [western-north-america]
+
+Callirhytis vaccinii:
+  regions: [eastern-north-america]
 
 Cynips:
   size: [2, 5]
@@ -516,7 +521,7 @@ Disholcaspis spongiosa:
 
 Dryocosmus:
   size: [1, 4]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Dryocosmus asymmetricus:
   regions: [western-north-america]
@@ -565,6 +570,7 @@ Liposthenes glechomae:
 Neuroterus:
   size: [1, 3]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+  habitats: [oak-woods]
 
 Neuroterus albipes:
   regions: [europe, north-africa-middle-east]

@@ -36,6 +36,7 @@ Acromyrmex:
 
 Acromyrmex octospinosus:
   regions: [central-america, south-america]
+  rarity: 2
   look: reddish-brown leafcutter ant with spiny back, bumpy abdomen and long legs
 
 Acromyrmex versicolor:
@@ -104,6 +105,11 @@ Aphaenogaster tennesseensis:
   look: deep red ant with long thorax spines and smooth hairless orange abdomen
 
 Atta:
+  name:
+    en: Leafcutter ants
+    fr: Fourmis coupe-feuille
+    es: Hormigas cortadoras de hojas
+    de: Blattschneiderameisen
   phrase:
     en: a leafcutter ant
     fr: une fourmi coupe-feuille
@@ -141,6 +147,7 @@ Atta cephalotes:
 
 Atta laevigata:
   regions: [south-america]
+  rarity: 2
   look: large red-brown leafcutter ant with spiny thorax and huge glossy heart-shaped head
 
 Atta mexicana:
@@ -163,6 +170,7 @@ Atta mexicana:
 
 Atta sexdens:
   regions: [central-america, south-america]
+  rarity: 2
   look: dull reddish-brown leafcutter ant with big heart-shaped head and three pairs of spines
 
 Atta texana:
@@ -206,6 +214,7 @@ Brachymyrmex obscurior:
 
 Brachymyrmex patagonicus:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
+  rarity: 2
   look: minute shiny dark brown ant with short thorax and oversized abdomen
 
 Brachyponera chinensis:
@@ -262,6 +271,11 @@ Brachyponera sennaarensis:
   look: small black-brown ant with a broad head, tall waist scale and reddish legs, on sand
 
 Camponotus:
+  name:
+    en: Carpenter ants
+    fr: Fourmis charpentières
+    es: Hormigas carpinteras
+    de: Rossameisen
   phrase:
     en: a carpenter or sugar ant
     fr: une fourmi charpentière
@@ -289,6 +303,7 @@ Camponotus americanus:
 
 Camponotus atriceps:
   regions: [central-america, south-america]
+  rarity: 2
   look: large bristly amber-brown carpenter ant with dark head and long golden hairs
 
 Camponotus castaneus:
@@ -310,6 +325,7 @@ Camponotus castaneus:
 
 Camponotus chromaiodes:
   regions: [eastern-north-america]
+  rarity: 2
   look: large black carpenter ant with red waist and legs and golden-haired abdomen
 
 Camponotus cinctellus:
@@ -318,6 +334,7 @@ Camponotus cinctellus:
 
 Camponotus compressus:
   regions: [southern-asia]
+  rarity: 2
   look: large matt black ant with massive head and long brownish legs
 
 Camponotus consobrinus:
@@ -326,6 +343,7 @@ Camponotus consobrinus:
   size: [5, 15]
   colours: [orange, black]
   regions: [australia]
+  rarity: 2
   look: large ant with black head, orange thorax and orange band on black abdomen
 
 Camponotus conspicuus:
@@ -388,6 +406,7 @@ Camponotus herculeanus:
   size: [6, 18]
   colours: [black, red]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  rarity: 2
   look: large stout black ant with dull abdomen and dark red legs and waist
 
 Camponotus innexus:
@@ -398,6 +417,7 @@ Camponotus intrepidus:
 
 Camponotus japonicus:
   regions: [northern-asia, southern-asia]
+  rarity: 2
   look: large matt black carpenter ant with fine golden hairs on its abdomen
 
 Camponotus laevissimus:
@@ -418,6 +438,7 @@ Camponotus ligniperda:
 
 Camponotus maculatus:
   regions: [north-africa-middle-east, sub-saharan-africa]
+  rarity: 2
   look: large ant with dark head, yellowish legs and pale spots along its abdomen
 
 Camponotus modoc:
@@ -438,6 +459,7 @@ Camponotus mus:
 
 Camponotus nearcticus:
   regions: [eastern-north-america]
+  rarity: 2
   look: small shiny black carpenter ant, sometimes with a reddish thorax
 
 Camponotus nicobarensis:
@@ -579,6 +601,7 @@ Camponotus vestitus:
 
 Camponotus vicinus:
   regions: [western-north-america, central-america]
+  rarity: 2
   look: large carpenter ant with black head, red thorax and legs and dark abdomen
 
 Camponotus werthi:
@@ -631,6 +654,7 @@ Crematogaster castanea:
 
 Crematogaster cerasi:
   regions: [western-north-america, eastern-north-america]
+  rarity: 2
   look: small dark reddish-brown ant with black heart-shaped abdomen and two thorax spines
 
 Crematogaster laeviuscula:
@@ -742,9 +766,15 @@ Dolichoderus taschenbergi:
 
 Dolichoderus thoracicus:
   regions: [southern-asia]
+  rarity: 2
   look: small blackish ant with humped rough thorax and brownish legs
 
 Dorylus:
+  name:
+    en: Driver ants
+    fr: Fourmis légionnaires d'Afrique et d'Asie
+    es: Hormigas legionarias de África y Asia
+    de: Treiberameisen
   phrase:
     en: a driver ant
     fr: une fourmi légionnaire
@@ -803,6 +833,7 @@ Dorymyrmex bicolor:
 
 Dorymyrmex bureni:
   regions: [eastern-north-america]
+  rarity: 2
   look: small slender yellow-orange ant with long legs and darker abdomen tip
 
 Dorymyrmex flavus:
@@ -810,6 +841,7 @@ Dorymyrmex flavus:
 
 Dorymyrmex insanus:
   regions: [western-north-america, central-america]
+  rarity: 2
   look: small slender dark brown ant with long legs and a cone on its back
 
 Eciton:
@@ -823,10 +855,12 @@ Eciton:
 
 Eciton burchellii:
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
   look: long-legged dark army ant with orange-brown abdomen, soldiers with pale heads and hooked jaws
 
 Eciton hamatum:
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
   look: long-legged orange army ant, soldiers with glossy cream heads and sickle jaws
 
 Ectatomma:
@@ -835,6 +869,7 @@ Ectatomma:
 
 Ectatomma ruidum:
   regions: [central-america, south-america]
+  rarity: 2
   look: stocky dark reddish-black ant with wrinkled body and constricted abdomen
 
 Ectatomma tuberculatum:
@@ -845,6 +880,7 @@ Ectatomma tuberculatum:
 
 Forelius pruinosus:
   regions: [western-north-america, eastern-north-america, central-america]
+  rarity: 2
   look: tiny slender brown to orange ant with a frosty grey sheen
 
 Formica:
@@ -868,6 +904,7 @@ Formica cinerea:
 
 Formica cunicularia:
   regions: [europe, north-africa-middle-east, northern-asia]
+  rarity: 2
   look: dull grey-black ant with reddish-brown patches on cheeks and thorax
 
 Formica exsectoides:
@@ -888,6 +925,7 @@ Formica integroides:
 
 Formica japonica:
   regions: [northern-asia]
+  rarity: 2
   look: long-legged matt grey-black ant with faint silky bands on its abdomen
 
 Formica moki:
@@ -909,6 +947,7 @@ Formica obscuripes:
 
 Formica pallidefulva:
   regions: [eastern-north-america]
+  rarity: 2
   look: slender glossy golden to chestnut brown ant with long legs
 
 Formica pratensis:
@@ -935,6 +974,7 @@ Formica rufa:
 
 Formica rufibarbis:
   regions: [europe, northern-asia]
+  rarity: 2
   look: ant with orange-red thorax and cheeks, dark crown and dull grey abdomen
 
 Formica sanguinea:
@@ -943,6 +983,7 @@ Formica sanguinea:
 
 Formica subsericea:
   regions: [eastern-north-america]
+  rarity: 2
   look: black ant with silvery silky bands across its abdomen and long legs
 
 Formica ulkei:
@@ -991,6 +1032,7 @@ Lasius:
 
 Lasius americanus:
   regions: [western-north-america, eastern-north-america]
+  rarity: 2
   look: small brown ant with finely downy plump abdomen and paler legs
 
 Lasius aphidicola:
@@ -1002,10 +1044,12 @@ Lasius brunneus:
 
 Lasius claviger:
   regions: [eastern-north-america]
+  rarity: 2
   look: small shiny yellow-orange ant with tiny eyes and slightly clubbed antennae
 
 Lasius emarginatus:
   regions: [eastern-north-america, europe, north-africa-middle-east]
+  rarity: 2
   look: small ant with reddish-orange thorax and dark brown head and abdomen
 
 Lasius flavus:
@@ -1014,6 +1058,8 @@ Lasius flavus:
   size: [2, 9]
   colours: [yellow]
   regions: [europe, north-africa-middle-east, northern-asia]
+  habitats: [meadows, gardens]
+  rarity: 1
   look: small soft yellow ant with tiny eyes and a plump abdomen
 
 Lasius fuliginosus:
@@ -1026,6 +1072,7 @@ Lasius interjectus:
 
 Lasius neoniger:
   regions: [western-north-america, eastern-north-america]
+  rarity: 2
   look: small light brown ant with a velvety sheen and short thorax
 
 Lasius niger:
@@ -1035,6 +1082,8 @@ Lasius niger:
   size: [3, 9]
   colours: [black, brown]
   regions: [europe, northern-asia]
+  habitats: [gardens, towns]
+  rarity: 1
   danger: mild
   behaviour:
     en: This ant nests under paving and lawns and farms aphids for their sweet honeydew. On sultry summer days, its winged queens and males all fly at once. One queen lived for almost 29 years.
@@ -1170,6 +1219,7 @@ Messor:
 
 Messor barbarus:
   regions: [europe, north-africa-middle-east]
+  habitats: [dry-grassland, fields]
   look: glossy black harvester ant, large workers with big dark red heads
 
 Messor capensis:
@@ -1212,10 +1262,12 @@ Monomorium ergatogyna:
 
 Monomorium floricola:
   regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  rarity: 2
   look: minute slender ant with dark head and abdomen and pale orange thorax
 
 Monomorium minimum:
   regions: [western-north-america, eastern-north-america]
+  rarity: 2
   look: minute smooth shiny jet black ant with a two-knobbed waist
 
 Monomorium pharaonis:
@@ -1227,6 +1279,7 @@ Monomorium pharaonis:
   colours: [yellow, orange]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [kitchens, houses]
+  rarity: 2
   danger: mild
   behaviour:
     en: This tiny tropical ant lives in heated buildings around the world. It eats sweet and greasy scraps. A nest with several queens can fit between two sheets of paper.
@@ -1236,6 +1289,11 @@ Monomorium pharaonis:
   look: minute amber-yellow ant with a darker tip to the abdomen, trailing indoors
 
 Myrmecia:
+  name:
+    en: Bull ants
+    fr: Fourmis bouledogues
+    es: Hormigas bulldog
+    de: Bulldoggenameisen
   phrase:
     en: a bull ant
     fr: une fourmi bouledogue
@@ -1385,9 +1443,15 @@ Myrmecina graminicola:
   look: tiny stocky wrinkled black ant with short reddish legs and small spines
 
 Myrmica:
+  name:
+    en: Red ants
+    fr: Fourmis rouges
+    es: Hormigas rojas
+    de: Rote Gartenameisen und Verwandte
   size: [4, 7]
   colours: [red, brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  habitats: [meadows, gardens, woods]
   dangerNote:
     en: This red ant has a sting that burns like a nettle. Wash the spot, tell an adult, and get help at once if breathing is hard.
     fr: La piqûre de cette fourmi rouge brûle comme une ortie. Lave la peau, préviens un adulte et appelle vite les secours si tu respires mal.
@@ -1401,6 +1465,7 @@ Myrmica rubra:
   size: [4, 6]
   colours: [red, brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  rarity: 1
   danger: caution
   behaviour:
     en: These reddish ants nest in damp lawns and under stones. They catch small creatures and collect honeydew. Some blue butterflies trick them into raising their caterpillars.
@@ -1413,6 +1478,7 @@ Myrmica ruginodis:
   name:
     en: null
   regions: [europe, northern-asia]
+  rarity: 2
   look: reddish-brown ant with wrinkled thorax, two waist knobs and long spines
 
 Myrmicaria:
@@ -1464,9 +1530,11 @@ Notoncus spinisquamis:
 
 Nylanderia flavipes:
   regions: [eastern-north-america, northern-asia]
+  rarity: 2
 
 Ochetellus glaber:
   regions: [eastern-north-america, northern-asia, southern-asia, australia, new-zealand-pacific]
+  rarity: 2
   look: tiny compact glossy black ant with a faint iridescent sheen
 
 Odontomachus:
@@ -1490,6 +1558,7 @@ Odontomachus ruginodis:
 
 Odontoponera denticulata:
   regions: [southern-asia]
+  rarity: 2
 
 Oecophylla:
   size: [6, 18]
@@ -1502,9 +1571,12 @@ Oecophylla:
     de: Sie hat keinen Stachel, stürmt aber aus ihren Blattnestern, beißt kräftig und spritzt Säure. Geh weg, streif sie ab und wasch deine Haut.
 
 Oecophylla longinoda:
+  name:
+    en: African Weaver Ant
   size: [6, 11]
   colours: [orange, brown]
   regions: [sub-saharan-africa]
+  rarity: 2
   look: slender long-legged orange weaver ant with black eyes and long antennae
 
 Oecophylla smaragdina:
@@ -1602,6 +1674,7 @@ Pheidole:
 
 Pheidole megacephala:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  rarity: 1
   look: tiny brown ant with glossy darker abdomen, soldiers with huge heart-shaped heads
 
 Pheidole obscurithorax:
@@ -1646,6 +1719,7 @@ Pogonomyrmex:
 Pogonomyrmex badius:
   regions: [eastern-north-america]
   habitats: [sandy-ground, conifer-woods]
+  rarity: 2
   behaviour:
     en: It is the only harvester ant of its kind east of the Mississippi. It stores seeds deep in the sand and decorates its mound with bits of charcoal.
     fr: C'est la seule moissonneuse de son genre à l'est du Mississippi. Elle stocke des graines au fond du sable et décore son dôme de morceaux de charbon.
@@ -1754,6 +1828,7 @@ Polyrhachis demangei:
 
 Polyrhachis dives:
   regions: [southern-asia, australia]
+  rarity: 2
   look: black ant with silky golden sheen and sharp spines on thorax and waist
 
 Polyrhachis femorata:
@@ -1812,6 +1887,7 @@ Prenolepis imparis:
 
 Pristomyrmex punctatus:
   regions: [northern-asia, southern-asia]
+  rarity: 2
 
 Pseudomyrmex:
   size: [3, 10]
@@ -1867,6 +1943,7 @@ Rhytidoponera croesus:
 
 Rhytidoponera metallica:
   regions: [australia, new-zealand-pacific]
+  rarity: 2
   look: pitted ant with metallic green and purple sheen and constricted abdomen
 
 Rhytidoponera tasmaniensis:
@@ -1876,6 +1953,11 @@ Rhytidoponera victoriae:
   regions: [australia]
 
 Solenopsis:
+  name:
+    en: Fire ants and thief ants
+    fr: Fourmis de feu et fourmis voleuses
+    es: Hormigas de fuego y hormigas ladronas
+    de: Feuer- und Diebsameisen
   phrase:
     en: a fire ant
     fr: une fourmi de feu
@@ -1954,6 +2036,7 @@ Solenopsis molesta:
   size: [1.5, 5]
   colours: [yellow]
   regions: [western-north-america, eastern-north-america, central-america]
+  rarity: 2
   danger: mild
   dangerNote:
     en: Its sting is too small to hurt much, but it gets into food. Leave it alone, as young fire ant colonies look similar.
@@ -1986,6 +2069,7 @@ Solenopsis richteri:
   colours: [black, brown]
   regions: [eastern-north-america, south-america]
   habitats: [pastures, fields]
+  rarity: 2
   behaviour:
     en: It came by ship from South America to Alabama about a century ago. The red fire ant, which arrived later, pushed it north into a small area.
     fr: Elle est arrivée d'Amérique du Sud en Alabama par bateau il y a environ un siècle. La fourmi de feu rouge, venue plus tard, l'a repoussée dans une petite zone au nord.
@@ -2034,6 +2118,7 @@ Tapinoma melanocephalum:
   size: [1.3, 2]
   colours: [black, white]
   regions: [eastern-north-america, central-america, south-america, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  rarity: 1
   danger: mild
   behaviour:
     en: Its legs and abdomen are so pale that only the dark head seems to move. It nests in flowerpots and cracks in warm places. Sweet spills bring it running.
@@ -2085,6 +2170,7 @@ Temnothorax:
 
 Temnothorax curvispinosus:
   regions: [eastern-north-america]
+  rarity: 2
   look: tiny yellow ant with curved spines and two dark abdominal spots
 
 Temnothorax longispinosus:
@@ -2097,6 +2183,7 @@ Tetramorium:
 
 Tetramorium bicarinatum:
   regions: [western-north-america, eastern-north-america, central-america, south-america, northern-asia, southern-asia, australia, new-zealand-pacific]
+  rarity: 2
   look: small wrinkled orange ant with short spines and glossy dark brown abdomen
 
 Tetramorium immigrans:
@@ -2133,6 +2220,7 @@ Tetramorium sericeiventre:
 
 Tetramorium tsushimae:
   regions: [eastern-north-america, northern-asia]
+  rarity: 2
   look: small dark brown ant with finely grooved square head and two waist knobs
 
 Tetraponera:
@@ -2143,7 +2231,7 @@ Tetraponera:
     de: eine Baumameise
   size: [10, 13]
   colours: [black, orange]
-  regions: [southern-asia]
+  regions: [sub-saharan-africa, southern-asia]
   danger: dangerous
   dangerNote:
     en: This tree ant has a very painful sting that can cause a serious allergy. If stung, tell an adult, and get help at once if breathing is hard.
@@ -2156,6 +2244,7 @@ Tetraponera rufonigra:
     en: Bicoloured Arboreal Ant
   regions: [sub-saharan-africa, southern-asia]
   habitats: [tropical-forests, gardens]
+  rarity: 2
   behaviour:
     en: This long orange and black ant nests in holes in dead branches and hunts on tree trunks in southern Asia. Some jumping spiders copy its look to stay safe.
     fr: Cette longue fourmi orange et noire niche dans les branches mortes et chasse sur les troncs en Asie du Sud. Certaines araignées l'imitent pour se protéger.

@@ -36,6 +36,7 @@ Agapostemon melliventris:
 
 Agapostemon sericeus:
   regions: [eastern-north-america]
+  rarity: 2
   look: bright metallic green bee, males with a black and yellow striped abdomen
 
 Agapostemon splendens:
@@ -56,6 +57,7 @@ Agapostemon splendens:
 
 Agapostemon texanus:
   regions: [western-north-america, eastern-north-america, central-america]
+  rarity: 2
   look: brilliant metallic green to blue-green bee, males with yellow-banded abdomen and yellow legs
 
 Agapostemon virescens:
@@ -95,6 +97,7 @@ Augochlorella:
 
 Augochlorella aurata:
   regions: [western-north-america, eastern-north-america]
+  rarity: 2
   look: small sweat bee, metallic golden-green all over, with brownish legs
 
 Augochlorella pomoniella:
@@ -127,6 +130,7 @@ Halictus:
 
 Halictus confusus:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  rarity: 2
   look: small dull metallic bronze-green sweat bee with pale abdominal hair bands
 
 Halictus farinosus:
@@ -242,6 +246,7 @@ Lasioglossum fuscipenne:
 
 Lasioglossum imitatum:
   regions: [eastern-north-america]
+  rarity: 2
   look: minute dull metallic green sweat bee with dark brown abdomen
 
 Lasioglossum lanarium:

@@ -79,7 +79,7 @@ Gnamptopelta obsidianator:
 
 Ichneumon:
   size: [10, 20]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, australia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
 
 Ichneumon centrator:
   regions: [eastern-north-america]
@@ -114,7 +114,7 @@ Megarhyssa:
     es: un icneumónido gigante
     de: eine Riesenschlupfwespe
   size: [20, 50]
-  regions: [western-north-america, eastern-north-america, australia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, central-america, australia, new-zealand-pacific]
   danger: mild
   dangerNote:
     en: The very long tail is a drill for wood, not a sting. At most it pricks if she is held, so just watch.
@@ -184,7 +184,7 @@ Opheltes glaucopterus:
 
 Pimpla:
   size: [9, 22]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Pimpla pedalis:
   regions: [western-north-america, eastern-north-america]

@@ -29,7 +29,7 @@ Megachilidae:
 
 Anthidiellum:
   size: [6, 8]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Anthidiellum notatum:
   regions: [western-north-america, eastern-north-america, central-america]
@@ -91,7 +91,7 @@ Anthidium septemspinosum:
 
 Chelostoma:
   size: [7, 11]
-  regions: [eastern-north-america, europe]
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Chelostoma florisomne:
   regions: [europe]
@@ -142,6 +142,7 @@ Megachile campanulae:
 
 Megachile centuncularis:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  rarity: 2
   look: dark brown leafcutter bee with bright orange brush beneath its abdomen
 
 Megachile ericetorum:
@@ -179,6 +180,7 @@ Megachile melanophaea:
 
 Megachile mendica:
   regions: [western-north-america, eastern-north-america]
+  rarity: 2
   look: black leafcutter bee with thin white bands and a yellow brush under its tapered abdomen
 
 Megachile montivaga:
@@ -295,6 +297,7 @@ Osmia bucephala:
 
 Osmia caerulescens:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  rarity: 2
   look: small steely blue mason bee with thin white hair bands, males bronze-green and ginger
 
 Osmia chalybea:
@@ -303,6 +306,7 @@ Osmia chalybea:
 
 Osmia cornifrons:
   regions: [eastern-north-america, northern-asia]
+  rarity: 2
   look: stocky bronze-black mason bee with shaggy tan fur and a faintly banded abdomen
 
 Osmia cornuta:
@@ -325,6 +329,7 @@ Osmia cornuta:
 
 Osmia lignaria:
   regions: [western-north-america, eastern-north-america]
+  rarity: 2
   look: stocky metallic blue-black mason bee with greyish fur, males with a white moustache
 
 Osmia ribifloris:
@@ -361,7 +366,7 @@ Rhodanthidium sticticum:
 
 Stelis:
   size: [7, 11]
-  regions: [eastern-north-america, europe]
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Stelis louisae:
   regions: [eastern-north-america]

@@ -12,7 +12,7 @@ Pamphiliidae:
     de: eine Gespinstblattwespe
   size: [9, 14]
   colours: []
-  regions: [eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   habitats: [woods, hedges]
   danger: harmless
   behaviour:

@@ -44,7 +44,7 @@ Ceropales maculata:
 
 Cryptocheilus:
   size: [15, 35]
-  regions: [europe, australia]
+  regions: [europe, north-africa-middle-east, australia]
 
 Cryptocheilus alternatus:
   regions: [europe, north-africa-middle-east]

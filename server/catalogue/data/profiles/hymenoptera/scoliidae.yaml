@@ -35,7 +35,7 @@ Campsomeriella thoracica:
 
 Colpa:
   size: [12, 25]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east]
 
 Colpa octomaculata:
   regions: [western-north-america, eastern-north-america, central-america]

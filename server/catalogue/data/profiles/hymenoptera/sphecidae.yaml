@@ -191,6 +191,7 @@ Sceliphron curvatum:
   name:
     fr: Pélopée courbée
   regions: [south-america, europe, northern-asia, southern-asia]
+  rarity: 2
   look: dark mud dauber wasp with a thread waist, yellow and rusty bands and brownish legs
 
 Sceliphron deforme:
@@ -211,6 +212,7 @@ Sceliphron javanum:
 
 Sceliphron laetum:
   regions: [australia]
+  rarity: 2
   look: black and bright yellow mud dauber wasp with a long yellow waist and banded abdomen
 
 Sceliphron madraspatanum:

@@ -122,7 +122,7 @@ Hemichroa crocea:
 
 Macrophya:
   size: [7, 13]
-  regions: [eastern-north-america, europe]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Macrophya annulata:
   regions: [europe, northern-asia]

@@ -68,6 +68,7 @@ Agelaia centralis:
 Agelaia pallipes:
   regions: [central-america, south-america]
   habitats: [tropical-forests]
+  rarity: 2
   behaviour:
     en: It hides its bare combs in holes in the ground or in trees. The workers quickly find any meat or fish left in the open.
     fr: Elle cache ses rayons nus dans des trous du sol ou des arbres. Les ouvrières trouvent vite la viande ou le poisson laissés dehors.
@@ -175,6 +176,7 @@ Brachygastra azteca:
 
 Brachygastra lecheguana:
   regions: [south-america]
+  rarity: 2
   look: small stubby black wasp with yellow rings on its short blunt abdomen
 
 Brachygastra mellifica:
@@ -224,6 +226,7 @@ Delta lepeleterii:
 
 Delta pyriforme:
   regions: [southern-asia, new-zealand-pacific]
+  rarity: 2
   look: large red-brown potter wasp with a long waist, yellow collar and yellow rear abdomen
 
 Delta unguiculatum:
@@ -238,10 +241,12 @@ Dolichovespula:
     de: eine Langkopfwespe
   size: [11, 22]
   colours: [black, yellow]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   danger: caution
 
 Dolichovespula arctica:
+  name:
+    en: Parasitic Yellowjacket
   size: [14, 18]
   colours: [black, white]
   regions: [western-north-america, eastern-north-america]
@@ -315,7 +320,7 @@ Dolichovespula sylvestris:
 
 Eumenes:
   size: [10, 20]
-  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Eumenes bollii:
   regions: [western-north-america, central-america]
@@ -529,6 +534,11 @@ Phimenes flavopictus:
   look: large black potter wasp with many yellow spots and stripes and a very long waist
 
 Polistes:
+  name:
+    en: Paper wasps
+    fr: Polistes
+    es: Avispas papeleras
+    de: Feldwespen
   phrase:
     en: a paper wasp
     fr: une guêpe poliste
@@ -644,6 +654,7 @@ Polistes carnifex:
 
 Polistes carolina:
   regions: [eastern-north-america]
+  rarity: 2
   look: rusty red paper wasp with dark purplish-black wings and a slender waist
 
 Polistes cavapyta:
@@ -799,6 +810,7 @@ Polistes japonicus:
 
 Polistes jokahamae:
   regions: [northern-asia, southern-asia, new-zealand-pacific]
+  rarity: 2
   look: large paper wasp with wavy ochre-yellow and black bands and a black waist
 
 Polistes lanio:
@@ -839,10 +851,12 @@ Polistes mongolicus:
 
 Polistes nimpha:
   regions: [europe, north-africa-middle-east, northern-asia]
+  rarity: 2
   look: slender black and yellow paper wasp with orange antennae darkened on top
 
 Polistes olivaceus:
   regions: [sub-saharan-africa, southern-asia, new-zealand-pacific]
+  rarity: 2
   look: mustard-yellow paper wasp with fine wavy brown lines and amber wings
 
 Polistes pacificus:
@@ -862,14 +876,17 @@ Polistes sagittarius:
 
 Polistes stigma:
   regions: [southern-asia, australia]
+  rarity: 2
   look: small red-brown paper wasp with yellow bands and a dark spot near each wingtip
 
 Polistes versicolor:
   regions: [central-america, south-america]
+  rarity: 2
   look: red-brown and black paper wasp with pairs of yellow spots on its abdomen
 
 Polistes wattii:
   regions: [north-africa-middle-east, northern-asia, southern-asia]
+  rarity: 2
 
 Polistes weyrauchorum:
   regions: [south-america]
@@ -934,6 +951,7 @@ Polybia occidentalis:
 Polybia paulista:
   regions: [south-america]
   habitats: [scrub, tropical-forests]
+  rarity: 2
   behaviour:
     en: It often nests under the eaves of houses in south-eastern Brazil. Scientists study a substance in its venom that attacks cancer cells in the laboratory.
     fr: Elle niche souvent sous les toits dans le sud-est du Brésil. Des chercheurs étudient une substance de son venin qui attaque des cellules cancéreuses en laboratoire.
@@ -964,6 +982,7 @@ Polybia scutellaris:
     es: Camoatí
   regions: [south-america]
   habitats: [scrub, tropical-forests]
+  rarity: 2
   behaviour:
     en: Its big, tough nest is covered in blunt spikes and may be used for years. Inside, the wasps store honey.
     fr: Son gros nid solide est hérissé de pointes et peut servir pendant des années. À l'intérieur, les guêpes stockent du miel.
@@ -1004,7 +1023,7 @@ Rhynchium oculatum:
 
 Ropalidia:
   size: [6, 14]
-  regions: [southern-asia, australia, new-zealand-pacific]
+  regions: [sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
 
 Ropalidia distigma:
   regions: [sub-saharan-africa]
@@ -1014,6 +1033,7 @@ Ropalidia hongkongensis:
 
 Ropalidia marginata:
   regions: [southern-asia]
+  rarity: 2
   look: slim red-brown paper wasp with a stalked waist and one yellow abdominal band
 
 Ropalidia romandi:
@@ -1038,6 +1058,7 @@ Synoeca:
   size: [18, 25]
   colours: [blue, black]
   regions: [central-america, south-america]
+  habitats: [tropical-forests]
   danger: dangerous
   dangerNote:
     en: It drums on its nest as a warning, then attacks in numbers with extremely painful stings, so move well away. If stung, tell an adult, and get help at once if breathing is hard.
@@ -1079,6 +1100,11 @@ Synoeca surinama:
   look: shiny steel-blue wasp with blackish wings, a thin waist and pointed abdomen
 
 Vespa:
+  name:
+    en: Hornets
+    fr: Frelons
+    es: Avispones
+    de: Hornissen
   phrase:
     en: a hornet
     fr: un frelon
@@ -1086,7 +1112,8 @@ Vespa:
     de: eine Hornisse
   size: [17, 50]
   colours: []
-  regions: [eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
+  regions: [eastern-north-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [woods, gardens]
   danger: dangerous
   dangerNote:
     en: Hornet stings are very painful, and several can need a doctor, so keep far from the nest. If stung, tell an adult, and get help at once if breathing is hard.
@@ -1123,6 +1150,7 @@ Vespa analis:
   size: [22, 32]
   regions: [northern-asia, southern-asia]
   habitats: [woods, gardens]
+  rarity: 2
   behaviour:
     en: The queen starts her nest in a bush, shaped like an upside-down flask with a long neck. The first workers remove the neck and make it a ball.
     fr: La reine commence son nid dans un buisson, en forme de carafe renversée à long col. Les premières ouvrières retirent le col et en font une boule.
@@ -1152,6 +1180,7 @@ Vespa bicolor:
   colours: [yellow, black]
   regions: [europe, northern-asia, southern-asia]
   habitats: [woods, gardens]
+  rarity: 2
   behaviour:
     en: This bright yellow hornet hunts honey bees. An orchid on the island of Hainan smells like a frightened bee, and so tricks it into carrying pollen.
     fr: Ce frelon jaune vif chasse les abeilles. Une orchidée de l'île de Hainan imite l'odeur d'une abeille affolée et lui fait ainsi porter son pollen.
@@ -1233,7 +1262,7 @@ Vespa orientalis:
 
 Vespa simillima:
   name:
-    en: Japanese Yellow Hornet
+    en: Yellow Hornet
   size: [17, 28]
   colours: [yellow, brown]
   regions: [northern-asia]
@@ -1295,6 +1324,11 @@ Vespa velutina:
   look: dark hornet with velvety black thorax, orange face, one broad orange abdominal band and yellow-tipped legs
 
 Vespula:
+  name:
+    en: Yellowjackets
+    fr: Guêpes à tête courte
+    es: Avispas chaqueta amarilla
+    de: Kurzkopfwespen
   phrase:
     en: a yellowjacket wasp
     fr: une guêpe
@@ -1302,7 +1336,7 @@ Vespula:
     de: eine Wespe
   size: [10, 20]
   colours: [yellow, black]
-  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, australia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: caution
   dangerNote:
     en: It can sting again and again, and attacks in numbers near its hidden nest; check sweet drinks before you sip. If stung, tell an adult, and get help at once for a sting in the mouth or if breathing is hard.
@@ -1332,16 +1366,20 @@ Vespula atropilosa:
   look: bright yellow yellowjacket wasp with black points and dots along its abdomen
 
 Vespula consobrina:
+  name:
+    en: Blackjacket
   colours: [black, white]
   regions: [western-north-america, eastern-north-america]
   look: black yellowjacket wasp with narrow ivory-white bands on its abdomen
 
 Vespula flaviceps:
   regions: [northern-asia, southern-asia]
+  rarity: 2
   look: small black wasp with thin creamy white bands and pale face markings
 
 Vespula flavopilosa:
   regions: [eastern-north-america]
+  rarity: 2
   look: yellow and black banded yellowjacket wasp with fuzzy yellowish hair on its sides
 
 Vespula germanica:

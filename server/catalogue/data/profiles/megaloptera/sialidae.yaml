@@ -30,4 +30,5 @@ Sialis lutaria:
   size: [10, 20]
   colours: [black, brown]
   regions: [europe, northern-asia]
+  rarity: 2
   look: black-bodied alderfly with smoky brown heavily veined wings held like a roof

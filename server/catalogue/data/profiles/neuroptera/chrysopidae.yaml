@@ -77,6 +77,7 @@ Chrysopa oculata:
 Chrysopa perla:
   name:
     en: Pearly Green Lacewing
+    de: Perlauge
   size: [10, 13]
   colours: [green, black]
   regions: [europe, northern-asia]
@@ -91,7 +92,7 @@ Chrysopa walkeri:
 
 Chrysoperla:
   size: [8, 13]
-  regions: [western-north-america, eastern-north-america, central-america]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
 
 Chrysoperla carnea:
   name:
@@ -116,6 +117,7 @@ Chrysoperla comanche:
 
 Chrysoperla rufilabris:
   regions: [eastern-north-america, central-america]
+  rarity: 2
   look: slim green lacewing with a pale yellow back stripe and red cheeks
 
 Dictyochrysa peterseni:
@@ -147,6 +149,7 @@ Mallada basalis:
 
 Mallada signatus:
   regions: [australia]
+  rarity: 2
   look: green lacewing with a pale back stripe, metallic eyes and clear wings
 
 Nothochrysa californica:

@@ -38,7 +38,7 @@ Hemerobius stigma:
 
 Micromus:
   size: [4, 10]
-  regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia, australia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, australia, new-zealand-pacific]
 
 Micromus angulatus:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
@@ -46,6 +46,7 @@ Micromus angulatus:
 
 Micromus posticus:
   regions: [eastern-north-america]
+  rarity: 2
   look: small pale brown lacewing with mottled wings and stepped dark cross veins
 
 Micromus subanticus:

@@ -35,6 +35,7 @@ Pediculus humanus:
   size: [2, 4]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  rarity: 2
   danger: caution
   behaviour:
     en: It walks from head to head when hair touches, sips blood and glues its eggs, called nits, to hairs. Having lice does not mean that you are dirty.

@@ -35,5 +35,6 @@ Pthirus pubis:
   size: [1, 2]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  rarity: 2
   danger: caution
   look: tiny flat broad tan louse with thick crab-like clawed legs

@@ -12,7 +12,7 @@ Stenopsocidae:
     de: eine Staublaus
   size: [3, 5]
   colours: [yellow, brown]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   habitats: [woods, hedges]
   danger: harmless
   behaviour:

@@ -23,4 +23,5 @@ Trogiidae:
   look: minute speckled wingless booklouse with long antennae
 
 Cerobasis guestfalica:
+  rarity: 2
   look: minute wingless pale barklouse speckled grey-brown, with bulging eyes

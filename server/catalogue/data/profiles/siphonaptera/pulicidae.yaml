@@ -53,6 +53,8 @@ Ctenocephalides felis:
   size: [1, 3]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  habitats: [on-animals, houses]
+  rarity: 1
   danger: caution
   behaviour:
     en: Most fleas on dogs, as well as cats, are this kind. Its eggs roll off into carpets and baskets, where the young grow up.
@@ -69,6 +71,7 @@ Pulex irritans:
   size: [2, 4]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  rarity: 2
   danger: caution
   behaviour:
     en: It drinks the blood of pigs, foxes and people, but is now rare in homes. It was once the star of flea circuses.
@@ -91,6 +94,7 @@ Xenopsylla cheopis:
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [on-animals, houses]
+  rarity: 2
   danger: dangerous
   dangerNote:
     en: In some regions its bite can pass on plague or typhus. Wash the bite and tell an adult, and get help if a fever follows.

@@ -12,7 +12,7 @@ Limnephilidae:
     de: eine Köcherfliege
   size: [8, 30]
   colours: [brown]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
   habitats: [ponds, streams]
   danger: harmless
   behaviour:
@@ -24,6 +24,7 @@ Limnephilidae:
 
 Anabolia nervosa:
   regions: [europe]
+  rarity: 2
 
 Glyphopsyche irrorata:
   regions: [western-north-america, eastern-north-america]
@@ -39,7 +40,7 @@ Hydatophylax argus:
 
 Limnephilus:
   size: [8, 20]
-  regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Limnephilus affinis:
   regions: [europe, north-africa-middle-east]

@@ -81,6 +81,7 @@ Thermobia domestica:
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [houses]
+  rarity: 2
   danger: harmless
   behaviour:
     en: It loves heat and lives beside ovens and boilers, eating flour and crumbs. It never needs to drink, because it takes water from the air.
