@@ -339,14 +339,14 @@ Tribolium confusum:
 Uloma:
   size: [7, 12]
   colours: [brown]
-  regions: [europe, australia]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Uloma culinaris:
   regions: [europe]
   look: oblong glossy chestnut darkling beetle with grooved wing cases and short antennae
 
 Uloma tenebrionoides:
-  regions: [australia]
+  regions: [new-zealand-pacific]
 
 Upis ceramboides:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]

@@ -214,7 +214,7 @@ Villa lateralis:
 Xenox tigrinus:
   size: [12, 19]
   colours: [black, white]
-  regions: [western-north-america, eastern-north-america, central-america]
+  regions: [eastern-north-america]
   habitats: [gardens, towns]
   danger: harmless
   behaviour:

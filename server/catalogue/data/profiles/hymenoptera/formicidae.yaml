@@ -772,8 +772,8 @@ Dolichoderus thoracicus:
 Dorylus:
   name:
     en: Driver ants
-    fr: Fourmis légionnaires d'Afrique et d'Asie
-    es: Hormigas legionarias de África y Asia
+    fr: Fourmis magnans
+    es: Hormigas safari
     de: Treiberameisen
   phrase:
     en: a driver ant
@@ -1447,7 +1447,7 @@ Myrmica:
     en: Red ants
     fr: Fourmis rouges
     es: Hormigas rojas
-    de: Rote Gartenameisen und Verwandte
+    de: Rote Knotenameisen
   size: [4, 7]
   colours: [red, brown]
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
