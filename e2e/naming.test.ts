@@ -47,6 +47,7 @@ const savedNames = async (phone: Phone) =>
 
 test('a guess is put right by a mark, and the choice outlives Back and a restart', async () => {
   const phone = await wrongGuess();
+  await phone.tap('result.compare');
   await phone.page.getByRole('radio', {name: MARK}).click();
   await phone.sees('Your choice');
   await phone.tap('actions.back');
@@ -88,13 +89,14 @@ test('a guess is marked once it is saved, and is put right there', async () => {
   await phone.save();
   const points = await phone.figure('stats.points');
   await phone.tap('tabs.Collection', 'tab');
-  await phone.text('Unconfirmed guess').click();
+  await phone.text('Unconfirmed').click();
+  await phone.sees('Unconfirmed guess');
   await phone.tap('naming.change');
   await chooseBySearch(phone, 'marmalade', RIGHT);
   await phone.sees(RIGHT);
   await phone.tap('actions.back');
   await phone.sees('1 species');
-  expect(await phone.text('Unconfirmed guess').count()).toBe(0);
+  expect(await phone.text('Unconfirmed').count()).toBe(0);
   expect(await savedNames(phone)).toEqual([RIGHT]);
   await phone.tap('tabs.Home', 'tab');
   expect(await phone.figure('stats.points')).toBe(points);

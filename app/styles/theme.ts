@@ -73,7 +73,7 @@ export const OVERLAY = {
   ink: '#FFFFFF',
   warning: '#FFC247',
   /** Keeps a light outline visible on a light photo. */
-  halo: '0 0 0 1.5px rgba(0, 0, 0, 0.6)',
+  halo: '0 0 0 2px rgba(0, 0, 0, 0.65), inset 0 0 0 2px rgba(0, 0, 0, 0.65)',
 };
 
 export const SWATCHES: Record<Colour, string> = {

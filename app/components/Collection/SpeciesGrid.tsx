@@ -19,7 +19,6 @@ import {pageStyles} from '../../ui/Page';
 import {Tappable} from '../../ui/Tappable';
 import {Thumbnail} from '../../ui/Thumbnail';
 import {Type} from '../../ui/Type';
-import {StandingLabel} from '../Profile/Name';
 import {FavouriteStar} from '../Species/FavouriteStar';
 import {DangerDot} from '../Warning/DangerChip';
 
@@ -62,7 +61,15 @@ const Tile = memo(
               {species.scientificName}
             </Type>
           )}
-          <StandingLabel standing={standing} />
+          {standing !== 'sure' && (
+            <Type variant="caption" tone="secondary">
+              {t(
+                standing === 'guess'
+                  ? 'collection.guess'
+                  : 'naming.standing.chosen',
+              )}
+            </Type>
+          )}
         </Tappable>
         <FavouriteStar species={species} overPhoto style={styles.star} />
       </View>

@@ -6,7 +6,7 @@ import {OVERLAY} from '../../styles/theme';
 import {styleAt} from '../../ui/FramedPhoto';
 import {DangerDot} from '../Warning/DangerChip';
 
-/** A white frame for the named insect, and a dashed one for its neighbours. */
+/** A white frame for the named insect, and a yellow one for its neighbours. */
 export function SubjectMarks({marks}: {marks: Mark[]}): ReactElement {
   return (
     <>
@@ -34,6 +34,7 @@ const styles = StyleSheet.create({
     boxShadow: OVERLAY.halo,
     pointerEvents: 'none',
   },
-  neighbour: {borderStyle: 'dashed', borderColor: OVERLAY.warning},
-  dot: {margin: 2},
+  neighbour: {borderWidth: 4, borderColor: OVERLAY.warning},
+  // On the corner, so that it hides nothing of a small animal.
+  dot: {margin: -13},
 });

@@ -1,4 +1,4 @@
-import {memo, type ReactElement, useEffect, useRef} from 'react';
+import {memo, type ReactElement, useCallback, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type ScrollView, StyleSheet} from 'react-native';
 import {type InsectReply, UNCERTAIN_BELOW} from '../../../contract';
@@ -7,7 +7,9 @@ import {placeOf} from '../../rules/waiting';
 import {PlaceMap} from '../../services/device/PlaceMap';
 import {useStoreValue} from '../../store/hooks';
 import {selectUser} from '../../store/selectors';
+import {GUTTER} from '../../styles/theme';
 import {usePalette} from '../../styles/usePalette';
+import {Stack} from '../../ui/layout';
 import {Notice} from '../../ui/Notice';
 import {PageScroll} from '../../ui/Page';
 import {ProfileFacts} from '../Profile/ProfileFacts';
@@ -44,10 +46,21 @@ export const Answer = memo(({photo, reply}: Props): ReactElement => {
     photo.region,
   ]);
 
+  const verdictHeight = useRef(0);
+  const showCandidates = useCallback(
+    () => scroll.current?.scrollTo({y: verdictHeight.current + GUTTER}),
+    [],
+  );
+
   const candidates = <Candidates photo={photo} reply={reply} />;
   return (
     <PageScroll ref={scroll}>
-      <Verdict photo={photo} reply={reply} />
+      <Stack
+        onLayout={({nativeEvent}) => {
+          verdictHeight.current = nativeEvent.layout.height;
+        }}>
+        <Verdict photo={photo} reply={reply} onCompare={showCandidates} />
+      </Stack>
       {isUncertain && candidates}
       <Refine photo={photo} hasPlace={place !== null} />
       {isUncertain && !isChosen && (

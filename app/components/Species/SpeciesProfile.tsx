@@ -38,7 +38,9 @@ function PhotoWarning({
   return (
     <DangerBanner warning={warning}>
       <Type variant="smallStrong" color={ink}>
-        {t('danger.thisPhoto', {line})}
+        {warning.cause?.kind === 'neighbour'
+          ? line
+          : t('danger.thisPhoto', {line})}
       </Type>
       {note && (
         <Type variant="small" color={ink}>

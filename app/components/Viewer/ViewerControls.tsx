@@ -6,7 +6,7 @@ import {useFormats} from '../../i18n/useFormats';
 import {GUTTER, OVERLAY} from '../../styles/theme';
 import {Button} from '../../ui/Button';
 import {IconButton} from '../../ui/IconButton';
-import {Row, Stack, Wrap} from '../../ui/layout';
+import {Fill, Row, Stack, Wrap} from '../../ui/layout';
 import {Notice} from '../../ui/Notice';
 import {pageStyles} from '../../ui/Page';
 import {Type} from '../../ui/Type';
@@ -28,13 +28,14 @@ export function PointingHint({ring}: Pick<Pointing, 'ring'>): ReactElement {
     : null;
   useAnnouncement(where);
   return (
-    <Type
-      role="status"
-      variant="small"
-      color={OVERLAY.ink}
-      maxFontSizeMultiplier={1.5}>
-      {where ?? t('viewer.hint')}
-    </Type>
+    <Fill>
+      <Type variant="small" color={OVERLAY.ink} maxFontSizeMultiplier={1.5}>
+        {t('viewer.hint')}
+      </Type>
+      <Type role="status" variant="small" style={styles.spoken}>
+        {where}
+      </Type>
+    </Fill>
   );
 }
 
@@ -89,6 +90,7 @@ export function ViewerControls({steering, pointing}: Props): ReactElement {
 
 const styles = StyleSheet.create({
   controls: {paddingHorizontal: GUTTER, paddingVertical: 10},
+  spoken: {position: 'absolute', opacity: 0, pointerEvents: 'none'},
   centred: {justifyContent: 'center'},
   action: {flexGrow: 1, flexBasis: 240},
 });

@@ -15,7 +15,7 @@ export const danger = translated({
         dangerous: 'Dangerous',
       },
       advice: {
-        mild: 'Better not to handle it',
+        mild: 'Better not touch',
         caution: 'Don’t touch',
         dangerous: 'Keep away',
       },
