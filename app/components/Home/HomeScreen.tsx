@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useNow} from '../../common/useNow';
+import {useValueWhenShown} from '../../common/useValueWhenShown';
 import {useFormats} from '../../i18n/useFormats';
 import {useStack} from '../../navigation/routes';
 import {currentStreak} from '../../rules/streak';
-import {useStoreValue} from '../../store/hooks';
 import {
   selectIsCollectionEmpty,
   selectStreak,
@@ -27,9 +27,9 @@ export function HomeScreen(): ReactElement {
   const formats = useFormats();
   const stack = useStack();
   const now = useNow();
-  const points = useStoreValue(state => selectUser(state)?.points ?? 0);
-  const streak = currentStreak(useStoreValue(selectStreak), now);
-  const isEmpty = useStoreValue(selectIsCollectionEmpty);
+  const points = useValueWhenShown(state => selectUser(state)?.points ?? 0);
+  const streak = currentStreak(useValueWhenShown(selectStreak), now);
+  const isEmpty = useValueWhenShown(selectIsCollectionEmpty);
 
   const header = (
     <TitleBar title={t('appName')} leading={<Logo size={28} />}>

@@ -6,6 +6,7 @@ import {
   UNCERTAIN_BELOW,
 } from '../../../contract';
 import {useAction} from '../../common/useAction';
+import {useValueWhenShown} from '../../common/useValueWhenShown';
 import {breakable} from '../../i18n/breakable';
 import {useFormats} from '../../i18n/useFormats';
 import {useStack} from '../../navigation/routes';
@@ -78,7 +79,7 @@ const WaitingPhoto = memo(
 
 export function WaitingPhotos(): ReactElement | null {
   const {t} = useTranslation();
-  const photos = useStoreValue(selectWaiting);
+  const photos = useValueWhenShown(selectWaiting);
   const [showsAll, setShowsAll] = useState(false);
   const dispatch = useStoreDispatch();
   const failed = photos.filter(({status}) => status === 'failed');

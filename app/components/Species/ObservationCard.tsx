@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {isWorse} from '../../../contract';
 import {useFormats} from '../../i18n/useFormats';
@@ -32,44 +32,41 @@ function Raised({
 interface Props {
   species: Species;
   observation: Observation;
-  onShow(): void;
-  onDelete(): void;
+  onShow(observation: Observation): void;
+  onDelete(observations: Observation[]): void;
 }
 
-export function ObservationCard({
-  species,
-  observation,
-  onShow,
-  onDelete,
-}: Props): ReactElement {
-  const {t} = useTranslation();
-  const formats = useFormats();
-  const date = formats.dayTaken(observation);
-  const place = placeOf(observation);
-  const warning = savedWarning(species, observation);
-  return (
-    <Card gap={8}>
-      <PhotoRow
-        photo={observation}
-        onPress={onShow}
-        trailing={
-          <IconButton
-            icon="trash-outline"
-            label={t('species.deleteObservation', {date})}
-            onPress={onDelete}
-          />
-        }>
-        <Type variant="strong">{date}</Type>
-        <Type variant="caption" tone="secondary">
-          {place
-            ? `${formats.number(place.lat)}° / ${formats.number(place.lng)}°`
-            : t('species.noPlace')}
-        </Type>
-        <StandingLabel standing={standingOf(observation)} />
-      </PhotoRow>
-      {isWorse(warning.level, species.dangerLevel) && (
-        <Raised species={species} warning={warning} />
-      )}
-    </Card>
-  );
-}
+export const ObservationCard = memo(
+  ({species, observation, onShow, onDelete}: Props): ReactElement => {
+    const {t} = useTranslation();
+    const formats = useFormats();
+    const date = formats.dayTaken(observation);
+    const place = placeOf(observation);
+    const warning = savedWarning(species, observation);
+    return (
+      <Card gap={8}>
+        <PhotoRow
+          photo={observation}
+          onPress={() => onShow(observation)}
+          trailing={
+            <IconButton
+              icon="trash-outline"
+              label={t('species.deleteObservation', {date})}
+              onPress={() => onDelete([observation])}
+            />
+          }>
+          <Type variant="strong">{date}</Type>
+          <Type variant="caption" tone="secondary">
+            {place
+              ? `${formats.number(place.lat)}° / ${formats.number(place.lng)}°`
+              : t('species.noPlace')}
+          </Type>
+          <StandingLabel standing={standingOf(observation)} />
+        </PhotoRow>
+        {isWorse(warning.level, species.dangerLevel) && (
+          <Raised species={species} warning={warning} />
+        )}
+      </Card>
+    );
+  },
+);

@@ -1,4 +1,4 @@
-import {memo, type ReactElement} from 'react';
+import {memo, type ReactElement, useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {isWorse} from '../../../contract';
 import {useAction} from '../../common/useAction';
@@ -64,6 +64,8 @@ export const SpeciesProfile = memo(
     const dispatch = useStoreDispatch();
     const language = useStoreValue(selectLanguage);
     const translate = useAction(() => dispatch(translateSpecies(species)));
+    // Out of sight at first, so a new name need not wait for them.
+    const facts = useDeferredValue(species);
     const own = warningOfSpecies(species);
     const ofPhoto = shown ? savedWarning(species, shown) : own;
     const mayTouch =
@@ -90,7 +92,7 @@ export const SpeciesProfile = memo(
             onPress={translate.run}
           />
         )}
-        <ProfileFacts profile={species} />
+        <ProfileFacts profile={facts} />
         <LearnMore profile={species} />
         <Heading>{t('species.observations', {count})}</Heading>
       </Stack>

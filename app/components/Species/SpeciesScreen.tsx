@@ -1,4 +1,11 @@
-import {type ReactElement, useRef, useState} from 'react';
+import {
+  type ReactElement,
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
 import type {ScreenProps} from '../../navigation/routes';
@@ -22,13 +29,21 @@ export function SpeciesScreen({
   const list = useRef<FlatList<Observation>>(null);
   const [toDelete, setToDelete] = useState<Observation[] | null>(null);
 
+  const show = useCallback(
+    ({id}: Observation) => {
+      navigation.setParams({observationId: id});
+      list.current?.scrollToOffset({offset: 0});
+    },
+    [navigation],
+  );
+  // At the foot of the page, so they can follow a change of name.
+  const cards = useDeferredValue(
+    useMemo(() => ({species, observations}), [species, observations]),
+  );
+
   if (!species) {
     return <Page header={<BackBar />}>{null}</Page>;
   }
-  const show = ({id}: Observation): void => {
-    navigation.setParams({observationId: id});
-    list.current?.scrollToOffset({offset: 0});
-  };
   return (
     <Page
       header={
@@ -38,7 +53,7 @@ export function SpeciesScreen({
       }>
       <FlatList
         ref={list}
-        data={observations}
+        data={cards.observations}
         initialNumToRender={3}
         contentContainerStyle={pageStyles.content}
         ListHeaderComponent={
@@ -52,10 +67,10 @@ export function SpeciesScreen({
         }
         renderItem={({item}) => (
           <ObservationCard
-            species={species}
+            species={cards.species ?? species}
             observation={item}
-            onShow={() => show(item)}
-            onDelete={() => setToDelete([item])}
+            onShow={show}
+            onDelete={setToDelete}
           />
         )}
         ListFooterComponent={

@@ -1,9 +1,9 @@
 import {useEffect, useMemo} from 'react';
+import {useValueWhenShown} from '../../common/useValueWhenShown';
 import {useStack} from '../../navigation/routes';
 import {compareInstants} from '../../rules/calendar';
 import {observationsOf} from '../../rules/collection';
 import type {Observation, Species} from '../../rules/records';
-import {useStoreValue} from '../../store/hooks';
 import {selectObservations} from '../../store/selectors';
 
 interface SpeciesView {
@@ -15,10 +15,10 @@ interface SpeciesView {
 /** Leaves the screen once the species has been deleted. */
 export function useSpecies(speciesId: string): SpeciesView {
   const stack = useStack();
-  const species = useStoreValue(
+  const species = useValueWhenShown(
     (state): Species | undefined => state.ledger.records.species[speciesId],
   );
-  const all = useStoreValue(selectObservations);
+  const all = useValueWhenShown(selectObservations);
   const observations = useMemo(
     () =>
       observationsOf(all, speciesId).sort((a, b) =>
