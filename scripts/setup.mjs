@@ -57,6 +57,7 @@ const STEPS = {
         entryPoints: {
           cli: 'server/cli/main.ts',
           worker: 'server/recogniser/worker/main.ts',
+          decoder: 'server/images/decoder/main.ts',
         },
         outdir: 'dist',
         bundle: true,

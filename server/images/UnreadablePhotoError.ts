@@ -6,9 +6,9 @@ export class UnreadablePhotoError extends Error {
   }
 }
 
+export const DAMAGED =
+  'This photo is damaged or cut off. Try saving or sending it again.';
+
 export function asDamagedPhoto(cause: unknown): never {
-  throw new UnreadablePhotoError(
-    'This photo is damaged or cut off. Try saving or sending it again.',
-    {cause},
-  );
+  throw new UnreadablePhotoError(DAMAGED, {cause});
 }

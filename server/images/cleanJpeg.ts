@@ -1,41 +1,28 @@
 import PQueue from 'p-queue';
-import sharp, {type Metadata} from 'sharp';
-import {PHOTO_LONG_SIDE} from '../../contract';
+import sharp from 'sharp';
+import {formatOf, megapixelsOf} from '../../contract/images/format';
+import {cleanApart} from './decoder/cleanApart';
 import {inspect} from './inspect';
-import {withoutMetadata} from './jpegSegments';
+import {redrawIfNeeded} from './redraw';
 import {asDamagedPhoto} from './UnreadablePhotoError';
 
-const QUALITY = 92;
-
 // A progressive or interlaced file is held whole while it is decoded.
-const LARGE_PIXELS = 8e6;
+const LARGE_MEGAPIXELS = 8;
+const HUGE_MEGAPIXELS = 51;
 const largePhotos = new PQueue({concurrency: 1});
 
-/** A profile's name is in ASCII or UTF-16. */
-const SRGB_PROFILE = /s\0?R\0?G\0?B/;
-
-function needsNoRedrawing(photo: Metadata): boolean {
-  return (
-    photo.format === 'jpeg' &&
-    photo.space === 'srgb' &&
-    (photo.orientation ?? 1) === 1 &&
-    Math.max(photo.width, photo.height) <= PHOTO_LONG_SIDE &&
-    (!photo.icc || SRGB_PROFILE.test(photo.icc.toString('latin1')))
-  );
-}
-
-function redraw(bytes: Buffer): Promise<Buffer> {
-  // Cameras write harmless oddities that libjpeg reports as warnings.
-  return sharp(bytes, {autoOrient: true, failOn: 'error'})
-    .resize(PHOTO_LONG_SIDE, PHOTO_LONG_SIDE, {
-      fit: 'inside',
-      withoutEnlargement: true,
-    })
-    .flatten({background: 'white'})
-    .toColourspace('srgb')
-    .jpeg({quality: QUALITY})
-    .toBuffer()
-    .catch(asDamagedPhoto);
+async function cleanFormOf(bytes: Buffer): Promise<Buffer> {
+  if (['heic', 'tiff'].includes(formatOf(bytes))) {
+    return cleanApart(bytes);
+  }
+  const photo = await inspect(bytes);
+  const megapixels = megapixelsOf(photo);
+  if (megapixels > HUGE_MEGAPIXELS) {
+    return cleanApart(bytes);
+  }
+  return megapixels > LARGE_MEGAPIXELS
+    ? largePhotos.add(() => redrawIfNeeded(bytes, photo))
+    : redrawIfNeeded(bytes, photo);
 }
 
 /**
@@ -46,13 +33,7 @@ export async function readClean<Result>(
   bytes: Buffer,
   read: (jpeg: Buffer) => Promise<Result>,
 ): Promise<Result> {
-  const photo = await inspect(bytes);
-  const jpeg =
-    (needsNoRedrawing(photo) && withoutMetadata(bytes)) ||
-    (await (photo.width * photo.height > LARGE_PIXELS
-      ? largePhotos.add(() => redraw(bytes))
-      : redraw(bytes)));
-  return read(jpeg).catch(asDamagedPhoto);
+  return read(await cleanFormOf(bytes)).catch(asDamagedPhoto);
 }
 
 /** Upright, sRGB, opaque, at most 1600 px, and free of metadata. */

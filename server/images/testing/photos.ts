@@ -1,5 +1,5 @@
 import fs from 'node:fs';
-import sharp from 'sharp';
+import sharp, {type Sharp, type TiffOptions} from 'sharp';
 import {packagePath} from '../../packageRoot';
 
 export const sampleFile = (name: string): string =>
@@ -31,17 +31,61 @@ async function screenshot(background: string): Promise<Buffer> {
     .toBuffer();
 }
 
-/** The ladybird, as people's devices really save photos. */
-export const VARIANTS: [string, () => Promise<Buffer>][] = [
-  ...STORED_AS.map(([mirror, angle], at): (typeof VARIANTS)[number] => [
-    `EXIF orientation ${at + 1}`,
+type Variant = [string, () => Promise<Buffer>];
+
+function inEveryOrientation(format: 'jpeg' | 'tiff'): Variant[] {
+  return STORED_AS.map(([mirror, angle], at) => [
+    `${format} in orientation ${at + 1}`,
     async () =>
       sharp(await ladybird().flop(mirror).png().toBuffer())
         .rotate(angle)
         .withMetadata({orientation: at + 1})
-        .jpeg({quality: 95})
+        .toFormat(format, {quality: 95, compression: 'lzw'})
         .toBuffer(),
-  ]),
+  ]);
+}
+
+/** The ladybird again. `heic/make.py` writes these. */
+export const heic = (name: 'plain' | 'iphone'): Buffer =>
+  fs.readFileSync(packagePath('server/images/testing/heic', `${name}.heic`));
+
+export function claimingSize(side: number): Buffer {
+  const jpeg = sample('ladybird');
+  const frame = jpeg.indexOf(Buffer.of(0xff, 0xc0));
+  jpeg.writeUInt16BE(side, frame + 5);
+  jpeg.writeUInt16BE(side, frame + 7);
+  return jpeg;
+}
+
+export const meanGap = (pixels: Buffer, wanted: Buffer): number =>
+  pixels.reduce((sum, value, at) => sum + Math.abs(value - wanted[at]), 0) /
+  wanted.length;
+
+const tiff = (image: Sharp, options?: TiffOptions) =>
+  image.tiff({compression: 'deflate', ...options}).toBuffer();
+
+/** Those that take a decoder of their own. */
+export const UNUSUAL_FORMATS: Variant[] = [
+  ['a plain HEIC', async () => heic('plain')],
+  ['an iPhone’s HEIC', async () => heic('iphone')],
+  ...inEveryOrientation('tiff'),
+  ['an uncompressed TIFF', () => tiff(ladybird(), {compression: 'none'})],
+  [
+    'a TIFF of JPEGs',
+    () => tiff(ladybird(), {compression: 'jpeg', quality: 85}),
+  ],
+  ['a tiled TIFF', () => tiff(ladybird(), {tile: true})],
+  ['a 16-bit TIFF', () => tiff(ladybird().toColourspace('rgb16'))],
+  ['a wide-gamut TIFF', () => tiff(ladybird().withIccProfile('p3'))],
+  [
+    'a CMYK TIFF',
+    () => tiff(ladybird().toColourspace('cmyk').withIccProfile('cmyk')),
+  ],
+];
+
+/** The ladybird, as people's devices really save photos. */
+export const VARIANTS: Variant[] = [
+  ...inEveryOrientation('jpeg'),
   [
     'progressive',
     () => ladybird().jpeg({progressive: true, quality: 95}).toBuffer(),
@@ -65,6 +109,7 @@ export const VARIANTS: [string, () => Promise<Buffer>][] = [
     '50 megapixels',
     () => ladybird().resize(8160).jpeg({optimiseCoding: false}).toBuffer(),
   ],
+  ['no end marker', async () => sample('ladybird').subarray(0, -2)],
   ['a screenshot with black bars', () => screenshot('black')],
   ['a screenshot with white bars', () => screenshot('white')],
 ];
