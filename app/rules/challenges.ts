@@ -2,9 +2,15 @@ import {addDays} from 'date-fns/addDays';
 import {startOfDay} from 'date-fns/startOfDay';
 import type {Profile} from '../../contract';
 import {localDate, mondayOf} from './calendar';
-import {TEMPLATES} from './challengeTemplates';
+import {
+  familiesOf,
+  type Template,
+  templateOf,
+  TEMPLATES,
+} from './challengeTemplates';
 import type {Ledger} from './ledger';
 import type {Challenge} from './records';
+import {isInSeason} from './seasons';
 
 type Period = Challenge['period'];
 type Challenges = Ledger['challenges'];
@@ -43,8 +49,9 @@ function draw(
     inOrder.filter(({id}) => id < window.id).pop(),
     inOrder.find(({id}) => id > window.id),
   ];
-  const choices = TEMPLATES[period].filter(({target}) =>
-    neighbours.every(neighbour => neighbour?.target !== target),
+  const taken = neighbours.map(one => one && templateOf(one).target);
+  const choices = TEMPLATES[period].filter(
+    ({target}) => isInSeason(target, now) && !taken.includes(target),
   );
   const template = choices[Math.floor(random() * choices.length)];
   return {
@@ -58,7 +65,18 @@ function draw(
   };
 }
 
-/** The challenges that the passing of time expires, creates or moves. */
+/** Expiry follows the clock both ways, so a wrong clock costs no challenge. */
+function statusAt(
+  {id, status}: Challenge,
+  currentId: string,
+): Challenge['status'] {
+  if (status === 'completed') {
+    return status;
+  }
+  return id < currentId ? 'expired' : 'active';
+}
+
+/** The challenges that the passing of time expires, reopens, creates or moves. */
 export function rollChallenges(
   challenges: Challenges,
   now: Date,
@@ -69,15 +87,19 @@ export function rollChallenges(
     const ofPeriod = Object.values(challenges).filter(
       challenge => challenge.period === period,
     );
-    const expired = ofPeriod
-      .filter(({id, status}) => status === 'active' && id < window.id)
-      .map((challenge): Challenge => ({...challenge, status: 'expired'}));
     const current = challenges[window.id];
-    if (!current) {
-      return [...expired, draw(period, ofPeriod, now, random)];
-    }
-    const changedTimeZone = current.endsAt !== window.endsAt;
-    return changedTimeZone ? [...expired, {...current, ...window}] : expired;
+    const changed = ofPeriod.flatMap(challenge => {
+      const status = statusAt(challenge, window.id);
+      // A change of time zone moves the deadline.
+      const hasMoved =
+        challenge === current && current.endsAt !== window.endsAt;
+      return status !== challenge.status || hasMoved
+        ? [{...challenge, ...(hasMoved && window), status}]
+        : [];
+    });
+    return current
+      ? changed
+      : [...changed, draw(period, ofPeriod, now, random)];
   });
 }
 
@@ -92,16 +114,19 @@ export function currentChallenges(
 }
 
 export function isMetBy(
-  {kind, target}: Challenge,
+  challenge: Template,
   species: Profile,
   isNew: boolean,
 ): boolean {
+  const {kind, target} = templateOf(challenge);
   switch (kind) {
     case 'anyNew':
       return isNew;
     case 'colour':
       return species.colours.some(colour => colour === target);
-    default:
-      return species[kind] === target;
+    case 'family':
+      return familiesOf(target).includes(species.family);
+    case 'order':
+      return species.order === target;
   }
 }

@@ -1,6 +1,7 @@
 import type {ParseKeys} from 'i18next';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {templateOf} from '../../rules/challengeTemplates';
 import type {Challenge} from '../../rules/records';
 import {usePalette} from '../../styles/usePalette';
 import {Bar} from '../../ui/Bar';
@@ -13,6 +14,8 @@ const STATUS_ICONS = {
   completed: 'checkmark-circle',
   expired: 'close-circle-outline',
 } as const;
+
+type TitleKey = ParseKeys & `challengeTitles.${string}`;
 
 interface Props {
   challenge: Challenge;
@@ -28,7 +31,8 @@ export function ChallengeCard({
 }: Props): ReactElement {
   const {t} = useTranslation();
   const palette = usePalette();
-  const {period, status, points, titleKey} = challenge;
+  const {period, status, points} = challenge;
+  const {kind, target} = templateOf(challenge);
   const isCompleted = status === 'completed';
   const ink = isCompleted ? palette.danger.harmless.ink : palette.secondary;
   return (
@@ -43,9 +47,12 @@ export function ChallengeCard({
           </Type>
         )}
       </Spread>
-      <Type variant="strong">
-        {t(titleKey as ParseKeys & `challengeTitles.${string}`)}
-      </Type>
+      <Type variant="strong">{t(`challengeTitles.${target}` as TitleKey)}</Type>
+      {kind === 'colour' && status === 'active' && (
+        <Type variant="caption" tone="secondary">
+          {t('challenges.colourRule')}
+        </Type>
+      )}
       {showsProgress && <Bar share={Number(isCompleted)} color={ink} />}
       <Spread>
         <Row gap={4}>

@@ -1,9 +1,11 @@
-import {type ReactElement, useMemo} from 'react';
+import {useScrollToTop} from '@react-navigation/native';
+import {type ReactElement, useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
 import {useValueWhenShown} from '../../common/useValueWhenShown';
 import {useFormats} from '../../i18n/useFormats';
 import {compareInstants} from '../../rules/calendar';
+import type {Challenge} from '../../rules/records';
 import {selectChallenges} from '../../store/selectors';
 import {TitleBar} from '../../ui/headers';
 import {Stack} from '../../ui/layout';
@@ -17,6 +19,8 @@ export function ChallengesScreen(): ReactElement {
   const {t} = useTranslation();
   const formats = useFormats();
   const challenges = useValueWhenShown(selectChallenges);
+  const list = useRef<FlatList<Challenge>>(null);
+  useScrollToTop(list);
   const history = useMemo(
     () =>
       Object.values(challenges)
@@ -27,6 +31,7 @@ export function ChallengesScreen(): ReactElement {
   return (
     <Page inTabs header={<TitleBar title={t('tabs.Challenges')} />}>
       <FlatList
+        ref={list}
         data={history}
         tabIndex={0}
         initialNumToRender={4}

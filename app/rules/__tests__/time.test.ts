@@ -241,7 +241,7 @@ test('whatever the clock does, points are awarded once and never taken back', ()
           );
           for (const {id, status, target} of Object.values(before.challenges)) {
             expect(ledger.challenges[id]).toMatchObject(
-              status === 'active' ? {target} : {target, status},
+              status === 'completed' ? {target, status} : {target},
             );
           }
           const current = currentChallenges(ledger.challenges, now);
@@ -249,7 +249,8 @@ test('whatever the clock does, points are awarded once and never taken back', ()
             'daily',
             'weekly',
           ]);
-          for (const {startsAt, endsAt} of current) {
+          for (const {startsAt, endsAt, status} of current) {
+            expect(status).not.toBe('expired');
             expect(
               startsAt <= now.toISOString() && now.toISOString() < endsAt,
             ).toBe(true);
