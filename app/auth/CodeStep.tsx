@@ -19,7 +19,7 @@ export function CodeStep({email, emailDelivery, onBack}: Props): ReactElement {
   const [code, setCode] = useState('');
   const verify = useSignInStep(
     () => dispatch(signInByEmail({email, code})),
-    t('welcome.codeRefused'),
+    'code',
   );
   const submit = (): void =>
     codeSchema.safeParse(code).success

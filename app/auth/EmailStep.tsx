@@ -2,6 +2,7 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type EmailLinkReply, emailSchema} from '../../contract';
 import {useRemote} from '../common/useRemote';
+import {LanguageChoice} from '../components/Settings/LanguageChoice';
 import {useStoreDispatch} from '../store/hooks';
 import {
   fetchSignInOptions,
@@ -11,6 +12,7 @@ import {
 import {Button} from '../ui/Button';
 import {Field} from '../ui/Field';
 import {Notice} from '../ui/Notice';
+import {Type} from '../ui/Type';
 import {useSignInStep} from './useSignInStep';
 
 export interface SentCode extends EmailLinkReply {
@@ -30,10 +32,10 @@ export function EmailStep({initialEmail, onSent}: Props): ReactElement {
 
   const send = useSignInStep(async (email: string) => {
     onSent({email, ...(await dispatch(requestEmailLink(email)))});
-  }, t('errors.server'));
+  }, 'mail');
   const social = useSignInStep(
     (provider: string) => dispatch(startSocialSignIn(provider)),
-    t('welcome.socialRefused'),
+    'social',
   );
   const submit = (): void => {
     const {data: email} = emailSchema.safeParse(typed);
@@ -69,6 +71,10 @@ export function EmailStep({initialEmail, onSent}: Props): ReactElement {
         />
       ))}
       {social.error && <Notice isError text={social.error} />}
+      <Type variant="caption" tone="secondary">
+        {t('welcome.sharedAddress')}
+      </Type>
+      <LanguageChoice />
     </>
   );
 }

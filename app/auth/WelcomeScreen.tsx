@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
 import {useStoreValue} from '../store/hooks';
+import type {Farewell} from '../store/slices/session';
 import {FormScroll} from '../ui/FormScroll';
 import {Card, Stack} from '../ui/layout';
 import {Logo} from '../ui/Logo';
@@ -11,9 +12,12 @@ import {Page} from '../ui/Page';
 import {Heading, Type} from '../ui/Type';
 import {CodeStep} from './CodeStep';
 import {EmailStep, type SentCode} from './EmailStep';
+import {HalfDeletedStep} from './HalfDeletedStep';
 import {LanguageStep} from './LanguageStep';
 import {LinkStep} from './LinkStep';
 import {useSignInLinks} from './useSignInLinks';
+
+const UNFINISHED: Farewell[] = ['deletionUnfinished', 'deletionNeedsSignIn'];
 
 function SignInSteps(): ReactElement {
   const {t} = useTranslation();
@@ -49,12 +53,12 @@ function SignInSteps(): ReactElement {
 
 export function WelcomeScreen(): ReactElement {
   const {t} = useTranslation();
-  const {farewell, deletionUnfinished} = useStoreValue(state => state.session);
+  const {farewell, halfDeleted} = useStoreValue(state => state.session);
   return (
     <Page>
       <FormScroll>
         <Stack gap={8} style={styles.brand}>
-          <Logo size={88} />
+          <Logo size={64} />
           <Heading variant="title" centred>
             {t('appName')}
           </Heading>
@@ -62,15 +66,20 @@ export function WelcomeScreen(): ReactElement {
             {t('welcome.tagline')}
           </Type>
         </Stack>
-        {deletionUnfinished ? (
-          <Notice isError text={t('welcome.deletionUnfinished')} />
-        ) : (
-          farewell && <Notice text={t(`welcome.${farewell}`)} />
+        <NoAnswerNotice />
+        {farewell && (
+          <Notice
+            isError={UNFINISHED.includes(farewell)}
+            text={t(`welcome.${farewell}`)}
+          />
         )}
         <Card gap={14}>
-          <SignInSteps />
+          {halfDeleted ? (
+            <HalfDeletedStep session={halfDeleted} />
+          ) : (
+            <SignInSteps />
+          )}
         </Card>
-        <NoAnswerNotice />
       </FormScroll>
     </Page>
   );
@@ -81,6 +90,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingVertical: 12,
+    paddingVertical: 4,
   },
 });

@@ -1,5 +1,4 @@
 import {useEffect, useEffectEvent, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {watchLinks} from '../services/device/links';
 import {useStoreDispatch} from '../store/hooks';
 import {finishSocialSignIn} from '../store/signIn';
@@ -14,12 +13,11 @@ interface SignInLinks {
 }
 
 export function useSignInLinks(): SignInLinks {
-  const {t} = useTranslation();
   const dispatch = useStoreDispatch();
   const [token, setToken] = useState<string | null>(null);
   const social = useSignInStep(
     (answer: string) => dispatch(finishSocialSignIn(answer)),
-    t('welcome.socialRefused'),
+    'social',
   );
 
   const onLink = useEffectEvent((url: string) => {

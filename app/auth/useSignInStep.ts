@@ -1,17 +1,16 @@
 import {useState} from 'react';
 import {type Action, useAction} from '../common/useAction';
-import {describeError} from '../common/errors';
-import {ApiError} from '../services/api/ApiError';
+import {type Attempt, describeSignInProblem} from './signInProblem';
 
 export interface SignInStep<Args extends unknown[]> extends Action<Args> {
   error: string | null;
   setError(error: string | null): void;
 }
 
-/** An action whose failure stays on the page, with its own words for a no. */
+/** An action whose failure stays on the page. */
 export function useSignInStep<Args extends unknown[]>(
   step: (...args: Args) => Promise<unknown>,
-  whenRefused: string,
+  attempt: Attempt,
 ): SignInStep<Args> {
   const [error, setError] = useState<string | null>(null);
   const action = useAction(
@@ -19,10 +18,7 @@ export function useSignInStep<Args extends unknown[]>(
       setError(null);
       return step(...args);
     },
-    failure => {
-      const refused = failure instanceof ApiError && failure.kind === 'refused';
-      setError(refused ? whenRefused : describeError(failure));
-    },
+    failure => setError(describeSignInProblem(failure, attempt)),
   );
   return {...action, error, setError};
 }

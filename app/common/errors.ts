@@ -1,4 +1,5 @@
 import Toast from 'react-native-toast-message';
+import {MAX_FILE_MEGABYTES, MAX_MEGAPIXELS} from '../../contract/images/format';
 import {i18next} from '../i18n';
 import {ApiError} from '../services/api/ApiError';
 import {UnreadablePhotoError} from '../services/device/photoErrors';
@@ -6,7 +7,10 @@ import {UnreadablePhotoError} from '../services/device/photoErrors';
 /** What went wrong and what to do, in the user's language. */
 export function describeError(error: unknown): string {
   if (error instanceof UnreadablePhotoError) {
-    return i18next.t(error.isHeic ? 'capture.heic' : 'capture.unreadable');
+    return i18next.t(`capture.${error.fault}`, {
+      megapixels: MAX_MEGAPIXELS,
+      megabytes: MAX_FILE_MEGABYTES,
+    });
   }
   if (!(error instanceof ApiError)) {
     return i18next.t('errors.storage');

@@ -27,7 +27,11 @@ export function TabBar({
 }: BottomTabBarProps): ReactElement {
   const {t} = useTranslation();
   const palette = usePalette();
-  const current = state.routes[state.index].name;
+  const {name: current, key: target} = state.routes[state.index];
+  // The tab's list hears this, and scrolls to its top.
+  const pressAgain = (): void => {
+    navigation.emit({type: 'tabPress', target, canPreventDefault: true});
+  };
   return (
     <View
       role="navigation"
@@ -49,7 +53,9 @@ export function TabBar({
               key={name}
               role="tab"
               aria-selected={active}
-              onPress={() => navigation.navigate(route)}
+              onPress={() =>
+                active ? pressAgain() : navigation.navigate(route)
+              }
               style={styles.tab}>
               <Icon
                 name={active ? ICONS[name] : `${ICONS[name]}-outline`}

@@ -3,10 +3,12 @@ import {useIsForeground} from '../common/useIsForeground';
 import {useNow} from '../common/useNow';
 import {useReminders} from '../notifications/useReminders';
 import {watchConnection} from '../services/device/connectivity';
+import {watchOtherTabs} from '../services/device/tabs';
 import {finishDeletions} from '../store/deletion';
 import {keepChallengesCurrent} from '../store/finds';
 import {useStoreDispatch, useStoreValue} from '../store/hooks';
 import {launch} from '../store/launch';
+import {followOtherTabs} from '../store/otherTabs';
 import {selectIsCollectionRead} from '../store/selectors';
 import {connectionChanged, queueNudged} from '../store/slices/queue';
 import {refreshProfiles} from '../store/species';
@@ -21,8 +23,8 @@ export function Housekeeping(): null {
   const isForeground = useIsForeground();
   const isOpen = useStoreValue(selectIsCollectionRead);
   const seemsOnline = useStoreValue(state => state.queue.seemsOnline);
-  const deletionUnfinished = useStoreValue(
-    state => state.session.deletionUnfinished,
+  const hasLaunched = useStoreValue(
+    state => state.session.phase !== 'starting',
   );
 
   useEffect(() => {
@@ -44,10 +46,23 @@ export function Housekeeping(): null {
   }, [dispatch, isOpen, isForeground, seemsOnline]);
 
   useEffect(() => {
-    if (deletionUnfinished) {
+    if (hasLaunched) {
       dispatch(finishDeletions()).catch(leaveForNextTime);
     }
-  }, [dispatch, deletionUnfinished, now, seemsOnline]);
+  }, [dispatch, hasLaunched, now, seemsOnline]);
+
+  useEffect(() => {
+    if (!hasLaunched) {
+      return;
+    }
+    const follow = (): void => {
+      dispatch(followOtherTabs({isInSight: isForeground})).catch(
+        leaveForNextTime,
+      );
+    };
+    follow();
+    return watchOtherTabs(follow);
+  }, [dispatch, hasLaunched, isForeground]);
 
   useReminders(now);
   return null;

@@ -2,6 +2,7 @@ import type {PropsWithChildren, ReactElement} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
+import {SwitchOffer} from '../auth/SwitchOffer';
 import {KeyboardProvider} from '../services/device/keyboard';
 import type {AppStore} from '../store/createStore';
 import {Housekeeping} from './Housekeeping';
@@ -21,6 +22,7 @@ export function Providers({store, children}: Props): ReactElement {
             <Presentation>
               <Housekeeping />
               {children}
+              <SwitchOffer />
               <ToastHost />
             </Presentation>
           </KeyboardProvider>

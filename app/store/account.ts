@@ -20,7 +20,7 @@ const showHome =
   (account: OpenAccount, session: Session): Thunk =>
   async (dispatch, getState) => {
     await dispatch(readEssentials(account));
-    const {appearance, ledger} = getState();
+    const {appearance, ledger, session: visit} = getState();
     const known = ledger.records.user[OWN] as User | undefined;
     const user: User = {
       languageCode: appearance.languageCode,
@@ -30,6 +30,8 @@ const showHome =
       points: 0,
       ...known,
       ...session.user,
+      // Children who share an address need not share a language.
+      ...(visit.languagePicked && {languageCode: appearance.languageCode}),
     };
     if (known?.id !== user.id) {
       await dispatch(writeChange(account, {user: {[OWN]: user}}));
@@ -38,7 +40,12 @@ const showHome =
       rollChallenges(ledger.records.challenges, new Date(), Math.random),
     );
     // A full disk must not keep anyone from reading their collection.
-    await dispatch(writeChange(account, {challenges})).catch(() => undefined);
+    await dispatch(
+      writeChange(account, {
+        challenges,
+        ...(known?.languageCode !== user.languageCode && {user: {[OWN]: user}}),
+      }),
+    ).catch(() => undefined);
     dispatch(appearanceChanged(user));
     dispatch(signedIn());
   };
@@ -74,18 +81,24 @@ export const openAccount =
   };
 
 /** Stops the account's work. Its records stay for its next sign-in. */
-export const closeAccount =
+export const leaveAccount =
   (farewell: Farewell | null): Thunk =>
   async (dispatch, _, runtime) => {
-    const {account} = runtime;
+    runtime.account?.close();
+    runtime.account = null;
+    dispatch(signedOut(farewell));
+  };
+
+/** Leaves the account, in a browser's other tabs too. */
+export const closeAccount =
+  (farewell: Farewell | null): Thunk =>
+  async (dispatch, _, {account}) => {
     const session = await deviceStorage.session.read();
-    // In a browser, another tab may have signed someone else in since.
+    // Another tab may have signed someone else in since.
     if (session?.user.id === account?.accountId) {
       await deviceStorage.session.clear();
     }
-    account?.close();
-    runtime.account = null;
-    dispatch(signedOut(farewell));
+    await dispatch(leaveAccount(farewell));
   };
 
 export const signOut =

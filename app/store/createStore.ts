@@ -1,6 +1,7 @@
 import {configureStore, type Store} from '@reduxjs/toolkit';
 import {Mutex} from 'async-mutex';
 import type {Api} from '../services/api/Api';
+import {createStorageLock} from '../services/device/tabs';
 import {createQueueRunner} from './queue/runner';
 import {rootReducer} from './rootReducer';
 import type {Dispatch, Runtime, State} from './types';
@@ -11,8 +12,9 @@ export function createStore(api: Api): AppStore {
   const runtime: Runtime = {
     api,
     account: null,
-    ledgerLock: new Mutex(),
-    deletionLock: new Mutex(),
+    ledgerLock: createStorageLock(),
+    followLock: new Mutex(),
+    deletionsUnderWay: new Set(),
   };
   return configureStore({
     reducer: rootReducer,

@@ -1,6 +1,7 @@
 import type {Place} from '../../contract';
 import {rollChallenges} from '../rules/challenges';
 import {byId, type Change, type Ledger, OWN} from '../rules/ledger';
+import {withPlace} from '../rules/placing';
 import type {Removal} from '../rules/records';
 import {type Reward, saveFind, type SaveRequest} from '../rules/saving';
 import {afterRetry, newWaiting} from '../rules/waiting';
@@ -10,37 +11,60 @@ import {
   deletePhoto,
   keepPhoto,
   listPhotos,
+  preparePhoto,
 } from '../services/device/photoFiles';
 import type {RawPhoto} from '../services/device/types';
-import {updateLedger} from './ledgerAccess';
+import {assertOpen, updateLedger} from './ledgerAccess';
+import {selectUser} from './selectors';
 import {queueNudged} from './slices/queue';
 import type {OpenAccount, Thunk} from './types';
 
 export type PhotoSource = 'camera' | 'gallery';
 
-/** A gallery photo was taken elsewhere, so it has its own place or none. */
-async function placeOfPhoto(
-  photo: RawPhoto,
-  source: PhotoSource,
-): Promise<Place | null | undefined> {
-  return source === 'camera' ? currentPlace() : photo.place;
-}
+const addLatePlace =
+  (
+    account: OpenAccount,
+    id: string,
+    fix: Promise<Place | null | undefined>,
+  ): Thunk =>
+  async dispatch => {
+    const place = await fix;
+    if (place) {
+      await dispatch(
+        updateLedger(ledger => withPlace(ledger, id, place), account),
+      );
+    }
+  };
 
 /** Keeps the photo on the device and queues it. Answers its id. */
 export const addPhoto =
   (photo: RawPhoto, source: PhotoSource): Thunk<string> =>
-  async dispatch => {
+  async (dispatch, getState, {account}) => {
+    assertOpen(account);
     const id = newId();
+    // A gallery photo was taken elsewhere, so it has its own place or none.
+    const fix =
+      source === 'camera' && selectUser(getState())?.locationEnabled
+        ? currentPlace()
+        : Promise.resolve(photo.place);
+    const prepared = await preparePhoto(photo);
+    // Nothing waits for the fix: this takes it only if it is there already.
+    const place = await Promise.race([fix, null]);
     await dispatch(
       updateLedger(async ({user}, {shelfId}) => {
-        const [localPhotoUri, place] = await Promise.all([
-          keepPhoto(shelfId, id, photo),
-          user[OWN].locationEnabled ? placeOfPhoto(photo, source) : null,
-        ]);
-        const kept = {id, localPhotoUri, place, takenAt: photo.takenAt};
+        const kept = {
+          ...photo,
+          id,
+          localPhotoUri: await keepPhoto(shelfId, id, prepared),
+          place: user[OWN].locationEnabled ? place : null,
+        };
         return {waiting: {[id]: newWaiting(kept, new Date())}};
-      }),
+      }, account),
     );
+    if (!place) {
+      // A find is whole without it.
+      dispatch(addLatePlace(account, id, fix)).catch(() => undefined);
+    }
     dispatch(queueNudged());
     return id;
   };

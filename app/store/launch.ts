@@ -20,8 +20,10 @@ export const launch = (): Thunk => async dispatch => {
       await deviceStorage.session.clear();
       dispatch(signedOut(null));
     }
-    await dispatch(finishDeletions());
   } catch {
     dispatch(storageUnreadable());
+    return;
   }
+  // Tried again each minute.
+  await dispatch(finishDeletions()).catch(() => undefined);
 };

@@ -7,7 +7,7 @@ import type {OpenAccount, Thunk} from './types';
 const ESSENTIAL_KINDS: Kind[] = ['user', 'streak', 'challenges', 'waiting'];
 const COLLECTION_KINDS = KINDS.filter(kind => !ESSENTIAL_KINDS.includes(kind));
 
-function assertOpen(account: OpenAccount | null): asserts account {
+export function assertOpen(account: OpenAccount | null): asserts account {
   if (!account || account.signal.aborted) {
     throw new Error('The account is no longer signed in.');
   }
@@ -67,6 +67,9 @@ export const updateLedger =
       await dispatch(writeChange(account, change));
     });
   };
+
+/** Brings the state up to date with what is stored, and changes nothing. */
+export const catchUp = (): Thunk => updateLedger(() => ({}));
 
 export const updateUser = (fields: Partial<User>): Thunk =>
   updateLedger(({user}) => ({user: {[OWN]: {...user[OWN], ...fields}}}));

@@ -9,22 +9,47 @@ import {ApiError} from '../services/api/ApiError';
 import {openSignInPage} from '../services/device/links';
 import {deviceStorage} from '../services/storage/deviceStorage';
 import {claimShelf} from '../services/storage/shelves';
-import {openAccount} from './account';
-import {finishDeletions, isBeingDeleted} from './deletion';
+import {openAccount, signOut} from './account';
+import {
+  callOffDeletion,
+  eraseDeletedShelves,
+  finishDeletions,
+  isBeingDeleted,
+} from './deletion';
+import {halfDeletedFound} from './slices/session';
 import type {Thunk} from './types';
 
-const enter =
-  (signIn: () => Promise<Session>): Thunk =>
+const open =
+  (session: Session): Thunk =>
   async dispatch => {
-    // Otherwise the same address could reopen an account that is half deleted.
-    await dispatch(finishDeletions());
-    const session = await signIn();
-    if (await isBeingDeleted(session.user.id)) {
-      throw new ApiError('fault');
-    }
     await claimShelf(session.user);
+    await deviceStorage.lastDeleted.clear();
     await deviceStorage.session.write(session);
     await dispatch(openAccount(session));
+  };
+
+/** Whoever is signed in stays so unless the new sign-in succeeds. */
+const enter =
+  (signIn: () => Promise<Session>): Thunk =>
+  async (dispatch, _, runtime) => {
+    // Otherwise a new account could inherit a shelf that is due to be erased.
+    await dispatch(eraseDeletedShelves());
+    const session = await signIn();
+    if (runtime.account) {
+      await dispatch(signOut());
+    }
+    if (await isBeingDeleted(session.user.id)) {
+      dispatch(halfDeletedFound(session));
+    } else {
+      await dispatch(open(session));
+    }
+  };
+
+export const keepHalfDeleted =
+  (session: Session): Thunk =>
+  async dispatch => {
+    await dispatch(callOffDeletion(session.user.id));
+    await dispatch(open(session));
   };
 
 export const fetchSignInOptions =
@@ -35,7 +60,8 @@ export const fetchSignInOptions =
 export const requestEmailLink =
   (email: string): Thunk<EmailLinkReply> =>
   async (dispatch, getState, {api}) => {
-    await dispatch(finishDeletions());
+    // Not awaited. It has until the code is typed to free the address.
+    dispatch(finishDeletions()).catch(() => undefined);
     const language = getState().appearance.languageCode;
     return api.requestEmailLink({email, language});
   };

@@ -1,6 +1,6 @@
 import type {ThunkAction, ThunkDispatch, UnknownAction} from '@reduxjs/toolkit';
-import type {Mutex} from 'async-mutex';
 import type {Api, Caller} from '../services/api/Api';
+import type {Lock} from '../services/device/types';
 import type {AccountStorage} from '../services/storage/AccountStorage';
 import type {rootReducer} from './rootReducer';
 
@@ -20,8 +20,11 @@ export interface Runtime {
   api: Api;
   account: OpenAccount | null;
   /** Held for each read, decide and write of an account's records. */
-  ledgerLock: Mutex;
-  deletionLock: Mutex;
+  ledgerLock: Lock;
+  /** Held while this tab catches up with another. */
+  followLock: Lock;
+  /** The tokens of the account deletions that await the server's answer. */
+  deletionsUnderWay: Set<string>;
 }
 
 export type Dispatch = ThunkDispatch<State, Runtime, UnknownAction>;

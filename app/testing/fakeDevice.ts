@@ -6,6 +6,7 @@ export const mockDevice = {
   /** Each photo's content, by its localPhotoUri. */
   files: new Map<string, string>(),
   place: null as Place | null,
+  fixTakesMs: 0,
   /** Writes fail once this many more have been made, one a key, as on iOS. */
   writesLeft: Infinity,
   readsFail: false,
@@ -16,6 +17,7 @@ export const mockDevice = {
     this.files.clear();
     Object.assign(this, {
       place: null,
+      fixTakesMs: 0,
       writesLeft: Infinity,
       readsFail: false,
       bytesWritten: 0,
@@ -60,27 +62,42 @@ jest.mock('../services/device/keyValue', () => ({
 }));
 
 jest.mock('../services/device/photoFiles', () => {
-  const list = (accountId: string) =>
-    [...mockDevice.files.keys()].filter(uri => uri.startsWith(`${accountId}/`));
+  const list = (shelfId: string) =>
+    [...mockDevice.files.keys()].filter(uri => uri.startsWith(`${shelfId}/`));
   return {
-    async keepPhoto(accountId: string, id: string, {uri}: {uri: string}) {
-      mockDevice.write(() => mockDevice.files.set(`${accountId}/${id}`, uri));
-      return `${accountId}/${id}`;
+    async preparePhoto({uri}: {uri: string}) {
+      const {UnreadablePhotoError} = require('../services/device/photoErrors');
+      return uri.includes('broken')
+        ? Promise.reject(new UnreadablePhotoError('unreadable'))
+        : {full: uri};
+    },
+    async keepPhoto(shelfId: string, id: string, {full}: {full: string}) {
+      mockDevice.write(() => mockDevice.files.set(`${shelfId}/${id}`, full));
+      return `${shelfId}/${id}`;
     },
     photoFormPart: async (uri: string) =>
       mockDevice.files.get(uri) ?? Promise.reject(new Error('Gone')),
     deletePhoto: async (uri: string) =>
       mockDevice.write(() => mockDevice.files.delete(uri)),
-    listPhotos: async (accountId: string) => list(accountId),
-    deleteAllPhotos: async (accountId: string) =>
-      list(accountId).forEach(uri =>
+    listPhotos: async (shelfId: string) => list(shelfId),
+    deleteAllPhotos: async (shelfId: string) =>
+      list(shelfId).forEach(uri =>
         mockDevice.write(() => mockDevice.files.delete(uri)),
       ),
   };
 });
 
 jest.mock('../services/device/location', () => ({
-  currentPlace: async () => mockDevice.place,
+  currentPlace: async () => {
+    if (mockDevice.fixTakesMs > 0) {
+      await new Promise(resolve => setTimeout(resolve, mockDevice.fixTakesMs));
+    }
+    return mockDevice.place;
+  },
+}));
+jest.mock('../services/device/gallery', () => ({
+  readChosen: async ({uri}: {uri: string}) => ({uri, fingerprint: uri}),
+  releaseChosen() {},
 }));
 jest.mock('../services/device/locale', () => ({
   deviceLocales: () => ['nl-BE', 'fr-CA'],

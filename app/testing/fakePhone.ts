@@ -48,7 +48,10 @@ jest.mock('../config/maps', () => ({GOOGLE_MAPS_KEY: 'key'}));
 jest.mock('@react-native-community/geolocation', () => ({
   setRNConfiguration() {},
   getCurrentPosition: (found: (position: object) => void) =>
-    found({coords: {latitude: 48.858, longitude: 2.294}}),
+    found({
+      coords: {latitude: 48.858, longitude: 2.294},
+      timestamp: Date.now(),
+    }),
 }));
 jest.mock('react-native-permissions', () => {
   const grant = async (names: string[]) =>

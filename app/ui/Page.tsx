@@ -1,4 +1,5 @@
-import type {ReactElement, ReactNode, Ref} from 'react';
+import {useScrollToTop} from '@react-navigation/native';
+import {type ReactElement, type ReactNode, type RefObject, useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {COLUMN_WIDTH, GUTTER} from '../styles/theme';
@@ -41,14 +42,17 @@ export function Page({
 }
 
 interface ScrollProps {
-  ref?: Ref<ScrollView>;
+  ref?: RefObject<ScrollView | null>;
   children: ReactNode;
 }
 
 export function PageScroll({ref, children}: ScrollProps): ReactElement {
+  const own = useRef<ScrollView>(null);
+  const scroll = ref ?? own;
+  useScrollToTop(scroll);
   return (
     <ScrollView
-      ref={ref}
+      ref={scroll}
       tabIndex={0}
       contentContainerStyle={pageStyles.content}>
       {children}

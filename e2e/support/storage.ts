@@ -12,7 +12,17 @@ const opening = (database: string, store: string): string => `
 `;
 const OPEN_STORE = opening('insect-encyclopedia', 'values');
 
-export function readStorage(page: Page): Promise<Record<string, string>> {
+/** As the app would read it: what a journal holds counts as written. */
+export async function readStorage(page: Page): Promise<Record<string, string>> {
+  const stored = await readValues(page);
+  const journals = Object.keys(stored)
+    .filter(key => key.endsWith('/journal'))
+    .map(key => JSON.parse(stored[key]).data);
+  const entries = Object.entries<string>(Object.assign(stored, ...journals));
+  return Object.fromEntries(entries.filter(([, value]) => value !== null));
+}
+
+function readValues(page: Page): Promise<Record<string, string>> {
   return page.evaluate(`(async () => {${OPEN_STORE}
     const [keys, values] = await Promise.all(
       [store.getAllKeys(), store.getAll()].map(finished));

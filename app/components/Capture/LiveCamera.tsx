@@ -11,8 +11,8 @@ import {Viewfinder} from '../../services/device/Viewfinder';
 import {GUTTER, OVERLAY} from '../../styles/theme';
 import {usePalette} from '../../styles/usePalette';
 import {IconButton} from '../../ui/IconButton';
-import {Notice} from '../../ui/Notice';
 import {FramingGuide} from './FramingGuide';
+import {IntakeNotice} from './IntakeNotice';
 import {ShutterBar} from './ShutterBar';
 import {useLens} from './useLens';
 import type {PhotoIntake} from './usePhotoIntake';
@@ -99,7 +99,7 @@ export function LiveCamera({
           )}
         </View>
         <FramingGuide />
-        {intake.problem && <Notice isError text={intake.problem} />}
+        <IntakeNotice intake={intake} />
         <ShutterBar
           intake={intake}
           ready={abilities !== null}

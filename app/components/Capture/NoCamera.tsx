@@ -4,8 +4,9 @@ import {openSystemSettings} from '../../services/device/systemSettings';
 import {Button} from '../../ui/Button';
 import {BackBar} from '../../ui/headers';
 import {Message} from '../../ui/Message';
-import {Notice} from '../../ui/Notice';
+import {NoAnswerNotice} from '../../ui/Notice';
 import {Page, PageScroll} from '../../ui/Page';
+import {IntakeNotice} from './IntakeNotice';
 import type {PhotoIntake} from './usePhotoIntake';
 
 interface Props {
@@ -25,7 +26,7 @@ export function NoCamera({denied, intake}: Props): ReactElement {
           icon="camera-outline"
           title={t(denied ? 'capture.deniedTitle' : 'capture.unavailableTitle')}
           body={t(denied ? howToAllow : 'capture.unavailable')}>
-          {intake.problem && <Notice isError text={intake.problem} />}
+          <IntakeNotice intake={intake} />
           <Button
             icon="images-outline"
             label={t('capture.gallery')}
@@ -40,6 +41,7 @@ export function NoCamera({denied, intake}: Props): ReactElement {
             />
           )}
         </Message>
+        <NoAnswerNotice />
       </PageScroll>
     </Page>
   );

@@ -4,7 +4,12 @@ import {useAction} from '../../common/useAction';
 import {searchForm} from '../../rules/collection';
 import {deleteAccount} from '../../store/deletion';
 import {useStoreDispatch, useStoreValue} from '../../store/hooks';
-import {selectUser} from '../../store/selectors';
+import {
+  selectIsCollectionRead,
+  selectObservations,
+  selectUser,
+  selectWaiting,
+} from '../../store/selectors';
 import {Button} from '../../ui/Button';
 import {Field} from '../../ui/Field';
 import {FormScroll} from '../../ui/FormScroll';
@@ -17,6 +22,9 @@ export function DeleteAccountScreen(): ReactElement {
   const {t} = useTranslation();
   const dispatch = useStoreDispatch();
   const email = useStoreValue(state => selectUser(state)?.email);
+  const isCounted = useStoreValue(selectIsCollectionRead);
+  const finds = useStoreValue(selectObservations).length;
+  const waiting = useStoreValue(selectWaiting).length;
   const [typed, setTyped] = useState('');
   const deletion = useAction(() => dispatch(deleteAccount()));
   const word = t('deleteAccount.word');
@@ -25,6 +33,13 @@ export function DeleteAccountScreen(): ReactElement {
       <FormScroll>
         <Heading variant="title">{t('deleteAccount.title')}</Heading>
         <Card gap={16}>
+          {isCounted && (
+            <Type variant="strong">
+              {t('deleteAccount.finds', {count: finds})}
+              {waiting > 0 &&
+                ` ${t('deleteAccount.waiting', {count: waiting})}`}
+            </Type>
+          )}
           <Type>{t('deleteAccount.body', {email})}</Type>
           <Field
             label={t('deleteAccount.prompt', {word})}
@@ -36,7 +51,9 @@ export function DeleteAccountScreen(): ReactElement {
           <Button
             kind="destructive"
             label={t('deleteAccount.confirm')}
-            disabled={searchForm(typed).trim() !== searchForm(word)}
+            disabled={
+              !isCounted || searchForm(typed).trim() !== searchForm(word)
+            }
             busy={deletion.busy}
             onPress={deletion.run}
           />

@@ -30,9 +30,28 @@ export const account = translated({
         'That sign-in did not go through. Try again, or use your email.',
       sessionEnded:
         'Please sign in again. Your finds are still on this device.',
-      accountDeleted: 'Your account, photos and finds have been deleted.',
+      accountDeleted:
+        'The account that was last used here has been deleted, with its photos and finds.',
       deletionUnfinished:
-        'Deleting the account is not finished. The app will try again when it next starts or reconnects.',
+        'The account that was last used here is not fully deleted yet. The app will try again when it next starts or reconnects.',
+      sharedAddress:
+        'Everyone who signs in here with one address shares one collection, and can delete it. An address like name+mia@example.com starts a separate, empty one; most mailboxes deliver it to name@example.com.',
+      undeliverable: 'No mailbox has this address. Check its spelling.',
+      mailFailed:
+        'The server can’t send mail just now. Try again later, or tell whoever runs it.',
+      codeLocked:
+        'After too many wrong codes, codes are paused for {{time}}. The link in the mail still works.',
+      mailLocked:
+        'After too many requests, no more mail is sent for {{time}}. Links already sent still work.',
+      minutes_one: '{{count}} minute',
+      minutes_other: '{{count}} minutes',
+      hours_one: '{{count}} hour',
+      hours_other: '{{count}} hours',
+      deletionUnderWay: 'Deleting the account…',
+      deletionNeedsSignIn:
+        'The account that was last used here is gone from this device, but not yet from the server. To finish deleting it, sign in with its address once more.',
+      accountWasGone:
+        'The finds on this device are deleted. Their account was gone already. If its address has signed in since, that is a new account: sign in to delete it too.',
     },
     deleteAccount: {
       title: 'Delete account',
@@ -40,6 +59,24 @@ export const account = translated({
       word: 'DELETE',
       prompt: 'Type {{word}} to confirm',
       confirm: 'Delete everything',
+      finds_one:
+        '{{count, number}} find on this device will be deleted, whoever made it.',
+      finds_other:
+        '{{count, number}} finds on this device will be deleted, whoever made them.',
+      waiting_one: 'So will {{count, number}} waiting photo.',
+      waiting_other: 'So will {{count, number}} waiting photos.',
+    },
+    switchAccount: {
+      title: 'Switch account?',
+      body: 'You opened a sign-in link, but {{email}} is signed in here. If you switch, that account’s finds stay on this device for its next sign-in.',
+      go: 'Switch',
+      stay: 'Stay signed in',
+    },
+    halfDeleted: {
+      title: 'Finish deleting this account?',
+      body: 'Someone asked on this device to delete {{email}}. Its finds here are gone, but the account and its photos are still on the server. Deleting them cannot be undone.',
+      keep: 'Keep the account',
+      finish: 'Finish deleting',
     },
   },
   fr: {
@@ -72,9 +109,27 @@ export const account = translated({
       sessionEnded:
         'Reconnecte-toi. Tes trouvailles sont toujours sur cet appareil.',
       accountDeleted:
-        'Ton compte, tes photos et tes trouvailles ont été supprimés.',
+        'Le dernier compte utilisé ici a été supprimé, avec ses photos et ses trouvailles.',
       deletionUnfinished:
-        'La suppression du compte n’est pas terminée. L’appli réessaiera au prochain démarrage ou au retour de la connexion.',
+        'Le dernier compte utilisé ici n’est pas encore entièrement supprimé. L’appli réessaiera au prochain démarrage ou au retour de la connexion.',
+      sharedAddress:
+        'Tous ceux qui se connectent ici avec la même adresse partagent une collection, et peuvent la supprimer. Une adresse comme nom+mia@example.com en commence une autre, vide ; la plupart des messageries livrent alors à nom@example.com.',
+      undeliverable: 'Aucune boîte n’a cette adresse. Vérifie son orthographe.',
+      mailFailed:
+        'Le serveur ne peut pas envoyer d’e-mail pour le moment. Réessaie plus tard, ou préviens la personne qui le gère.',
+      codeLocked:
+        'Après trop de codes faux, les codes sont suspendus pendant {{time}}. Le lien de l’e-mail fonctionne toujours.',
+      mailLocked:
+        'Après trop de demandes, aucun e-mail ne sera envoyé pendant {{time}}. Les liens déjà envoyés fonctionnent toujours.',
+      minutes_one: '{{count}} minute',
+      minutes_other: '{{count}} minutes',
+      hours_one: '{{count}} heure',
+      hours_other: '{{count}} heures',
+      deletionUnderWay: 'Suppression du compte…',
+      deletionNeedsSignIn:
+        'Le dernier compte utilisé ici est effacé de cet appareil, mais pas encore du serveur. Pour finir de le supprimer, reconnecte-toi avec son adresse.',
+      accountWasGone:
+        'Les trouvailles de cet appareil sont supprimées. Leur compte n’existait déjà plus. Si son adresse a servi depuis, c’est un nouveau compte : connecte-toi pour le supprimer aussi.',
     },
     deleteAccount: {
       title: 'Supprimer le compte',
@@ -82,6 +137,24 @@ export const account = translated({
       word: 'SUPPRIMER',
       prompt: 'Écris {{word}} pour confirmer',
       confirm: 'Tout supprimer',
+      finds_one:
+        '{{count, number}} trouvaille sera supprimée de cet appareil, peu importe qui l’a faite.',
+      finds_other:
+        '{{count, number}} trouvailles seront supprimées de cet appareil, peu importe qui les a faites.',
+      waiting_one: '{{count, number}} photo en attente aussi.',
+      waiting_other: '{{count, number}} photos en attente aussi.',
+    },
+    switchAccount: {
+      title: 'Changer de compte ?',
+      body: 'Tu as ouvert un lien de connexion, mais {{email}} est connecté ici. Si tu changes, les trouvailles de ce compte restent sur cet appareil pour sa prochaine connexion.',
+      go: 'Changer',
+      stay: 'Rester connecté',
+    },
+    halfDeleted: {
+      title: 'Finir de supprimer ce compte ?',
+      body: 'Quelqu’un a demandé sur cet appareil la suppression de {{email}}. Ses trouvailles ici sont effacées, mais le compte et ses photos sont encore sur le serveur. Leur suppression est définitive.',
+      keep: 'Garder le compte',
+      finish: 'Finir la suppression',
     },
   },
   es: {
@@ -112,9 +185,29 @@ export const account = translated({
         'No se pudo iniciar sesión. Vuelve a intentarlo o usa tu correo.',
       sessionEnded:
         'Vuelve a iniciar sesión. Tus hallazgos siguen en este dispositivo.',
-      accountDeleted: 'Se eliminaron tu cuenta, tus fotos y tus hallazgos.',
+      accountDeleted:
+        'Se eliminó la última cuenta usada aquí, con sus fotos y sus hallazgos.',
       deletionUnfinished:
-        'La eliminación de la cuenta no ha terminado. La app volverá a intentarlo al abrirse o al recuperar la conexión.',
+        'La última cuenta usada aquí aún no se ha eliminado del todo. La app volverá a intentarlo al abrirse o al recuperar la conexión.',
+      sharedAddress:
+        'Quienes entran aquí con la misma dirección comparten una colección y pueden eliminarla. Una dirección como nombre+mia@example.com empieza otra, vacía; casi todos los buzones la entregan a nombre@example.com.',
+      undeliverable:
+        'Ningún buzón tiene esta dirección. Revisa cómo está escrita.',
+      mailFailed:
+        'El servidor no puede enviar correo ahora. Inténtalo más tarde o avisa a quien lo administra.',
+      codeLocked:
+        'Tras demasiados códigos incorrectos, los códigos quedan en pausa durante {{time}}. El enlace del correo sigue funcionando.',
+      mailLocked:
+        'Tras demasiadas solicitudes, no se enviarán más correos durante {{time}}. Los enlaces ya enviados siguen funcionando.',
+      minutes_one: '{{count}} minuto',
+      minutes_other: '{{count}} minutos',
+      hours_one: '{{count}} hora',
+      hours_other: '{{count}} horas',
+      deletionUnderWay: 'Eliminando la cuenta…',
+      deletionNeedsSignIn:
+        'La última cuenta usada aquí se borró de este dispositivo, pero aún no del servidor. Para terminar de eliminarla, entra una vez más con su dirección.',
+      accountWasGone:
+        'Se eliminaron los hallazgos de este dispositivo. Su cuenta ya no existía. Si alguien entró después con esa dirección, es una cuenta nueva: entra para eliminarla también.',
     },
     deleteAccount: {
       title: 'Eliminar la cuenta',
@@ -122,6 +215,24 @@ export const account = translated({
       word: 'ELIMINAR',
       prompt: 'Escribe {{word}} para confirmar',
       confirm: 'Eliminar todo',
+      finds_one:
+        'Se eliminará {{count, number}} hallazgo de este dispositivo, sea de quien sea.',
+      finds_other:
+        'Se eliminarán {{count, number}} hallazgos de este dispositivo, sean de quien sean.',
+      waiting_one: 'También {{count, number}} foto en espera.',
+      waiting_other: 'También {{count, number}} fotos en espera.',
+    },
+    switchAccount: {
+      title: '¿Cambiar de cuenta?',
+      body: 'Abriste un enlace de acceso, pero aquí está abierta la sesión de {{email}}. Si cambias, los hallazgos de esa cuenta se quedan en este dispositivo para cuando vuelva.',
+      go: 'Cambiar',
+      stay: 'Seguir en esta cuenta',
+    },
+    halfDeleted: {
+      title: '¿Terminar de eliminar esta cuenta?',
+      body: 'Alguien pidió en este dispositivo eliminar {{email}}. Sus hallazgos de aquí ya se borraron, pero la cuenta y sus fotos siguen en el servidor. Eliminarlas no se puede deshacer.',
+      keep: 'Conservar la cuenta',
+      finish: 'Terminar de eliminar',
     },
   },
   de: {
@@ -155,9 +266,27 @@ export const account = translated({
       sessionEnded:
         'Bitte melde dich neu an. Deine Funde sind noch auf diesem Gerät.',
       accountDeleted:
-        'Dein Konto, deine Fotos und deine Funde wurden gelöscht.',
+        'Das zuletzt hier benutzte Konto wurde mit seinen Fotos und Funden gelöscht.',
       deletionUnfinished:
-        'Das Konto ist noch nicht ganz gelöscht. Die App versucht es beim nächsten Start oder mit der nächsten Verbindung wieder.',
+        'Das zuletzt hier benutzte Konto ist noch nicht ganz gelöscht. Die App versucht es beim nächsten Start oder mit der nächsten Verbindung wieder.',
+      sharedAddress:
+        'Alle, die sich hier mit derselben Adresse anmelden, teilen eine Sammlung und können sie löschen. Eine Adresse wie name+mia@example.com beginnt eine eigene, leere; die meisten Postfächer stellen sie an name@example.com zu.',
+      undeliverable: 'Diese Adresse gibt es nicht. Prüfe die Schreibweise.',
+      mailFailed:
+        'Der Server kann gerade keine E-Mails senden. Versuche es später oder sag der Person Bescheid, die ihn betreibt.',
+      codeLocked:
+        'Nach zu vielen falschen Codes sind Codes für {{time}} gesperrt. Der Link in der E-Mail funktioniert weiter.',
+      mailLocked:
+        'Nach zu vielen Anfragen gibt es für {{time}} keine E-Mails mehr. Schon gesendete Links funktionieren weiter.',
+      minutes_one: '{{count}} Minute',
+      minutes_other: '{{count}} Minuten',
+      hours_one: '{{count}} Stunde',
+      hours_other: '{{count}} Stunden',
+      deletionUnderWay: 'Das Konto wird gelöscht…',
+      deletionNeedsSignIn:
+        'Das zuletzt hier benutzte Konto ist von diesem Gerät gelöscht, aber noch nicht vom Server. Melde dich noch einmal mit seiner Adresse an, um das Löschen abzuschließen.',
+      accountWasGone:
+        'Die Funde auf diesem Gerät sind gelöscht. Ihr Konto gab es schon nicht mehr. Wurde die Adresse seitdem benutzt, ist das ein neues Konto: Melde dich an, um es auch zu löschen.',
     },
     deleteAccount: {
       title: 'Konto löschen',
@@ -165,6 +294,24 @@ export const account = translated({
       word: 'LÖSCHEN',
       prompt: 'Gib zum Bestätigen {{word}} ein',
       confirm: 'Alles löschen',
+      finds_one:
+        '{{count, number}} Fund auf diesem Gerät wird gelöscht, egal von wem er ist.',
+      finds_other:
+        '{{count, number}} Funde auf diesem Gerät werden gelöscht, egal von wem sie sind.',
+      waiting_one: 'Dazu {{count, number}} wartendes Foto.',
+      waiting_other: 'Dazu {{count, number}} wartende Fotos.',
+    },
+    switchAccount: {
+      title: 'Konto wechseln?',
+      body: 'Du hast einen Anmeldelink geöffnet, aber hier ist {{email}} angemeldet. Wenn du wechselst, bleiben die Funde dieses Kontos für seine nächste Anmeldung auf dem Gerät.',
+      go: 'Wechseln',
+      stay: 'Angemeldet bleiben',
+    },
+    halfDeleted: {
+      title: 'Dieses Konto endgültig löschen?',
+      body: 'Jemand wollte auf diesem Gerät {{email}} löschen. Die Funde hier sind weg, aber das Konto und seine Fotos sind noch auf dem Server. Das Löschen lässt sich nicht rückgängig machen.',
+      keep: 'Konto behalten',
+      finish: 'Endgültig löschen',
     },
   },
 });

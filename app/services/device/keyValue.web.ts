@@ -6,6 +6,7 @@ import {
   keys,
   setMany,
 } from 'idb-keyval';
+import {storageChanges} from './storageChanges';
 import type {KeyValueStore} from './types';
 
 // AsyncStorage would use localStorage, which holds only 5 MB.
@@ -14,6 +15,10 @@ const store = createStore('insect-encyclopedia', 'values');
 // Without this, a browser that is short of space may drop the collection.
 // Pages on plain HTTP have no storage manager.
 void navigator.storage?.persist();
+
+function tellOtherTabs(): void {
+  storageChanges.postMessage(null);
+}
 
 export const keyValue: KeyValueStore = {
   keys: () => keys<string>(store),
@@ -37,6 +42,6 @@ export const keyValue: KeyValueStore = {
     const values = await getMany<string | undefined>(wanted, store);
     return values.map(value => value ?? null);
   },
-  setMany: pairs => setMany(pairs, store),
-  removeMany: unwanted => delMany(unwanted, store),
+  setMany: pairs => setMany(pairs, store).then(tellOtherTabs),
+  removeMany: unwanted => delMany(unwanted, store).then(tellOtherTabs),
 };

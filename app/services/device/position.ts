@@ -1,4 +1,6 @@
-import Geolocation from '@react-native-community/geolocation';
+import Geolocation, {
+  type GeolocationResponse,
+} from '@react-native-community/geolocation';
 import {Platform} from 'react-native';
 import {
   checkMultiple,
@@ -8,6 +10,8 @@ import {
   RESULTS,
 } from 'react-native-permissions';
 import type {Place} from '../../../contract';
+
+const ASK_AGAIN_MS = 1000;
 
 // Geolocation can't check a permission without asking, and on iOS its request
 // never answers a second time. So permissions go through another library.
@@ -40,12 +44,20 @@ export async function hasLocationAccess(): Promise<boolean> {
   return anyGranted(await checkMultiple(locationPermissions()));
 }
 
-export function readPosition(options: PositionOptions): Promise<Place> {
-  return new Promise((resolve, reject) => {
-    Geolocation.getCurrentPosition(
-      ({coords}) => resolve({lat: coords.latitude, lng: coords.longitude}),
-      reject,
-      options,
+export async function readPosition(options: PositionOptions): Promise<Place> {
+  const {maximumAge = 0, timeout = 0} = options;
+  const askedAt = Date.now();
+  do {
+    const {coords, timestamp} = await new Promise<GeolocationResponse>(
+      (resolve, reject) =>
+        Geolocation.getCurrentPosition(resolve, reject, options),
     );
-  });
+    // iOS answers first with the last fix that it had, however old. Android
+    // stamps a fix by the satellites' clock, which the device's may not match.
+    if (Platform.OS !== 'ios' || timestamp >= askedAt - maximumAge) {
+      return {lat: coords.latitude, lng: coords.longitude};
+    }
+    await new Promise(resolve => setTimeout(resolve, ASK_AGAIN_MS));
+  } while (Date.now() < askedAt + timeout);
+  throw new Error('No fresh position came.');
 }

@@ -21,4 +21,6 @@ export type EveryTwinMatches = AllTrue<[
   Twins<typeof import('./photos/decoder'), typeof import('./photos/decoder.web')>,
   Twins<typeof import('./photos/files'), typeof import('./photos/files.web')>,
   Twins<typeof import('./photos/originals'), typeof import('./photos/originals.web')>,
+  Twins<typeof import('./photos/xml'), typeof import('./photos/xml.web')>,
+  Twins<typeof import('./tabs'), typeof import('./tabs.web')>,
 ]>;

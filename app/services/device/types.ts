@@ -7,9 +7,23 @@ export interface RawPhoto {
   uri: string;
   /** A gallery photo's own date, in ISO 8601. */
   takenAt?: string;
+  /** The same on the calendar of where it was taken. */
+  takenOn?: string;
+  /** Equal for equal gallery files. */
+  fingerprint?: string;
   /** A gallery photo's own place, unrounded. */
   place?: Place;
 }
+
+/** A file of the gallery that has been chosen, and not yet read. */
+export interface ChosenFile {
+  uri: string;
+  name: string;
+  byteCount: number;
+}
+
+/** A photo as it is kept: upright, shrunk and without metadata. */
+export type PreparedPhoto = Record<PhotoSize, Uint8Array<ArrayBuffer>>;
 
 export type CameraAccess = 'asking' | 'granted' | 'denied' | 'unavailable';
 
@@ -67,4 +81,9 @@ export interface KeyValueStore {
 export interface FileImageProps {
   uri: string;
   fit: StoredPhotoProps['fit'];
+}
+
+/** Lets one piece of work run at a time, in the order of asking. */
+export interface Lock {
+  runExclusive<Result>(work: () => Promise<Result>): Promise<Result>;
 }

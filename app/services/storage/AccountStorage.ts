@@ -108,7 +108,8 @@ export class AccountStorage {
   /** If this fails, the next write carries the journal along. */
   async applyJournal(): Promise<void> {
     const writes = Object.entries(this.unapplied);
-    if (writes.length === 0) {
+    // Another tab that has written since has carried it along, and gone further.
+    if (writes.length === 0 || (await this.hasChangedElsewhere())) {
       return;
     }
     const puts = writes.filter(

@@ -34,6 +34,13 @@ const shelvesSchema = z.record(
 );
 export type Shelves = z.infer<typeof shelvesSchema>;
 
+const deletionsSchema = z.record(z.string(), z.string().nullable());
+/**
+ * The deletions that have not finished: by account id, the deletion token, or
+ * null once the server has refused it.
+ */
+export type Deletions = z.infer<typeof deletionsSchema>;
+
 /** What belongs to the device, whoever is signed in. */
 export const deviceStorage = {
   appearance: slot('appearance', appearanceSchema),
@@ -42,6 +49,7 @@ export const deviceStorage = {
   socialAttempt: slot('socialAttempt', z.string()),
   /** By account id, for everyone who has signed in here. */
   shelves: slot('shelves', shelvesSchema),
-  /** Deletion tokens, by account id, of deletions that have not finished. */
-  deletions: slot('deletions', z.record(z.string(), z.string())),
+  deletions: slot('deletions', deletionsSchema),
+  /** The id of the account last used here, if its user left by deleting it. */
+  lastDeleted: slot('lastDeleted', z.string()),
 };

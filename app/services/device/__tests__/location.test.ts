@@ -23,11 +23,17 @@ function grant(...granted: string[]): void {
   jest.mocked(requestMultiple).mockImplementation(answer as never);
 }
 
-function answerFrom(source: 'gps' | 'network' | 'neither'): void {
+function answerFrom(
+  source: 'gps' | 'network' | 'neither',
+  afterMs = 100,
+): void {
   getPosition.mockImplementation((found, failed, options) => {
     if (source === (options?.enableHighAccuracy ? 'gps' : 'network')) {
       const coords = {latitude: PLACE.lat, longitude: PLACE.lng};
-      setTimeout(() => found({coords} as never), 100);
+      setTimeout(
+        () => found({coords, timestamp: Date.now()} as never),
+        afterMs,
+      );
     } else {
       failed?.({code: 2} as never);
     }
@@ -54,11 +60,43 @@ it('gives no place without a fix', async () => {
   expect(await currentPlace()).toBeNull();
 });
 
-it('gives up after a short wait, even if nothing ever answers', async () => {
+afterEach(() => jest.useRealTimers());
+
+it('waits for a fix that takes most of a minute', async () => {
+  jest.useFakeTimers();
+  answerFrom('gps', 55_000);
+  const place = currentPlace();
+  await jest.advanceTimersByTimeAsync(55_000);
+  expect(await place).toEqual(PLACE);
+});
+
+it('takes no fix from minutes ago, though iOS offers one', async () => {
+  jest.useFakeTimers();
+  const stale = {
+    coords: {latitude: 1, longitude: 1},
+    timestamp: Date.now() - 120_000,
+  };
+  answerFrom('gps');
+  getPosition.mockImplementationOnce(found => found(stale as never));
+  const place = currentPlace();
+  await jest.advanceTimersByTimeAsync(2000);
+  expect(await place).toEqual(PLACE);
+  expect(getPosition.mock.calls[0][2]?.maximumAge).toBeLessThanOrEqual(15_000);
+});
+
+it('drops a fix that comes after the app was suspended', async () => {
+  jest.useFakeTimers();
+  answerFrom('gps');
+  const place = currentPlace();
+  jest.setSystemTime(Date.now() + 3_600_000);
+  await jest.advanceTimersByTimeAsync(100);
+  expect(await place).toBeNull();
+});
+
+it('gives up after a minute, even if nothing ever answers', async () => {
   jest.useFakeTimers();
   const place = currentPlace();
-  await jest.advanceTimersByTimeAsync(4000);
-  jest.useRealTimers();
+  await jest.advanceTimersByTimeAsync(60_000);
   expect(await place).toBeNull();
 });
 

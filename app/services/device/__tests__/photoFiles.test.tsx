@@ -8,12 +8,13 @@ import {
   keepPhoto,
   listPhotos,
   photoFormPart,
+  preparePhoto,
 } from '../photoFiles';
 import {StoredPhoto} from '../StoredPhoto';
 import {disk} from '../testing/fileSystem';
 import {bitmaps} from '../testing/imageLibraries';
 import {keepPhotoCases} from '../testing/keepPhotoCases';
-import {quartered} from '../testing/photos';
+import {HEIC_HEADER, quartered} from '../testing/photos';
 
 jest.mock('expo-file-system', () => require('../testing/fileSystem'));
 jest.mock('expo-image-manipulator', () => require('../testing/imageLibraries'));
@@ -28,9 +29,9 @@ const clearDiskCache = jest
 const raw = {uri: 'file:///cache/shot.jpg'};
 const stored = (path: string) => disk.files.get(`${disk.documents}/${path}`)!;
 
-async function shoot(accountId: string, photoId: string): Promise<string> {
+async function shoot(shelfId: string, photoId: string): Promise<string> {
   disk.files.set(raw.uri, await quartered(2000, 1000).jpeg().toBuffer());
-  return keepPhoto(accountId, photoId, raw);
+  return keepPhoto(shelfId, photoId, await preparePhoto(raw));
 }
 
 beforeEach(() => {
@@ -41,9 +42,9 @@ beforeEach(() => {
 
 keepPhotoCases(file => {
   disk.files.set(raw.uri, file);
-  return keepPhoto('ann', 'p1', raw).then(
-    path => ({jpeg: stored(path)}),
-    ({name, isHeic}) => ({error: name, isHeic}),
+  return preparePhoto(raw).then(
+    ({full}) => ({jpeg: full}),
+    ({fault}) => ({fault}),
   );
 });
 
@@ -59,19 +60,21 @@ it('leaves a photo and its thumbnail in documents, and nothing else', async () =
 
 it('removes an original that it cannot read', async () => {
   disk.files.set(raw.uri, Buffer.from('Not a photo'));
-  await expect(keepPhoto('ann', 'p1', raw)).rejects.toBeInstanceOf(
-    UnreadablePhotoError,
-  );
+  await expect(preparePhoto(raw)).rejects.toBeInstanceOf(UnreadablePhotoError);
   expect(disk.files.size).toBe(0);
 });
 
-it('keeps the original for another try when the disk is full', async () => {
+it('names HEIC as the cause when the phone cannot decode it', async () => {
+  disk.files.set(raw.uri, HEIC_HEADER);
+  await expect(preparePhoto(raw)).rejects.toMatchObject({
+    fault: 'unknownFormat',
+  });
+});
+
+it('reports a full disk as such, and holds on to no bitmap', async () => {
   disk.isFull = true;
   await expect(shoot('ann', 'p1')).rejects.toThrow('No space left');
   expect(bitmaps.held).toBe(0);
-
-  disk.isFull = false;
-  expect(stored(await keepPhoto('ann', 'p1', raw)).length).toBeGreaterThan(0);
 });
 
 it('finds a photo after an update has moved the documents folder', async () => {

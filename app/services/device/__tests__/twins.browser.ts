@@ -4,7 +4,14 @@ import type {AddressInfo} from 'node:net';
 import path from 'node:path';
 import {build} from 'esbuild';
 import {type Browser, chromium, type Page} from 'playwright-core';
+import sharp from 'sharp';
 import which from 'which';
+import {
+  heic,
+  meanGap,
+  sample,
+  UNUSUAL_FORMATS,
+} from '../../../../server/images/testing/photos';
 import {keepPhotoCases, type Outcome} from '../testing/keepPhotoCases';
 import {quartered, SYDNEY, TAKEN_AT, takenInSydney} from '../testing/photos';
 
@@ -16,26 +23,38 @@ let server: http.Server;
 let browser: Browser;
 let page: Page;
 
-beforeAll(async () => {
+async function bundle(contents: string): Promise<string> {
   const {outputFiles} = await build({
-    stdin: {
-      contents:
-        "export * from './photoFiles'; export * from './gallery'; export * from './keyValue';",
-      resolveDir: path.join(__dirname, '..'),
-    },
+    stdin: {contents, resolveDir: path.join(__dirname, '..')},
     resolveExtensions: ['.web.ts', '.ts', '.js'],
     bundle: true,
     globalName: 'device',
     write: false,
   });
-  server = http.createServer((_request, response) => response.end());
+  return outputFiles[0].text;
+}
+
+beforeAll(async () => {
+  const worker = await bundle("import './photos/converter/worker';");
+  server = http.createServer(({url}, response) => {
+    const isWorker = url === '/converter/worker';
+    response.setHeader(
+      'content-type',
+      isWorker ? 'text/javascript' : 'text/html',
+    );
+    response.end(isWorker ? worker : '');
+  });
   await new Promise<void>(resolve => server.listen(0, '127.0.0.1', resolve));
   browser = await chromium.launch({
     executablePath: process.env.CHROMIUM ?? which.sync('chromium'),
   });
   page = await browser.newPage();
   await page.goto(`http://127.0.0.1:${(server.address() as AddressInfo).port}`);
-  await page.addScriptTag({content: outputFiles[0].text});
+  await page.addScriptTag({
+    content: await bundle(
+      "export * from './photoFiles'; export * from './gallery'; export * from './keyValue';",
+    ),
+  });
 });
 
 afterAll(async () => {
@@ -46,29 +65,46 @@ afterAll(async () => {
 // Every file is named as a JPEG, whatever it holds.
 async function pick(buffer: Buffer) {
   const chooser = page.waitForEvent('filechooser');
-  const picked = page.evaluate(() => device.pickPhoto());
+  const picked = page.evaluate(async () =>
+    device.readChosen((await device.choosePhotos())[0]),
+  );
   await (
     await chooser
   ).setFiles({name: 'photo.jpg', mimeType: 'image/jpeg', buffer});
-  return (await picked)!;
+  return picked;
 }
 
-async function keep(file: Buffer, account = 'ann'): Promise<Outcome> {
+async function keep(file: Buffer, shelf = 'ann'): Promise<Outcome> {
   return page.evaluate(
-    ({raw, accountId}) =>
+    ({raw, shelfId}) =>
       device
-        .keepPhoto(accountId, 'p1', raw)
+        .preparePhoto(raw)
+        .then(photo => device.keepPhoto(shelfId, 'p1', photo))
         .then(device.photoFormPart)
         .then(blob => blob.arrayBuffer())
         .then(
           bytes => ({jpeg: new Uint8Array(bytes)}),
-          ({name, isHeic}) => ({error: name, isHeic}),
+          ({fault}) => ({fault}),
         ),
-    {raw: await pick(file), accountId: account},
+    {raw: await pick(file), shelfId: shelf},
   );
 }
 
 keepPhotoCases(keep);
+
+it.each(UNUSUAL_FORMATS)('%s looks like the JPEG', async (name, make) => {
+  const {jpeg} = (await keep(await make())) as {jpeg: Uint8Array};
+  const small = (photo: Uint8Array) =>
+    sharp(photo).resize(100, 100, {fit: 'fill'}).raw().toBuffer();
+  const gap = meanGap(await small(jpeg), await small(sample('ladybird')));
+  expect(gap).toBeLessThan(/CMYK/.test(name) ? 30 : 3);
+  expect(Buffer.from(jpeg).includes('SECRET')).toBe(false);
+});
+
+it('says so when the HEIC decoder cannot be fetched', async () => {
+  await page.route('**/converter/worker', route => route.abort(), {times: 1});
+  expect(await keep(heic('plain'))).toEqual({fault: 'decoderUnreachable'});
+});
 
 it.each([
   ['an empty file', async () => Buffer.alloc(0)],
@@ -83,10 +119,13 @@ it.each([
     'a cut-off PNG',
     async () => (await quartered(900, 900).png().toBuffer()).subarray(0, 3000),
   ],
+  ['a cut-off HEIC', async () => heic('iphone').subarray(0, -3000)],
+  [
+    'a cut-off TIFF',
+    async () => (await quartered(900, 900).tiff().toBuffer()).subarray(0, 3000),
+  ],
 ])('refuses %s', async (_name, file) => {
-  expect(await keep(await file())).toMatchObject({
-    error: 'UnreadablePhotoError',
-  });
+  expect(await keep(await file())).toEqual({fault: 'unreadable'});
 });
 
 it("reads a photo's own date and place", async () => {

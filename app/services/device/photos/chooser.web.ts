@@ -1,14 +1,23 @@
-/** Null means cancelled. */
-export function choosePhoto(): Promise<string | null> {
+import type {ChosenFile} from '../types';
+
+/** None means cancelled. */
+export function choosePhotos(): Promise<ChosenFile[]> {
   return new Promise(resolve => {
     const input = document.createElement('input');
     input.type = 'file';
-    input.accept = 'image/*';
+    // Windows does not count HEIC among its images.
+    input.accept = 'image/*,.heic,.heif,.tif,.tiff';
+    input.multiple = true;
     input.hidden = true;
     input.onchange = input.oncancel = () => {
-      const file = input.files?.[0];
       input.remove();
-      resolve(file ? URL.createObjectURL(file) : null);
+      resolve(
+        [...(input.files ?? [])].map(file => ({
+          uri: URL.createObjectURL(file),
+          name: file.name,
+          byteCount: file.size,
+        })),
+      );
     };
     // Safari sends no events to an input that is outside the page.
     document.body.append(input);

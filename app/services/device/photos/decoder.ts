@@ -5,9 +5,10 @@ import {
 } from 'expo-image-manipulator';
 import {Images} from 'react-native-nitro-image';
 import {PHOTO_QUALITY} from '../../../../contract';
-import type {PhotoFormat} from './format';
+import type {PhotoFormat, Size} from '../../../../contract/images/format';
+import {UnreadablePhotoError} from '../photoErrors';
 import {discardOriginal, readOriginal} from './originals';
-import type {DecodedPhoto, Size} from './picture';
+import type {DecodedPhoto} from './picture';
 
 const WHITE = {r: 1, g: 1, b: 1, a: 1};
 
@@ -41,8 +42,13 @@ export async function decodePhoto(
   uri: string,
   format: PhotoFormat,
 ): Promise<DecodedPhoto> {
-  const upright = await render(uri);
-  const mayBeTransparent = format === 'other';
+  const upright = await render(uri).catch(cause => {
+    // Android reads no TIFF, and HEIC only from version 9.
+    throw format === 'heic' || format === 'tiff'
+      ? new UnreadablePhotoError('unknownFormat', {cause})
+      : cause;
+  });
+  const mayBeTransparent = format === 'other' || format === 'tiff';
   return {
     width: upright.width,
     height: upright.height,

@@ -5,6 +5,10 @@ export async function readOriginal(
   return new Uint8Array(await response.arrayBuffer());
 }
 
+export function writeOriginal(bytes: Uint8Array<ArrayBuffer>): string {
+  return URL.createObjectURL(new Blob([bytes]));
+}
+
 export function discardOriginal(uri: string): void {
   URL.revokeObjectURL(uri);
 }

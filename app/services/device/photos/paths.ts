@@ -2,8 +2,8 @@ import type {PhotoSize} from '../types';
 
 // Paths are relative to the documents folder, which moves with an iOS update.
 
-export function folderOf(accountId: string): string {
-  return `photos/${accountId}`;
+export function folderOf(shelfId: string): string {
+  return `photos/${shelfId}`;
 }
 
 export function pathOf(localPhotoUri: string, size: PhotoSize): string {

@@ -1,7 +1,4 @@
-export interface Size {
-  width: number;
-  height: number;
-}
+import type {Size} from '../../../../contract/images/format';
 
 /** A photo in memory, already turned upright. */
 export interface DecodedPhoto extends Size {

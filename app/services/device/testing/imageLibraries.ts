@@ -35,6 +35,7 @@ export const ImageManipulator = {
   manipulate(source: string | {png: Buffer}) {
     const image = sharp(
       typeof source === 'string' ? disk.files.get(source) : source.png,
+      {failOn: 'error'},
     ).autoOrient();
     return {
       resize(size: {width: number; height: number}) {

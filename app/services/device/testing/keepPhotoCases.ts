@@ -1,6 +1,6 @@
 import sharp from 'sharp';
+import {claimingSize, sample} from '../../../../server/images/testing/photos';
 import {
-  HEIC_HEADER,
   quartered,
   QUARTERS,
   quartersOf,
@@ -8,14 +8,14 @@ import {
   takenInSydney,
 } from './photos';
 
-export type Outcome = {jpeg: Uint8Array} | {error: string; isHeic?: boolean};
+export type Outcome = {jpeg: Uint8Array} | {fault: string};
 
-/** What `keepPhoto` must do with a file, on a phone and in a browser alike. */
+/** What `preparePhoto` must do with a file, on a phone and in a browser alike. */
 export function keepPhotoCases(keep: (file: Buffer) => Promise<Outcome>): void {
   async function kept(file: Buffer) {
     const outcome = await keep(file);
-    if ('error' in outcome) {
-      throw new Error(outcome.error);
+    if ('fault' in outcome) {
+      throw new Error(outcome.fault);
     }
     return {
       ...(await sharp(outcome.jpeg).metadata()),
@@ -47,6 +47,7 @@ export function keepPhotoCases(keep: (file: Buffer) => Promise<Outcome>): void {
   it.each([
     ['WebP', () => quartered().webp()],
     ['a progressive JPEG', () => quartered().jpeg({progressive: true})],
+    ['a TIFF', () => quartered().tiff({compression: 'lzw'})],
     ['a 16-bit PNG', () => quartered().toColourspace('rgb16').png()],
   ])('turns %s into a JPEG', async (_name, image) => {
     const photo = await kept(await image().toBuffer());
@@ -78,24 +79,33 @@ export function keepPhotoCases(keep: (file: Buffer) => Promise<Outcome>): void {
     expect(photo.width).toBe(400);
   });
 
-  it.each([
-    ['text', async () => Buffer.from('Not a photo')],
-    [
-      'a cut-off JPEG',
-      async () =>
-        (await quartered(900, 900).jpeg().toBuffer()).subarray(0, 3000),
-    ],
-  ])('refuses %s', async (_name, file) => {
-    expect(await keep(await file())).toEqual({
-      error: 'UnreadablePhotoError',
-      isHeic: false,
+  describe.each([
+    ['plain', {}],
+    ['progressive', {progressive: true}],
+  ])('a %s JPEG', (_name, options) => {
+    const file = () => sharp(sample('ladybird')).jpeg(options).toBuffer();
+
+    it('is the same without its end marker', async () => {
+      const whole = await keep(await file());
+      expect(whole).toHaveProperty('jpeg');
+      expect(await keep((await file()).subarray(0, -2))).toEqual(whole);
+    });
+
+    it.each([0.01, 0.5, 0.97])('is refused when cut to %f', async share => {
+      const jpeg = await file();
+      expect(await keep(jpeg.subarray(0, jpeg.length * share))).toEqual({
+        fault: 'unreadable',
+      });
     });
   });
 
-  it('names HEIC as the cause when it cannot decode it', async () => {
-    expect(await keep(HEIC_HEADER)).toEqual({
-      error: 'UnreadablePhotoError',
-      isHeic: true,
+  it('refuses text', async () => {
+    expect(await keep(Buffer.from('Not a photo'))).toEqual({
+      fault: 'unreadable',
     });
+  });
+
+  it('refuses a photo past the limit by its header', async () => {
+    expect(await keep(claimingSize(30_000))).toEqual({fault: 'tooLarge'});
   });
 }

@@ -1,0 +1,44 @@
+import {decode, decodeImage, type IFD, toRGBA8} from 'utif2';
+import {reduce} from '../../../../../contract/images/reduce';
+import type {Decoded} from './upright';
+
+const TAGS = {
+  orientation: 't274',
+  colourProfile: 't34675',
+  colourModel: 't262',
+  starts: ['t273', 't324'],
+  lengths: ['t279', 't325'],
+};
+const RGB = 2;
+
+// UTIF looks for a colour library on `window` as it converts inks.
+Object.assign(self, {window: self});
+
+function numbersOf(page: IFD, ...tags: string[]): number[] {
+  return (tags.map(tag => page[tag]).find(Boolean) ?? []) as number[];
+}
+
+/** The first page. */
+export function decodeTiff(
+  {buffer}: Uint8Array<ArrayBuffer>,
+  longSide: number,
+): Decoded {
+  const [page] = decode(buffer);
+  const starts = numbersOf(page, ...TAGS.starts);
+  const lengths = numbersOf(page, ...TAGS.lengths);
+  // UTIF would leave the missing part black.
+  if (starts.some((start, at) => start + lengths[at] > buffer.byteLength)) {
+    throw new Error('The file ends before the picture does.');
+  }
+  decodeImage(buffer, page);
+  const {width, height} = page;
+  const data = toRGBA8(page);
+  const isRgb = numbersOf(page, TAGS.colourModel)[0] === RGB;
+  return {
+    pixels: reduce({width, height, data, bytesPerRow: width * 4}, longSide),
+    colourProfile: Uint8Array.from(
+      isRgb ? numbersOf(page, TAGS.colourProfile) : [],
+    ),
+    orientation: numbersOf(page, TAGS.orientation)[0],
+  };
+}

@@ -1,0 +1,3 @@
+export function xmlParser(): DOMParser {
+  return new DOMParser();
+}

@@ -1,0 +1,2 @@
+/** For browsers only. A tab does not hear what it posts itself. */
+export const storageChanges = new BroadcastChannel('storage');
