@@ -1,8 +1,8 @@
-import uFuzzy from '@leeoniya/ufuzzy';
 import {forEachInTurns} from '../inTurns';
 import type {Catalogue} from '../load';
 import {familyAndOrderOf} from '../taxonomy';
 import {listNames, type Name} from './names';
+import {Texts} from './Texts';
 import {kindNamedBy, readingsOf, soundOf} from './words';
 
 /**
@@ -23,23 +23,13 @@ export interface Match {
   fit: Fit;
 }
 
-/** No name is longer, and each word costs a pass over the names. */
+/** No name is longer, and each word takes time. */
 const MOST_WORDS = 8;
 /** Shorter than this, letters inside a word are there by chance. */
 const SHORTEST_PART = 4;
 const SHORTEST_SOUND = 3;
-
-const exactly = new uFuzzy();
-const withTypos = new uFuzzy({intraMode: 1});
-
-/** The texts that hold all the words, in any order. */
-function holding(matcher: uFuzzy, texts: string[], words: string[]): number[] {
-  let found: number[] | undefined;
-  for (const word of [...words].sort((a, b) => b.length - a.length)) {
-    found = matcher.filter(texts, word, found) ?? [];
-  }
-  return found ?? [];
-}
+/** Such as "grass hoper". */
+const LONGEST_SPLIT_WORD = 12;
 
 function fitOfWord({letters, ends, language}: Name, word: string): Fit | null {
   // German joins its words: a "Hummel" is at the end of "Erdhummel".
@@ -72,26 +62,34 @@ function fitOf(name: Name, words: string[], joined: string): Fit | null {
   return fits.includes(null) ? asOneWord : FITS.starts;
 }
 
-function hasInitials({letters, ends}: Name, sounds: string[]): boolean {
-  const initials = [0, ...ends].map(
-    at => soundOf(letters.slice(at, at + 2))[0],
-  );
-  return sounds.every(sound => initials.includes(sound[0]));
+function hasInitials({letters, ends}: Name, words: string[]): boolean {
+  const initialOf = (text: string): string => soundOf(text.slice(0, 2))[0];
+  const initials = [0, ...ends].map(at => initialOf(letters.slice(at)));
+  return words.every(word => initials.includes(initialOf(word)));
+}
+
+function fitOfMisspelt(text: string, joined: string): Fit {
+  if (text === joined) {
+    return FITS.whole;
+  }
+  return text.length <= joined.length + 1 || text.includes(joined)
+    ? FITS.words
+    : FITS.starts;
 }
 
 export class NameIndex {
-  private constructor(
-    private readonly names: Name[],
-    private readonly letters: string[],
-    private readonly sounds: string[],
-  ) {}
+  private readonly letters = new Texts();
+  private readonly sounds = new Texts();
+
+  private constructor(private readonly names: Name[]) {}
 
   static async of(catalogue: Catalogue): Promise<NameIndex> {
-    const names = await listNames(catalogue);
-    const letters = names.map(name => name.letters);
-    const sounds: string[] = [];
-    await forEachInTurns(letters, text => sounds.push(soundOf(text)));
-    return new NameIndex(names, letters, sounds);
+    const index = new NameIndex(await listNames(catalogue));
+    await forEachInTurns(index.names, ({letters}) => {
+      index.letters.add(letters);
+      index.sounds.add(soundOf(letters));
+    });
+    return index;
   }
 
   /** Typing mistakes are looked for only where nothing fits as it is typed. */
@@ -118,7 +116,7 @@ export class NameIndex {
         .map(name => ({name, fit: FITS.opens}));
     }
     const matches: Match[] = [];
-    for (const index of holding(exactly, this.letters, words)) {
+    for (const index of this.letters.holding(words, 0)) {
       const name = this.names[index];
       const fit = fitOf(name, words, joined);
       if (fit !== null) {
@@ -129,33 +127,41 @@ export class NameIndex {
   }
 
   private asMisspelt(words: string[]): Match[] {
-    const sounds = words.map(soundOf);
-    const joined = soundOf(words.join(''));
+    const joined = words.join('');
     if (
-      words.join('').length < SHORTEST_PART ||
-      joined.length < SHORTEST_SOUND
+      joined.length < SHORTEST_PART ||
+      soundOf(joined).length < SHORTEST_SOUND
     ) {
       return [];
     }
-    const inOrder = holding(withTypos, this.sounds, [joined]);
-    const inAnyOrder =
-      words.length > 1
-        ? holding(withTypos, this.sounds, sounds).filter(index =>
-            hasInitials(this.names[index], sounds),
+    // A short word may be a mistyped "des", which no name keeps.
+    const long = words.filter(({length}) => length >= SHORTEST_SOUND);
+    const wordByWord =
+      words.length > 1 && long.length > 0
+        ? this.withSlips(long, joined).filter(({name}) =>
+            hasInitials(name, words.length > 2 ? long : words),
           )
         : [];
-    const fitOfSound = (sound: string): Fit => {
-      if (sound === joined) {
-        return FITS.whole;
-      }
-      return sound.length <= joined.length + 1 || sound.includes(joined)
-        ? FITS.words
-        : FITS.starts;
+    const mayBeOneWord =
+      words.length === 1 || joined.length <= LONGEST_SPLIT_WORD;
+    return wordByWord.length === 0 && mayBeOneWord
+      ? this.withSlips([joined], joined)
+      : wordByWord;
+  }
+
+  /** One slip of the finger can be two in the sound, so both are tried. */
+  private withSlips(words: string[], joined: string): Match[] {
+    const among = (texts: Texts, fold: (word: string) => string): Match[] => {
+      const whole = fold(joined);
+      return texts.holding(words.map(fold), 1).map(index => ({
+        name: this.names[index],
+        fit: fitOfMisspelt(texts.at(index), whole),
+      }));
     };
-    return [...inOrder, ...inAnyOrder].map(index => ({
-      name: this.names[index],
-      fit: fitOfSound(this.sounds[index]),
-    }));
+    return [
+      ...among(this.sounds, soundOf),
+      ...among(this.letters, word => word),
+    ];
   }
 
   /** "Monarch caterpillar" is no name, but "monarch" is one of a butterfly. */
