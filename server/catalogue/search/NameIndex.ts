@@ -62,10 +62,15 @@ function fitOf(name: Name, words: string[], joined: string): Fit | null {
   return fits.includes(null) ? asOneWord : FITS.starts;
 }
 
+/** Each word starts like one of the name's, or lacks only its first letter. */
 function hasInitials({letters, ends}: Name, words: string[]): boolean {
   const initialOf = (text: string): string => soundOf(text.slice(0, 2))[0];
   const initials = [0, ...ends].map(at => initialOf(letters.slice(at)));
-  return words.every(word => initials.includes(initialOf(word)));
+  return words.every(
+    word =>
+      initials.includes(initialOf(word)) ||
+      (word.length >= SHORTEST_PART && letters.includes(word)),
+  );
 }
 
 function fitOfMisspelt(text: string, joined: string): Fit {
@@ -94,7 +99,9 @@ export class NameIndex {
 
   /** Typing mistakes are looked for only where nothing fits as it is typed. */
   match(query: string): Match[] {
-    const readings = readingsOf(query).map(words => words.slice(0, MOST_WORDS));
+    const readings = readingsOf(query)
+      .filter(words => words.length > 0)
+      .map(words => words.slice(0, MOST_WORDS));
     const matches = readings.flatMap(words =>
       this.alsoWithoutKinds(words, some => this.asTyped(some)),
     );
