@@ -1,9 +1,13 @@
-// Rewrites the name vectors that ship with SigLIP 2. Only names that changed
-// are encoded; delete the shipped file and MODEL_DIR's copy to encode them all.
+// Rewrites the name vectors that ship with the package. Only names that changed
+// are encoded; delete a shipped file and MODEL_DIR's copy to encode them all.
 import {loadCatalogue} from '../server/catalogue';
-import {openEngine} from '../server/identification/engine';
+import {describeLabels} from '../server/identification/descriptions';
+import {buildLabels} from '../server/identification/labels';
+import {DEFAULT_CAST} from '../server/identification/models';
+import {storeOf} from '../server/identification/openTeam';
 import {readModelSettings} from '../server/identification/settings';
-import {SIGLIP_2, TERMINAL_PROGRESS} from '../server/recogniser';
+import {TERMINAL_PROGRESS as progress} from '../server/recogniser';
+import {encodeMissing} from '../server/recogniser/encodeDescriptions';
 import {
   shippedVectorsFile,
   VectorCache,
@@ -11,27 +15,21 @@ import {
 import {keyOf, writeVectors} from '../server/recogniser/store/vectorFile';
 
 async function buildVectors(): Promise<void> {
-  const {store, recogniser, judge} = await openEngine({
-    ...readModelSettings(process.env),
-    model: SIGLIP_2,
-    catalogue: loadCatalogue,
-    progress: TERMINAL_PROGRESS,
-  });
-  await recogniser.complete;
-  await recogniser.close();
-
-  const cache = new VectorCache(store);
-  await cache.refresh();
-  const vectors = new Map<string, Buffer>();
-  for (const key of judge.labels.descriptions.map(keyOf)) {
-    const vector = cache.get(key);
-    if (!vector) {
-      throw new Error('Not every name was encoded. Run this again.');
-    }
-    vectors.set(key, vector);
+  const labels = buildLabels(loadCatalogue());
+  for (const [model, role] of [
+    [DEFAULT_CAST.scout, 'scout'],
+    [DEFAULT_CAST.standIn, 'namer'],
+  ] as const) {
+    const store = storeOf(model, {...readModelSettings(process.env), progress});
+    const cache = new VectorCache(store);
+    const {descriptions} = describeLabels(labels, model.wordings, role);
+    await store.exclusively(() => encodeMissing(store, cache, descriptions));
+    const vectors = new Map(
+      descriptions.map(keyOf).map(key => [key, cache.get(key)]),
+    );
+    await writeVectors(shippedVectorsFile(model), vectors);
+    console.log(`Wrote ${vectors.size} vectors for ${model.title}.`);
   }
-  await writeVectors(shippedVectorsFile(SIGLIP_2), vectors);
-  console.log(`Wrote ${vectors.size} vectors.`);
 }
 
 void buildVectors();

@@ -1,8 +1,10 @@
 import {
   type Candidate,
+  dangerAtStage,
   type IdentifyReply,
   type InsectReply,
   type LookedLike,
+  type Subject,
   UNCERTAIN_BELOW,
 } from '../../contract';
 
@@ -20,29 +22,62 @@ function nameOf({commonName, scientificName, confidence}: Candidate): string {
   return `${commonName}${latin}, ${percent(confidence)}`;
 }
 
-function dangerOf(reply: InsectReply): string {
-  const {worstDangerLevel: level, worstDangerReason: reason} = reply;
-  if (reason) {
-    return `${level}. It could also be ${reason.phrase}. ${reason.note}`;
+type Row = [heading: string, text: string | false | undefined];
+
+/** What raised the warning above the named species' own level, if anything did. */
+function whyRaised({
+  worstDangerCause: cause,
+  worstDangerReason: reason,
+}: IdentifyReply): string | undefined {
+  const opening =
+    cause?.kind === 'neighbour' ? 'The photo also shows' : 'It could also be';
+  if (cause?.lookedLike) {
+    return `${opening} ${LOOKED_LIKE[cause.lookedLike]}.`;
   }
-  return level === reply.dangerLevel
-    ? `${level}. ${reply.dangerNote ?? ''}`.trim()
-    : `${level}. The photo is too unclear to call it safe.`;
+  return reason ? `${opening} ${reason.phrase}. ${reason.note}` : undefined;
 }
 
-function rowsOf(reply: InsectReply): [string, string][] {
-  const {sureGroup, sizeRangeMm: size} = reply;
+function dangerRows(reply: InsectReply): Row[] {
+  const own = dangerAtStage(reply, reply.isPlainlyAdult);
+  const sentence = ({dangerLevel, dangerNote}: typeof own): string =>
+    `${dangerLevel}. ${dangerNote ?? ''}`.trim();
+  const why = whyRaised(reply) ?? 'The photo is too unclear to call it safe.';
+  const isRaised = reply.worstDangerLevel !== own.dangerLevel;
+  return [
+    ['Danger', isRaised ? `${reply.worstDangerLevel}. ${why}` : sentence(own)],
+    ['This species', isRaised && sentence(own)],
+    ['Its larva', own === reply.adult && sentence(reply)],
+  ];
+}
+
+/** In the form that --focus takes. */
+function placeOf({box}: Subject): string {
+  const middle = [box.x + box.width / 2, box.y + box.height / 2];
+  return middle.map(share => share.toFixed(2)).join(',');
+}
+
+function rowsOf(reply: InsectReply): Row[] {
+  const {sureGroup, sizeRangeMm: size, subjects = []} = reply;
   const measure = reply.sizeMeasure === 'wingspan' ? 'wingspan' : 'long';
-  const naming: [string, string][] =
+  const naming: Row[] =
     reply.confidence < UNCERTAIN_BELOW
       ? [
-          ['Uncertain match', sureGroup?.phrase ?? 'try a closer photo'],
+          [
+            'Uncertain match',
+            sureGroup?.phrase ?? 'zoom in for a surer answer',
+          ],
           ['Best guess', nameOf(reply)],
         ]
       : [['Species', nameOf(reply)]];
   return [
     ...naming,
-    ['Danger', dangerOf(reply)],
+    ...dangerRows(reply),
+    ...subjects.map((one): Row => [
+      one.named ? 'Found at' : 'Also found',
+      one.named
+        ? placeOf(one)
+        : `${placeOf(one)}: perhaps ${one.scientificName}, ${one.dangerLevel}`,
+    ]),
     [
       'Family',
       `${reply.familyCommonName} (${reply.family}), ${percent(reply.familyConfidence)}`,
@@ -52,7 +87,11 @@ function rowsOf(reply: InsectReply): [string, string][] {
       'Adult size',
       `${[...new Set([size.min, size.max])].join(' to ')} mm ${measure}`,
     ],
-    ['Lives in', reply.habitatRegions.join(', ')],
+    [
+      'Lives in',
+      reply.rangeIsUnknown ? 'not known' : reply.habitatRegions.join(', '),
+    ],
+    ['Look in', reply.habitats?.join(', ')],
     ['Behaviour', reply.description],
     ['Look-alikes', reply.alternatives.map(nameOf).join('; ')],
   ];
@@ -61,11 +100,18 @@ function rowsOf(reply: InsectReply): [string, string][] {
 export function describeReply(reply: IdentifyReply): string {
   if (!reply.isInsect) {
     const hint = reply.lookedLike
-      ? ` This looks like ${LOOKED_LIKE[reply.lookedLike]}.`
-      : '';
-    return `  No insect recognised.${hint} Do not touch what you cannot name.`;
+      ? `This looks like ${LOOKED_LIKE[reply.lookedLike]}.`
+      : whyRaised(reply);
+    return [
+      '  No insect recognised.',
+      hint,
+      'Do not touch what you cannot name.',
+    ]
+      .filter(Boolean)
+      .join(' ');
   }
   return rowsOf(reply)
+    .filter(([, text]) => text)
     .map(([heading, text]) => `  ${heading.padEnd(16)} ${text}`)
     .join('\n');
 }

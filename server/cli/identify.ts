@@ -1,7 +1,7 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import {getSystemErrorMap} from 'node:util';
-import type {IdentifyReply, Language} from '../../contract';
+import type {IdentifyReply, Language, Point, Region} from '../../contract';
 import {loadCatalogue} from '../catalogue';
 import {startIdentifier} from '../identification';
 import {UnreadablePhotoError} from '../images';
@@ -13,6 +13,8 @@ export interface IdentifyFlags {
   lang: Language;
   lat?: number;
   lng?: number;
+  region?: Region;
+  focus?: Point;
 }
 
 type Outcome = {file: string} & (IdentifyReply | {error: string});
@@ -57,12 +59,14 @@ export async function identify(
   files: string[],
   flags: IdentifyFlags,
 ): Promise<boolean> {
-  const {lang: language, lat, lng} = flags;
+  const {lang: language, lat, lng, region, focus} = flags;
   const place = lat === undefined || lng === undefined ? undefined : {lat, lng};
   const identifier = await startIdentifier({catalogue: loadCatalogue});
   const outcomeOf = (file: string): Promise<Outcome> =>
     readPhoto(file)
-      .then(photo => identifier.identify(photo, {language, place}))
+      .then(photo =>
+        identifier.identify(photo, {language, place, region, focus}),
+      )
       .then(
         reply => ({file, ...reply}),
         error => ({file, error: messageOf(error)}),

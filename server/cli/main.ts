@@ -1,8 +1,15 @@
 #!/usr/bin/env node
 import fs from 'node:fs';
-import {Command, InvalidArgumentError} from 'commander';
+import {Command, InvalidArgumentError, Option} from 'commander';
 import type {z} from 'zod';
-import {LANGUAGES, placeSchema, requestedLanguageSchema} from '../../contract';
+import {
+  LANGUAGES,
+  placeSchema,
+  type Point,
+  pointSchema,
+  REGIONS,
+  requestedLanguageSchema,
+} from '../../contract';
 import {packagePath} from '../packageRoot';
 import type {IdentifyFlags} from './identify';
 
@@ -21,9 +28,21 @@ function checked<Value>(schema: z.ZodType<Value>, value: unknown): Value {
   return result.data;
 }
 
+const numberIn = (text: string): number => (text.trim() ? Number(text) : NaN);
+
 function degrees(axis: 'lat' | 'lng'): (text: string) => number {
-  return text =>
-    checked(placeSchema.shape[axis], text.trim() ? Number(text) : NaN);
+  return text => checked(placeSchema.shape[axis], numberIn(text));
+}
+
+function point(text: string): Point {
+  const [x, y, ...more] = text.split(',').map(numberIn);
+  const {data} = pointSchema.safeParse({x, y});
+  if (!data || more.length > 0) {
+    throw new InvalidArgumentError(
+      'Give two shares from 0 to 1, as in 0.25,0.6.',
+    );
+  }
+  return data;
 }
 
 const program = new Command(name)
@@ -44,6 +63,17 @@ program
   )
   .option('--lat <degrees>', 'where the photos were taken', degrees('lat'))
   .option('--lng <degrees>', 'where the photos were taken', degrees('lng'))
+  .addOption(
+    new Option(
+      '--region <code>',
+      'the home region, without --lat and --lng',
+    ).choices(REGIONS),
+  )
+  .option(
+    '--focus <x,y>',
+    'the insect to name, in shares of the width and height',
+    point,
+  )
   .action(async (files: string[], flags: IdentifyFlags, command: Command) => {
     if ((flags.lat === undefined) !== (flags.lng === undefined)) {
       command.error('error: give both --lat and --lng, or neither');

@@ -3,29 +3,65 @@ import path from 'node:path';
 import {z} from 'zod';
 import {packagePath} from '../packageRoot';
 import {ModelError, type ModelStore} from '../recogniser';
-import {FEATURES} from './Evidence';
+import {PRIORS, SEEN, type Weights} from './scores';
+
+const VERSION = 2;
 
 const probability = z.number().min(0).max(1);
-const weightsSchema = z.record(z.enum(FEATURES), z.number());
+const seenSchema = z.partialRecord(z.enum(SEEN), z.number());
+const weightsSchema: z.ZodType<Weights> = z.object({
+  scout: seenSchema,
+  namer: seenSchema.optional(),
+  priors: z.partialRecord(z.enum(PRIORS), z.number()),
+});
 const curveSchema = z.object({slope: z.number(), offset: z.number()});
 
 /** Turns a raw probability into the share of such answers that are right. */
 export type Curve = z.infer<typeof curveSchema>;
 
-const calibrationSchema = z.object({
-  version: z.literal(1),
-  /** For telling one insect from another. */
+/** The shares of the chance above which a warning rises. */
+const thresholdsSchema = z.object({
+  caution: probability,
+  cautionUnweighted: probability,
+  dangerous: probability,
+});
+export type Thresholds = z.infer<typeof thresholdsSchema>;
+
+const namingSchema = z.object({
+  /** False for a guess, which may then raise a warning but never lower one. */
+  isMeasured: z.boolean(),
   weights: weightsSchema,
-  /** For telling insects from everything else. */
-  refusalWeights: weightsSchema,
   speciesCurve: curveSchema,
   groupCurve: curveSchema,
-  /** A photo is refused when non-insects hold more probability than this. */
-  refuseAbove: probability,
-  /** A danger level counts when it holds, with those above it, more than this. */
-  warnAbove: probability,
-  /** Below 1 it flattens the second, prior-free look at danger. */
-  warningSharpness: z.number().positive(),
+  warnAbove: thresholdsSchema,
+});
+export type Naming = z.infer<typeof namingSchema>;
+
+const scoutingSchema = z.object({
+  /** For telling insects from everything else. */
+  weights: weightsSchema,
+  /** How much of the chance non-insects need for a refusal. */
+  refuseAbove: z.object({
+    spider: probability,
+    harmless: probability,
+    stinger: probability,
+  }),
+  /** The cosine with some insect's name for a mere hint, a crop's insect, and a clear one. */
+  similarity: z.object({
+    ofHint: probability,
+    ofCrop: probability,
+    ofClear: probability,
+  }),
+  plainlyAdultAbove: probability,
+  naming: namingSchema,
+});
+export type Scouting = z.infer<typeof scoutingSchema>;
+
+/** A model has a part for each role that it can play. */
+const calibrationSchema = z.object({
+  version: z.literal(VERSION),
+  scout: scoutingSchema.optional(),
+  namer: namingSchema.optional(),
 });
 export type Calibration = z.infer<typeof calibrationSchema>;
 
@@ -39,24 +75,59 @@ export function calibrated(chance: number, {slope, offset}: Curve): number {
 }
 
 /** Where a calibration fitted on this machine is kept. */
-export function localCalibrationFile(store: ModelStore): string {
+function localCalibrationFile(store: ModelStore): string {
   return path.join(store.folder, 'calibration.json');
 }
 
-export function loadCalibration(store: ModelStore): Calibration {
-  const local = localCalibrationFile(store);
-  const file = fs.existsSync(local)
-    ? local
-    : packagePath(
-        'server/identification/calibrations',
-        `${store.model.id}.json`,
-      );
+/** Returns the file. */
+export function saveCalibration(
+  store: ModelStore,
+  parts: Omit<Calibration, 'version'>,
+): string {
+  const file = localCalibrationFile(store);
+  fs.writeFileSync(
+    file,
+    `${JSON.stringify({version: VERSION, ...parts}, null, 2)}\n`,
+  );
+  return file;
+}
+
+/** Undefined for one of an older version. */
+function read(file: string): Calibration | undefined {
   try {
-    return calibrationSchema.parse(JSON.parse(fs.readFileSync(file, 'utf8')));
+    const fitted = JSON.parse(fs.readFileSync(file, 'utf8'));
+    return fitted.version < VERSION
+      ? undefined
+      : calibrationSchema.parse(fitted);
   } catch (cause) {
     throw new ModelError(
       `${file} is not a calibration of this version. Fit it again or delete it.`,
       {cause},
     );
   }
+}
+
+export function loadCalibration<Role extends 'scout' | 'namer'>(
+  store: ModelStore,
+  role: Role,
+): NonNullable<Calibration[Role]> {
+  const {id, title} = store.model;
+  const file = localCalibrationFile(store);
+  const hasLocal = fs.existsSync(file);
+  const local = hasLocal ? read(file) : undefined;
+  if (hasLocal && !local) {
+    store.progress.note(
+      `${file} is from an older version, so the shipped calibration is used. ` +
+        'Fit it again or delete it.',
+    );
+  }
+  const calibration =
+    local?.[role] ??
+    read(packagePath('server/identification/calibrations', `${id}.json`))?.[
+      role
+    ];
+  if (!calibration) {
+    throw new ModelError(`${title} has no calibration as the ${role}.`);
+  }
+  return calibration;
 }

@@ -1,4 +1,4 @@
-import {DANGER_LEVELS, type DangerLevel, isWorse} from '../../contract';
+import {type DangerLevel, isWorse, type LookedLike} from '../../contract';
 import type {Species} from '../catalogue';
 import type {InsectLabel} from './labels';
 
@@ -6,42 +6,63 @@ export interface Warning {
   level: DangerLevel;
   /** The likeliest species at that level. Absent when nothing is clear. */
   because?: Species;
+  isPlainlyAdult?: boolean;
+  /** Set instead when the animal is no insect. */
+  lookedLike?: LookedLike;
 }
 
-export interface Risk extends Warning {
-  /** Of this level and those above it, together. */
+export interface Risk {
   chance: number;
+  likeliest?: Species;
 }
 
-/** Sums the labels' chances by danger level. */
-export class Hazards {
-  private readonly levels: {level: DangerLevel; labels: number[]}[];
+/** `canHurt` includes `dangerous`. */
+export type Risks = Record<'canHurt' | 'dangerous', Risk>;
 
-  constructor(private readonly insects: InsectLabel[]) {
-    this.levels = [...DANGER_LEVELS].reverse().map(level => ({
-      level,
-      labels: [...insects.keys()].filter(at => insects[at].danger === level),
-    }));
+export function canHurt(level: DangerLevel): boolean {
+  return isWorse(level, 'mild');
+}
+
+/** Sums the labels' chances by what they can do at one life stage. */
+export class Hazards {
+  private readonly labels: Record<'caution' | 'dangerous', number[]>;
+
+  constructor(
+    private readonly insects: InsectLabel[],
+    stage: 'danger' | 'dangerOfAdult',
+  ) {
+    const at = (level: DangerLevel): number[] =>
+      [...insects.keys()].filter(label => insects[label][stage] === level);
+    this.labels = {caution: at('caution'), dangerous: at('dangerous')};
   }
 
-  /** From the highest level down. */
-  risks(chances: Float64Array): Risk[] {
-    const risks: Risk[] = [];
-    let chance = 0;
-    for (const {level, labels} of this.levels) {
-      let likeliest = labels[0];
-      for (const at of labels) {
-        chance += chances[at];
-        likeliest = chances[at] > chances[likeliest] ? at : likeliest;
-      }
-      risks.push({level, because: this.insects[likeliest]?.species, chance});
+  risks(chances: Float64Array): Risks {
+    const [caution, dangerous] = [
+      this.labels.caution,
+      this.labels.dangerous,
+    ].map(labels => this.riskOf(labels, chances));
+    return {
+      dangerous,
+      canHurt: {
+        chance: caution.chance + dangerous.chance,
+        likeliest: (caution.chance > dangerous.chance ? caution : dangerous)
+          .likeliest,
+      },
+    };
+  }
+
+  private riskOf(labels: number[], chances: Float64Array): Risk {
+    let [chance, likeliest] = [0, labels[0]];
+    for (const at of labels) {
+      chance += chances[at];
+      likeliest = chances[at] > chances[likeliest] ? at : likeliest;
     }
-    return risks;
+    return {chance, likeliest: this.insects[likeliest]?.species};
   }
 }
 
 /** The highest level. Of equals the first, so list the best reason first. */
-export function gravest(warnings: Warning[]): Warning {
+export function gravest<Kind extends Warning>(warnings: Kind[]): Kind {
   return warnings.reduce((worst, next) =>
     isWorse(next.level, worst.level) ? next : worst,
   );

@@ -1,119 +1,146 @@
-import path from 'node:path';
-import type {Catalogue} from '../catalogue';
+import type {Health} from '../../contract';
 import {
-  BIOCLIP_2,
-  type Model,
-  ModelStore,
-  type Precision,
-  type Progress,
-  Recogniser,
-  SIGLIP_2,
+  DownloadError,
+  type ModelStore,
+  RefusedModelError,
   UnusableModelError,
 } from '../recogniser';
-import {loadCalibration} from './calibration';
-import {Judge} from './Judge';
-import {buildLabels} from './labels';
-import type {Standards} from './reply';
-import {CHECK_PHOTOS, selfCheck} from './selfCheck';
-import type {ModelSettings} from './settings';
-import {WORDINGS} from './wordings';
+import {type Cast, DEFAULT_CAST, type ModelEntry} from './models';
+import {closeTeam, openTeam, storeOf, type TeamOptions} from './openTeam';
+import type {Team} from './Team';
 
-export interface EngineOptions extends ModelSettings {
-  /** Given as a function, it is loaded while the model is. */
-  catalogue: Catalogue | (() => Catalogue);
-  progress: Progress;
-  precision?: Precision;
+export interface Engine {
+  team: Team;
+  status: Pick<Health, 'model' | 'standInReason'>;
+  close(): Promise<void>;
 }
 
-/** A model that has passed its self-check, with all that it needs to answer. */
-export interface Engine extends Standards {
-  store: ModelStore;
-  recogniser: Recogniser;
-  judge: Judge;
-  standInReason: string | null;
+/** Why the default namer gave way. It is kept, so later starts need no network. */
+interface Verdict {
+  reason: string;
+  wasRefused: boolean;
+  hadWeights: boolean;
+  /** The hub has said yes since. */
+  isLifted?: boolean;
 }
 
-export function storeOf(
-  model: Model,
-  {modelDir, hub, progress}: Omit<EngineOptions, 'catalogue'>,
-): ModelStore {
-  const folder = path.join(modelDir, model.id);
-  return new ModelStore({model, folder, hub, progress});
+const VERDICT = 'unusable';
+
+function engineOf(team: Team, standInReason: string | null = null): Engine {
+  const model = (team.namer ?? team.scout).store.model.title;
+  return {team, status: {model, standInReason}, close: () => closeTeam(team)};
 }
 
-async function open(model: Model, options: EngineOptions): Promise<Engine> {
-  const {catalogue, precision} = options;
-  const store = storeOf(model, options);
-  const calibration = loadCalibration(store);
-  const recogniser = await Recogniser.open({
-    store,
-    precision,
-    checkPhotos: CHECK_PHOTOS,
-  });
-  try {
-    const labels = buildLabels(
-      typeof catalogue === 'function' ? catalogue() : catalogue,
-      WORDINGS[model.id],
-    );
-    const names = await recogniser.describe(
-      labels.descriptions,
-      labels.essential,
-    );
-    const judge = new Judge(labels);
-    // New names move the floor, and may fail the check.
-    const check = `floor-${names}`;
-    let floor = store.recall<number>(check);
-    if (floor === undefined) {
-      floor = await selfCheck(
-        model.title,
-        async photo =>
-          judge.assess(await recogniser.compare(photo), calibration),
-        calibration,
+/** Nobody waits for the answer, which counts at the next start. Returns a way to stop. */
+function askAgain(store: ModelStore, verdict: Verdict): () => void {
+  const {model, progress} = store;
+  const asking = new AbortController();
+  progress.note(`Asking the hub again for ${model.title}, without waiting.`);
+  store
+    .askHub(asking.signal)
+    .then(() => {
+      store.remember(VERDICT, {...verdict, isLifted: true});
+      progress.note(
+        `The hub now offers ${model.title}. The next start will download it.`,
       );
-      store.remember(check, floor);
+    })
+    .catch(() => undefined);
+  return () => asking.abort();
+}
+
+async function openDefault(
+  options: TeamOptions,
+  {scout, namer, standIn}: Cast,
+): Promise<Engine> {
+  const store = storeOf(namer, options);
+  const kept = store.recall<Verdict>(VERDICT);
+  let verdict = kept;
+  // Weights that were put there by hand deserve a new verdict.
+  if (
+    !verdict ||
+    verdict.isLifted ||
+    (store.hasWeights() && !verdict.hadWeights)
+  ) {
+    try {
+      const team = await openTeam(scout, namer, options);
+      store.forget(VERDICT);
+      return engineOf(team);
+    } catch (error) {
+      if (error instanceof UnusableModelError && error.model.id === namer.id) {
+        verdict = {
+          reason: error.message,
+          wasRefused: error instanceof RefusedModelError,
+          hadWeights: store.hasWeights(),
+        };
+        store.remember(VERDICT, verdict);
+      } else if (error instanceof DownloadError && kept) {
+        // A broken download never brings in the stand-in, but nor does it end its term.
+        verdict = {...kept, reason: error.message, wasRefused: false};
+      } else {
+        throw error;
+      }
     }
-    store.forget('unusable');
-    return {store, recogniser, judge, calibration, floor, standInReason: null};
+  }
+
+  options.progress.note(
+    `${verdict.reason} Using ${standIn.title} instead.` +
+      (verdict.wasRefused
+        ? ''
+        : ` To try again, start once with MODEL=${namer.id}.`),
+  );
+  const stopAsking =
+    verdict === kept && kept.wasRefused ? askAgain(store, kept) : undefined;
+  const engine = engineOf(
+    await openTeam(scout, standIn, options),
+    verdict.reason,
+  );
+  return {
+    ...engine,
+    close() {
+      stopAsking?.();
+      return engine.close();
+    },
+  };
+}
+
+async function openNamed(
+  model: ModelEntry,
+  options: TeamOptions,
+  {scout}: Cast,
+): Promise<Engine> {
+  try {
+    const team = await openTeam(scout, model, options);
+    storeOf(model, options).forget(VERDICT);
+    return engineOf(team);
   } catch (error) {
-    await recogniser.close();
+    if (error instanceof UnusableModelError) {
+      error.message +=
+        ' Set MODEL to another model, or see MODEL_DIR in docs/recogniser.md.';
+    }
     throw error;
   }
 }
 
 /** Opens the model that was asked for, or else the default or its stand-in. */
 export async function openEngine(
-  options: EngineOptions,
-  preferred = BIOCLIP_2,
+  options: TeamOptions,
+  cast = DEFAULT_CAST,
 ): Promise<Engine> {
-  if (options.model) {
-    return open(options.model, options).catch((error: Error) => {
-      if (error instanceof UnusableModelError) {
-        error.message +=
-          ' Set MODEL to another model, or see MODEL_DIR in docs/recogniser.md.';
-      }
+  const {model, progress} = options;
+  try {
+    return await (model
+      ? openNamed(model, options, cast)
+      : openDefault(options, cast));
+  } catch (error) {
+    // An earlier release ran on one model. With no network it goes on doing so.
+    const earlier = (model ? [model] : [cast.namer, cast.scout]).filter(one =>
+      storeOf(one, options).ranInEarlierRelease(),
+    );
+    if (!(error instanceof DownloadError) || earlier.length === 0) {
       throw error;
-    });
-  }
-
-  // The verdict is kept so that later starts need no network. Weights that were
-  // put there by hand since then deserve a new one.
-  const store = storeOf(preferred, options);
-  let verdict = store.recall<{reason: string; hadWeights: boolean}>('unusable');
-  if (!verdict || (store.hasWeights() && !verdict.hadWeights)) {
-    try {
-      return await open(preferred, options);
-    } catch (error) {
-      if (!(error instanceof UnusableModelError)) {
-        throw error;
-      }
-      verdict = {reason: error.message, hadWeights: store.hasWeights()};
-      store.remember('unusable', verdict);
     }
+    const reason = `A model could not be downloaded, so ${earlier[0].title} works alone.`;
+    progress.note(`${error.message}\n${reason}`);
+    return engineOf(await openTeam(earlier[0], earlier[0], options), reason);
   }
-  options.progress.note(
-    `${verdict.reason} Using ${SIGLIP_2.title} instead. ` +
-      `To try again, start once with MODEL=${preferred.id}.`,
-  );
-  const engine = await openEngine({...options, model: SIGLIP_2});
-  return {...engine, standInReason: verdict.reason};
 }

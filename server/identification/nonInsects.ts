@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import Papa from 'papaparse';
 import type {LookedLike} from '../../contract';
 import {packagePath} from '../packageRoot';
-import type {Facts} from './wordings';
+import type {Facts} from './models/wordings';
 
 export interface NonInsect {
   /** A species of small animal, or anything else that gets photographed. */

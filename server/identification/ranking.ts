@@ -61,12 +61,7 @@ export class Ranker {
     const {insects, taxa} = this;
     const ofSpecies = sumsBy(taxa.species, chances);
     const ofFamily = sumsBy(taxa.family, chances);
-    // A species in a likely family beats a slightly likelier one that stands alone.
-    const merits = new Float64Array(chances.length);
-    for (let at = 0; at < merits.length; at++) {
-      merits[at] = ofSpecies[taxa.species[at]] * ofFamily[taxa.family[at]];
-    }
-    const best = indexOfLargest(merits);
+    const best = taxa.species.indexOf(indexOfLargest(ofSpecies));
 
     const take = (number: number): Match => {
       const adult = taxa.species.indexOf(number);

@@ -1,5 +1,5 @@
 import type {Place, Region} from '../../contract';
-import {nearest, type Species} from '../catalogue';
+import {rangeOf, type Species} from '../catalogue';
 
 type Rule = [area: string, region: Region, applies?: (place: Place) => boolean];
 
@@ -46,9 +46,9 @@ export function presenceIn(region: Region, species: Species): number {
   if (region === 'europe' && species.inFrance) {
     return 1;
   }
-  const {value, from} = nearest(species, 'regions');
-  if (!value.includes(region)) {
+  const {regions, isKnown} = rangeOf(species);
+  if (!regions.includes(region)) {
     return ELSEWHERE;
   }
-  return from === species || value.length === 1 ? 1 : ONLY_ITS_GROUP_IS_HERE;
+  return isKnown ? 1 : ONLY_ITS_GROUP_IS_HERE;
 }

@@ -1,27 +1,54 @@
 import {
+  type Box,
   type Candidate,
+  type DangerCause,
   type DangerReason,
   type IdentifyReply,
   type InsectReply,
   isWorse,
   type Language,
+  type Subject,
 } from '../../contract';
-import {dangerNoteOf, profileOf, warningPhraseOf} from '../catalogue';
-import {calibrated, type Calibration, type Curve} from './calibration';
-import type {Warning} from './danger';
-import {type Assessment, isRefused, warningOf} from './Judge';
+import {
+  adultDangerNoteOf,
+  dangerNoteOf,
+  profileOf,
+  warningPhraseOf,
+} from '../catalogue';
+import {calibrated, type Curve, type Naming} from './calibration';
+import {canHurt, gravest, type Warning} from './danger';
+import type {Animal, Findings, NamedInsect} from './findings';
 import type {Match, Ranking} from './ranking';
+import {ownWarning} from './warning';
 
 const SURE_FROM = 0.8;
 
-export interface Standards {
-  calibration: Calibration;
-  /** A photo that is no closer than this to any insect shows none. */
-  floor: number;
-}
+type Raised = Warning & Pick<DangerCause, 'kind'>;
 
 function rounded(chance: number): number {
   return Math.round(chance * 1000) / 1000;
+}
+
+function roundedBox({x, y, width, height}: Box): Box {
+  const [left, top] = [rounded(x), rounded(y)];
+  return {
+    x: left,
+    y: top,
+    width: rounded(rounded(x + width) - left),
+    height: rounded(rounded(y + height) - top),
+  };
+}
+
+function subjectOf(
+  {outline, scientificName, warning}: Animal,
+  named: boolean,
+): Subject {
+  return {
+    box: roundedBox(outline),
+    named,
+    scientificName,
+    dangerLevel: warning.level,
+  };
 }
 
 function sureGroupOf(
@@ -30,54 +57,142 @@ function sureGroupOf(
   language: Language,
 ): InsectReply['sureGroup'] {
   for (const rank of ['genus', 'family', 'order'] as const) {
-    const {scientificName, entry} = named.species[rank];
+    const group = named.species[rank];
     const confidence = rounded(calibrated(groups[rank], curve));
-    if (entry?.phrase && confidence >= SURE_FROM) {
-      return {rank, scientificName, phrase: entry.phrase[language], confidence};
+    const phrase = confidence >= SURE_FROM && group.entry?.phrase?.[language];
+    if (phrase) {
+      const {scientificName} = group;
+      return {
+        rank,
+        scientificName,
+        phrase,
+        confidence,
+        profile: profileOf(group, language),
+      };
     }
   }
   return null;
 }
 
-function reasonOf({because}: Warning, language: Language): DangerReason | null {
-  const note = because && dangerNoteOf(because)?.[language];
+function reasonOf(
+  {because, isPlainlyAdult}: Warning,
+  language: Language,
+): DangerReason | null {
+  const noteOf = isPlainlyAdult ? adultDangerNoteOf : dangerNoteOf;
+  const note = because && noteOf(because)?.[language];
   return note ? {phrase: warningPhraseOf(because, language), note} : null;
 }
 
-export function replyTo(
-  assessment: Assessment,
-  {calibration, floor}: Standards,
+function causeOf({
+  kind,
+  because,
+  isPlainlyAdult = false,
+  lookedLike,
+}: Raised): DangerCause | null {
+  const taxon = because && {
+    scientificName: because.scientificName,
+    family: because.family.scientificName,
+    order: because.order.scientificName,
+  };
+  return taxon || lookedLike
+    ? {
+        kind,
+        isPlainlyAdult,
+        taxon: taxon ?? null,
+        lookedLike: lookedLike ?? null,
+      }
+    : null;
+}
+
+function refusal(
+  {subject, others}: Findings,
   language: Language,
 ): IdentifyReply {
-  const {noInsect, lookedLike, bestSimilarity, ranking} = assessment;
-  const {speciesCurve, groupCurve} = calibration;
-  if (isRefused(assessment, calibration)) {
-    return {isInsect: false, confidence: rounded(noInsect), lookedLike};
-  }
-  if (bestSimilarity < floor) {
-    return {isInsect: false, confidence: 0.5, lookedLike: null};
-  }
+  const worst = gravest<Raised>([
+    {level: 'mild', kind: 'lookAlike'},
+    ...others.map(({outline, warning}): Raised => ({
+      ...warning,
+      kind: outline === subject.outline ? 'lookAlike' : 'neighbour',
+    })),
+  ]);
+  return {
+    isInsect: false,
+    // Under the floor it is refused whatever the chances say.
+    confidence: rounded(Math.max(subject.noInsect, 0.5)),
+    lookedLike:
+      others.find(({warning}) => warning.lookedLike)?.warning.lookedLike ??
+      null,
+    subjects: others.map(other => subjectOf(other, false)),
+    ...(canHurt(worst.level) && {
+      worstDangerLevel: worst.level,
+      worstDangerReason: reasonOf(worst, language),
+      worstDangerCause: causeOf(worst),
+    }),
+  };
+}
 
+function identification(
+  named: NamedInsect,
+  {subject, others}: Findings,
+  {speciesCurve, groupCurve}: Naming,
+  language: Language,
+): InsectReply {
+  const {ranking, risks} = named.assessment;
   const candidate = ({species, chance}: Match): Candidate => ({
     ...profileOf(species, language),
     confidence: rounded(calibrated(chance, speciesCurve)),
   });
-  const named = candidate(ranking.named);
-  const warning = warningOf(assessment, calibration);
+  const best = candidate(ranking.named);
+  const own = ownWarning(named.assessment);
+  const worst = gravest<Raised>([
+    {...named.warning, kind: 'lookAlike'},
+    // A neighbour that is only mild is nothing to warn of.
+    ...others
+      .filter(({warning}) => canHurt(warning.level))
+      .map(({warning}): Raised => ({...warning, kind: 'neighbour'})),
+  ]);
+  const isRaised = isWorse(worst.level, own.level);
   return {
     isInsect: true,
-    ...named,
+    ...best,
     familyConfidence: Math.max(
-      named.confidence,
+      best.confidence,
       rounded(calibrated(ranking.groups.family, groupCurve)),
     ),
     alternatives: ranking.alternatives.map(candidate),
-    worstDangerLevel: warning.level,
-    worstDangerReason: isWorse(warning.level, named.dangerLevel)
-      ? reasonOf(warning, language)
-      : null,
+    worstDangerLevel: worst.level,
+    worstDangerReason: isRaised ? reasonOf(worst, language) : null,
+    worstDangerCause: isRaised ? causeOf(worst) : null,
     sureGroup: sureGroupOf(ranking, groupCurve, language),
-    lifeStage:
-      ranking.named.asLarva > ranking.named.chance / 2 ? 'larva' : 'adult',
+    lifeStage: subject.looksAdult ? 'adult' : 'larva',
+    isPlainlyAdult: own.isPlainlyAdult,
+    cannotHurtChance: rounded(
+      (1 - subject.hurtingNonInsect) *
+        Math.max(
+          0,
+          1 -
+            Math.max(
+              ...Object.values(risks).map(({canHurt: {chance}}) => chance),
+            ),
+        ),
+    ),
+    // A close-up of one animal needs no mark.
+    subjects: [
+      subjectOf(
+        others.length > 0 ? named : {...named, outline: subject.box},
+        true,
+      ),
+      ...others.map(other => subjectOf(other, false)),
+    ],
   };
+}
+
+export function replyTo(
+  findings: Findings,
+  naming: Naming,
+  language: Language,
+): IdentifyReply {
+  return findings.named
+    ? identification(findings.named, findings, naming, language)
+    : refusal(findings, language);
 }

@@ -1,11 +1,13 @@
 import fs from 'node:fs';
-import {type IdentifyReply, isWorse} from '../../contract';
+import type {IdentifyReply} from '../../contract';
 import {emptyPictures} from '../images';
 import {packagePath} from '../packageRoot';
 import {UnusableModelError} from '../recogniser';
-import type {Calibration} from './calibration';
-import type {Assessment} from './Judge';
+import {canHurt} from './danger';
+import {eyesOn} from './Eyes';
+import {examine} from './findings';
 import {replyTo} from './reply';
+import type {Team} from './Team';
 
 type Check = [sample: string, holds: (reply: IdentifyReply) => boolean];
 
@@ -14,7 +16,7 @@ const inOrder =
   reply =>
     reply.isInsect && reply.order === order;
 const warns: Check[1] = reply =>
-  reply.isInsect && isWorse(reply.worstDangerLevel, 'mild');
+  reply.isInsect && canHurt(reply.worstDangerLevel);
 
 const CHECKS: Check[] = [
   ['ladybird', inOrder('Coleoptera')],
@@ -25,6 +27,10 @@ const CHECKS: Check[] = [
   ['flower', reply => !reply.isInsect],
 ];
 
+/** None of them mimics a stinger. A model that warns of everything must fail too. */
+const HARMLESS = ['ladybird', 'dragonfly', 'moth', 'butterfly', 'bush-cricket'];
+const MOST_FALSE_ALARMS = 1;
+
 const FLOOR_MARGIN = 0.002;
 
 function sampleFile(name: string): string {
@@ -33,33 +39,56 @@ function sampleFile(name: string): string {
 
 export const CHECK_PHOTOS = CHECKS.map(([sample]) => sampleFile(sample));
 
-/** Returns the similarity floor, just above pictures that show no animal. */
-export async function selfCheck(
-  title: string,
-  assess: (photo: Buffer) => Promise<Assessment>,
-  calibration: Calibration,
-): Promise<number> {
-  const assessSample = (name: string): Promise<Assessment> =>
-    assess(fs.readFileSync(sampleFile(name)));
-  const empty = await Promise.all([
-    ...(await emptyPictures()).map(assess),
-    assessSample('room'),
-  ]);
-  const floor =
-    Math.max(...empty.map(({bestSimilarity}) => bestSimilarity)) + FLOOR_MARGIN;
+/** Just above how close pictures with no animal come to any insect's name. */
+export async function similarityFloor({
+  scout,
+  judge,
+  scouting,
+}: Omit<Team, 'floor'>): Promise<number> {
+  const empty = [
+    ...(await emptyPictures()),
+    fs.readFileSync(sampleFile('room')),
+  ];
+  const closest = empty.map(async photo => {
+    const eyes = await eyesOn(photo, scout.recogniser);
+    const {similarities} = await eyes.look(scout.recogniser, eyes.frame);
+    const looks = {scout: scout.evidence.seen(similarities)};
+    return judge.doubt(looks, scouting.weights).bestSimilarity;
+  });
+  return Math.max(...(await Promise.all(closest))) + FLOOR_MARGIN;
+}
+
+export async function selfCheck(team: Team): Promise<void> {
+  const {model} = (team.namer ?? team.scout).store;
+  const fail = (fault: string): never => {
+    throw new UnusableModelError(
+      model,
+      `${model.title} failed its self-check: ${fault}.`,
+    );
+  };
+  const replies: Record<string, IdentifyReply> = {};
+  for (const sample of new Set([
+    ...CHECKS.map(([name]) => name),
+    ...HARMLESS,
+  ])) {
+    const photo = fs.readFileSync(sampleFile(sample));
+    const findings = await examine(
+      await eyesOn(photo, team.scout.recogniser),
+      team,
+    );
+    replies[sample] = replyTo(findings, team.naming, 'en');
+  }
 
   for (const [sample, holds] of CHECKS) {
-    const reply = replyTo(
-      await assessSample(sample),
-      {calibration, floor},
-      'en',
-    );
+    const reply = replies[sample];
     if (!holds(reply)) {
-      const answer = reply.isInsect ? reply.scientificName : 'no insect';
-      throw new UnusableModelError(
-        `${title} failed its self-check: it took the ${sample} for ${answer}.`,
+      fail(
+        `it took the ${sample} for ${reply.isInsect ? reply.scientificName : 'no insect'}`,
       );
     }
   }
-  return floor;
+  const alarms = HARMLESS.filter(sample => warns(replies[sample]));
+  if (alarms.length > MOST_FALSE_ALARMS) {
+    fail(`it warned of harmless insects (${alarms.join(', ')})`);
+  }
 }

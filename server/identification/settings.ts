@@ -1,25 +1,24 @@
 import path from 'node:path';
 import envPaths from 'env-paths';
 import {z} from 'zod';
-import {BIOCLIP_2, type Model, ModelError, SIGLIP_2} from '../recogniser';
-
-const MODELS = [BIOCLIP_2, SIGLIP_2];
+import {ModelError} from '../recogniser';
+import {type ModelEntry, MODELS} from './models';
 
 export interface ModelSettings {
-  /** Unset: the default model, or its stand-in. */
-  model?: Model;
+  /** The namer. Unset: the default one, or its stand-in. */
+  model?: ModelEntry;
   modelDir: string;
   hub: string;
 }
 
-function modelNamed(name: string): Model {
+function modelNamed(name: string): ModelEntry {
   const plain = (text: string): string => text.toLowerCase().replace(/\W/g, '');
   const model = MODELS.find(({id, repository}) =>
     [id, repository].map(plain).includes(plain(name)),
   );
   if (!model) {
-    const known = MODELS.map(({id}) => id).join(' or ');
-    throw new ModelError(`MODEL is "${name}", but it must be ${known}.`);
+    const known = MODELS.map(({id}) => id).join(', ');
+    throw new ModelError(`MODEL is "${name}", but it must be one of ${known}.`);
   }
   return model;
 }

@@ -1,5 +1,5 @@
 export {cleanJpeg} from './cleanJpeg';
 export {emptyPictures} from './emptyPictures';
 export {MAX_MEGAPIXELS} from './inspect';
-export {type Square, squarePixels} from './squarePixels';
+export {Picture, type Square, squarePixels} from './Picture';
 export {UnreadablePhotoError} from './UnreadablePhotoError';

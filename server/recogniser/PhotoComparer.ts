@@ -1,10 +1,11 @@
 import {Worker} from './Worker';
+import type {Likeness} from './worker/tasks';
 
 const LARGEST_BATCH = 4;
 
 interface Waiting {
   pixels: Uint8Array;
-  resolve(similarities: Float32Array): void;
+  resolve(likeness: Likeness): void;
   reject(error: unknown): void;
 }
 
@@ -13,7 +14,7 @@ export class PhotoComparer {
   private readonly worker: Worker;
   private readonly waiting: Waiting[] = [];
   private running = false;
-  private packed?: () => Buffer;
+  private describe?: () => Promise<void>;
   private workerIsCurrent = false;
 
   constructor(
@@ -23,12 +24,15 @@ export class PhotoComparer {
     this.worker = new Worker(graphFile);
   }
 
-  setDescriptions(packed: () => Buffer): void {
-    this.packed = packed;
-    this.workerIsCurrent = false;
+  async setDescriptions(packed: Buffer, forPatches: number): Promise<void> {
+    const {worker, vectorLength} = this;
+    this.describe = () =>
+      worker.run('setDescriptions', packed, vectorLength, forPatches);
+    await this.describe();
+    this.workerIsCurrent = true;
   }
 
-  compare(pixels: Uint8Array): Promise<Float32Array> {
+  compare(pixels: Uint8Array): Promise<Likeness> {
     return new Promise((resolve, reject) => {
       this.waiting.push({pixels, resolve, reject});
       if (!this.running) {
@@ -57,14 +61,10 @@ export class PhotoComparer {
     this.running = false;
   }
 
-  private async run(photos: Uint8Array[]): Promise<Float32Array[]> {
-    if (!this.workerIsCurrent && this.packed) {
+  private async run(photos: Uint8Array[]): Promise<Likeness[]> {
+    if (!this.workerIsCurrent) {
+      await this.describe?.();
       this.workerIsCurrent = true;
-      await this.worker.run(
-        'setDescriptions',
-        this.packed(),
-        this.vectorLength,
-      );
     }
     return this.worker.run('comparePhotos', this.graphFile, photos);
   }

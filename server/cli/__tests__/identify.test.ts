@@ -76,6 +76,9 @@ test('under npm run, a file is found in the folder where it was typed', async ()
 test.each([
   [['identify'], 'missing required argument'],
   [['identify', '--lang', 'xx', 'a.jpg'], 'en, fr, es, de'],
+  [['identify', '--region', 'mars', 'a.jpg'], 'europe'],
+  [['identify', '--focus', '0.5', 'a.jpg'], 'two shares'],
+  [['identify', '--focus', '300,200', 'a.jpg'], 'two shares'],
   [['identify', '--lat', '5', 'a.jpg'], 'both --lat and --lng'],
   [['identify', '--lat', '91', '--lng', '0', 'a.jpg'], '--lat'],
 ])('%j is wrong usage', async (args, message) => {
@@ -101,8 +104,8 @@ test('a start that is killed while downloading is resumed, and its bytes are not
   const env = {MODEL: '', MODEL_DIR: folder(), HF_ENDPOINT: hub.url};
   const part = path.join(
     folder(),
-    'bioclip-2',
-    'open_clip_model.safetensors.part',
+    'siglip-2',
+    'image-tower.part-of-safetensors.part',
   );
   hub.faults = ['stall'];
   const first = spawn(process.execPath, [CLI, 'identify', 'a.jpg'], {
@@ -118,12 +121,13 @@ test('a start that is killed while downloading is resumed, and its bytes are not
   first.kill('SIGKILL');
   await once(first, 'exit');
   // As if the dead process's lock had been waited out.
-  fs.utimesSync(path.join(folder(), 'bioclip-2', 'lock'), 0, 0);
+  fs.utimesSync(path.join(folder(), 'siglip-2', 'lock'), 0, 0);
 
   const second = await run(['identify', 'a.jpg'], env);
   expect(hub.requests.map(({range}) => range)).toEqual([
-    undefined,
-    'bytes=1000-',
+    'bytes=0-49023',
+    'bytes=1000-49023',
+    'bytes=1129264008-1500800903',
   ]);
   expect(second).toMatchObject({
     code: 1,

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {
+  dangerAtStage,
   identifyReplySchema,
   type InsectReply,
   isWorse,
@@ -10,214 +11,313 @@ import {
 import {loadCatalogue} from '../../catalogue';
 import type {Calibration} from '../calibration';
 import bioclip from '../calibrations/bioclip-2.json';
+import large from '../calibrations/siglip-2-large.json';
 import siglip from '../calibrations/siglip-2.json';
-import {isRefused, Judge} from '../Judge';
+import {canHurt} from '../danger';
+import {describeLabels, type Role} from '../descriptions';
+import {Evidence} from '../Evidence';
+import type {Eyes} from '../Eyes';
+import {examine} from '../findings';
+import {Judge} from '../Judge';
 import {buildLabels} from '../labels';
-import {regionOf} from '../regions';
+import type {ModelEntry} from '../models';
+import {BIOCLIP_2} from '../models/bioclip2';
+import {SIGLIP_2, SIGLIP_2_LARGE} from '../models/siglip2';
 import {replyTo} from '../reply';
-import {WORDINGS} from '../wordings';
+import {PROBES} from '../scout/probes';
+import {isRefused} from '../scout/Sighting';
+import type {Team} from '../Team';
 
 const catalogue = loadCatalogue();
+const labels = buildLabels(catalogue);
+const judge = new Judge(labels);
+const scouting = (siglip as Calibration).scout!;
+const CLEAR = 0.5;
+const FRAME = {x: 0, y: 0, width: 1, height: 1};
 
-describe.each([
-  ['siglip-2', siglip as Calibration],
-  ['bioclip-2', bioclip as Calibration],
-])('with the calibration of %s', (model, calibration) => {
-  const labels = buildLabels(catalogue, WORDINGS[model]);
-  const judge = new Judge(labels);
-  const CLEAR = 0.5;
+type Resemblance = Record<string, number>;
+type Stage = 'a moth' | 'a caterpillar' | 'a cocoon';
 
-  /** A photo that resembles these species, and their genera a little less. */
-  function photoOf(resemblance: Record<string, number>, kind = 'adult') {
-    const similarities = new Float32Array(labels.descriptions.length);
+/** A model that sees what it is told to: these species, and their genera a little less. */
+function pretend(model: ModelEntry, role: Role) {
+  const {descriptions, rows} = describeLabels(labels, model.wordings, role);
+  const see = (resemblance: Resemblance, stage: Stage) => {
+    const similarities = new Float32Array(descriptions.length);
+    if (role === 'scout') {
+      similarities[PROBES.indexOf(stage)] = CLEAR;
+    }
     const ofGenus = new Map(
       Object.entries(resemblance).map(([name, cosine]) => [
         name.split(' ')[0],
-        cosine - 0.06,
+        cosine - 0.1,
       ]),
     );
-    for (const label of labels.insects) {
-      const {scientificName, genus} = label.species;
+    labels.insects.forEach(({species, larvaOf}, at) => {
       const cosine =
-        resemblance[scientificName] ?? ofGenus.get(genus.scientificName);
-      if (cosine && label.kind === kind) {
-        similarities[label.rows.name] = cosine;
-        label.rows.looks?.forEach(row => (similarities[row] = cosine));
+        resemblance[species.scientificName] ??
+        ofGenus.get(species.genus.scientificName);
+      if (
+        cosine &&
+        (!larvaOf || (larvaOf === species && stage === 'a caterpillar'))
+      ) {
+        for (const row of [rows[at].name, ...(rows[at].looks ?? [])]) {
+          similarities[row] = cosine;
+        }
       }
-    }
+    });
     return similarities;
-  }
-  const replyFor = (photo: Float32Array, region?: Region, floor = -1) =>
-    replyTo(
-      judge.assess(photo, calibration, region),
-      {calibration, floor},
-      'en',
-    ) as InsectReply;
+  };
+  return {
+    recogniser: {see},
+    evidence: new Evidence(labels.insects, rows),
+    descriptions,
+  };
+}
 
-  test('every dangerous species of the extended list raises the chip', () => {
-    const dangerous = labels.insects.filter(
-      ({danger, kind, species}) =>
-        danger === 'dangerous' &&
-        kind === 'adult' &&
-        species.list === 'extended',
-    );
-    // It looks no more like the rare species than like a common hoverfly.
-    const unraised = dangerous
-      .map(({species}) => species.scientificName)
-      .filter(name => {
-        const reply = replyFor(
-          photoOf({[name]: CLEAR, 'Rhingia campestris': CLEAR}),
-        );
-        return reply.worstDangerLevel !== 'dangerous';
-      });
-    expect(dangerous.length).toBeGreaterThan(20);
+const scout = pretend(SIGLIP_2, 'scout');
+
+interface Photo {
+  stage?: Stage;
+  region?: Region;
+  floor?: number;
+  /** What the namer sees, where that differs. */
+  byNamer?: Resemblance;
+}
+
+function askerOf(model?: ModelEntry, calibration?: unknown) {
+  const namer = model && pretend(model, 'namer');
+  const naming = (calibration as Calibration)?.namer ?? scouting.naming;
+  return async (
+    seen: Resemblance,
+    {stage = 'a moth', region, floor = -1, byNamer = seen}: Photo = {},
+  ) => {
+    const team = {
+      scout,
+      namer,
+      judge,
+      scouting,
+      naming,
+      floor,
+    } as unknown as Team;
+    const eyes = {
+      size: {width: 800, height: 600},
+      frame: FRAME,
+      look: async (one: typeof scout.recogniser) => ({
+        similarities: one.see(one === scout.recogniser ? seen : byNamer, stage),
+        patches: [],
+        detail: [],
+      }),
+    } as unknown as Eyes;
+    const reply = replyTo(await examine(eyes, team, {region}), naming, 'en');
+    return identifyReplySchema.parse(reply) as InsectReply;
+  };
+}
+
+const ASKERS = {
+  'the scout alone': askerOf(),
+  'SigLIP 2 large': askerOf(SIGLIP_2_LARGE, large),
+  'BioCLIP 2': askerOf(BIOCLIP_2, bioclip),
+};
+
+describe.each(Object.entries(ASKERS))('with %s', (_, ask) => {
+  test('no prior hides a dangerous species of the extended list', async () => {
+    const rare = labels.insects
+      .filter(
+        ({dangerOfAdult, species}) =>
+          dangerOfAdult === 'dangerous' && species.list === 'extended',
+      )
+      .map(({species}) => species.scientificName);
+    const unraised = [];
+    for (const name of new Set(rare)) {
+      // It looks no more like the rare species than like a common hoverfly.
+      const reply = await ask(
+        {[name]: CLEAR, 'Rhingia campestris': CLEAR},
+        {region: 'europe'},
+      );
+      unraised.push(...(reply.worstDangerLevel === 'dangerous' ? [] : [name]));
+    }
+    expect(rare.length).toBeGreaterThan(20);
     expect(unraised).toEqual([]);
   });
 
-  test('whatever can hurt is encoded before the first answer', () => {
-    const late = labels.insects.filter(
-      ({danger, rows}) =>
-        isWorse(danger, 'mild') && rows.name >= labels.essential,
-    );
-    expect(late).toEqual([]);
-  });
-
-  test('names that are not encoded yet do not spoil an answer', () => {
-    const photo = photoOf({'Apis mellifera': CLEAR}).fill(
-      NaN,
-      labels.essential,
-    );
-    expect(identifyReplySchema.parse(replyFor(photo))).toMatchObject({
-      scientificName: 'Apis mellifera',
-    });
-  });
-
-  test('a clear, harmless insect gets no warning', () => {
-    expect(replyFor(photoOf({'Episyrphus balteatus': CLEAR}))).toMatchObject({
+  test('a clear, harmless insect gets no warning', async () => {
+    expect(await ask({'Episyrphus balteatus': CLEAR})).toMatchObject({
       worstDangerLevel: 'harmless',
       worstDangerReason: null,
+      cannotHurtChance: 1,
       lifeStage: 'adult',
     });
   });
 
-  test('a plausible stinger raises the chip, and says why', () => {
-    const reply = replyFor(
-      photoOf({
-        'Episyrphus balteatus': CLEAR,
-        'Vespula germanica': CLEAR - 0.005,
-      }),
-    );
+  test('a plausible stinger raises the warning, on a line of its own', async () => {
+    const reply = await ask({
+      'Episyrphus balteatus': CLEAR,
+      'Vespula germanica': CLEAR - 0.005,
+    });
     expect(reply).toMatchObject({
       dangerLevel: 'harmless',
       worstDangerLevel: 'caution',
+      worstDangerCause: {
+        kind: 'lookAlike',
+        taxon: {scientificName: 'Vespula germanica'},
+      },
     });
     expect(reply.worstDangerReason?.phrase).toMatch(/wasp|yellowjacket/);
-    expect(reply.alternatives[0].scientificName).toBe('Vespula germanica');
+    expect(reply.cannotHurtChance).toBeLessThan(0.9);
   });
 
-  test('with no real idea it is at least caution', () => {
+  test('a mild look-alike raises nothing', async () => {
+    const reply = await ask({
+      'Vanessa cardui': CLEAR,
+      'Danaus plexippus': CLEAR - 0.01,
+    });
+    expect(reply.alternatives[0].dangerLevel).toBe('mild');
+    expect(reply.worstDangerLevel).toBe('harmless');
+  });
+
+  test('a faint likeness to a hornet does not make a wasp dangerous', async () => {
+    const reply = await ask({
+      'Vespula germanica': CLEAR,
+      'Vespa crabro': CLEAR - 0.03,
+    });
+    expect(reply.worstDangerLevel).toBe('caution');
+  });
+
+  test('with no real idea it is at least caution', async () => {
     const harmless = [
       'Episyrphus balteatus',
       'Coccinella septempunctata',
       'Vanessa cardui',
       'Ischnura elegans',
     ];
-    const reply = replyFor(
-      photoOf(Object.fromEntries(harmless.map(name => [name, CLEAR]))),
-    );
-    expect(reply).toMatchObject({worstDangerLevel: 'caution', sureGroup: null});
-  });
-
-  test('a caterpillar is named as one', () => {
     expect(
-      replyFor(photoOf({'Danaus plexippus': CLEAR}, 'larva')),
+      await ask(Object.fromEntries(harmless.map(name => [name, CLEAR]))),
     ).toMatchObject({
-      scientificName: 'Danaus plexippus',
-      lifeStage: 'larva',
+      worstDangerLevel: 'caution',
+      worstDangerCause: null,
+      sureGroup: null,
     });
   });
 
-  test('some doubt refuses a possible spider, but not an insect on a flower', () => {
-    const doubtful = {
-      ...judge.assess(photoOf({'Danaus plexippus': CLEAR}), calibration),
-      noInsect: 0.2,
-    };
-    const refusedAs = (lookedLike: LookedLike | null) =>
-      isRefused({...doubtful, lookedLike}, {...calibration, refuseAbove: 0.1});
-    expect([refusedAs('spider-or-tick'), refusedAs(null)]).toEqual([
-      true,
-      false,
-    ]);
+  test.each([
+    ['a moth', 'adult', 'harmless'],
+    ['a caterpillar', 'larva', 'dangerous'],
+    ['a cocoon', 'larva', 'dangerous'],
+  ] as const)(
+    'a puss moth that looks like %s is %s and %s',
+    async (stage, lifeStage, worstDangerLevel) => {
+      expect(
+        await ask({'Megalopyge opercularis': CLEAR}, {stage}),
+      ).toMatchObject({
+        dangerLevel: 'dangerous',
+        worstDangerLevel,
+        lifeStage,
+      });
+    },
+  );
+
+  test('a photo under the floor is no insect', async () => {
+    const reply = await ask(
+      {'Episyrphus balteatus': CLEAR},
+      {floor: CLEAR + 0.01},
+    );
+    expect(reply.isInsect).toBe(false);
   });
 
-  test('a photo under the floor is no insect', () => {
-    const photo = photoOf({'Apis mellifera': CLEAR});
-    expect(replyFor(photo, undefined, CLEAR + 0.01).isInsect).toBe(false);
-  });
-
-  test('place settles a close call, but rules nothing out', () => {
-    const close = photoOf({'Papilio machaon': CLEAR, 'Papilio glaucus': CLEAR});
-    expect(replyFor(close, 'europe').scientificName).toBe('Papilio machaon');
+  test('a refused photo that may show a stinger keeps its warning', async () => {
     expect(
-      replyFor(photoOf({'Vespa velutina': CLEAR}), 'australia').scientificName,
-    ).toBe('Vespa velutina');
+      await ask({'Apis mellifera': CLEAR}, {floor: CLEAR + 0.01}),
+    ).toMatchObject({
+      isInsect: false,
+      worstDangerLevel: 'caution',
+      worstDangerCause: {taxon: {scientificName: 'Apis mellifera'}},
+    });
   });
 
-  test('place never lowers a warning, nor is one below the named species’ level', () => {
+  test('a region settles a close call, but rules nothing out', async () => {
+    const close = {'Papilio machaon': CLEAR, 'Papilio glaucus': CLEAR};
+    expect((await ask(close, {region: 'europe'})).scientificName).toBe(
+      'Papilio machaon',
+    );
+    const invader = await ask({'Vespa velutina': CLEAR}, {region: 'australia'});
+    expect(invader.scientificName).toBe('Vespa velutina');
+  });
+
+  test('a look-alike from another continent raises no warning', async () => {
+    const earwig = {
+      'Forficula auricularia': CLEAR,
+      'Eurycotis floridana': CLEAR,
+    };
+    expect(
+      canHurt((await ask(earwig, {region: 'europe'})).worstDangerLevel),
+    ).toBe(false);
+  });
+
+  test('the best guess leads, and no warning is below its own level', () => {
     const names = catalogue.species
       .slice(0, 400)
       .map(one => one.scientificName);
-    const photos = fc.dictionary(
-      fc.constantFrom(...names),
-      fc.double({min: CLEAR - 0.03, max: CLEAR, noNaN: true}),
-      {minKeys: 2, maxKeys: 6},
-    );
-    fc.assert(
-      fc.property(
-        photos,
+    return fc.assert(
+      fc.asyncProperty(
+        fc.dictionary(
+          fc.constantFrom(...names),
+          fc.double({min: CLEAR - 0.03, max: CLEAR, noNaN: true}),
+          {minKeys: 2, maxKeys: 6},
+        ),
         fc.constantFrom(...REGIONS),
-        (resemblance, region) => {
-          const photo = photoOf(resemblance);
-          const [without, there] = [replyFor(photo), replyFor(photo, region)];
-          identifyReplySchema.parse(there);
-          expect(
-            isWorse(without.worstDangerLevel, there.worstDangerLevel),
-          ).toBe(false);
-          expect(isWorse(there.dangerLevel, there.worstDangerLevel)).toBe(
-            false,
+        fc.constantFrom<Stage>('a moth', 'a caterpillar'),
+        async (seen, region, stage) => {
+          const reply = await ask(seen, {region, stage});
+          const chances = [reply, ...reply.alternatives].map(
+            one => one.confidence,
           );
+          expect(chances).toEqual([...chances].sort((a, b) => b - a));
+          const {dangerLevel} = dangerAtStage(reply, reply.isPlainlyAdult);
+          expect(isWorse(dangerLevel, reply.worstDangerLevel)).toBe(false);
         },
       ),
-      {seed: 1, numRuns: 60},
+      {seed: 1, numRuns: 40},
     );
   });
 });
 
-test('a species is as close as the closest of its forms', () => {
-  const labels = buildLabels(catalogue, WORDINGS['siglip-2']);
-  const photo = Float32Array.from(labels.descriptions, ([text]) =>
-    text.startsWith('Common Blue, female:') ? 0.3 : 0,
+test("an unmeasured namer never lowers the scout's warning", async () => {
+  const reply = await ASKERS['BioCLIP 2'](
+    {'Vespula germanica': CLEAR},
+    {byNamer: {'Episyrphus balteatus': 0.9}},
   );
-  const {ranking} = new Judge(labels).assess(photo, siglip as Calibration);
-  expect(ranking.named.species.scientificName).toBe('Polyommatus icarus');
+  expect(reply).toMatchObject({
+    scientificName: 'Episyrphus balteatus',
+    worstDangerLevel: 'caution',
+  });
 });
 
-test.each([
-  ['Paris', 48.86, 2.35, 'europe'],
-  ['Moscow', 55.75, 37.6, 'europe'],
-  ['Novosibirsk', 55, 82.9, 'northern-asia'],
-  ['Seattle', 47.6, -122.3, 'western-north-america'],
-  ['Toronto', 43.7, -79.4, 'eastern-north-america'],
-  ['Honolulu', 21.3, -157.85, 'new-zealand-pacific'],
-  ['Mexico City', 19.4, -99.1, 'central-america'],
-  ['Cayenne', 4.9, -52.3, 'south-america'],
-  ['Tehran', 35.7, 51.4, 'north-africa-middle-east'],
-  ['Nairobi', -1.3, 36.8, 'sub-saharan-africa'],
-  ['Guangzhou', 23.1, 113.3, 'southern-asia'],
-  ['Tokyo', 35.7, 139.7, 'northern-asia'],
-  ['Sydney', -33.9, 151.2, 'australia'],
-  ['Auckland', -36.85, 174.76, 'new-zealand-pacific'],
-  ['the mid-Atlantic', 30, -40, undefined],
-])('%s is placed', async (_, lat, lng, region) => {
-  expect(await regionOf({lat, lng})).toBe(region);
+test('BioCLIP 2 is scored at the scale that it was trained with', () => {
+  expect([
+    bioclip.namer.weights.namer,
+    bioclip.scout.naming.weights.scout,
+  ]).toEqual([{name: 100}, {name: 100}]);
+});
+
+const seenWhere = (test: (text: string) => boolean) => ({
+  scout: scout.evidence.seen(
+    Float32Array.from(scout.descriptions, ([text]) => (test(text) ? 0.3 : 0)),
+  ),
+});
+
+test('a species is as close as the closest of its forms, and some doubt refuses a spider but not a flower', () => {
+  const female = seenWhere(text => text.startsWith('Common Blue, female:'));
+  const assessment = judge.assess(female, scouting.naming.weights, {
+    isPlainlyAdult: true,
+  });
+  expect(assessment.ranking.named.species.scientificName).toBe(
+    'Polyommatus icarus',
+  );
+
+  const refusedAs = (lookedLike: LookedLike | null) =>
+    isRefused(
+      {assessment, noInsect: 0.2, lookedLike},
+      {spider: 0.1, harmless: 0.3, stinger: 0.75},
+    );
+  expect([refusedAs('spider-or-tick'), refusedAs(null)]).toEqual([true, false]);
 });

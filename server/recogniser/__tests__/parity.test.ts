@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import {squarePixels} from '../../images';
 import {sample} from '../../images/testing/photos';
-import type {Precision} from '../models/Model';
+import type {Precision} from '../Model';
 import {cosine} from '../prepareImageTower';
 import expected from '../testing/openClip/expected.json';
 import {
@@ -14,7 +14,7 @@ import {Worker} from '../Worker';
 import {openTokeniser} from '../worker/tokenise';
 
 const folder = folderPerTest();
-const weightsFile = fixtureFile(model.weights.name);
+const weights = {path: fixtureFile(model.weights.name)};
 const tokenizerFile = fixtureFile(model.tokenizer.name);
 const pixels = fs.readFileSync(fixtureFile('pixels.rgb'));
 
@@ -26,7 +26,7 @@ async function write(
   const graphFile = path.join(folder(), 'tower.onnx');
   await worker.run('writeTower', {
     model,
-    weightsFile,
+    weights,
     tower,
     precision,
     graphFile,
@@ -36,7 +36,12 @@ async function write(
 
 const embed = (precision: Precision, photos: Buffer[]) =>
   Worker.during(async worker =>
-    worker.run('embedPhotos', await write(worker, 'image', precision), photos),
+    worker.run(
+      'embedPhotos',
+      await write(worker, 'image', precision),
+      photos,
+      model.vectorLength,
+    ),
   );
 const closeTo = (vector: number[]) =>
   vector.map(value => expect.closeTo(value, 5));
@@ -59,7 +64,7 @@ describe('against open_clip', () => {
   test('the text vectors are the same', async () => {
     const vectors = await Worker.during(async worker => {
       const graphFile = await write(worker, 'text', model.text.precision);
-      const files = {graphFile, weightsFile, tokenizerFile};
+      const files = {graphFile, weights, tokenizerFile};
       return worker.run('embedTexts', model, files, expected.texts);
     });
     expect(vectors.map(vector => [...vector])).toEqual(

@@ -1,13 +1,21 @@
+import {createHash} from 'node:crypto';
+import {once} from 'node:events';
 import fs from 'node:fs';
+import http from 'node:http';
+import net, {type AddressInfo} from 'node:net';
 import path from 'node:path';
 import {
   type Description,
+  type Model,
   ModelStore,
   NO_PROGRESS,
   Recogniser,
   UnusableModelError,
 } from '..';
+import {squarePixels} from '../../images';
 import {sample, sampleFile} from '../../images/testing/photos';
+import {Safetensors} from '../graph/Safetensors';
+import type {ByteRange} from '../Model';
 import {cosine} from '../prepareImageTower';
 import {hubPerTest} from '../testing/mockHub';
 import expected from '../testing/openClip/expected.json';
@@ -20,9 +28,9 @@ import {
 
 const folder = folderPerTest();
 const hub = hubPerTest();
-const newStore = () =>
+const newStore = (of: Model = model) =>
   new ModelStore({
-    model,
+    model: of,
     folder: folder(),
     hub: hub.url,
     progress: NO_PROGRESS,
@@ -69,6 +77,71 @@ describe('downloading', () => {
     await expect(download()).rejects.toThrow(UnusableModelError);
     expect(hub.requests).toHaveLength(1);
   });
+
+  test('goes through the proxy that the environment names', async () => {
+    const tunnels: (string | undefined)[] = [];
+    const proxy = http.createServer().on('connect', ({url}, client) => {
+      tunnels.push(url);
+      const target = net.connect(Number(new URL(hub.url).port), '127.0.0.1');
+      client.write('HTTP/1.1 200 OK\r\n\r\n');
+      client
+        .on('error', () => {})
+        .pipe(target.on('error', () => {}))
+        .pipe(client);
+    });
+    await once(proxy.listen(0, '127.0.0.1'), 'listening');
+    const address = `http://127.0.0.1:${(proxy.address() as AddressInfo).port}`;
+    const env = jest.replaceProperty(process, 'env', {HTTP_PROXY: address});
+    try {
+      expect((await download()).equals(TINY_WEIGHTS)).toBe(true);
+      expect(tunnels).toEqual([new URL(hub.url).host]);
+    } finally {
+      env.restore();
+      proxy.close();
+    }
+  });
+
+  test.each([
+    [[]],
+    [['cut', 'cut']],
+    [['ignore-range', 'ignore-range']],
+  ] as const)(
+    'one tower is fetched alone, and read like the whole file: %j',
+    async faults => {
+      const headerEnd = 8 + TINY_WEIGHTS.readUInt32LE();
+      const header = JSON.parse(TINY_WEIGHTS.toString('utf8', 8, headerEnd));
+      const ranges: ByteRange[] = [
+        [0, headerEnd],
+        [
+          headerEnd + header['visual.proj'].data_offsets[0],
+          TINY_WEIGHTS.length,
+        ],
+      ];
+      const bytes = Buffer.concat(
+        ranges.map(range => TINY_WEIGHTS.subarray(...range)),
+      );
+      const image = {
+        name: 'image',
+        excerpt: {of: model.weights.name, ranges},
+        expected: {
+          bytes: bytes.length,
+          sha256: createHash('sha256').update(bytes).digest('hex'),
+        },
+      };
+      hub.faults = [...faults];
+      const store = newStore({
+        ...model,
+        towerWeights: {image, text: model.weights},
+      });
+      const [part, whole] = [
+        await store.weightsOf('image'),
+        {path: path.join(FIXTURE, model.weights.name)},
+      ].map(file => new Safetensors(file).tensor('visual.proj'));
+      expect(part).toEqual(whole);
+      expect(fs.readdirSync(folder())).toEqual(['image']);
+      expect(bytes.length).toBeLessThan(TINY_WEIGHTS.length);
+    },
+  );
 });
 
 describe('preparing', () => {
@@ -81,7 +154,8 @@ describe('preparing', () => {
     const recogniser = await open();
     try {
       await recogniser.describe(descriptions);
-      return [...(await recogniser.compare(sample('ladybird')))];
+      const pixels = await squarePixels(sample('ladybird'), model.image.input);
+      return [...(await recogniser.compare(pixels)).similarities];
     } finally {
       await recogniser.close();
     }
@@ -151,17 +225,35 @@ describe('preparing', () => {
     expect((await compare()).map(Number.isFinite)).toEqual([true, true]);
   });
 
-  test('finishes a long list in the background', async () => {
-    const recogniser = await open();
-    await recogniser.describe(
-      Array.from({length: 1100}, (_, at) => [`moth ${at}`]),
-      2,
-    );
-    const early = await recogniser.compare(sample('moth'));
-    await recogniser.complete;
-    const late = await recogniser.compare(sample('moth'));
-    await recogniser.close();
-    expect([early[0], early[1099]]).toEqual([late[0], NaN]);
-    expect(late.every(Number.isFinite)).toBe(true);
+  const zeroed = (bytes: Buffer) =>
+    bytes.fill(0, bytes.length >> 2, bytes.length >> 1);
+  const cutShort = (bytes: Buffer) => bytes.subarray(0, bytes.length >> 1);
+
+  test.each([zeroed, cutShort])(
+    'repairs every prepared file that is %p',
+    async damage => {
+      const right = await compare();
+      const prepared = newStore().preparedPath();
+      const files = fs
+        .readdirSync(prepared, {recursive: true, encoding: 'utf8'})
+        .map(name => path.join(prepared, name))
+        .filter(file => fs.statSync(file).isFile());
+      expect(files).toHaveLength(4);
+      for (const file of files) {
+        fs.writeFileSync(file, damage(fs.readFileSync(file)));
+        expect(await compare()).toEqual(right);
+      }
+    },
+  );
+
+  test('stops with the cause when the damage cannot be repaired', async () => {
+    await compare();
+    for (const file of [
+      weightsFile(),
+      newStore().preparedPath('image-int8.onnx.weights'),
+    ]) {
+      fs.truncateSync(file, 100);
+    }
+    await expect(compare()).rejects.toThrow('is not the published file');
   });
 });

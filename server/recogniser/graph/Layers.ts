@@ -4,7 +4,7 @@ import type {
   Precision,
   Projection,
   Transformer,
-} from '../models/Model';
+} from '../Model';
 import type {Graph, Value} from './Graph';
 import {multiplierOf} from './multiply';
 import type {Safetensors} from './Safetensors';
@@ -102,8 +102,7 @@ export class Layers {
       : this.inFullPrecision().linear(token, projection);
   }
 
-  unitVector(token: Value): Value {
-    const {graph} = this;
-    return graph.op('LpNormalization', [graph.op('Flatten', [token])]);
+  unitVectors(tokens: Value): Value {
+    return this.graph.op('LpNormalization', [tokens]);
   }
 }

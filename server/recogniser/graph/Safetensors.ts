@@ -1,5 +1,5 @@
 import fs from 'node:fs';
-import type {Layer} from '../models/Model';
+import type {Layer} from '../Model';
 
 export interface Tensor {
   dims: number[];
@@ -14,6 +14,12 @@ export interface Linear {
   bias: Float32Array;
 }
 
+export interface WeightsFile {
+  path: string;
+  /** How much was left out after the header, in an excerpt. */
+  skippedBytes?: number;
+}
+
 interface HeaderEntry {
   dtype: string;
   shape: number[];
@@ -25,12 +31,14 @@ export class Safetensors {
   private readonly descriptor: number;
   private readonly header: Partial<Record<string, HeaderEntry>>;
   private readonly dataStart: number;
+  private readonly file: string;
 
-  constructor(private readonly file: string) {
-    this.descriptor = fs.openSync(file, 'r');
+  constructor({path, skippedBytes = 0}: WeightsFile) {
+    this.file = path;
+    this.descriptor = fs.openSync(path, 'r');
     const [length] = this.fill(new Uint32Array(1), 0);
     this.header = JSON.parse(this.fill(Buffer.alloc(length), 8).toString());
-    this.dataStart = 8 + length;
+    this.dataStart = 8 + length - skippedBytes;
   }
 
   tensor(name: string): Tensor {

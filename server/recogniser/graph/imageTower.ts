@@ -1,4 +1,4 @@
-import type {ImageTower} from '../models/Model';
+import type {ImageTower} from '../Model';
 import {ELEMENT, type Value} from './Graph';
 import type {Layers} from './Layers';
 
@@ -58,7 +58,9 @@ export function imageTower(layers: Layers, tower: ImageTower): Value {
   if (tower.firstNorm) {
     tokens = layers.norm(tokens, tower.firstNorm);
   }
+  let beforeLastBlock = tokens;
   for (const block of blocks) {
+    beforeLastBlock = tokens;
     tokens = layers.block(
       tokens,
       block,
@@ -70,11 +72,20 @@ export function imageTower(layers: Layers, tower: ImageTower): Value {
   tokens = layers.norm(tokens, tower.finalNorm);
 
   if (hasClassToken) {
-    return layers.unitVector(layers.project(tokens, pooling.projection));
+    return layers.unitVectors(layers.project(tokens, pooling.projection));
   }
   const head = layers.inFullPrecision();
   const probe = learnedToken(layers, pooling.probe, width);
-  return layers.unitVector(
-    head.withMlp(head.attention(probe, tokens, pooling), pooling),
+  const pooled = head.withMlp(head.attention(probe, tokens, pooling), pooling);
+  if (!tower.mapsPatches) {
+    return layers.unitVectors(pooled);
+  }
+  // What the head would make of each patch, if that were the only one. The last
+  // block spreads the main subject over all patches, so they are taken before it.
+  const patches = layers.norm(beforeLastBlock, tower.finalNorm);
+  const alone = layers.withMlp(
+    layers.linear(layers.linear(patches, pooling.value), pooling.attentionOut),
+    pooling,
   );
+  return layers.unitVectors(graph.op('Concat', [pooled, alone], {axis: 1}));
 }

@@ -1,4 +1,4 @@
-import type {Precision} from '../models/Model';
+import type {Precision} from '../Model';
 import type {Graph, Value} from './Graph';
 import type {Linear} from './Safetensors';
 

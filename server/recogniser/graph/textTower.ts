@@ -1,4 +1,4 @@
-import type {TextTower} from '../models/Model';
+import type {TextTower} from '../Model';
 import type {Value} from './Graph';
 import type {Layers} from './Layers';
 
@@ -23,7 +23,7 @@ export function textTower(layers: Layers, tower: TextTower): Value {
         : {causal: tower.causal},
     );
   }
-  return layers.unitVector(
+  return layers.unitVectors(
     layers.project(layers.norm(tokens, tower.finalNorm), tower.projection),
   );
 }

@@ -1,16 +1,16 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import writeFileAtomic from 'write-file-atomic';
-import type {Model, Precision} from '../models/Model';
+import type {Model, Precision} from '../Model';
 import {ELEMENT, Graph} from './Graph';
 import {imageTower} from './imageTower';
 import {Layers} from './Layers';
-import {Safetensors} from './Safetensors';
+import {Safetensors, type WeightsFile} from './Safetensors';
 import {textTower} from './textTower';
 
 export interface TowerRequest {
   model: Model;
-  weightsFile: string;
+  weights: WeightsFile;
   tower: 'image' | 'text';
   precision: Precision;
   /** Written last, so a graph that exists is whole. */
@@ -19,9 +19,11 @@ export interface TowerRequest {
 
 const ALIGNMENT = 64;
 
+export const sidecarOf = (graphFile: string): string => `${graphFile}.weights`;
+
 export function writeTower(request: TowerRequest): void {
   const {model, tower, precision, graphFile} = request;
-  const sidecarFile = `${graphFile}.weights`;
+  const sidecarFile = sidecarOf(graphFile);
   const sidecar = fs.openSync(sidecarFile, 'w');
   let end = 0;
   const graph = new Graph(
@@ -35,7 +37,7 @@ export function writeTower(request: TowerRequest): void {
       return {location: path.basename(sidecarFile), offset};
     },
   );
-  const weights = new Safetensors(request.weightsFile);
+  const weights = new Safetensors(request.weights);
   const layers = new Layers(graph, weights, model[tower], precision);
   const result =
     tower === 'image'

@@ -1,8 +1,10 @@
+import assert from 'node:assert';
 import {randomUUID} from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import {packagePath} from '../../packageRoot';
-import type {Model} from '../models/Model';
+import {ModelError} from '../errors';
+import type {Model} from '../Model';
 import type {ModelStore} from './ModelStore';
 import {
   type PackedVector,
@@ -27,8 +29,14 @@ export class VectorCache {
     this.folder = store.preparedPath('names');
   }
 
-  get(key: string): PackedVector | undefined {
-    return this.vectors.get(key);
+  has(key: string): boolean {
+    return this.vectors.has(key);
+  }
+
+  get(key: string): PackedVector {
+    const vector = this.vectors.get(key);
+    assert(vector, `No description with the key ${key} has been encoded`);
+    return vector;
   }
 
   /** Also takes in what other processes have added. */
@@ -44,9 +52,7 @@ export class VectorCache {
         !this.filesRead.has(file) &&
         fs.existsSync(file),
     );
-    const batches = await Promise.all(
-      files.map(file => readVectors(file, model.vectorLength)),
-    );
+    const batches = await Promise.all(files.map(file => this.read(file)));
     files.forEach((file, at) => this.takeIn(file, batches[at]));
   }
 
@@ -55,6 +61,22 @@ export class VectorCache {
     fs.mkdirSync(this.folder, {recursive: true});
     await writeVectors(file, batch);
     this.takeIn(file, batch);
+  }
+
+  private async read(file: string): Promise<Vectors> {
+    const {model, progress} = this.store;
+    try {
+      return await readVectors(file, model.vectorLength);
+    } catch (cause) {
+      if (file === shippedVectorsFile(model)) {
+        throw new ModelError(`${file} is damaged. Install the package again.`, {
+          cause,
+        });
+      }
+      progress.note(`${file} is damaged, so its names will be encoded again.`);
+      fs.rmSync(file, {force: true});
+      return new Map();
+    }
   }
 
   private takeIn(file: string, batch: Vectors): void {

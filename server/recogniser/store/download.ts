@@ -2,21 +2,11 @@ import {createHash} from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import {pipeline} from 'node:stream/promises';
-import {ModelError, UnusableModelError} from '../errors';
-import type {Model, ModelFile} from '../models/Model';
-import type {Advance, Progress} from '../progress';
+import {DownloadError, ModelError, RefusedModelError} from '../errors';
+import type {ByteRange, ModelFile} from '../Model';
+import type {Advance} from '../progress';
+import {readRange, type Source, UnreachableError, urlOf} from './hub';
 
-export interface Source {
-  model: Model;
-  folder: string;
-  /** The address of the Hugging Face hub, or of a mirror. */
-  hub: string;
-  progress: Progress;
-}
-
-const REFUSALS = [401, 403, 404, 410, 451];
-const RANGE_PAST_END = 416;
-const PARTIAL_CONTENT = 206;
 const megabytes = (bytes: number): number => Math.ceil(bytes / 1e6);
 
 async function isIntact(file: string, {expected}: ModelFile): Promise<boolean> {
@@ -37,33 +27,32 @@ function isJson(text: string): boolean {
   }
 }
 
+/** What is left of the ranges after their first `bytes`. */
+function after(bytes: number, [first, ...rest]: ByteRange[]): ByteRange[] {
+  if (!first) {
+    return [];
+  }
+  const [start, end] = first;
+  return start + bytes < end
+    ? [[start + bytes, end], ...rest]
+    : after(bytes - (end - start), rest);
+}
+
 async function fetchRest(
-  {title}: Model,
-  url: string,
+  source: Source,
+  file: ModelFile,
   partFile: string,
   advance: Advance,
 ): Promise<void> {
-  const had = fs.statSync(partFile, {throwIfNoEntry: false})?.size ?? 0;
-  const {ok, status, body} = await fetch(url, {
-    headers: had > 0 ? {range: `bytes=${had}-`} : {},
-  });
-  if (!ok || !body) {
-    await body?.cancel();
-    if (status === RANGE_PAST_END) {
-      return;
-    }
-    throw REFUSALS.includes(status)
-      ? new UnusableModelError(`The hub refused ${title} (HTTP ${status}).`)
-      : new Error(`HTTP ${status}`);
-  }
-  const resumes = status === PARTIAL_CONTENT;
-  let bytes = resumes ? had : 0;
-  const part = await fs.promises.open(partFile, resumes ? 'a' : 'w');
+  const part = await fs.promises.open(partFile, 'a');
   try {
-    for await (const chunk of body) {
-      await part.writeFile(chunk);
-      bytes += chunk.length;
-      advance(megabytes(bytes));
+    let {size: bytes} = await part.stat();
+    for (const range of after(bytes, file.excerpt?.ranges ?? [[0, Infinity]])) {
+      for await (const chunk of readRange(source, file, range)) {
+        await part.writeFile(chunk);
+        bytes += chunk.length;
+        advance(megabytes(bytes));
+      }
     }
     await part.sync();
   } finally {
@@ -71,21 +60,19 @@ async function fetchRest(
   }
 }
 
-/** fetch wraps what went wrong in a TypeError that says only that it failed. */
-function withCause(error: Error): never {
-  throw error.cause ? new Error((error.cause as Error).message) : error;
-}
-
 async function download(source: Source, file: ModelFile): Promise<void> {
-  const {model, folder, hub, progress} = source;
-  const url = `${hub}/${model.repository}/resolve/${model.revision}/${file.name}`;
+  const {model, folder, progress} = source;
+  const url = urlOf(source, file);
   const partFile = path.join(folder, `${file.name}.part`);
   const {default: retry} = await import('p-retry');
   const attempts = (advance: Advance): Promise<void> =>
-    retry(() => fetchRest(model, url, partFile, advance).catch(withCause), {
+    retry(() => fetchRest(source, file, partFile, advance), {
       retries: 4,
       minTimeout: 500,
-      shouldRetry: error => !(error instanceof UnusableModelError),
+      // A machine with no network should hear so at once.
+      shouldRetry: error =>
+        !(error instanceof RefusedModelError) &&
+        !(error instanceof UnreachableError && error.attemptNumber === 1),
     });
   const fetchAll = file.expected
     ? progress.during(
@@ -95,16 +82,16 @@ async function download(source: Source, file: ModelFile): Promise<void> {
       )
     : attempts(() => undefined);
   await fetchAll.catch((error: Error) => {
-    throw error instanceof UnusableModelError
+    throw error instanceof RefusedModelError
       ? error
-      : new ModelError(
+      : new DownloadError(
           `Could not download ${url}: ${error.message}. Start again to resume, or ` +
             `put the file in ${folder} by hand.`,
         );
   });
   if (!(await isIntact(partFile, file))) {
     fs.rmSync(partFile);
-    throw new ModelError(
+    throw new DownloadError(
       `${url} arrived damaged and was deleted. Start again to fetch it anew.`,
     );
   }

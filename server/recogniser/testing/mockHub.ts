@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import http from 'node:http';
 import type {AddressInfo} from 'node:net';
 import path from 'node:path';
-import {fixtureFile} from './tinyModel';
+import {fixtureFile, TINY_MODEL} from './tinyModel';
 
 /** A status to answer with, or what to do with the body. */
 type Fault = number | 'cut' | 'stall' | 'corrupt' | 'ignore-range';
@@ -26,11 +26,15 @@ export function hubPerTest(): MockHub {
       response.writeHead(fault).end();
       return;
     }
-    const whole = fs.readFileSync(fixtureFile(file));
-    const from =
-      fault === 'ignore-range' ? 0 : Number(range?.match(/\d+/) ?? 0);
-    const body = (fault === 'corrupt' ? whole.reverse() : whole).subarray(from);
-    const status = body.length === 0 ? 416 : from > 0 ? 206 : 200;
+    const whole = fs.readFileSync(
+      fixtureFile(file.endsWith('.json') ? file : TINY_MODEL.weights.name),
+    );
+    const asked = fault === 'ignore-range' ? null : range?.match(/(\d+)-(\d*)/);
+    const body = (fault === 'corrupt' ? whole.reverse() : whole).subarray(
+      Number(asked?.[1] ?? 0),
+      asked?.[2] ? Number(asked[2]) + 1 : undefined,
+    );
+    const status = body.length === 0 ? 416 : asked ? 206 : 200;
     response.writeHead(status, {'content-length': body.length});
     if (fault === 'cut' || fault === 'stall') {
       response.write(body.subarray(0, 1000));

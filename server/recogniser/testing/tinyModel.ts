@@ -2,7 +2,9 @@ import {createHash} from 'node:crypto';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import {BIOCLIP_2, type Model} from '..';
+import type {Model} from '..';
+import type {ModelEntry} from '../../identification/models';
+import {BIOCLIP_2} from '../../identification/models/bioclip2';
 
 export const FIXTURE = path.join(__dirname, 'openClip');
 export const fixtureFile = (name: string): string => path.join(FIXTURE, name);
@@ -10,11 +12,12 @@ export const TINY_WEIGHTS = fs.readFileSync(
   fixtureFile(BIOCLIP_2.weights.name),
 );
 
-const {image, text, weights} = BIOCLIP_2;
+const {wordings, ...model} = BIOCLIP_2;
+const {image, text, weights} = model;
 
 /** BioCLIP 2's own row, with nothing changed but its sizes. */
 export const TINY_MODEL: Model = {
-  ...BIOCLIP_2,
+  ...model,
   vectorLength: 16,
   weights: {
     name: weights.name,
@@ -32,6 +35,8 @@ export const TINY_MODEL: Model = {
   },
   text: {...text, width: 32, heads: 2, blocks: text.blocks.slice(0, 2)},
 };
+
+export const TINY_ENTRY: ModelEntry = {...TINY_MODEL, wordings};
 
 /** A new folder for each test, removed after it. */
 export function folderPerTest(): () => string {

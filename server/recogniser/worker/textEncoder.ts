@@ -1,11 +1,11 @@
-import {Safetensors} from '../graph/Safetensors';
-import type {Model} from '../models/Model';
+import {Safetensors, type WeightsFile} from '../graph/Safetensors';
+import type {Model} from '../Model';
 import {openGraph} from './session';
 import {openTokeniser} from './tokenise';
 
 export interface TextFiles {
   graphFile: string;
-  weightsFile: string;
+  weights: WeightsFile;
   tokenizerFile: string;
 }
 
@@ -21,7 +21,7 @@ export async function openTextEncoder(
 ): Promise<TextEncoder> {
   const {width} = tower;
   const tokenise = openTokeniser(files.tokenizerFile, tower);
-  const weights = new Safetensors(files.weightsFile);
+  const weights = new Safetensors(files.weights);
   const run = await openGraph(files.graphFile);
 
   function encodeBatch(batch: number[][]): Promise<Float32Array> {

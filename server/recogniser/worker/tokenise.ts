@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import {Tokenizer} from '@huggingface/tokenizers';
-import type {TextTower} from '../models/Model';
+import type {TextTower} from '../Model';
 
 const PAD_TOKEN = 0;
 

@@ -1,9 +1,14 @@
-import type {Square} from '../../images';
+import type {Square} from '../images';
 
 export type Precision = 'int8' | 'fp32';
 
+/** From its first byte up to, but without, its end. */
+export type ByteRange = [start: number, end: number];
+
 export interface ModelFile {
   name: string;
+  /** Set when it is some ranges of a larger published file, end to end. */
+  excerpt?: {of: string; ranges: ByteRange[]};
   /** Absent where the publisher's file could not be fetched to measure it. */
   expected?: {bytes: number; sha256: string};
 }
@@ -49,6 +54,8 @@ export interface ImageTower extends Transformer {
   patchSide: number;
   patches: Layer;
   firstNorm?: string;
+  /** Also gives a vector for each patch, to tell where things are. */
+  mapsPatches?: boolean;
   pooling:
     | {classToken: string; projection: Projection}
     | ({probe: string} & Omit<BlockTensors, 'attentionNorm'>);
@@ -69,6 +76,8 @@ export interface Model {
   repository: string;
   revision: string;
   weights: ModelFile;
+  /** The header with one tower's tensors, where those lie together. */
+  towerWeights?: Record<'image' | 'text', ModelFile>;
   tokenizer: ModelFile;
   vectorLength: number;
   image: ImageTower;

@@ -1,4 +1,6 @@
-import type {BlockTensors, Model} from './Model';
+import type {BlockTensors} from '../../recogniser';
+import type {ModelEntry} from './ModelEntry';
+import type {Facts} from './wordings';
 
 function openClipBlocks(tower: string, length: number): BlockTensors[] {
   return Array.from({length}, (_, index) => {
@@ -17,7 +19,12 @@ function openClipBlocks(tower: string, length: number): BlockTensors[] {
   });
 }
 
-export const BIOCLIP_2: Model = {
+/** The form that it was taught in. */
+function taxonomic({lineage, name}: Facts): string[] {
+  return [`a photo of ${lineage}${name ? ` with common name ${name}` : ''}.`];
+}
+
+export const BIOCLIP_2: ModelEntry = {
   id: 'bioclip-2',
   title: 'BioCLIP 2',
   repository: 'imageomics/bioclip-2',
@@ -63,5 +70,14 @@ export const BIOCLIP_2: Model = {
     blocks: openClipBlocks('transformer', 12),
     finalNorm: 'ln_final.',
     projection: 'text_projection',
+  },
+  wordings: {
+    main: taxonomic,
+    extended: taxonomic,
+    animal: taxonomic,
+    subject: ({lineage, phrase}) =>
+      lineage
+        ? taxonomic({lineage, name: phrase?.replace(/^an? /, '')})
+        : [`a photo of ${phrase}.`],
   },
 };
