@@ -126,11 +126,6 @@ Anthophora villosula:
   look: plump densely furry grey-brown bee with long tongue and faint bands
 
 Apis:
-  name:
-    en: Honey bees
-    fr: Abeilles à miel
-    es: Abejas melíferas
-    de: Honigbienen
   phrase:
     en: a honey bee
     fr: une abeille à miel
