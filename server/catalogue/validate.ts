@@ -1,6 +1,6 @@
 import {isWorse, LANGUAGES, profileSchema} from '../../contract';
 import {CatalogueError} from './CatalogueError';
-import {dangerLevelOf, dangerNoteOf, phraseOf} from './danger';
+import {adultDangerOf, dangerLevelOf, dangerNoteOf, phraseOf} from './danger';
 import type {Entry} from './entries';
 import {nearest} from './inheritance';
 import type {Catalogue} from './load';
@@ -20,9 +20,15 @@ const GROUP_FIELDS: (keyof Entry)[] = [
   'size',
   'colours',
   'regions',
+  'habitats',
   'danger',
 ];
-const MAIN_SPECIES_FIELDS: (keyof Entry)[] = ['colours', 'regions', 'danger'];
+const MAIN_SPECIES_FIELDS: (keyof Entry)[] = [
+  'colours',
+  'regions',
+  'habitats',
+  'danger',
+];
 
 type Fault = [Taxon, string];
 
@@ -63,6 +69,14 @@ function* speciesFaults(species: Species, index: number): Generator<Fault> {
   }
   if (level !== 'harmless' && !phraseOf(species)) {
     yield [from, `is ${level}, but has no phrase for that level`];
+  }
+  // The recogniser can only warn of a caterpillar that it knows by sight.
+  if (
+    level === 'dangerous' &&
+    adultDangerOf(species) !== level &&
+    species.order.scientificName === 'Lepidoptera'
+  ) {
+    yield* missing(species, ['larvaLook']);
   }
   for (const language of LANGUAGES) {
     const {error} = profileSchema.safeParse(profileOf(species, language));

@@ -28,6 +28,7 @@ describe('inheritance', () => {
       sizeRangeMm: {min: 11, max: 14},
       sizeMeasure: 'bodyLength',
       habitatRegions: ['europe'],
+      habitats: ['meadows'],
       dangerLevel: 'caution',
       dangerNote: 'bee warning (de)',
       colours: ['brown', 'yellow'],
@@ -58,6 +59,7 @@ describe('inheritance', () => {
       description: 'order',
       avgSizeMm: 'genus',
       habitatRegions: 'genus',
+      habitats: 'family',
       dangerLevel: 'family',
       colours: 'family',
     });

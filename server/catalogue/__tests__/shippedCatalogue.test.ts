@@ -200,6 +200,19 @@ test.each([
 });
 
 test.each([
+  'Gerris lacustris',
+  'Pediculus humanus',
+  'Ctenocephalides felis',
+  'Drosophila melanogaster',
+])('the everyday %s is not called rare', name => {
+  const {rarity, rarityIsEstimate} = profileOf(
+    speciesIn(catalogue, name),
+    'en',
+  );
+  expect([rarity <= 2, rarityIsEstimate]).toEqual([true, false]);
+});
+
+test.each([
   ['Bombus affinis', 2],
   ['Psolodesmus mandarinus', 1],
   ['Vanessa vulcania', 2],

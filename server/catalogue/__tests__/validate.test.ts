@@ -6,6 +6,7 @@ import {
   SIZES_FILE,
   smallCatalogue,
   soundEntries,
+  SPECIES_FILE,
   translated,
 } from '../testing/smallCatalogue';
 import {findFaults} from '../validate';
@@ -23,6 +24,7 @@ test.each([
   'size',
   'colours',
   'regions',
+  'habitats',
   'danger',
 ] as const)('a family and an order need %s', field => {
   const change = {[field]: undefined};
@@ -33,7 +35,7 @@ test.each([
   ]);
 });
 
-test.each(['behaviour', 'colours', 'regions', 'danger'] as const)(
+test.each(['behaviour', 'colours', 'regions', 'habitats', 'danger'] as const)(
   'a much photographed species needs its own %s',
   field => {
     const catalogue = smallCatalogue({'Apis mellifera': {[field]: undefined}});
@@ -113,6 +115,19 @@ test.each<[string, Entries]>([
   ],
 ])('%s', (cause, changes) => {
   expect(causesOf(findFaults(smallCatalogue(changes)))).toEqual([cause]);
+});
+
+test("a moth with a dangerous caterpillar needs that caterpillar's look", () => {
+  const {Hymenoptera, ...entries} = soundEntries();
+  const files = filesWith({
+    ...entries,
+    Lepidoptera: Hymenoptera,
+    Bombus: {...dangerous, adultDanger: 'harmless', larvaLook: 'spiny'},
+  });
+  const species = files[SPECIES_FILE].replaceAll('Hymenoptera', 'Lepidoptera');
+  expect(
+    causesOf(findFaults(loadFiles({...files, [SPECIES_FILE]: species}))),
+  ).toEqual(['Bombus sylvarum has no larvaLook']);
 });
 
 test("a fault points at the taxon's entry", () => {
