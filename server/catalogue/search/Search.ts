@@ -16,11 +16,13 @@ import {FITS, type Match, NameIndex} from './NameIndex';
 /** Lower is better. Each mark counts for more than all that follow it. */
 function placeOf({name, fit}: Match, language: Language): number {
   const isWhole = fit === FITS.whole;
+  // "Honeybee" means the species sooner than the genus of honey bees.
+  const isOwn = name.role === 'own' && name.taxon.rank !== 'genus';
   const marks = [
     // The same word can mean another insect in another language: "mite".
     name.language !== null && name.language !== language,
-    isWhole && name.role !== 'own',
-    isWhole && name.role === 'own' && name.taxon.rank !== 'species',
+    isWhole && !isOwn,
+    isWhole && isOwn && name.taxon.rank !== 'species',
   ];
   return marks.reduce<number>(
     (place, mark) => place * 2 + Number(mark),
