@@ -23,7 +23,7 @@ export const capture = translated({
       galleryFailed:
         'The gallery could not hand over your choice. Try again, or choose other photos.',
       unknownFormat:
-        'This device can’t read that HEIC or TIFF file. Save it as a JPEG and try again.',
+        'That HEIC or TIFF file is damaged, or of a kind that this device can’t read. Save it as a JPEG and try again.',
       tooLarge:
         'That photo is over the limit of {{megapixels}} megapixels or {{megabytes}} MB. Choose a smaller copy.',
       decoderUnreachable:
@@ -61,7 +61,7 @@ export const capture = translated({
       galleryFailed:
         'La galerie n’a pas pu transmettre ton choix. Réessaie, ou choisis d’autres photos.',
       unknownFormat:
-        'Cet appareil ne sait pas lire ce fichier HEIC ou TIFF. Enregistre-le en JPEG et réessaie.',
+        'Ce fichier HEIC ou TIFF est abîmé, ou d’un type que cet appareil ne sait pas lire. Enregistre-le en JPEG et réessaie.',
       tooLarge:
         'Cette photo dépasse la limite de {{megapixels}} mégapixels ou {{megabytes}} Mo. Choisis une copie plus petite.',
       decoderUnreachable:
@@ -100,7 +100,7 @@ export const capture = translated({
       galleryFailed:
         'La galería no pudo entregar tu selección. Vuelve a intentarlo o elige otras fotos.',
       unknownFormat:
-        'Este dispositivo no puede leer ese archivo HEIC o TIFF. Guárdalo como JPEG y vuelve a intentarlo.',
+        'Ese archivo HEIC o TIFF está dañado o es de un tipo que este dispositivo no puede leer. Guárdalo como JPEG y vuelve a intentarlo.',
       tooLarge:
         'Esa foto supera el límite de {{megapixels}} megapíxeles o {{megabytes}} MB. Elige una copia más pequeña.',
       decoderUnreachable:
@@ -138,7 +138,7 @@ export const capture = translated({
       galleryFailed:
         'Die Galerie konnte deine Auswahl nicht übergeben. Versuche es noch einmal oder wähle andere Fotos.',
       unknownFormat:
-        'Dieses Gerät kann diese HEIC- oder TIFF-Datei nicht lesen. Speichere sie als JPEG und versuche es noch einmal.',
+        'Diese HEIC- oder TIFF-Datei ist beschädigt oder von einer Art, die dieses Gerät nicht lesen kann. Speichere sie als JPEG und versuche es noch einmal.',
       tooLarge:
         'Dieses Foto liegt über der Grenze von {{megapixels}} Megapixeln oder {{megabytes}} MB. Wähle eine kleinere Kopie.',
       decoderUnreachable:

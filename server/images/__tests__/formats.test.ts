@@ -2,7 +2,13 @@ import fc from 'fast-check';
 import sharp from 'sharp';
 import {formatOf} from '../../../contract/images/format';
 import {cleanJpeg} from '../cleanJpeg';
-import {heic, meanGap, sample, UNUSUAL_FORMATS} from '../testing/photos';
+import {
+  heic,
+  meanGap,
+  rawYCbCrTiff,
+  sample,
+  UNUSUAL_FORMATS,
+} from '../testing/photos';
 
 const ladybird = sample('ladybird');
 const small = (photo: Buffer) =>
@@ -43,6 +49,10 @@ test.each([
 ])('a %s that is cut off is refused', async (_, make) => {
   const file = await make();
   await expect(cleanJpeg(file.subarray(0, -2000))).rejects.toThrow('cut off');
+});
+
+test('a TIFF that would get false colours is refused by name', async () => {
+  await expect(cleanJpeg(await rawYCbCrTiff())).rejects.toThrow('YCbCr');
 });
 
 describe.each([

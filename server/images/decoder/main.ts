@@ -6,6 +6,7 @@ import {inspect, refuseIfHuge} from '../inspect';
 import {redraw, redrawIfNeeded} from '../redraw';
 import {DAMAGED, UnreadablePhotoError} from '../UnreadablePhotoError';
 import {MAX_GIGABYTES, type Outcome} from './terms';
+import {isRawYCbCr} from './tiffColours';
 
 const MEMORY_CHECK_MS = 10;
 
@@ -20,13 +21,21 @@ async function cleanHeic(bytes: Buffer): Promise<Buffer> {
     : jpeg;
 }
 
+async function cleanFormOf(bytes: Buffer): Promise<Buffer> {
+  const format = formatOf(bytes);
+  if (format === 'tiff' && isRawYCbCr(bytes)) {
+    throw new UnreadablePhotoError(
+      'This TIFF stores its colours as YCbCr. Save it as RGB, or as a JPEG.',
+    );
+  }
+  return format === 'heic'
+    ? cleanHeic(bytes)
+    : redrawIfNeeded(bytes, await inspect(bytes));
+}
+
 async function clean(bytes: Buffer): Promise<Outcome> {
   try {
-    return {
-      jpeg: await (formatOf(bytes) === 'heic'
-        ? cleanHeic(bytes)
-        : redrawIfNeeded(bytes, await inspect(bytes))),
-    };
+    return {jpeg: await cleanFormOf(bytes)};
   } catch (error) {
     return {
       refusal: error instanceof UnreadablePhotoError ? error.message : DAMAGED,

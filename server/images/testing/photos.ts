@@ -64,6 +64,13 @@ export const meanGap = (pixels: Buffer, wanted: Buffer): number =>
 const tiff = (image: Sharp, options?: TiffOptions) =>
   image.tiff({compression: 'deflate', ...options}).toBuffer();
 
+export async function rawYCbCrTiff(): Promise<Buffer> {
+  const file = await tiff(ladybird(), {compression: 'none'});
+  const colourModel = Buffer.of(6, 1, 3, 0, 1, 0, 0, 0);
+  file[file.lastIndexOf(colourModel) + colourModel.length] = 6;
+  return file;
+}
+
 /** Those that take a decoder of their own. */
 export const UNUSUAL_FORMATS: Variant[] = [
   ['a plain HEIC', async () => heic('plain')],

@@ -9,6 +9,7 @@ import which from 'which';
 import {
   heic,
   meanGap,
+  rawYCbCrTiff,
   sample,
   UNUSUAL_FORMATS,
 } from '../../../../server/images/testing/photos';
@@ -119,13 +120,19 @@ it.each([
     'a cut-off PNG',
     async () => (await quartered(900, 900).png().toBuffer()).subarray(0, 3000),
   ],
+])('refuses %s', async (_name, file) => {
+  expect(await keep(await file())).toEqual({fault: 'unreadable'});
+});
+
+it.each([
+  ['a TIFF in raw YCbCr', rawYCbCrTiff],
   ['a cut-off HEIC', async () => heic('iphone').subarray(0, -3000)],
   [
     'a cut-off TIFF',
     async () => (await quartered(900, 900).tiff().toBuffer()).subarray(0, 3000),
   ],
 ])('refuses %s', async (_name, file) => {
-  expect(await keep(await file())).toEqual({fault: 'unreadable'});
+  expect(await keep(await file())).toEqual({fault: 'unknownFormat'});
 });
 
 it("reads a photo's own date and place", async () => {

@@ -15,7 +15,8 @@ function asJpeg(conversion: Conversion): Promise<Uint8Array<ArrayBuffer>> {
   );
   let timer: ReturnType<typeof setTimeout>;
   return new Promise<Uint8Array<ArrayBuffer>>((resolve, reject) => {
-    const refuse = (): void => reject(new UnreadablePhotoError('unreadable'));
+    const refuse = (): void =>
+      reject(new UnreadablePhotoError('unknownFormat'));
     timer = setTimeout(refuse, MAX_CONVERSION_MS);
     worker.onmessage = ({data}) => (data ? resolve(data) : refuse());
     worker.onerror = () =>
