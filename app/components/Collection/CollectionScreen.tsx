@@ -1,4 +1,4 @@
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useDeferredValue, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useStack} from '../../navigation/routes';
@@ -29,6 +29,9 @@ function Browser({view}: {view: CollectionView}): ReactElement {
   const [sheet, setSheet] = useState<'sort' | 'filter' | null>(null);
   const close = (): void => setSheet(null);
   const count = countFilters(view.filters);
+  // Under the filter sheet, the grid need not hold up a tap on a chip.
+  const lagging = useDeferredValue(view.shown);
+  const tiles = sheet === 'filter' ? lagging : view.shown;
   const species = countSpecies(view.shown.map(entry => entry.species));
   const groups = view.shown.length - species;
   return (
@@ -64,7 +67,7 @@ function Browser({view}: {view: CollectionView}): ReactElement {
       </Stack>
       {view.shown.length > 0 ? (
         <SpeciesGrid
-          entries={view.shown}
+          entries={tiles}
           query={JSON.stringify([view.search, view.order, view.filters])}
         />
       ) : (

@@ -115,7 +115,7 @@ export const SpeciesGrid = memo(({entries, query}: Props): ReactElement => {
       numColumns={columns}
       initialNumToRender={4}
       maxToRenderPerBatch={2}
-      windowSize={3}
+      windowSize={2}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[pageStyles.column, styles.grid]}
