@@ -1,6 +1,7 @@
 import {displayName} from '../app/rules/names';
 import type {Phone} from './support/Phone';
 import {axeFindings, edgeBrightness} from './support/inspect';
+import {withMap} from './support/maps';
 import {eventually, withRealServer} from './support/session';
 import {readStorage, writeStorage} from './support/storage';
 import {tour} from './support/tour';
@@ -224,6 +225,7 @@ test('10. Location off', async () => {
     permissions: ['camera', 'geolocation'],
     geolocation: {latitude: 48.858372, longitude: 2.294481},
   });
+  await withMap(phone);
   await phone.shoot();
   await phone.sees('Save to collection');
   expect(await phone.page.locator('iframe').count()).toBe(0);
@@ -238,6 +240,7 @@ test('10. Location off', async () => {
   await phone.page.getByRole('switch', {checked: true}).waitFor();
   await phone.tap('actions.back');
   await phone.shoot();
+  await phone.page.locator('iframe').waitFor();
   await phone.save();
   expect(await phone.stored('observations')).toContainEqual(
     expect.objectContaining({lat: 48.858, lng: 2.294}),

@@ -82,7 +82,10 @@ test('a failed save is shown, and the find stays saveable', async () => {
 test('both deletions ask first, and free the server', async () => {
   const phone = await signedInPhone();
   const before = (await phone.server.storedPhotos()).length;
-  await phone.collect('ladybird', 'ladybird');
+  await phone.collect('ladybird');
+  await phone.pick('ladybird');
+  await phone.tap('capture.addAgain');
+  await phone.save();
   await phone.tap('tabs.Collection', 'tab');
   await phone.openSpecies((await phone.stored('species'))[0].commonName);
 

@@ -70,7 +70,7 @@ test('badges come at their thresholds', () => {
       ledger,
       `p${day}`,
       species,
-      new Date(2027, 0, 3 + day, 12),
+      new Date(2027, 4, 2 + day, 12),
     );
     Object.keys(ledger.badges).forEach(code => (earnedOnDay[code] ??= day));
   }
