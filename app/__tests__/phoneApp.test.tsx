@@ -80,6 +80,22 @@ it('shows the map and sends the place once location is on', async () => {
   expect(api.identifyRequests).toMatchObject([{lat: 48.858, lng: 2.294}]);
 });
 
+it('points at an insect with a screen reader, which hears where the ring is', async () => {
+  const api = await signIn();
+  await photograph();
+  await press('Point at the insect');
+  await press('Move left');
+  expect(
+    AccessibilityInfo.announceForAccessibilityWithOptions,
+  ).toHaveBeenLastCalledWith(
+    'The ring is 40% from the left and 50% from the top.',
+    {priority: 'default'},
+  );
+  await press('Identify this one');
+  await find('button', 'Save to collection');
+  expect(api.identifyRequests[1].focus).toEqual({x: 0.4, y: 0.5});
+});
+
 it('works the torch and the zoom', async () => {
   await signIn();
   await press('Identify');
