@@ -260,7 +260,7 @@ test('11. Account deletion', async () => {
   );
   await phone.control('textbox', 'Type DELETE to confirm').fill('DELETE');
   await phone.tap('deleteAccount.confirm');
-  await phone.sees('Your account, photos and finds have been deleted.');
+  await phone.sees(phone.t('welcome.accountDeleted'));
   expect(await phone.server.storedPhotos()).toHaveLength(before);
   expect(
     Object.keys(await readStorage(phone.page)).filter(key =>

@@ -16,7 +16,7 @@ export const CREDITS = {
   ],
   models: [
     'BioCLIP 2, Imageomics Institute (MIT)',
-    'SigLIP 2, Google (Apache 2.0)',
+    'SigLIP 2 base and large, Google (Apache 2.0)',
   ],
   photos: [
     'Charles Barbin (GPL 2.0 or later)',
@@ -24,6 +24,9 @@ export const CREDITS = {
     'Jakkub Mede (CC BY 4.0)',
     'Bill Kendrick and the Tux Paint contributors (GPL 2.0 or later)',
     'Art4Apps by Smart4Kids (CC BY-SA)',
+    'John Severns (public domain)',
+    'Kenneth Wimer (LGPL 2.1 or later)',
+    'Vincent de Groot (CC BY-SA 4.0)',
   ],
   design: ['Inter, Rasmus Andersson (SIL OFL 1.1)', 'Ionicons, Ionic (MIT)'],
   software: [

@@ -1,6 +1,7 @@
 import type {AxiosRequestConfig} from 'axios';
 import {z} from 'zod';
 import {
+  ACCOUNT_DELETED_HEADER,
   emailLinkReplySchema,
   healthSchema,
   identifyReplySchema,
@@ -49,7 +50,7 @@ export function createHttpApi(serverUrl: string): Api {
           headers: {Authorization: `Bearer ${deletionToken}`},
         },
         noContent,
-        headers => (wasGone = headers['account-deleted'] === 'false'),
+        headers => (wasGone = headers[ACCOUNT_DELETED_HEADER] === 'false'),
       );
       return {wasGone};
     },
