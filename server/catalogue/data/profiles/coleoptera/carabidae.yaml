@@ -1282,5 +1282,5 @@ Tricondyla pulchripes:
   regions: [southern-asia]
 
 Zabrus tenebrioides:
-  regions: [europe, north-africa-middle-east]
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: stout convex black ground beetle with a thick head and short brown legs

@@ -203,7 +203,7 @@ Anastrangalia reyi:
   look: tapered black longhorn beetle with ochre or dull red wing cases, darkened along the sides
 
 Anastrangalia sanguinolenta:
-  regions: [europe]
+  regions: [europe, north-africa-middle-east]
   look: slim black longhorn beetle with wing cases blood-red or tan with black tips
 
 Anelaphus:
@@ -222,7 +222,7 @@ Anelaphus villosus:
   look: long narrow brown longhorn beetle mottled with patches of greyish hair
 
 Anoplodera sexguttata:
-  regions: [europe]
+  regions: [europe, north-africa-middle-east]
 
 Anoplophora:
   size: [21, 45]
@@ -688,7 +688,7 @@ Elaphidion irroratum:
 Elaphidion mucronatum:
   size: [13, 20]
   colours: [brown, grey]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods, dead-wood]
   danger: mild
   behaviour:
@@ -774,7 +774,7 @@ Exocentrus:
   regions: [europe]
 
 Exocentrus adspersus:
-  regions: [europe]
+  regions: [europe, north-africa-middle-east]
   look: tiny bristly brown longhorn beetle with rows of white flecks and a dark band
 
 Exocentrus lusitanus:
@@ -782,7 +782,7 @@ Exocentrus lusitanus:
   look: tiny bristly grey-tan longhorn beetle with dark brown side patches and spined thorax
 
 Exocentrus punctipennis:
-  regions: [europe]
+  regions: [europe, north-africa-middle-east]
   look: tiny bristly grey longhorn beetle with dark dots and a dark rear band
 
 Gaurotes cyanipennis:
@@ -816,7 +816,7 @@ Grammoptera:
   regions: [western-north-america, eastern-north-america, europe]
 
 Grammoptera ruficornis:
-  regions: [europe]
+  regions: [europe, north-africa-middle-east]
   look: small slim black longhorn beetle with silky sheen and red-ringed antennae
 
 Grammoptera subargentata:
@@ -840,7 +840,7 @@ Graphisurus triangulifer:
   regions: [eastern-north-america]
 
 Herophila tristis:
-  regions: [europe]
+  regions: [europe, north-africa-middle-east]
   look: stout flightless grey-brown longhorn beetle with four velvety black patches and shortish antennae
 
 Hesperophanes pubescens:
@@ -878,7 +878,7 @@ Judolia:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Judolia cerambyciformis:
-  regions: [europe]
+  regions: [europe, north-africa-middle-east]
 
 Judolia cordifera:
   regions: [eastern-north-america]
@@ -1218,7 +1218,7 @@ Morimus funereus:
   look: heavy grainy blue-grey longhorn beetle with four velvety black spots
 
 Neandra brunnea:
-  regions: [eastern-north-america]
+  regions: [eastern-north-america, europe]
   look: glossy chestnut flattened beetle with short antennae and prominent jaws
 
 Necydalis major:
@@ -1366,7 +1366,7 @@ Paracorymbia:
   regions: [europe]
 
 Paracorymbia fulva:
-  regions: [europe]
+  regions: [europe, north-africa-middle-east]
 
 Paracorymbia hybrida:
   regions: [europe]
@@ -1674,7 +1674,7 @@ Rhagium mordax:
   look: mottled yellow-grey longhorn with short antennae and two black eye-like spots
 
 Rhagium sycophanta:
-  regions: [europe]
+  regions: [europe, north-africa-middle-east]
   look: stout big-headed longhorn beetle mottled ochre with two reddish bands and short antennae
 
 Rhopalophora longipes:
@@ -1960,7 +1960,7 @@ Strangalia:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Strangalia attenuata:
-  regions: [europe, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Strangalia famelica:
   regions: [eastern-north-america]

@@ -735,8 +735,6 @@ Diabrotica adelpha:
   look: yellowish leaf beetle with black head, dark shoulder marks and ring-shaped rear marks
 
 Diabrotica balteata:
-  name:
-    es: Doradilla
   size: [4, 6]
   colours: [green, yellow, red]
   regions: [western-north-america, eastern-north-america, central-america, south-america]
@@ -1486,7 +1484,7 @@ Timarcha tenebricosa:
 Trachymela sloanei:
   size: [6, 9]
   colours: [brown, black]
-  regions: [western-north-america, europe, australia, new-zealand-pacific]
+  regions: [western-north-america, south-america, europe, southern-asia, australia, new-zealand-pacific]
   habitats: [towns, woods]
   danger: mild
   behaviour:

@@ -207,7 +207,7 @@ Cheilomenes sexmaculata:
     en: Six-spotted Zigzag Ladybird
   size: [3.5, 6]
   colours: [orange, red, black]
-  regions: [south-america, north-africa-middle-east, northern-asia, southern-asia, australia]
+  regions: [central-america, south-america, north-africa-middle-east, northern-asia, southern-asia, australia]
   habitats: [gardens, fields]
   danger: harmless
   behaviour:
@@ -913,7 +913,7 @@ Psyllobora borealis:
   look: tiny ivory ladybird with many dark brown spots and a dotted thorax
 
 Psyllobora confluens:
-  regions: [south-america]
+  regions: [central-america, south-america]
 
 Psyllobora renifer:
   regions: [western-north-america, eastern-north-america, central-america]

@@ -645,7 +645,7 @@ Otiorhynchus ovatus:
   look: small shiny blackish egg-shaped weevil with reddish legs and a short snout
 
 Otiorhynchus raucus:
-  regions: [western-north-america, eastern-north-america, europe]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: short-snouted weevil with a black thorax and round grey-brown mottled wing cases
 
 Otiorhynchus rugosostriatus:

@@ -165,7 +165,7 @@ Conoderus:
   regions: [western-north-america, eastern-north-america, central-america, south-america, australia, new-zealand-pacific]
 
 Conoderus bellus:
-  regions: [eastern-north-america]
+  regions: [eastern-north-america, central-america]
 
 Conoderus exsul:
   regions: [western-north-america, australia, new-zealand-pacific]

@@ -176,7 +176,7 @@ Platycerus caprea:
   look: small flattish metallic blue-green stag beetle with short jaws
 
 Platycerus caraboides:
-  regions: [europe]
+  regions: [europe, north-africa-middle-east]
   look: small shiny steel-blue or green stag beetle with stubby jaws and elbowed antennae
 
 Platycerus oregonensis:

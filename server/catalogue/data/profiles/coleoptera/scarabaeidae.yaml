@@ -489,11 +489,11 @@ Gnorimus:
   regions: [europe]
 
 Gnorimus nobilis:
-  regions: [europe]
+  regions: [europe, north-africa-middle-east]
   look: metallic green chafer with wrinkled white-flecked wing cases and long legs
 
 Gnorimus variabilis:
-  regions: [europe]
+  regions: [europe, north-africa-middle-east]
   look: black chafer with broad wrinkled wing cases and a few small cream dots
 
 Golofa pizarro:
@@ -1058,7 +1058,7 @@ Protaetia orientalis:
   regions: [northern-asia, southern-asia, new-zealand-pacific]
 
 Protaetia speciosissima:
-  regions: [europe]
+  regions: [europe, north-africa-middle-east]
 
 Protaetia ungarica:
   regions: [europe, north-africa-middle-east, northern-asia]

@@ -227,7 +227,7 @@ Staphylinus:
   regions: [europe, northern-asia]
 
 Staphylinus caesareus:
-  regions: [europe]
+  regions: [europe, north-africa-middle-east]
 
 Staphylinus dimidiaticornis:
   regions: [europe]

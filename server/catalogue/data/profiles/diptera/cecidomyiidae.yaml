@@ -282,7 +282,7 @@ Macrodiplosis qoruca:
   regions: [eastern-north-america]
 
 Mikiola fagi:
-  regions: [europe]
+  regions: [europe, north-africa-middle-east]
   look: tiny delicate midge with a dark thorax, reddish abdomen and greyish wings
 
 Monarthropalpus flavus:

@@ -36,7 +36,7 @@ Conops flavipes:
   look: wasp-like black fly with narrow yellow bands, yellow shoulders and black-and-yellow legs
 
 Conops quadrifasciatus:
-  regions: [europe]
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: wasp-like fly with yellow-banded black abdomen, big head and orange-yellow legs
 
 Physocephala:

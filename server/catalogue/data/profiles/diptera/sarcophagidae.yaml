@@ -35,7 +35,6 @@ Sarcophaga carnaria:
   name:
     en: Common Flesh Fly
     fr: Mouche à damier
-    es: Moscarda de la carne
     de: Graue Fleischfliege
   size: [10, 18]
   colours: [grey, black]

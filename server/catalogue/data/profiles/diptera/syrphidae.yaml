@@ -919,7 +919,7 @@ Rhingia nasica:
   look: long-snouted hoverfly with dark thorax and yellow-orange abdomen divided by black lines
 
 Rhingia rostrata:
-  regions: [europe]
+  regions: [europe, northern-asia]
   look: snouted hoverfly with blue-grey thorax and plain bright orange abdomen and legs
 
 Scaeva:
@@ -1210,7 +1210,7 @@ Toxomerus occidentalis:
   look: small slim hoverfly with paired yellow abdominal marks split by a dark-edged central line
 
 Toxomerus pictus:
-  regions: [south-america]
+  regions: [central-america, south-america]
 
 Toxomerus politus:
   size: [7, 9]
@@ -1328,7 +1328,7 @@ Xanthogramma flavipes:
   look: black hoverfly with vivid yellow thorax side stripes, yellow bands and yellow legs
 
 Xanthogramma pedissequum:
-  regions: [europe]
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: velvet black hoverfly with vivid yellow thorax stripes and yellow abdominal triangles
 
 Xylota:

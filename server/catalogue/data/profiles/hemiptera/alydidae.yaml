@@ -88,7 +88,7 @@ Mutusca brevicornis:
   regions: [australia]
 
 Neomegalotomus parvus:
-  regions: [south-america]
+  regions: [central-america, south-america]
 
 Protenor belfragei:
   regions: [eastern-north-america]

@@ -312,7 +312,7 @@ Prociphilus tessellatus:
   look: plump grey aphid covered in white waxy squares and long woolly tufts
 
 Shivaphis celti:
-  regions: [western-north-america, eastern-north-america, northern-asia, southern-asia, australia]
+  regions: [western-north-america, eastern-north-america, sub-saharan-africa, northern-asia, southern-asia, australia]
   look: tiny aphid covered in fluffy white wax, with banded antennae and dark-marked wings
 
 Sipha maydis:

@@ -69,7 +69,6 @@ Lepyronia quadrangularis:
 Philaenus spumarius:
   name:
     fr: Cercope des prés
-    es: Cigarrilla espumadora
   size: [5, 7]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, new-zealand-pacific]

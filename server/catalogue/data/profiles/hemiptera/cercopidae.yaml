@@ -36,7 +36,7 @@ Cercopis intermedia:
   regions: [europe, north-africa-middle-east]
 
 Cercopis sanguinolenta:
-  regions: [europe]
+  regions: [europe, north-africa-middle-east]
 
 Cercopis vulnerata:
   name:

@@ -615,7 +615,7 @@ Thopha saccata:
   look: huge broad-headed red-brown and black cicada with bulging pouches at its sides
 
 Tibicina haematodes:
-  regions: [europe]
+  regions: [europe, north-africa-middle-east]
   look: black cicada with blood red wing veins and thin red abdominal rings
 
 Yoyetta:

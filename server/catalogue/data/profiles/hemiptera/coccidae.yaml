@@ -29,7 +29,6 @@ Coccus hesperidum:
   name:
     en: Brown Soft Scale
     fr: Cochenille plate
-    es: Cochinilla blanda
   size: [2, 5]
   colours: [brown]
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]

@@ -173,7 +173,7 @@ Anoplocnemis dallasi:
   regions: [sub-saharan-africa]
 
 Camptischium clavipes:
-  regions: [south-america]
+  regions: [central-america, south-america]
 
 Catorhintha:
   size: [8, 13]
@@ -310,7 +310,7 @@ Haploprocta sulcicornis:
   regions: [europe, north-africa-middle-east]
 
 Holhymenia histrio:
-  regions: [south-america]
+  regions: [central-america, south-america]
 
 Homoeocerus:
   size: [11, 21]
@@ -486,7 +486,7 @@ Pachylis nervosus:
   regions: [central-america]
 
 Pachylis pharaonis:
-  regions: [south-america]
+  regions: [central-america, south-america]
 
 Paradasynus spinosus:
   regions: [northern-asia, southern-asia]

@@ -220,7 +220,7 @@ Halticus luteicollis:
   regions: [europe, north-africa-middle-east]
 
 Harpocera thoracica:
-  regions: [europe]
+  regions: [europe, north-africa-middle-east]
   look: brown or orange plant bug with pale thorax stripe and short knobbed antennae
 
 Helopeltis:

@@ -978,7 +978,7 @@ Podisus serieventris:
   look: mottled grey-brown stink bug with short pointed shoulders and boldly chequered edges
 
 Podops inunctus:
-  regions: [europe]
+  regions: [europe, north-africa-middle-east]
 
 Proxys:
   size: [9, 13]

@@ -110,7 +110,7 @@ Atrachelus cinereus:
   regions: [eastern-north-america, central-america]
 
 Brontostoma discus:
-  regions: [south-america]
+  regions: [central-america, south-america]
 
 Coranus griseus:
   regions: [europe, north-africa-middle-east]

@@ -70,7 +70,7 @@ Stephanitis:
   regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Stephanitis pyri:
-  regions: [europe, north-africa-middle-east]
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: tiny lace bug with broad glassy netted wings crossed by two brown bands
 
 Stephanitis takeyai:

@@ -202,7 +202,6 @@ Saygorytes phaleratus:
 
 Sphecius speciosus:
   name:
-    fr: Guêpe tueuse de cigales
     es: Avispa cazadora de cigarras
   size: [28, 45]
   colours: [black, yellow, brown]

@@ -204,7 +204,7 @@ Andricus kollari:
   look: tiny amber-brown gall wasp with humped thorax, round abdomen and long clear wings
 
 Andricus lignicola:
-  regions: [europe]
+  regions: [europe, north-africa-middle-east]
 
 Andricus lucidus:
   regions: [europe, north-africa-middle-east]
@@ -222,7 +222,7 @@ Andricus pattoni:
   regions: [eastern-north-america]
 
 Andricus quercuscalicis:
-  regions: [europe]
+  regions: [europe, north-africa-middle-east]
   look: tiny brown gall wasp with humped thorax and glossy rounded abdomen
 
 Andricus quercuscalifornicus:
@@ -539,7 +539,7 @@ Dryocosmus floridensis:
   regions: [eastern-north-america]
 
 Dryocosmus kuriphilus:
-  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
   look: tiny glossy black gall wasp with orange-yellow legs and clear wings
 
 Dryocosmus minusculus:
@@ -615,7 +615,7 @@ Neuroterus vesicula:
   regions: [eastern-north-america]
 
 Pediaspis aceris:
-  regions: [europe]
+  regions: [europe, north-africa-middle-east]
 
 Phanacis hypochoeridis:
   regions: [western-north-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, australia, new-zealand-pacific]

@@ -618,7 +618,7 @@ Cephalotes:
   regions: [central-america, south-america]
 
 Cephalotes atratus:
-  regions: [south-america]
+  regions: [central-america, south-america]
   look: large black armoured ant with flat broad head, long spines and round glossy abdomen
 
 Cephalotes clypeatus:
@@ -746,7 +746,7 @@ Dolichoderus extensispinus:
   regions: [australia]
 
 Dolichoderus quadripunctatus:
-  regions: [europe]
+  regions: [europe, north-africa-middle-east]
   look: small ant with red thorax and four pale spots on glossy black abdomen
 
 Dolichoderus scabridus:
@@ -1063,7 +1063,7 @@ Lasius flavus:
   look: small soft yellow ant with tiny eyes and a plump abdomen
 
 Lasius fuliginosus:
-  regions: [europe, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: very glossy jet black ant with a broad heart-shaped head
 
 Lasius interjectus:
@@ -1236,7 +1236,7 @@ Messor minor:
   regions: [europe, north-africa-middle-east]
 
 Messor structor:
-  regions: [europe]
+  regions: [europe, north-africa-middle-east, northern-asia]
 
 Messor wasmanni:
   regions: [europe, north-africa-middle-east]

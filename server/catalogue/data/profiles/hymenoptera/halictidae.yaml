@@ -61,8 +61,6 @@ Agapostemon texanus:
   look: brilliant metallic green to blue-green bee, males with yellow-banded abdomen and yellow legs
 
 Agapostemon virescens:
-  name:
-    fr: Halicte vert
   size: [10, 12]
   colours: [green, black, white]
   regions: [western-north-america, eastern-north-america]

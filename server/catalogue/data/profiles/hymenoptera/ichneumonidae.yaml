@@ -47,7 +47,7 @@ Diplazon laetatorius:
   look: small black wasp with red belt and black, white and orange hind legs
 
 Dolichomitus irritator:
-  regions: [western-north-america, eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america]
 
 Echthromorpha agrestoria:
   regions: [sub-saharan-africa, southern-asia, australia, new-zealand-pacific]

@@ -130,7 +130,7 @@ Megachile:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
 
 Megachile albitarsis:
-  regions: [eastern-north-america]
+  regions: [eastern-north-america, central-america]
 
 Megachile apicalis:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east]

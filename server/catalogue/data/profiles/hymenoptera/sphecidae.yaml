@@ -109,7 +109,7 @@ Eremnophila aureonotata:
     en: Gold-marked Thread-waisted Wasp
   size: [20, 27]
   colours: [black, white]
-  regions: [eastern-north-america]
+  regions: [eastern-north-america, central-america]
   habitats: [woods, meadows]
   danger: caution
   behaviour:

@@ -28,5 +28,5 @@ Stephanidae:
   look: very slender black and red wasp with round head, long neck, thick hind legs and long ovipositor
 
 Stephanus serrator:
-  regions: [europe]
+  regions: [europe, north-africa-middle-east]
   look: slender black wasp with round head, red abdomen base, swollen thighs and very long ovipositor

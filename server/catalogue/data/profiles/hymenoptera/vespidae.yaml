@@ -978,8 +978,6 @@ Polybia ruficeps:
   habitats: [scrub, tropical-forests]
 
 Polybia scutellaris:
-  name:
-    es: Camoatí
   regions: [south-america]
   habitats: [scrub, tropical-forests]
   rarity: 2
@@ -1079,7 +1077,6 @@ Synoeca cyanea:
 Synoeca septentrionalis:
   name:
     en: Northern Warrior Wasp
-    es: Avispa guitarrera
   regions: [central-america, south-america]
   habitats: [tropical-forests]
   behaviour:

@@ -28,7 +28,7 @@ Anthophila:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Anthophila fabriciana:
-  regions: [europe, north-africa-middle-east, northern-asia]
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: tiny triangular mottled grey-brown moth with whitish zigzag lines and white-notched fringes
 
 Choreutis:

@@ -32,5 +32,5 @@ Coleophora mayrella:
   look: tiny narrow metallic bronze-green moth with black and white ringed antennae
 
 Coleophora trifolii:
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, new-zealand-pacific]
   look: tiny narrow shiny green-bronze moth with white-tipped antennae held straight forward

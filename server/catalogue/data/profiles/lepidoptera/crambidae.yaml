@@ -279,7 +279,7 @@ Ategumia ebulealis:
 Blepharomastix ranalis:
   size: [16, 21]
   colours: [brown, yellow]
-  regions: [eastern-north-america, central-america]
+  regions: [western-north-america, eastern-north-america, central-america]
   habitats: [woods]
   danger: harmless
   behaviour:
@@ -540,7 +540,7 @@ Crambus agitatellus:
   look: slim snouted golden moth with a broad white streak and a second white patch beyond
 
 Crambus albellus:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: tiny narrow white grass moth with fine ochre lines near the wingtips
 
 Crambus bidens:
@@ -710,7 +710,7 @@ Desmia funeralis:
   look: black moth with two white spots on each forewing and a white hindwing patch
 
 Desmia maculalis:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
 
 Desmia subdivisalis:
   look: black moth with two white forewing spots and a pinched white hindwing patch
@@ -723,7 +723,7 @@ Diacme:
 Diacme adipaloides:
   size: [17, 23]
   colours: [yellow, brown, orange]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods]
   danger: harmless
   look: small yellow-orange moth with brown wavy lines and broad dusky borders
@@ -947,7 +947,7 @@ Elophila responsalis:
   regions: [australia]
 
 Elophila tinealis:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
 
 Eoparargyractis:
   size: [11, 16]
@@ -1074,7 +1074,7 @@ Eurrhypis pollinalis:
 Eustixia pupula:
   size: [14, 18]
   colours: [white, black]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [fields, meadows]
   danger: harmless
   behaviour:
@@ -1152,7 +1152,7 @@ Fissicrambus haytiellus:
   look: narrow tan grass moth with a thin white stripe, resting head down
 
 Fissicrambus mutabilis:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: narrow grey-brown grass moth with a dark dot, resting head down
 
 Fumibotys fumalis:
@@ -1346,7 +1346,7 @@ Herpetogramma sphingealis:
   regions: [eastern-north-america]
 
 Herpetogramma thestealis:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: whitish moth with bold grey-brown zigzag lines and shaded borders
 
 Hileithia magualis:
@@ -1524,8 +1524,6 @@ Margarosticha euprepialis:
   look: small orange and white patterned moth with jewelled black dots edging its hindwings
 
 Maruca vitrata:
-  name:
-    es: Barrenador de la vaina
   size: [22, 28]
   colours: [brown, white]
   regions: [central-america, south-america, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
@@ -1865,7 +1863,7 @@ Palpita illibalis:
 Palpita magniferalis:
   size: [22, 28]
   colours: [grey, white, black]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods]
   danger: harmless
   behaviour:
@@ -1882,7 +1880,7 @@ Palpita nigropunctalis:
 Palpita quadristigmalis:
   size: [25, 31]
   colours: [white, brown]
-  regions: [western-north-america, eastern-north-america, central-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
   habitats: [gardens, hedges]
   danger: harmless
   behaviour:
@@ -1913,7 +1911,7 @@ Pantographa limata:
     fr: Enrouleuse du tilleul
   size: [32, 40]
   colours: [yellow, brown]
-  regions: [eastern-north-america]
+  regions: [eastern-north-america, central-america]
   habitats: [woods]
   danger: harmless
   behaviour:
@@ -1980,7 +1978,7 @@ Parapoynx crisonalis:
 Parapoynx diminutalis:
   size: [12, 19]
   colours: [white, brown, orange]
-  regions: [eastern-north-america, sub-saharan-africa, southern-asia, australia]
+  regions: [eastern-north-america, central-america, sub-saharan-africa, southern-asia, australia]
   habitats: [ponds, marshes]
   danger: harmless
   behaviour:
@@ -1996,7 +1994,7 @@ Parapoynx fluctuosalis:
 Parapoynx maculalis:
   size: [18, 25]
   colours: [white, grey, brown]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [ponds, marshes]
   danger: harmless
   behaviour:

@@ -198,7 +198,7 @@ Oreta rosea:
     brown form: hook-tipped moth, rusty or purplish brown all over, like a dead leaf
 
 Polyploca ridens:
-  regions: [europe]
+  regions: [europe, north-africa-middle-east]
   habitats: [oak-woods]
   look: furry moth mottled dark green and grey with frosty white wavy lines
 

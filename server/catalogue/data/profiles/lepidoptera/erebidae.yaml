@@ -247,7 +247,7 @@ Anomis erosa:
   look: yellow-orange moth with purplish-brown outer wings, angled edges and thin rusty lines
 
 Anomis flava:
-  regions: [sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  regions: [eastern-north-america, central-america, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   rarity: 2
   look: orange-yellow moth with a darker brown outer half and angular wing edges
 
@@ -469,7 +469,7 @@ Arctia caja:
     es: Gitana
   size: [50, 75]
   colours: [brown, white, orange]
-  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia, southern-asia]
   habitats: [meadows, gardens, marshes]
   danger: mild
   behaviour:
@@ -1587,7 +1587,7 @@ Chrysocale principalis:
 Chytolita morbidalis:
   size: [29, 35]
   colours: [grey, brown]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods]
   danger: harmless
   behaviour:
@@ -2170,7 +2170,7 @@ Dysauxes ancilla:
   name:
     fr: Servante
     de: Kammerjungfer
-  regions: [europe]
+  regions: [europe, north-africa-middle-east]
   look: small brown moth with a few white spots and orange-yellow hindwings and abdomen
 
 Dysauxes famula:
@@ -2503,7 +2503,7 @@ Eublemma inconspicua:
   look: tiny grey-brown moth with thin pale crosslines on its wings
 
 Eublemma minima:
-  regions: [eastern-north-america, central-america, south-america]
+  regions: [western-north-america, eastern-north-america, central-america, south-america]
   look: tiny whitish moth with slanting olive-brown bands and small black dots
 
 Eublemma ostrina:
@@ -2981,7 +2981,7 @@ Halysidota tessellaris:
     fr: Halysidote du pommier
   size: [40, 45]
   colours: [yellow, brown]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods]
   danger: mild
   behaviour:
@@ -3051,7 +3051,7 @@ Haploa lecontei:
   look: white triangular moth edged brown with a diagonal brown stripe
 
 Haploa reversa:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   rarity: 2
   look: white moth with brown bands enclosing a large white triangle and outer spots
 
@@ -3070,7 +3070,7 @@ Hemeroplanis:
   danger: harmless
 
 Hemeroplanis habitalis:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: small grey-tan moth with dark marks along the leading edge and faint lines
 
 Hemeroplanis historialis:
@@ -3082,7 +3082,7 @@ Hemeroplanis incusalis:
   look: small tan to reddish moth with thin pale lines starting from dark edge marks
 
 Hemeroplanis scopulepes:
-  regions: [eastern-north-america]
+  regions: [eastern-north-america, central-america]
   look: yellowish to reddish-brown moth with a darker outer band and dark central spot
 
 Herminia:
@@ -3174,7 +3174,7 @@ Hypena:
 Hypena abalienalis:
   size: [25, 33]
   colours: [brown, white]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods]
   danger: harmless
   behaviour:
@@ -3187,7 +3187,7 @@ Hypena abalienalis:
 Hypena baltimoralis:
   size: [26, 32]
   colours: [brown, grey]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods]
   danger: harmless
   behaviour:
@@ -3225,7 +3225,7 @@ Hypena crassalis:
 Hypena deceptalis:
   size: [28, 35]
   colours: [brown]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods]
   danger: harmless
   behaviour:
@@ -3244,7 +3244,7 @@ Hypena edictalis:
   look: large mottled brown snout moth with dark patches and a pale wingtip
 
 Hypena eductalis:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: brown triangular snout moth with a sharply paler outer band
 
 Hypena gonospilalis:
@@ -3293,7 +3293,7 @@ Hypena minualis:
   look: small dark brown triangular snout moth with a faint crossline
 
 Hypena obsitalis:
-  regions: [europe, north-africa-middle-east]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa]
   look: mottled brown snout moth with pointed wings and an angular dark patch
 
 Hypena palparia:
@@ -3336,7 +3336,7 @@ Hypena scabra:
     fr: Noctuelle des légumineuses
   size: [25, 35]
   colours: [brown, grey]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [fields, meadows, gardens]
   danger: harmless
   behaviour:
@@ -3478,7 +3478,7 @@ Hypocrisias minima:
 Hypoprepia fucosa:
   size: [25, 35]
   colours: [red, yellow, grey]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods]
   danger: mild
   behaviour:
@@ -3521,7 +3521,7 @@ Hypsoropha:
 Hypsoropha hormos:
   size: [25, 34]
   colours: [brown, white]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods, hedges]
   danger: harmless
   behaviour:
@@ -3604,7 +3604,7 @@ Idia lubricalis:
 Idia rotundalis:
   size: [18, 25]
   colours: [brown, black]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods]
   danger: harmless
   behaviour:
@@ -3652,7 +3652,7 @@ Isogona tenuis:
   look: grey-brown moth with pointed wings, thin pale veins and lines, dark collar
 
 Isogona texana:
-  regions: [eastern-north-america, central-america]
+  regions: [western-north-america, eastern-north-america, central-america]
   look: grey-brown moth with pale veins, straight pale lines and dark wingtip patches
 
 Lambula obliquilinea:
@@ -4061,7 +4061,7 @@ Macrochilo litophora:
   look: pale brown snouted moth with three thin brown lines
 
 Macrochilo louisiana:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: pale straw snouted moth with fine streaks and faint crosslines
 
 Macrochilo orciferalis:
@@ -4644,7 +4644,7 @@ Orgyia leucostigma:
     fr: Chenille à houppes blanches
   size: [25, 35]
   colours: [grey, brown]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods, towns]
   danger: caution
   adultDanger: harmless
@@ -4752,7 +4752,7 @@ Oxyodes tricolor:
   look: brown moth with pointed forewings and yellow hindwings edged with black
 
 Pagara simplex:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: small plain mouse-grey moth with semi-translucent wings and a yellowish collar
 
 Paidia:
@@ -4819,7 +4819,7 @@ Pandesma robusta:
 Pangrapta decoralis:
   size: [20, 28]
   colours: [brown]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods, heaths]
   danger: harmless
   behaviour:
@@ -4925,7 +4925,7 @@ Parascotia fuliginaria:
   name:
     fr: Inégale
     de: Pilzeule
-  regions: [europe]
+  regions: [eastern-north-america, europe]
   look: sooty black moth with pale jagged lines across flat spread wings
 
 Parascotia nisseni:
@@ -5011,7 +5011,7 @@ Phaeophlebosia furcifera:
 Phalaenophana pyramusalis:
   size: [21, 25]
   colours: [grey, brown]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods]
   danger: harmless
   behaviour:
@@ -5079,7 +5079,7 @@ Philenora elegans:
 Phoberia atomaris:
   size: [35, 42]
   colours: [brown]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [oak-woods]
   danger: harmless
   behaviour:
@@ -5162,7 +5162,7 @@ Plusiodonta arctipennis:
 Plusiodonta compressipalpis:
   size: [25, 33]
   colours: [brown, yellow]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods, streams]
   danger: harmless
   behaviour:
@@ -5308,7 +5308,7 @@ Renia adspergillus:
   look: speckled grey-tan snouted moth with faint lines and a dark-dotted kidney spot
 
 Renia discoloralis:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: large brown triangular snouted moth with variable dark bands and a kidney spot
 
 Renia factiosalis:
@@ -5318,7 +5318,7 @@ Renia factiosalis:
 Renia flavipunctalis:
   size: [26, 32]
   colours: [brown]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods]
   danger: harmless
   behaviour:
@@ -5609,7 +5609,7 @@ Spilosoma:
 Spilosoma congrua:
   size: [27, 47]
   colours: [white]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods, meadows]
   danger: mild
   behaviour:
@@ -5761,7 +5761,7 @@ Tathorhynchus:
   danger: harmless
 
 Tathorhynchus exsiccata:
-  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
   look: narrow grey-brown moth with a dark collar and short black central streak
 
 Tathorhynchus fallax:
@@ -5996,7 +5996,7 @@ Virbia:
 Virbia aurantiaca:
   size: [18, 27]
   colours: [orange, brown]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [meadows, fields]
   danger: mild
   behaviour:
@@ -6055,7 +6055,7 @@ Zale edusina:
   look: small brown moth with many fine wavy lines across spread wings
 
 Zale galbanata:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: pale grey-brown moth with fine wood-grain lines and dark outer dashes
 
 Zale helata:
@@ -6143,7 +6143,7 @@ Zanclognatha dentata:
   look: brown triangular snouted moth with toothed dark lines and a dark spot
 
 Zanclognatha jacchusalis:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
 
 Zanclognatha laevigata:
   size: [28, 34]

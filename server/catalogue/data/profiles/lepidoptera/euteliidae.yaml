@@ -27,7 +27,7 @@ Chlumetia transversa:
   look: small dark grey-brown moth with wavy black crosslines and a raised abdomen
 
 Eutelia adulatrix:
-  regions: [europe, north-africa-middle-east, northern-asia]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia]
 
 Eutelia pulcherrimus:
   regions: [eastern-north-america]
@@ -65,7 +65,7 @@ Paectes abrostoloides:
 Paectes oculatrix:
   size: [22, 27]
   colours: [brown, white]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods]
   danger: harmless
   behaviour:

@@ -62,7 +62,7 @@ Aristotelia roseosuffusella:
   look: tiny narrow moth with slanting brown and white bands flushed pink
 
 Aroga compositella:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: tiny black moth with a white head and white spots
 
 Arogalea cristifasciella:

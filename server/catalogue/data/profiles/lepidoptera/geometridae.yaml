@@ -144,7 +144,7 @@ Agriopis dira:
   regions: [northern-asia]
 
 Agriopis leucophaearia:
-  regions: [europe, north-africa-middle-east]
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: mottled brown triangular moth with a whitish central band between curved black lines
 
 Agriopis marginaria:
@@ -233,7 +233,7 @@ Angerona prunaria:
 Antepione thisoaria:
   name:
     en: Variable Antepione
-  regions: [eastern-north-america]
+  regions: [eastern-north-america, central-america]
   look: yellow or tan moth with angled wings and a brown triangle near each tip
 
 Anticlea derivata:
@@ -412,7 +412,7 @@ Biston strataria:
   look: stout furry speckled white moth with two broad black-edged chestnut bands
 
 Biston suppressaria:
-  regions: [southern-asia]
+  regions: [northern-asia, southern-asia]
   look: stout grey-white moth peppered black with wavy yellowish bands
 
 Boudinotiana notha:
@@ -454,7 +454,7 @@ Cabera erythemaria:
   look: cream moth dusted yellowish with faint tan lines
 
 Cabera exanthemata:
-  regions: [europe, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: creamy white finely speckled moth with three curved sandy lines
 
 Cabera pusaria:
@@ -701,7 +701,7 @@ Chlorochlamys appellaria:
 Chlorochlamys chloroleucaria:
   size: [14, 23]
   colours: [green]
-  regions: [eastern-north-america, central-america]
+  regions: [western-north-america, eastern-north-america, central-america]
   habitats: [meadows, woods]
   danger: harmless
   behaviour:
@@ -863,7 +863,7 @@ Circopetes obtusata:
 Cladara atroliturata:
   size: [23, 30]
   colours: [green, white, black]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods]
   danger: harmless
   behaviour:
@@ -1423,7 +1423,7 @@ Dysphania militaris:
   look: large yellow day-flying moth with blue-black spots and dark white-spotted wingtips
 
 Dysphania numana:
-  regions: [australia]
+  regions: [southern-asia, australia]
 
 Dysphania percota:
   regions: [southern-asia]
@@ -1597,7 +1597,7 @@ Ennomos autumnaria:
   look: large orange-yellow moth with ragged raised wings heavily freckled with brown
 
 Ennomos erosaria:
-  regions: [europe]
+  regions: [europe, north-africa-middle-east]
   look: plain ochre-yellow moth with steeply raised scalloped wings and two thin brown lines
 
 Ennomos fuscantaria:
@@ -1630,7 +1630,7 @@ Ennomos subsignaria:
     fr: Arpenteuse de l'orme
   size: [35, 40]
   colours: [white]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods, towns]
   danger: harmless
   behaviour:
@@ -1805,7 +1805,7 @@ Erannis vancouverensis:
   look: freckled buff triangular moth with bold dark brown wavy cross bands
 
 Erastria cruentaria:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
 
 Erastria decrepitaria:
   regions: [eastern-north-america, central-america, south-america]
@@ -1814,7 +1814,7 @@ Erastria decrepitaria:
 Eubaphe mendica:
   size: [21, 30]
   colours: [yellow, grey]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods]
   danger: harmless
   behaviour:
@@ -1931,7 +1931,7 @@ Eulithis explanata:
   look: whitish moth with dark grey-brown bands, abdomen curled up
 
 Eulithis mellinata:
-  regions: [europe, northern-asia]
+  regions: [eastern-north-america, europe, northern-asia]
   look: yellow moth with outstretched forewings, thin angled brown lines and chequered fringes
 
 Eulithis molliculata:
@@ -2660,7 +2660,7 @@ Idaea camparia:
   regions: [europe, north-africa-middle-east]
 
 Idaea celtima:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
 
 Idaea cervantaria:
   regions: [europe, north-africa-middle-east]
@@ -2807,7 +2807,7 @@ Idaea mustelata:
   look: tiny white moth with a dark brown patch across each forewing
 
 Idaea obfusaria:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: small whitish moth with black dots and smoky wavy outer bands
 
 Idaea obsoletaria:
@@ -2902,7 +2902,7 @@ Idaea subsericeata:
 Idaea tacturata:
   size: [13, 20]
   colours: [white, brown]
-  regions: [eastern-north-america]
+  regions: [eastern-north-america, central-america]
   habitats: [woods]
   danger: harmless
   look: tiny whitish moth with dotted tan lines
@@ -3436,7 +3436,7 @@ Macaria varadaria:
   regions: [eastern-north-america]
 
 Macaria wauaria:
-  regions: [europe, northern-asia]
+  regions: [eastern-north-america, europe, northern-asia]
   look: pale grey moth with a black V mark on each forewing
 
 Maxates centrophylla:
@@ -3699,7 +3699,7 @@ Nemoria lixaria:
 Nemoria mimosaria:
   size: [20, 27]
   colours: [green, white]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods]
   danger: harmless
   behaviour:
@@ -4168,7 +4168,7 @@ Petrophora subaequaria:
 Phaeoura quernaria:
   size: [37, 56]
   colours: [brown, black, white]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods]
   danger: harmless
   behaviour:
@@ -4222,7 +4222,7 @@ Phigalia strigataria:
 Phigalia titea:
   size: [30, 40]
   colours: [grey, white]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods]
   danger: harmless
   behaviour:
@@ -4306,7 +4306,7 @@ Plagodis:
 Plagodis alcoolaria:
   size: [26, 35]
   colours: [yellow, brown]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods]
   danger: harmless
   behaviour:
@@ -4375,7 +4375,7 @@ Plataea trilinearia:
   look: pale grey moth with a white-edged brown tapering band on each pointed forewing
 
 Plemyria georgii:
-  regions: [western-north-america]
+  regions: [western-north-america, eastern-north-america]
 
 Plemyria rubiginata:
   regions: [europe, northern-asia]
@@ -4488,7 +4488,7 @@ Prochoerodes lineola:
     en: Large Maple Spanworm Moth
   size: [35, 50]
   colours: [brown]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods]
   danger: harmless
   behaviour:
@@ -4506,8 +4506,6 @@ Protitame virginalis:
   look: small white moth lightly dusted grey with very faint cross lines
 
 Protoboarmia porcelaria:
-  name:
-    fr: Arpenteuse à taches
   size: [25, 32]
   colours: [grey, brown]
   regions: [western-north-america, eastern-north-america]
@@ -4683,7 +4681,7 @@ Scopula aemulata:
   regions: [eastern-north-america]
 
 Scopula cacuminaria:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: pale tan speckled moth with black dots, thin lines and pointed hindwings
 
 Scopula caricaria:
@@ -4718,10 +4716,10 @@ Scopula immorata:
   habitats: [dry-grassland, meadows]
   danger: harmless
   behaviour:
-    en: This marbled grey-brown moth flies up from dry meadows by day. In Britain it lived on just one heath near the town of Lewes, where it has died out.
-    fr: Ce papillon gris-brun marbré s'envole de jour dans les prés secs. En Angleterre, il ne vivait que sur une lande près de Lewes, d'où il a disparu.
-    es: Esta polilla jaspeada alza el vuelo de día en los prados secos. En Inglaterra vivía en un solo brezal cerca de Lewes, donde se extinguió.
-    de: Dieser graubraun marmorierte Falter fliegt tags aus trockenen Wiesen auf. In England lebte er nur auf einer Heide bei Lewes, wo er ausgestorben ist.
+    en: This marbled grey-brown moth flies up from dry meadows by day. In Britain it lived in just one place near the town of Lewes, where it has died out.
+    fr: Ce papillon gris-brun marbré s'envole de jour dans les prés secs. En Angleterre, il ne vivait que sur un site près de Lewes, d'où il a disparu.
+    es: Esta polilla jaspeada alza el vuelo de día en los prados secos. En Inglaterra vivía en un solo lugar cerca de Lewes, donde se extinguió.
+    de: Dieser graubraun marmorierte Falter fliegt tags aus trockenen Wiesen auf. In England lebte er nur an einer Stelle bei Lewes, wo er ausgestorben ist.
   look: speckled grey-brown moth with wavy dark bands and chequered fringe
 
 Scopula immutata:
@@ -4747,7 +4745,7 @@ Scopula lautaria:
 Scopula limboundata:
   size: [20, 30]
   colours: [white, brown]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [meadows, woods]
   danger: harmless
   behaviour:
@@ -5236,7 +5234,7 @@ Venusia cambrica:
   look: pale grey moth with fine wavy lines and two black spurs on each forewing
 
 Venusia comptaria:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: small pale grey moth with fine wavy lines and a brown-shaded outer band
 
 Venusia pearsalli:

@@ -108,7 +108,7 @@ Korscheltellus lupulina:
     de: Kleiner Hopfen-Wurzelbohrer
   size: [25, 40]
   colours: [brown, white]
-  regions: [europe]
+  regions: [eastern-north-america, europe]
   habitats: [pastures, gardens]
   danger: harmless
   behaviour:

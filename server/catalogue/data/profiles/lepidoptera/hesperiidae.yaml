@@ -360,7 +360,7 @@ Badamia:
   habitats: [tropical-forests]
 
 Badamia exclamationis:
-  regions: [southern-asia, australia, new-zealand-pacific]
+  regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
   look: pale grey-brown skipper with long narrow forewings and a banded abdomen
 
 Baoris farri:
@@ -391,7 +391,7 @@ Bibasis sena:
 
 Borbo cinnara:
   colours: [brown]
-  regions: [southern-asia, australia]
+  regions: [northern-asia, southern-asia, australia]
   habitats: [meadows, fields]
   danger: harmless
   behaviour:
@@ -874,7 +874,7 @@ Erionota thrax:
   look: large brown skipper with red eyes and three pale yellow forewing patches
 
 Erionota torus:
-  regions: [southern-asia]
+  regions: [northern-asia, southern-asia]
   rarity: 2
   look: large red-eyed brown skipper with rounded forewings bearing three yellowish spots
 
@@ -1160,11 +1160,11 @@ Hasora:
   habitats: [tropical-forests]
 
 Hasora badra:
-  regions: [southern-asia]
+  regions: [northern-asia, southern-asia]
   look: large purplish-brown skipper with a small white spot under each lobed hindwing
 
 Hasora chromus:
-  regions: [southern-asia, australia, new-zealand-pacific]
+  regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
   rarity: 2
   look: dark brown skipper with pointed wings and a narrow whitish band underneath
 
@@ -1840,7 +1840,7 @@ Parnara:
   habitats: [fields, meadows]
 
 Parnara bada:
-  regions: [southern-asia, australia]
+  regions: [northern-asia, southern-asia, australia]
   rarity: 2
   look: small ochre-brown skipper with short antennae and a few tiny white spots
 
@@ -1862,7 +1862,7 @@ Pelopidas:
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
 
 Pelopidas agna:
-  regions: [southern-asia, australia]
+  regions: [northern-asia, southern-asia, australia]
   look: ochre-brown skipper with pointed forewings and an arc of tiny white dots underneath
 
 Pelopidas mathias:
@@ -2323,7 +2323,7 @@ Spialia sertorius:
   name:
     fr: Hespérie des Sanguisorbes
     de: Roter Würfel-Dickkopffalter
-  regions: [europe]
+  regions: [europe, north-africa-middle-east]
   look: small dark white-dotted skipper with white patches on brick-red undersides
 
 Spialia spio:
@@ -2356,7 +2356,7 @@ Staphylus tierra:
 
 Suastus gremius:
   colours: [brown, grey]
-  regions: [southern-asia]
+  regions: [northern-asia, southern-asia]
   habitats: [gardens]
   danger: harmless
   behaviour:
@@ -2471,7 +2471,7 @@ Telicota bambusae:
 Telicota colon:
   name:
     en: Pale Palm Dart
-  regions: [southern-asia, australia]
+  regions: [northern-asia, southern-asia, australia]
   rarity: 2
   look: yellow-orange skipper with dark borders cut by orange veins and faintly banded undersides
 
@@ -2622,7 +2622,7 @@ Trina geometrina:
 
 Udaspes folus:
   colours: [black, white, brown]
-  regions: [southern-asia]
+  regions: [northern-asia, southern-asia]
   habitats: [tropical-forests, gardens]
   danger: harmless
   behaviour:

@@ -29,5 +29,5 @@ Incurvaria masculella:
 Paraclemensia acerifoliella:
   name:
     fr: Coupe-feuille de l'érable
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: tiny metallic steel-blue moth with a fuzzy orange head

@@ -107,7 +107,7 @@ Eriogaster catax:
     en: Eastern Eggar
     fr: Laineuse du prunellier
     de: Hecken-Wollafter
-  regions: [europe]
+  regions: [europe, north-africa-middle-east]
   look: furry golden-orange moth with purplish outer wings and a round white spot
   larvaLook: dark caterpillar with long tawny hairs and blue and yellow side flecks, on blackthorn
 
@@ -217,7 +217,7 @@ Lasiocampa trifolii:
   name:
     fr: Bombyx du trèfle
     de: Kleespinner
-  regions: [europe, north-africa-middle-east]
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: stout furry reddish-brown moth with a white spot and curved pale line
   larvaLook: velvety caterpillar with golden-orange fur, black rings and small white dots, in grass
 
@@ -473,7 +473,7 @@ Tolype distincta:
 Tolype laricis:
   size: [26, 38]
   colours: [grey, white]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [conifer-woods]
   danger: caution
   adultDanger: harmless

@@ -175,7 +175,7 @@ Euclea delphinii:
 Euclea incisa:
   size: [19, 27]
   colours: [green, brown]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods, scrub]
   danger: caution
   adultDanger: harmless
@@ -299,7 +299,7 @@ Parasa:
 Parasa chloris:
   size: [18, 27]
   colours: [green, brown]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods, oak-woods]
   danger: caution
   adultDanger: harmless

@@ -270,7 +270,7 @@ Aricia nicias:
 Artipe eryx:
   name:
     en: Green Flash
-  regions: [southern-asia]
+  regions: [northern-asia, southern-asia]
   look: butterfly with bright green undersides, a thin white line and hindwing tails
 
 Atlides halesus:
@@ -1111,7 +1111,7 @@ Euchrysops:
 
 Euchrysops cnejus:
   colours: [grey, purple, orange]
-  regions: [southern-asia, australia, new-zealand-pacific]
+  regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [fields, scrub]
   danger: harmless
   behaviour:
@@ -1216,7 +1216,7 @@ Evenus regalis:
 Everes lacturnus:
   name:
     en: Indian Cupid
-  regions: [southern-asia, australia]
+  regions: [northern-asia, southern-asia, australia]
   rarity: 2
 
 Favonius quercus:
@@ -1263,7 +1263,7 @@ Freyeria:
   habitats: [dry-grassland]
 
 Freyeria putli:
-  regions: [southern-asia, australia]
+  regions: [northern-asia, southern-asia, australia]
   rarity: 2
 
 Freyeria trochylus:
@@ -1554,7 +1554,7 @@ Jamides:
 
 Jamides alecto:
   colours: [grey, blue, white]
-  regions: [southern-asia]
+  regions: [northern-asia, southern-asia]
   habitats: [tropical-forests]
   danger: harmless
   behaviour:
@@ -1566,7 +1566,7 @@ Jamides alecto:
 
 Jamides bochus:
   colours: [brown, blue]
-  regions: [southern-asia, australia, new-zealand-pacific]
+  regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [tropical-forests]
   danger: harmless
   behaviour:
@@ -1963,7 +1963,7 @@ Mahathala ameria:
 
 Megisba malaya:
   colours: [white, brown, black]
-  regions: [southern-asia]
+  regions: [northern-asia, southern-asia]
   habitats: [tropical-forests]
   danger: harmless
   behaviour:
@@ -2022,7 +2022,7 @@ Nacaduba cyanea:
 
 Nacaduba kurava:
   colours: [grey, brown, purple]
-  regions: [southern-asia, australia]
+  regions: [northern-asia, southern-asia, australia]
   habitats: [tropical-forests]
   danger: harmless
   behaviour:
@@ -2045,7 +2045,7 @@ Neopithecops:
 Neopithecops zalmora:
   name:
     en: Quaker
-  regions: [southern-asia]
+  regions: [northern-asia, southern-asia]
   look: tiny round-winged butterfly with white undersides and one prominent black hindwing spot
 
 Ocaria:
@@ -2168,7 +2168,7 @@ Pithecops:
 Pithecops corvus:
   name:
     en: Forest Quaker
-  regions: [southern-asia]
+  regions: [northern-asia, southern-asia]
   look: tiny round-winged butterfly with white undersides, a large black spot and thin orange lines
 
 Plebejus:
@@ -2240,8 +2240,6 @@ Plebejus melissa:
     underside: small pale grey butterfly with black dots and an orange band with metallic spots
 
 Plebejus samuelis:
-  name:
-    fr: Bleu mélissa
   size: [22, 30]
   colours: [blue, orange, grey]
   regions: [eastern-north-america]
@@ -2641,7 +2639,7 @@ Satyrium favonius:
   look: grey-brown hairstreak with a white W-shaped line and orange patch by the tails
 
 Satyrium ilicis:
-  regions: [europe, north-africa-middle-east]
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: dark brown hairstreak butterfly with a broken white line and black-edged orange crescents
 
 Satyrium liparops:
@@ -2947,7 +2945,7 @@ Thecla betulae:
   name:
     es: Topacio
   colours: [orange, brown, white]
-  regions: [europe, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia]
   habitats: [hedges, woods]
   danger: harmless
   behaviour:
@@ -3023,7 +3021,7 @@ Ziegleria hesperitis:
 
 Zizeeria karsandra:
   colours: [grey, brown, blue]
-  regions: [north-africa-middle-east, southern-asia, australia]
+  regions: [north-africa-middle-east, northern-asia, southern-asia, australia]
   habitats: [dry-grassland, gardens]
   danger: harmless
   behaviour:
@@ -3103,7 +3101,7 @@ Zizula cyna:
 Zizula hylax:
   size: [15, 22]
   colours: [grey, blue]
-  regions: [north-africa-middle-east, sub-saharan-africa, southern-asia, australia, new-zealand-pacific]
+  regions: [north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [gardens, dry-grassland]
   danger: harmless
   behaviour:

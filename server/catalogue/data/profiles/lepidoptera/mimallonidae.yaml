@@ -23,7 +23,7 @@ Mimallonidae:
   look: stout tan or pinkish grey moth with hooked or scalloped wings and fine dark speckles
 
 Cicinnus melsheimeri:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
 
 Lacosoma chiridota:
   regions: [eastern-north-america]

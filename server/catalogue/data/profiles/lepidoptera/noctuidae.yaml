@@ -24,7 +24,7 @@ Noctuidae:
   larvaLook: plump smooth green or brown caterpillar with lengthwise stripes, often curled into a C
 
 Abagrotis alternata:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: reddish-brown moth with pale-ringed spots and a paler band along the outer edge
 
 Abrostola:
@@ -66,7 +66,7 @@ Achatia distincta:
   look: pale grey moth with crisp black lines, outlined spots and a black dash
 
 Achatodes zeae:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: rusty-red moth mottled with grey, with an orange spot at each wingtip
 
 Acontia cretata:
@@ -82,7 +82,7 @@ Acontia lucida:
     de: Malveneule
   size: [26, 30]
   colours: [white, brown, black]
-  regions: [europe, north-africa-middle-east, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
   habitats: [dry-grassland, fields]
   danger: harmless
   behaviour:
@@ -196,7 +196,7 @@ Acronicta clarescens:
   look: pale grey moth with thin black dashes and doubled wavy lines
 
 Acronicta connecta:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: grey moth with a dark lengthwise smudge and brownish central patch
 
 Acronicta euphorbiae:
@@ -209,7 +209,7 @@ Acronicta euphorbiae:
 Acronicta fallax:
   size: [32, 42]
   colours: [green, black]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods]
   danger: caution
   adultDanger: harmless
@@ -256,13 +256,13 @@ Acronicta impressa:
   look: mottled dark grey moth with black-ringed spots and jagged cross lines
 
 Acronicta increta:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: small dark grey moth with doubled lines and a darker patch near the base
 
 Acronicta innotata:
   size: [35, 40]
   colours: [white, grey]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods]
   danger: caution
   adultDanger: harmless
@@ -306,7 +306,7 @@ Acronicta insularis:
   larvaLook: black and cream caterpillar with orange bristly warts on cattails
 
 Acronicta interrupta:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: pale grey moth with slender black dagger marks and faint outlined spots
 
 Acronicta leporina:
@@ -326,11 +326,11 @@ Acronicta lithospila:
   look: dark grey moth with fine lengthwise streaks like weathered wood
 
 Acronicta lobeliae:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: large pale grey moth with thick black dagger streaks
 
 Acronicta longa:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: narrow-winged grey moth with dusky lengthwise shading and jagged lines
 
 Acronicta marmorata:
@@ -737,7 +737,7 @@ Aleptina inca:
 Allagrapha aerea:
   size: [30, 40]
   colours: [brown]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [meadows, woods]
   danger: harmless
   behaviour:
@@ -851,7 +851,7 @@ Amphipyra tragopoginis:
   look: glossy mouse-brown moth with three small black dots on each forewing
 
 Amyna axis:
-  regions: [sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
+  regions: [central-america, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   look: small mottled brown triangular moth with a white or ochre figure-eight spot
 
 Amyna bullula:
@@ -1034,7 +1034,7 @@ Apamea furva:
   look: dusky dark brown moth with pale-edged spots and a jagged pale outer line
 
 Apamea helva:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: orange-tan moth with thin scalloped lines and a dark central spot
 
 Apamea lateritia:
@@ -1099,7 +1099,7 @@ Apamea sublustris:
   look: pale ochre moth with reddish-brown clouding and a dotted cross line
 
 Apamea unanimis:
-  regions: [eastern-north-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: small mottled brown moth with a white-edged kidney spot and black basal streak
 
 Apamea verbascoides:
@@ -1174,7 +1174,7 @@ Argyrogramma verruca:
   look: golden-brown tufted moth with brassy patches and two small silver spots
 
 Asteroscopus sphinx:
-  regions: [europe]
+  regions: [europe, north-africa-middle-east]
   look: furry pale grey-brown moth with fine black lengthwise streaks
 
 Atethmia centrago:
@@ -1315,7 +1315,7 @@ Axylia putris:
     de: Putris-Erdeule
   size: [28, 34]
   colours: [brown, yellow]
-  regions: [europe, northern-asia]
+  regions: [europe, northern-asia, southern-asia]
   habitats: [gardens, hedges, meadows]
   danger: harmless
   behaviour:
@@ -1334,7 +1334,7 @@ Bagisara buxea:
   look: small yellowish-tan moth with three thin lines angled near the leading edge
 
 Bagisara rectifascia:
-  regions: [eastern-north-america]
+  regions: [eastern-north-america, central-america]
   look: small tan moth with three straight parallel pale lines
 
 Bagisara repanda:
@@ -1464,7 +1464,7 @@ Callopistria floridensis:
   look: brown moth with a dark triangle on the front edge and tufted legs
 
 Callopistria juventina:
-  regions: [europe, north-africa-middle-east, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
   look: rich brown moth with pink bands, white lines and tufted legs
 
 Callopistria latreillei:
@@ -1641,7 +1641,7 @@ Charadra:
 Charadra deridens:
   size: [38, 48]
   colours: [grey, white, black]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods, oak-woods]
   danger: mild
   adultDanger: harmless
@@ -1717,7 +1717,7 @@ Chrysodeixis argentifera:
 Chrysodeixis chalcites:
   name:
     de: Tomaten-Goldeule
-  regions: [eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa]
+  regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, sub-saharan-africa]
   look: golden-bronze tufted moth with two silver droplets on each forewing
 
 Chrysodeixis eriosoma:
@@ -1838,7 +1838,7 @@ Colocasia flavicornis:
 Colocasia propinquilinea:
   size: [33, 45]
   colours: [grey]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods]
   danger: mild
   adultDanger: harmless
@@ -1900,7 +1900,7 @@ Condica vecors:
 Condica videns:
   size: [25, 34]
   colours: [brown]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [meadows, fields]
   danger: harmless
   behaviour:
@@ -1960,7 +1960,7 @@ Copanarta aurea:
 Copivaleria grotei:
   size: [35, 42]
   colours: [grey, green, white]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods]
   danger: harmless
   behaviour:
@@ -2046,7 +2046,7 @@ Craniophora ligustri:
 Crocigrapha normani:
   name:
     en: Climbing Cherry Cutworm Moth
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: reddish-brown moth with thin cross lines and a pale grey wingtip patch
 
 Cruria donowani:
@@ -2201,7 +2201,7 @@ Cucullia umbratica:
   name:
     fr: Ombrageuse
     de: Schatten-Mönch
-  regions: [europe, north-africa-middle-east, northern-asia]
+  regions: [eastern-north-america, europe, north-africa-middle-east, northern-asia]
   look: long pale grey moth with fine streaks and a pointed shark-fin hood
 
 Cucullia verbasci:
@@ -2230,7 +2230,7 @@ Dargida procinctus:
   look: dark brown moth with a lattice of crisscrossing cream lines
 
 Dargida rubripennis:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
 
 Dasypolia templi:
   regions: [europe, northern-asia]
@@ -2245,7 +2245,7 @@ Deltote bankiana:
   look: small olive-brown moth with two slanting silver-white bars
 
 Deltote bellicula:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: small grey and rusty-brown moth with a slanting white line and pale spot
 
 Deltote deceptoria:
@@ -2563,7 +2563,7 @@ Elaphria versicolor:
 Emarginea percara:
   size: [20, 25]
   colours: [green, white, black]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america]
   habitats: [woods, oak-woods]
   danger: harmless
   behaviour:
@@ -2682,7 +2682,7 @@ Eueretagrotis sigmoides:
   look: dark brown moth with a pale reddish leading edge and black between its spots
 
 Eugnorisma depuncta:
-  regions: [europe]
+  regions: [europe, north-africa-middle-east]
   look: clay-brown moth with sharp black marks near the wing base and centre
 
 Eugraphe sigma:
@@ -2727,7 +2727,7 @@ Eupsilia transversa:
   name:
     fr: Satellite
     de: Satellit-Wintereule
-  regions: [europe, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: reddish-brown moth with a white or orange spot flanked by two tiny dots
 
 Eupsilia tristigmata:
@@ -2797,7 +2797,7 @@ Euxoa decora:
 Euxoa detersa:
   name:
     en: Sand Cutworm Moth
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: small sandy grey-brown moth with pale spots and whitish veins
 
 Euxoa messoria:
@@ -2894,7 +2894,7 @@ Feltia subterranea:
   look: brown moth with a black bar joining two spots and white hindwings
 
 Feltia tricosa:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: brown dart moth with pale streaks, black wedges and a triangular pale central spot
 
 Feralia:
@@ -3020,7 +3020,7 @@ Hadena sancta:
 Harrisimemna trisignata:
   size: [30, 36]
   colours: [white, black, brown]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods, marshes]
   danger: harmless
   behaviour:
@@ -3179,7 +3179,7 @@ Hoplodrina octogenaria:
   look: ochre-brown moth with two dark pale-ringed spots and a dusky central line
 
 Hoplodrina respersa:
-  regions: [europe]
+  regions: [europe, north-africa-middle-east]
   look: pale ash-grey moth with fine speckling and crosslines made of black dots
 
 Hydraecia micacea:
@@ -3382,13 +3382,13 @@ Lacinipolia lorea:
   look: orange-tan moth with thin brown crosslines, darker middle and a pale kidney spot
 
 Lacinipolia meditata:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: dark reddish-grey moth with fine scalloped lines and faint pale-ringed spots
 
 Lacinipolia olivacea:
   size: [23, 28]
   colours: [grey, green, brown]
-  regions: [western-north-america, eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america]
   habitats: [woods, meadows]
   danger: harmless
   behaviour:
@@ -3620,7 +3620,7 @@ Lithophane consocia:
   look: narrow dark grey moth with a black shoulder streak and pale outlined spots
 
 Lithophane disposita:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: narrow grey-tan moth with black-outlined spots and a thick black central dash
 
 Lithophane fagina:
@@ -3687,7 +3687,7 @@ Luperina testacea:
   look: stout dull straw-brown moth with scalloped lines and a dark central bar
 
 Lycophotia phyllophora:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
 
 Lycophotia porphyrea:
   regions: [europe]
@@ -3698,11 +3698,11 @@ Macdunnoughia confusa:
   name:
     fr: Goutte d'argent
     de: Schafgarben-Silbereule
-  regions: [europe, north-africa-middle-east, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
   look: tufted grey-brown moth with a rusty patch and a solid bent silver mark
 
 Macronoctua onusta:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: large dark purplish-brown moth with thin black lines and pale yellowish hindwings
 
 Magusa divaricata:
@@ -3746,7 +3746,7 @@ Maliattha signifera:
 Maliattha synochitis:
   size: [17, 22]
   colours: [white, green, grey]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [meadows, woods]
   danger: harmless
   behaviour:
@@ -3763,7 +3763,7 @@ Mamestra brassicae:
     de: Kohleule
   size: [34, 50]
   colours: [brown, grey]
-  regions: [europe, north-africa-middle-east, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
   danger: harmless
   behaviour:
     en: This dark moth lays its eggs on vegetables at night. Its caterpillar tunnels right into the heart of a cabbage, and curls up when found.
@@ -3838,7 +3838,7 @@ Meropleon diversicolor:
   look: moth with a dark brown inner half sharply divided from a frosty grey outer half
 
 Mesapamea fractilinea:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: small tan and red-brown moth with a darker leading edge and pale kidney spot
 
 Mesapamea secalis:
@@ -4049,7 +4049,7 @@ Mythimna pallens:
   name:
     fr: Leucanie blafarde
     de: Bleiche Graseule
-  regions: [europe, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: plain pale straw moth with fine whitish veins and white hindwings
 
 Mythimna pudorina:
@@ -4308,7 +4308,7 @@ Oligia minuscula:
   regions: [eastern-north-america]
 
 Oligia modica:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: small grey-brown moth with a darker middle and pale outer band
 
 Oligia strigilis:
@@ -4571,7 +4571,7 @@ Papaipema baptisiae:
   look: rusty-orange moth with clusters of white spots and a purplish-brown border
 
 Papaipema cataphracta:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: golden-yellow moth with purplish-brown shading and yellow outlined spots
 
 Papaipema cerussata:
@@ -4742,7 +4742,7 @@ Phlogophora periculosa:
 Phosphila miselioides:
   size: [28, 36]
   colours: [green, brown, white]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods, hedges]
   danger: harmless
   behaviour:
@@ -4771,7 +4771,7 @@ Photedes fluxa:
   look: small plain sandy to reddish moth with dusky dusting and faint dots
 
 Photedes inops:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
 
 Photedes minima:
   regions: [europe]
@@ -4932,7 +4932,7 @@ Ponometia elegantula:
 Ponometia erastrioides:
   size: [16, 21]
   colours: [white, black, grey]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [fields, meadows]
   danger: harmless
   behaviour:
@@ -5151,7 +5151,7 @@ Pyrrhia exprimens:
   look: orange-brown moth with angular dark lines and purplish shading on the outer half
 
 Pyrrhia umbra:
-  regions: [europe, north-africa-middle-east, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
   look: golden-orange moth with fine brown lines and a pinkish-brown outer band
 
 Rachiplusia nu:
@@ -5251,7 +5251,7 @@ Schinia gaurae:
   look: slender cream moth with soft pink slanting bands and pink wing edges
 
 Schinia gracilenta:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: small olive-grey moth with a pale middle band between whitish lines
 
 Schinia jaguarina:
@@ -5259,11 +5259,11 @@ Schinia jaguarina:
   look: tan and olive-brown banded moth with black-marked yellow hindwings
 
 Schinia lynx:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: small ochre and brown banded moth with yellow-centred black hindwings
 
 Schinia nundina:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: white moth with olive-gold bands and a dark central blotch
 
 Schinia rivulosa:
@@ -5280,7 +5280,7 @@ Schinia rivulosa:
   look: brown moth with curved white lines enclosing a pale hourglass band
 
 Schinia saturata:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: small dusty reddish-tan moth with faint pale curved crosslines
 
 Schinia sordidus:
@@ -5295,11 +5295,11 @@ Schinia tertia:
   look: small whitish moth with grey-brown bands and black flecks around its kidney spot
 
 Schinia thoreaui:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: olive-brown moth with a paler middle band bounded by curved white lines
 
 Schinia trifascia:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: olive and cream moth with three slanting white lines edging darker bands
 
 Schinia volupia:
@@ -5313,7 +5313,6 @@ Sericaglaea signata:
 Sesamia nonagrioides:
   name:
     fr: Sésamie du maïs
-    es: Barrenador del maíz
   regions: [europe, north-africa-middle-east, sub-saharan-africa]
   rarity: 2
   look: furry-headed straw moth with a faint central streak, dark dots and white hindwings
@@ -5576,7 +5575,7 @@ Striacosta albicosta:
 Sunira bicolorago:
   size: [28, 38]
   colours: [orange, yellow, brown]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods]
   danger: harmless
   behaviour:
@@ -5603,7 +5602,7 @@ Sympistis:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
 
 Sympistis badistriga:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: streaky grey-brown moth with curved black lines and a long black dash
 
 Sympistis chionanthi:
@@ -5688,7 +5687,7 @@ Thalatha guttalis:
   regions: [australia]
 
 Thalpophila matura:
-  regions: [europe, north-africa-middle-east]
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: dark brown moth with a white wavy crossline and brown-bordered straw hindwings
 
 Thalpophila vitalba:
@@ -5719,11 +5718,11 @@ Thysanoplusia orichalcea:
   look: brown tufted moth with a large shining gold patch
 
 Tiliacea aurago:
-  regions: [europe]
+  regions: [europe, north-africa-middle-east]
   look: moth with a broad yellow-orange middle band between purplish-pink base and border
 
 Tiliacea citrago:
-  regions: [europe]
+  regions: [europe, north-africa-middle-east]
   look: orange-yellow moth with three thin rusty-brown crosslines
 
 Tiracola aureata:
@@ -5738,11 +5737,11 @@ Trachea atriplicis:
   name:
     fr: Noctuelle de l'arroche
     de: Meldeneule
-  regions: [europe, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: dark brown and moss-green moth with a pale pinkish diagonal slash
 
 Tricholita signata:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: reddish-brown moth with a cluster of white dots at its kidney spot
 
 Trichoplusia ni:
@@ -5817,7 +5816,7 @@ Tyta luctuosa:
     fr: Funèbre
   size: [22, 29]
   colours: [black, white, brown]
-  regions: [europe, north-africa-middle-east, northern-asia]
+  regions: [western-north-america, europe, north-africa-middle-east, northern-asia]
   habitats: [dry-grassland, fields]
   danger: harmless
   behaviour:
@@ -5942,7 +5941,7 @@ Xestia badicollis:
   look: grey moth with toothed lines, pale spots joined by black and a brown collar
 
 Xestia baja:
-  regions: [europe, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: reddish clay-brown moth with two small black dots near each wingtip
 
 Xestia c-nigrum:
@@ -5982,7 +5981,7 @@ Xestia kermesina:
   regions: [europe, north-africa-middle-east]
 
 Xestia normanianus:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
 
 Xestia oblata:
   regions: [western-north-america, eastern-north-america]
@@ -6014,7 +6013,7 @@ Xestia stigmatica:
   look: dark purplish-brown moth with a dark square between its spots and dusky outer band
 
 Xestia triangulum:
-  regions: [europe, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: pale grey-brown moth with two blackish squarish blocks and a black wingtip mark
 
 Xestia xanthographa:
@@ -6066,7 +6065,7 @@ Xylocampa areola:
   look: furry mottled grey moth with joined pale spots and a black basal streak
 
 Xylomoia chagnoni:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
 
 Zosteropoda hirtipes:
   regions: [western-north-america]

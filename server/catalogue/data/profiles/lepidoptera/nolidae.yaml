@@ -62,7 +62,7 @@ Baileya doubledayi:
 Baileya ophthalmica:
   size: [25, 32]
   colours: [grey, white]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods]
   danger: harmless
   behaviour:
@@ -129,7 +129,7 @@ Earias insulana:
   name:
     en: Egyptian Bollworm Moth
     es: Oruga espinosa del algodón
-  regions: [europe, north-africa-middle-east, sub-saharan-africa, southern-asia]
+  regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
   look: small green or straw-yellow moth with three faint angled crosslines
 
 Earias luteolaria:
@@ -278,7 +278,7 @@ Nycteola metaspilella:
   look: small flat grey moth with fine wavy lines and a dark leading-edge patch
 
 Nycteola revayana:
-  regions: [europe, north-africa-middle-east]
+  regions: [europe, north-africa-middle-east, southern-asia]
   look: small flat square-shouldered grey-brown moth with a long snout and dark dots
 
 Pisara hyalospila:

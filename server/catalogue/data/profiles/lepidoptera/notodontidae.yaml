@@ -366,7 +366,7 @@ Gluphisia:
   danger: harmless
 
 Gluphisia avimacula:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: stout furry grey moth with black lines and a small ochre V-shaped spot
 
 Gluphisia crenata:
@@ -580,7 +580,7 @@ Notodonta dromedarius:
   name:
     fr: Chameau
     de: Dromedar-Zahnspinner
-  regions: [europe, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: dark purplish-grey moth with rusty and yellow patches and a tuft on its back
 
 Notodonta scitipennis:
@@ -588,7 +588,7 @@ Notodonta scitipennis:
   look: furry grey moth with rusty streaks, a yellowish base and a back tuft
 
 Notodonta torva:
-  regions: [europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, europe, northern-asia]
   look: furry dark yellowish-grey moth with wavy lines and a pale-ringed central mark
 
 Notodonta tritophus:
@@ -761,7 +761,7 @@ Pheosia tremula:
   name:
     fr: Porcelaine
     de: Pappel-Zahnspinner
-  regions: [europe, north-africa-middle-east]
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: long whitish and brown moth with thin white streaks at the rear corner
 
 Pheosidea elegans:

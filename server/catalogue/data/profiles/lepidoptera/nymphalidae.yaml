@@ -775,7 +775,7 @@ Ariadne:
 
 Ariadne ariadne:
   colours: [orange, brown]
-  regions: [southern-asia]
+  regions: [northern-asia, southern-asia]
   habitats: [scrub, fields]
   danger: harmless
   behaviour:
@@ -891,7 +891,7 @@ Athyma nefte:
 Athyma perius:
   name:
     en: Common Sergeant
-  regions: [southern-asia]
+  regions: [northern-asia, southern-asia]
   rarity: 2
   look: black butterfly with white spot bands and ochre underside with a row of black dots
 
@@ -907,7 +907,7 @@ Athyma ranga:
 
 Athyma selenophora:
   colours: [black, white, brown]
-  regions: [southern-asia]
+  regions: [northern-asia, southern-asia]
   habitats: [tropical-forests]
   danger: harmless
   behaviour:
@@ -2056,7 +2056,7 @@ Danaus erippus:
 
 Danaus genutia:
   colours: [orange, black, white]
-  regions: [southern-asia, australia]
+  regions: [northern-asia, southern-asia, australia]
   habitats: [scrub, woods]
   danger: mild
   behaviour:
@@ -2150,8 +2150,6 @@ Diaethria bacchis:
   regions: [central-america]
 
 Diaethria candrena:
-  name:
-    es: Ochenta
   regions: [south-america]
   rarity: 2
   look: blue-glossed black butterfly with red forewings and an 80 pattern on white beneath
@@ -2984,7 +2982,7 @@ Euploea mulciber:
   name:
     en: Striped Blue Crow
   colours: [black, blue, white]
-  regions: [southern-asia]
+  regions: [northern-asia, southern-asia]
   habitats: [tropical-forests]
   danger: mild
   behaviour:
@@ -3835,7 +3833,7 @@ Idea leuconoe:
     es: Mariposa cometa de papel
     de: Weiße Baumnymphe
   colours: [white, black]
-  regions: [southern-asia]
+  regions: [northern-asia, southern-asia]
   habitats: [tropical-forests, coasts]
   danger: mild
   behaviour:
@@ -4383,7 +4381,7 @@ Lethe drypetis:
 
 Lethe europa:
   colours: [brown, white]
-  regions: [southern-asia]
+  regions: [northern-asia, southern-asia]
   habitats: [tropical-forests]
   danger: harmless
   behaviour:
@@ -4807,7 +4805,7 @@ Megisto cymela:
   name:
     fr: Petit satyre des bois
   colours: [brown, yellow]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods, meadows]
   danger: harmless
   behaviour:
@@ -5108,7 +5106,7 @@ Minois dryas:
   name:
     fr: Dryade
   colours: [brown, blue]
-  regions: [europe, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia]
   habitats: [meadows, marshes]
   danger: harmless
   behaviour:
@@ -5341,7 +5339,7 @@ Neptis hylas:
   name:
     en: Common Sailer
   colours: [black, white, brown]
-  regions: [southern-asia]
+  regions: [northern-asia, southern-asia]
   habitats: [woods, gardens]
   danger: harmless
   behaviour:
@@ -5434,7 +5432,7 @@ Nymphalis antiopa:
   name:
     es: Antíope
   colours: [brown, yellow, blue]
-  regions: [western-north-america, eastern-north-america, central-america, europe, northern-asia]
+  regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
   habitats: [woods, streams, gardens]
   danger: mild
   adultDanger: harmless
@@ -5691,7 +5689,7 @@ Parantica:
 
 Parantica aglea:
   colours: [black, white, blue]
-  regions: [southern-asia]
+  regions: [northern-asia, southern-asia]
   habitats: [tropical-forests, gardens]
   danger: mild
   behaviour:
@@ -6044,7 +6042,7 @@ Polygonia comma:
   name:
     fr: Polygone virgule
   colours: [orange, brown, black]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods]
   danger: harmless
   behaviour:
@@ -6564,7 +6562,7 @@ Symbrenthia hypselis:
 
 Symbrenthia lilaea:
   colours: [orange, black]
-  regions: [southern-asia]
+  regions: [northern-asia, southern-asia]
   habitats: [tropical-forests]
   danger: harmless
   behaviour:

@@ -368,7 +368,7 @@ Pachliopta aristolochiae:
   name:
     en: Common Rose
   colours: [black, red, white]
-  regions: [southern-asia]
+  regions: [northern-asia, southern-asia]
   habitats: [gardens, woods]
   danger: mild
   behaviour:

@@ -220,7 +220,7 @@ Appias libythea:
 
 Appias lyncida:
   colours: [white, yellow, brown]
-  regions: [southern-asia]
+  regions: [northern-asia, southern-asia]
   habitats: [tropical-forests]
   danger: harmless
   behaviour:
@@ -235,7 +235,7 @@ Appias nero:
   look: vivid orange-red butterfly with pointed forewings and thin dark veins
 
 Appias paulina:
-  regions: [southern-asia, australia, new-zealand-pacific]
+  regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
   look: white butterfly with dark wingtips and yellow or pearly hindwing undersides
 
 Archonias:
@@ -350,7 +350,7 @@ Catopsilia florella:
 
 Catopsilia pomona:
   colours: [yellow, green, white]
-  regions: [southern-asia, australia]
+  regions: [northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [gardens, woods]
   danger: harmless
   behaviour:
@@ -365,7 +365,7 @@ Catopsilia pomona:
 
 Catopsilia pyranthe:
   colours: [white, green]
-  regions: [southern-asia, australia]
+  regions: [northern-asia, southern-asia, australia]
   habitats: [scrub, gardens]
   danger: harmless
   behaviour:
@@ -763,7 +763,7 @@ Eurema andersoni:
 Eurema blanda:
   size: [38, 48]
   colours: [yellow, black]
-  regions: [southern-asia, australia]
+  regions: [northern-asia, southern-asia, australia]
   habitats: [tropical-forests]
   danger: harmless
   behaviour:
@@ -933,7 +933,7 @@ Gonepteryx rhamni:
 
 Hebomoia glaucippe:
   colours: [white, orange, black]
-  regions: [southern-asia]
+  regions: [northern-asia, southern-asia]
   habitats: [tropical-forests]
   danger: harmless
   behaviour:
@@ -1026,7 +1026,7 @@ Leptophobia eleone:
 
 Leptosia nina:
   colours: [white, black, green]
-  regions: [southern-asia, australia]
+  regions: [northern-asia, southern-asia, australia]
   habitats: [gardens, woods]
   danger: harmless
   behaviour:

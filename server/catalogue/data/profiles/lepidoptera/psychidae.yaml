@@ -75,8 +75,6 @@ Oiketicus kirbyi:
   look: furry brown moth with long narrow dark-patched wings and a long tapering abdomen
 
 Oiketicus platensis:
-  name:
-    es: Bicho canasto
   regions: [south-america]
 
 Psyche casta:

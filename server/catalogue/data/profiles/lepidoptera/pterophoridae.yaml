@@ -35,7 +35,7 @@ Amblyptilia pica:
   look: T-shaped plume moth mottled grey, black and white with dark triangular patches
 
 Anstenoptilia marmarodactyla:
-  regions: [western-north-america, central-america, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, central-america, new-zealand-pacific]
   look: T-shaped grey-brown plume moth with a dark triangle and pale line near the tips
 
 Cnaemidophorus rhododactyla:

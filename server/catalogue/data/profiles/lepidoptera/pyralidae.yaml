@@ -327,7 +327,7 @@ Ephestia elutella:
     de: Speichermotte
   size: [14, 20]
   colours: [grey, brown]
-  regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, northern-asia, australia]
+  regions: [western-north-america, eastern-north-america, south-america, europe, north-africa-middle-east, northern-asia, southern-asia, australia]
   habitats: [kitchens, houses]
   rarity: 2
   danger: harmless
@@ -364,7 +364,7 @@ Ephestiodes infimella:
 Epipaschia superatalis:
   size: [17, 25]
   colours: [green, brown]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods, scrub]
   danger: harmless
   behaviour:
@@ -409,7 +409,7 @@ Euzophera semifuneralis:
 Galasa nigrinodis:
   size: [13, 20]
   colours: [red, brown]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [gardens, hedges]
   danger: harmless
   behaviour:
@@ -490,7 +490,7 @@ Hypsopygia intermedialis:
 Hypsopygia olinalis:
   size: [16, 24]
   colours: [purple, red, yellow]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [oak-woods]
   danger: harmless
   behaviour:
@@ -520,7 +520,7 @@ Loryma egregialis:
 Moodna ostrinella:
   size: [12, 17]
   colours: [brown, black]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods, scrub]
   danger: harmless
   behaviour:
@@ -546,7 +546,7 @@ Nyctegretis lineana:
   look: small brown moth with two white lines converging across each wing
 
 Omphalocera cariosa:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
 
 Omphalocera munroei:
   regions: [eastern-north-america]
@@ -557,7 +557,7 @@ Oncocera semirubella:
     de: Rhabarberzünsler
   size: [24, 30]
   colours: [purple, yellow]
-  regions: [europe, north-africa-middle-east, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia, southern-asia]
   habitats: [dry-grassland, meadows]
   danger: harmless
   behaviour:
@@ -626,7 +626,7 @@ Pococera asperatella:
     fr: Pyrale tisseuse de l'érable
   size: [20, 27]
   colours: [grey]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods]
   danger: harmless
   behaviour:
@@ -637,7 +637,7 @@ Pococera asperatella:
   look: grey moth with a paler middle band, dark lines and raised tufts
 
 Pococera expandens:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: grey-brown moth with a pale middle band and wavy dark crosslines
 
 Pococera maritimalis:
@@ -762,7 +762,7 @@ Tirathaba rufivena:
 Tosale oviplagalis:
   size: [14, 19]
   colours: [brown, grey]
-  regions: [eastern-north-america]
+  regions: [eastern-north-america, central-america]
   habitats: [woods]
   danger: harmless
   behaviour:

@@ -42,7 +42,7 @@ Actias luna:
     de: Luna-Motte
   size: [75, 115]
   colours: [green]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods]
   danger: harmless
   behaviour:
@@ -766,8 +766,6 @@ Hylesia metabus:
   larvaLook: yellowish grey caterpillars with pale branched spines, packed together on a mangrove trunk
 
 Hylesia nigricans:
-  name:
-    es: Bicho quemador
   regions: [south-america]
   habitats: [orchards, towns, woods]
   rarity: 2
@@ -987,7 +985,6 @@ Rothschildia lebeau:
 Rothschildia orizaba:
   name:
     en: Orizaba Silkmoth
-    es: Mariposa cuatro espejos
   regions: [central-america, south-america]
   look: huge reddish-brown moth with big triangular clear windows and white and pink bands
 

@@ -66,7 +66,7 @@ Melittia cucurbitae:
     es: Barrenador de la calabaza
   size: [25, 32]
   colours: [orange, black]
-  regions: [eastern-north-america, central-america]
+  regions: [eastern-north-america, central-america, south-america]
   habitats: [fields, gardens]
   danger: harmless
   behaviour:

@@ -84,7 +84,7 @@ Adhemarius:
   habitats: [tropical-forests]
 
 Adhemarius daphne:
-  regions: [south-america]
+  regions: [central-america, south-america]
   look: long-winged grey-brown hawkmoth with dark olive patches and black-banded pink hindwings
 
 Adhemarius dariensis:
@@ -179,7 +179,7 @@ Ampelophaga rubiginosa:
 Amphion floridensis:
   size: [37, 55]
   colours: [brown, yellow]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods, gardens]
   danger: harmless
   behaviour:
@@ -353,7 +353,7 @@ Daphnusa ocellaris:
 Darapsa choerilus:
   size: [57, 75]
   colours: [brown, orange]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods, marshes]
   danger: harmless
   behaviour:
@@ -366,7 +366,7 @@ Darapsa choerilus:
 Darapsa myron:
   size: [45, 65]
   colours: [green, brown, orange]
-  regions: [eastern-north-america, central-america]
+  regions: [western-north-america, eastern-north-america, central-america]
   habitats: [woods, hedges]
   danger: harmless
   behaviour:
@@ -1273,7 +1273,7 @@ Smerinthus cerisyi:
     fr: Sphinx du saule
   size: [62, 90]
   colours: [grey, brown, red]
-  regions: [western-north-america, eastern-north-america]
+  regions: [western-north-america, eastern-north-america, central-america]
   habitats: [streams, woods]
   danger: harmless
   behaviour:
@@ -1421,7 +1421,7 @@ Sphinx maurorum:
   look: grey hawkmoth with dark shoulder stripes, short black dashes and chequered fringes
 
 Sphinx perelegans:
-  regions: [western-north-america]
+  regions: [western-north-america, central-america]
   look: large charcoal-grey hawkmoth with black thorax, pale wing border and white-barred abdomen
 
 Sphinx pinastri:
@@ -1487,7 +1487,7 @@ Theretra japonica:
   look: olive-brown hawkmoth with oblique wing stripes, golden flanks and pale thorax stripe
 
 Theretra latreillii:
-  regions: [australia]
+  regions: [southern-asia, australia]
   look: plain olive-buff hawkmoth with faint oblique lines and dark smoky hindwings
 
 Theretra lucasii:

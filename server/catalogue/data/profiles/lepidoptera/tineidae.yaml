@@ -111,7 +111,7 @@ Erechthias capnitis:
   regions: [new-zealand-pacific]
 
 Euplocamus anthracinalis:
-  regions: [europe]
+  regions: [europe, north-africa-middle-east]
   look: black moth with bold white spots, orange head and feathery antennae
 
 Homostinea curviliniella:
@@ -171,7 +171,7 @@ Opogona comptella:
   look: tiny narrow moth with dark head, bright yellow middle and dark brown rear
 
 Opogona omoscopa:
-  regions: [western-north-america, europe, sub-saharan-africa, australia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, europe, sub-saharan-africa, australia, new-zealand-pacific]
   look: small slender dark brown moth with flat head and pale marks along its back
 
 Opogona stereodyta:

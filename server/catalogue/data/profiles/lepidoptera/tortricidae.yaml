@@ -28,7 +28,7 @@ Acleris:
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia, southern-asia]
 
 Acleris albicomana:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: small lemon-yellow moth with rusty orange speckling and silvery cross lines
 
 Acleris bergmanniana:
@@ -99,7 +99,7 @@ Acleris maccana:
   look: small grey moth with oblique reddish-brown bands across its wings
 
 Acleris maculidorsana:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
 
 Acleris nigrolinea:
   regions: [western-north-america, eastern-north-america]
@@ -128,7 +128,7 @@ Acleris sparsana:
   look: small flat pale grey moth with a faint rusty patch on each wing edge
 
 Acleris subnivana:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: small white or tan moth with a dark triangle on slightly indented wing edges
 
 Acleris variana:
@@ -166,7 +166,7 @@ Aethes argentilimitana:
   look: tiny white moth with tan-brown oblique bands and silvery edging
 
 Aethes biscana:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: tiny straw-coloured moth with an oblique brown band and brown patches
 
 Aethes hartmanniana:
@@ -197,7 +197,7 @@ Amorbia cuneanum:
   regions: [western-north-america, central-america]
 
 Amorbia humerosana:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: pale grey bell-shaped moth with black speckles and rusty shading along its back
 
 Ancylis:
@@ -220,7 +220,7 @@ Ancylis comptana:
   look: tiny reddish-brown moth with grey-white streaks, dark saddle and hooked wingtips
 
 Ancylis divisana:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: tiny cream and orange-brown moth with a dark oblique band and hooked wingtips
 
 Ancylis laetana:
@@ -292,7 +292,7 @@ Archips georgiana:
   regions: [eastern-north-america]
 
 Archips grisea:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: small grey bell-shaped moth with bold blackish patches along the wing edges
 
 Archips oporana:
@@ -321,7 +321,7 @@ Archips purpurana:
   look: bell-shaped tan or purplish moth with wavy edges and fine netting
 
 Archips rileyana:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: small orange-tan bell-shaped moth with a few small brown spots
 
 Archips rosana:
@@ -329,7 +329,7 @@ Archips rosana:
   look: small dull brown bell-shaped moth with fine netting and a darker oblique band
 
 Archips semiferanus:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: small creamy tan bell-shaped moth with oblique rusty and grey-brown bands
 
 Archips strianus:
@@ -460,7 +460,7 @@ Celypha rufana:
   look: small reddish-brown moth with a fine darker netted pattern
 
 Celypha striana:
-  regions: [europe, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: small pale buff moth with a chestnut central band and brown wingtips
 
 Cenopis diluticostana:
@@ -485,7 +485,7 @@ Cenopis pettitana:
 Cenopis reticulatana:
   size: [14, 19]
   colours: [yellow, orange]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [woods]
   danger: harmless
   behaviour:
@@ -510,7 +510,7 @@ Choristoneura conflictana:
   look: dull pale grey bell-shaped moth with faint darker grey bands
 
 Choristoneura fractivittana:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: tan bell-shaped moth with a broken dark brown diagonal band
 
 Choristoneura fumiferana:
@@ -535,7 +535,7 @@ Choristoneura hebenstreitella:
   look: broad pale brown bell-shaped moth with a darker base and oblique band
 
 Choristoneura parallela:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: orange-tan bell-shaped moth with parallel darker brown diagonal bands
 
 Choristoneura pinus:
@@ -726,7 +726,7 @@ Cydia pomonella:
     es: Carpocapsa
   size: [14, 22]
   colours: [grey, brown]
-  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, australia, new-zealand-pacific]
+  regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   habitats: [orchards, gardens]
   danger: harmless
   behaviour:
@@ -745,11 +745,11 @@ Cydia succedana:
   look: small greyish-white moth with grey-brown bands and silvery wingtip marks
 
 Cydia toreuta:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: small grey-brown moth with black-edged metallic silver cross bands
 
 Decodes basiplagana:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: small pale grey moth with fine speckling and a dark patch near the base
 
 Dichelia histrionana:
@@ -964,7 +964,7 @@ Eucosma conterminana:
   look: small olive-brown moth with a large pale cream triangular saddle
 
 Eucosma ochroterminana:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
 
 Eucosma parmatana:
   size: [10, 15]
@@ -980,7 +980,7 @@ Eucosma parmatana:
   look: small dark brown moth with whitish back and wingtip patches
 
 Eucosma raracana:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
 
 Eucosma tomonana:
   regions: [eastern-north-america]
@@ -1141,7 +1141,7 @@ Lobesia botrana:
     de: Bekreuzter Traubenwickler
   size: [10, 14]
   colours: [brown, grey]
-  regions: [south-america, europe, north-africa-middle-east]
+  regions: [south-america, europe, north-africa-middle-east, sub-saharan-africa]
   habitats: [orchards, gardens]
   rarity: 2
   danger: harmless
@@ -1193,7 +1193,7 @@ Olethreutes arcuella:
   look: small bright orange moth with metallic blue-silver streaks and a black spotted patch
 
 Olethreutes astrologana:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   look: small ochre-brown moth sprinkled with black and metallic silver spots
 
 Olethreutes bipartitana:
@@ -1218,7 +1218,7 @@ Olethreutes furfuranum:
   look: small moth with reddish-brown bands separated by silvery pinkish lines
 
 Olethreutes inornatana:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
 
 Olethreutes malana:
   regions: [eastern-north-america]
@@ -1344,7 +1344,7 @@ Platynota exasperatana:
 Platynota flavedana:
   size: [11, 18]
   colours: [brown, black, orange]
-  regions: [eastern-north-america]
+  regions: [eastern-north-america, central-america]
   habitats: [orchards, woods, gardens]
   danger: harmless
   behaviour:
@@ -1456,7 +1456,7 @@ Rudenia leguminana:
   look: tiny whitish moth with dark edge patch and mottled grey-brown rear
 
 Sereda tautana:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
 
 Sonia canadana:
   regions: [eastern-north-america]
@@ -1469,7 +1469,7 @@ Sparganothis:
   regions: [western-north-america, eastern-north-america, europe, north-africa-middle-east, northern-asia]
 
 Sparganothis distincta:
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
 
 Sparganothis pilleriana:
   regions: [europe, north-africa-middle-east, northern-asia]

@@ -49,7 +49,7 @@ Yponomeuta cagnagella:
   look: slender pure white moth with sparse rows of black dots and white fringes
 
 Yponomeuta evonymella:
-  regions: [europe, northern-asia]
+  regions: [europe, north-africa-middle-east, northern-asia]
   look: slender white moth with five dense rows of tiny black dots
 
 Yponomeuta malinellus:

@@ -103,7 +103,7 @@ Harrisina:
 Harrisina americana:
   size: [18, 28]
   colours: [black, orange]
-  regions: [eastern-north-america]
+  regions: [western-north-america, eastern-north-america]
   habitats: [gardens, hedges]
   danger: mild
   behaviour:

@@ -97,7 +97,6 @@ Chrysoperla:
 Chrysoperla carnea:
   name:
     en: Common Green Lacewing
-    fr: Chrysope verte
     es: Crisopa verde
     de: Gemeine Florfliege
   size: [10, 15]

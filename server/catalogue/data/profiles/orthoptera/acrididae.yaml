@@ -114,7 +114,6 @@ Acrida conica:
 Acrida ungarica:
   name:
     fr: Truxale méditerranéenne
-    es: Saltamontes narigudo
     de: Gewöhnliche Nasenschrecke
   size: [30, 70]
   colours: [green, brown]
@@ -1255,7 +1254,7 @@ Metaleptea:
   regions: [eastern-north-america, central-america, south-america]
 
 Metaleptea adspersa:
-  regions: [south-america]
+  regions: [central-america, south-america]
   look: slender green and brown grasshopper with pointed head and obliquely cut wingtips
 
 Metaleptea brevicornis:

@@ -315,7 +315,6 @@ Decticus:
 Decticus albifrons:
   name:
     fr: Dectique à front blanc
-    es: Grillo de matorral
     de: Südlicher Warzenbeißer
   size: [32, 40]
   colours: [brown, grey]
