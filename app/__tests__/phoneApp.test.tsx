@@ -6,7 +6,7 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
-import {AccessibilityInfo, Linking} from 'react-native';
+import {AccessibilityInfo, Image, Linking} from 'react-native';
 import notifee, {EventType} from 'react-native-notify-kit';
 import {RootNavigator} from '../navigation/RootNavigator';
 import {Providers} from '../providers/Providers';
@@ -50,6 +50,10 @@ async function photograph(): Promise<void> {
 
 beforeEach(() => {
   jest.mocked(Linking.getInitialURL).mockResolvedValue(null);
+  // The preset's stand-in has an older signature than React Native calls.
+  jest
+    .spyOn(Image, 'getSize')
+    .mockImplementation(async (_, measured) => measured?.(4, 3));
   kit.getInitialNotification.mockResolvedValue(null);
 });
 

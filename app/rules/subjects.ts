@@ -10,7 +10,7 @@ import type {AnyPhoto} from './records';
 import {canHurt} from './warning';
 
 /** Of the frame's area. A larger box is a close-up's, and points at nothing. */
-const CLOSE_UP_FROM = 0.8;
+const CLOSE_UP_FROM = 0.6;
 
 export function isCloseUp({width, height}: Box): boolean {
   return width * height >= CLOSE_UP_FROM;

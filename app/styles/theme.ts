@@ -73,7 +73,7 @@ export const OVERLAY = {
   ink: '#FFFFFF',
   warning: '#FFC247',
   /** Keeps a light outline visible on a light photo. */
-  halo: '0 0 0 2px rgba(0, 0, 0, 0.65), inset 0 0 0 2px rgba(0, 0, 0, 0.65)',
+  halo: '0 0 4px rgba(0, 0, 0, 0.8), inset 0 0 4px rgba(0, 0, 0, 0.8)',
 };
 
 export const SWATCHES: Record<Colour, string> = {

@@ -46,6 +46,6 @@ export function Heading(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   ...TYPE,
-  wraps: {flexShrink: 1, maxWidth: '100%'},
+  wraps: {flexShrink: 1, minWidth: 0, maxWidth: '100%'},
   centred: {textAlign: 'center'},
 });

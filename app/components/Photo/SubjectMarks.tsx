@@ -28,7 +28,7 @@ export function SubjectMarks({marks}: {marks: Mark[]}): ReactElement {
 
 const styles = StyleSheet.create({
   mark: {
-    borderWidth: 2.5,
+    borderWidth: 3,
     borderRadius: 12,
     borderColor: OVERLAY.ink,
     boxShadow: OVERLAY.halo,
