@@ -1,13 +1,13 @@
 import {getCountryForTimezone} from 'countries-and-timezones';
 
-/** The number that sends an ambulance, where one serves the whole country. */
+/** The number that sends an ambulance. docs/first-aid.md has the sources. */
 const COUNTRIES_BY_NUMBER = {
   '112':
-    'AD AT BE BG CY CZ DE DK EE ES FI FR GI GR HR HU IE IN IS IT LI LT ' +
-    'LU LV MC MD ME MT NL PL PT RO RU SE SI SK TR UA',
-  '15': 'GF GP MQ NC RE YT',
+    'BE BG CY CZ DE DK EE ES FI FR GR HR HU IE IN IS IT LT ' +
+    'LU LV MC MT NL PL PT RO RU SE SI SK TR',
+  '15': 'GF GP NC RE',
   '911': 'AR CA CR DO EC JO MX PA PH PR PY SV US UY',
-  '999': 'BD GB GG HK IM JE KE MY',
+  '999': 'BD GB HK KE MY',
   '119': 'JP KR TW',
   '000': 'AU',
   '101': 'IL',
@@ -16,7 +16,7 @@ const COUNTRIES_BY_NUMBER = {
   '120': 'CN',
   '123': 'CO',
   '131': 'CL',
-  '144': 'CH',
+  '144': 'AT CH LI',
   '192': 'BR',
   '995': 'SG',
 };

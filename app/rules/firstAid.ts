@@ -17,19 +17,29 @@ export const EMERGENCY_SIGNS = [
   'spider',
 ] as const;
 
-export const EMERGENCY_STEPS = ['pen', 'lieDown'] as const;
+export const EMERGENCY_STEPS = ['pen', 'lieDown', 'passedOut'] as const;
 
 /** In the order of the screen. docs/first-aid.md has each step's source. */
 export const FIRST_AID_STEPS = {
-  stings: ['leave', 'scrape', 'rings', 'wash', 'cool', 'watch', 'infection'],
+  stings: [
+    'leave',
+    'scrape',
+    'rings',
+    'wash',
+    'cool',
+    'eyes',
+    'watch',
+    'infection',
+  ],
   flies: ['wash', 'cool', 'noScratching', 'infection', 'fever'],
-  bugs: ['wash', 'cool', 'noScratching', 'kissingBug', 'infection'],
+  bugs: ['wash', 'cool', 'noScratching', 'kissingBug', 'eyes', 'infection'],
   fleas: ['wash', 'cool', 'noScratching', 'home', 'infection'],
   caterpillars: [
     'lonomia',
     'lift',
     'rinse',
     'tape',
+    'cool',
     'clothes',
     'eyes',
     'swallowed',
@@ -41,6 +51,7 @@ export const FIRST_AID_STEPS = {
     'pullTick',
     'noBurning',
     'wash',
+    'tickWeakness',
     'tickRash',
   ],
   spiders: ['funnelWeb', 'wash', 'cool', 'noCutting', 'spiderSigns'],
@@ -59,21 +70,27 @@ export const FIRST_AID_STEPS = {
 export type FirstAidKind = keyof typeof FIRST_AID_STEPS;
 export const FIRST_AID_KINDS = Object.keys(FIRST_AID_STEPS) as FirstAidKind[];
 
-/** A family goes before its order. */
-const KIND_BY_TAXON = new Map<string, FirstAidKind>([
+const KIND_BY_ORDER = new Map<string, FirstAidKind>([
   ['Hymenoptera', 'stings'],
   ['Diptera', 'flies'],
   ['Hemiptera', 'bugs'],
   ['Siphonaptera', 'fleas'],
-  ['Psocodea', 'fleas'],
-  ['Cimicidae', 'fleas'],
   ['Lepidoptera', 'caterpillars'],
+  ['Phasmida', 'beetles'],
+]);
+
+/** A family goes before its order. */
+const KIND_BY_FAMILY = new Map<string, FirstAidKind>([
+  ['Cimicidae', 'fleas'],
+  // An order's own profile gives the order as its family: any beetle may blister.
+  ['Coleoptera', 'beetles'],
   ['Meloidae', 'beetles'],
   ['Oedemeridae', 'beetles'],
   ['Staphylinidae', 'beetles'],
   ['Carabidae', 'beetles'],
   ['Tenebrionidae', 'beetles'],
-  ['Phasmida', 'beetles'],
+  // Bot flies cannot bite, but may put larvae in an eye.
+  ['Oestridae', 'general'],
   // Sawflies have no sting, and stink bugs seldom bite: their juices irritate.
   ['Argidae', 'general'],
   ['Cimbicidae', 'general'],
@@ -87,14 +104,15 @@ const KIND_BY_TAXON = new Map<string, FirstAidKind>([
 const KINDS_BY_LOOK: Record<LookedLike, FirstAidKind[]> = {
   'spider-or-tick': ['ticks', 'spiders'],
   scorpion: ['scorpions'],
-  'centipede-or-millipede': ['scorpions'],
+  // A millipede does not bite: it oozes or sprays.
+  'centipede-or-millipede': ['scorpions', 'beetles'],
 };
 
 function kindOfTaxon({
   family,
   order,
 }: Pick<Profile, 'family' | 'order'>): FirstAidKind {
-  return KIND_BY_TAXON.get(family) ?? KIND_BY_TAXON.get(order) ?? 'general';
+  return KIND_BY_FAMILY.get(family) ?? KIND_BY_ORDER.get(order) ?? 'general';
 }
 
 /** Whatever a screen knows of the animal. */

@@ -15,7 +15,7 @@ export const firstAid = translated({
       signs: {
         breathing: 'Trouble breathing or swallowing',
         swelling: 'A swollen face, lips, tongue or throat, or a rash all over',
-        faint: 'Feeling faint, dizzy or confused, or vomiting',
+        faint: 'Feeling faint or passing out, dizziness, confusion or vomiting',
         mouth: 'A sting in the mouth or throat',
         many: 'Many stings: for a child, four or more from bees or wasps',
         allergy: 'A known allergy to such stings or bites',
@@ -23,7 +23,7 @@ export const firstAid = translated({
         lonomia:
           'Touching a Lonomia, a spiny caterpillar of South and Central America',
         spider:
-          'A bite from a dangerous spider: funnel-web, black widow, recluse or Brazilian wandering spider',
+          'A bite from a dangerous spider: Australian funnel-web, black widow, recluse or Brazilian wandering spider',
       },
       kinds: {
         stings: 'Bee, wasp and ant stings',
@@ -38,16 +38,18 @@ export const firstAid = translated({
         general: 'Anything else, or not sure',
       },
       steps: {
-        pen: 'For an allergic reaction, use your own adrenaline pen if you have one, without waiting. Then call, even if you feel better.',
+        pen: 'For an allergic reaction, use your own adrenaline pen if you have one, without waiting. Then call an ambulance, even if you feel better.',
         lieDown:
-          'If you feel faint, lie down with your legs raised, and shout for help. Sit up if breathing is hard. Don’t stand or walk. Roll someone who has passed out onto their side.',
+          'If you feel faint, lie down with your legs raised, and shout for help. Sit up if breathing is hard. Don’t stand or walk.',
+        passedOut:
+          'If someone has passed out, call an ambulance. If they are breathing, roll them onto their side. If not, say so on the phone and start CPR (chest compressions).',
         leave:
           'Get away from the nest or swarm. Brush ants off quickly with a cloth.',
         scrape:
           'If the stinger is still in the skin, scrape it out sideways with a fingernail or a card. Don’t pinch it.',
         rings: 'Take off rings and bracelets near the sting, before it swells.',
         wash: 'Wash the skin with soap and water.',
-        cool: 'Cool it for 10 to 20 minutes with a cold wet cloth, or ice wrapped in a cloth.',
+        cool: 'Cool it for 20 minutes with a cold wet cloth, or ice wrapped in a cloth.',
         noScratching: 'Try not to scratch: it lets germs in.',
         watch:
           'Stay with an adult for two hours, and watch for the emergency signs above.',
@@ -66,33 +68,35 @@ export const firstAid = translated({
         tape: 'Pull out the hairs that are left with sticky tape.',
         clothes:
           'Change your clothes, and wash them hot. Call a doctor if the pain or rash is bad.',
-        eyes: 'In an eye: don’t rub. Rinse with clean water for 15 minutes, and call a doctor or a poison centre at once.',
+        eyes: 'If anything gets in an eye, don’t rub. Rinse with clean water for 15 minutes, and call a doctor or a poison centre at once.',
         swallowed:
-          'In the mouth or swallowed: call a poison centre or a doctor at once. Don’t make anyone vomit.',
+          'If it was put in the mouth or swallowed, call a poison centre or a doctor at once. Don’t make anyone vomit. For a sting or swelling in the mouth, call an ambulance.',
         blowOff: 'Blow or shake the insect off. Don’t slap or crush it.',
         noSpreading:
           'Wash your hands too, and keep them away from your face: the juice spreads.',
         blisters:
-          'Blisters can come a day or more later. Don’t burst them, and show them to a doctor.',
+          'Blisters can come hours or days later. Don’t burst them, and show them to a doctor.',
         tickAllergy:
-          'If you are allergic to ticks, leave it alone and get emergency help.',
+          'If you are allergic to ticks, don’t touch the tick, and get emergency help.',
         tickAustralia:
-          'In Australia, don’t pull or squeeze it. Ask a pharmacist or a doctor now how to kill it where it is.',
+          'In Australia, don’t pull or squeeze it. Ask a pharmacist or a doctor now how to kill it without pulling it out.',
         pullTick:
           'Elsewhere, an adult removes it right away: grip it close to the skin with fine tweezers or a tick tool, and pull slowly without crushing it.',
         noBurning: 'Don’t use heat, alcohol or grease to make it let go.',
+        tickWeakness:
+          'If your legs go weak, you walk unsteadily or your sight blurs, go to a hospital at once.',
         tickRash:
-          'See a doctor if a rash, fever or weakness comes in the next three months, and mention the tick.',
+          'If a rash or fever comes in the next three months, see a doctor that day, and mention the tick.',
         funnelWeb:
-          'A big black spider in Australia: call an ambulance, bandage the bite and the whole limb firmly, and keep still. Don’t bandage other spiders’ bites.',
-        noCutting: 'Don’t cut it, suck it or tie the limb off.',
+          'Bitten by a big black spider in Australia: call an ambulance, bandage the bite and the whole arm or leg firmly, keep still and wait for help. For other spiders, use no bandage and follow the steps below.',
+        noCutting: 'Don’t cut it, suck it or tie off the arm or leg.',
         spiderSigns:
-          'Go to a hospital for strong pain, sweating, cramps or sickness, or a sore that grows. Take the photo, not the spider.',
+          'Go to a hospital at once for strong pain, sweating, cramps, feeling sick or a sore that grows. Bring the photo, not the spider.',
         scorpionHelp:
-          'After a scorpion sting, a child needs emergency help at once. An adult calls a doctor or a poison centre straight away.',
+          'If a scorpion has stung a child, call an ambulance at once. If it has stung an adult, call a doctor or a poison centre at once.',
         calm: 'Stay calm and still. Don’t try to catch the animal.',
         centipede:
-          'After a centipede bite, call a doctor or a poison centre if the pain is strong or the swelling spreads.',
+          'Cool a centipede bite with ice wrapped in a cloth, and call a doctor or a poison centre.',
       },
     },
   },
@@ -112,7 +116,8 @@ export const firstAid = translated({
         breathing: 'Du mal à respirer ou à avaler',
         swelling:
           'Le visage, les lèvres, la langue ou la gorge qui gonflent, ou des plaques sur tout le corps',
-        faint: 'Un malaise, des vertiges, de la confusion ou des vomissements',
+        faint:
+          'Un malaise ou un évanouissement, des vertiges, de la confusion ou des vomissements',
         mouth: 'Une piqûre dans la bouche ou la gorge',
         many: 'De nombreuses piqûres : chez un enfant, dès quatre piqûres d’abeille ou de guêpe',
         allergy: 'Une allergie connue à ces piqûres ou morsures',
@@ -120,7 +125,7 @@ export const firstAid = translated({
         lonomia:
           'Un contact avec une Lonomia, chenille épineuse d’Amérique du Sud et centrale',
         spider:
-          'Une morsure d’araignée dangereuse : mygale australienne, veuve noire, recluse ou araignée-banane',
+          'Une morsure d’araignée dangereuse : mygale australienne, veuve noire, recluse ou araignée-banane du Brésil',
       },
       kinds: {
         stings: 'Piqûres d’abeille, de guêpe et de fourmi',
@@ -128,16 +133,19 @@ export const firstAid = translated({
         bugs: 'Piqûres de punaise',
         fleas: 'Puces et punaises de lit',
         caterpillars: 'Poils et épines de chenille',
-        beetles: 'Coléoptères et autres insectes qui brûlent ou aspergent',
+        beetles:
+          'Coléoptères et autres bêtes qui donnent des cloques ou aspergent',
         ticks: 'Tiques',
         spiders: 'Araignées',
-        scorpions: 'Scorpions et scolopendres',
+        scorpions: 'Scorpions et mille-pattes (scolopendres)',
         general: 'Autre chose, ou tu ne sais pas',
       },
       steps: {
-        pen: 'En cas de réaction allergique, utilise sans attendre ton propre stylo d’adrénaline si tu en as un. Appelle ensuite, même si ça va mieux.',
+        pen: 'En cas de réaction allergique, utilise sans attendre ton propre stylo d’adrénaline si tu en as un. Appelle ensuite une ambulance, même si ça va mieux.',
         lieDown:
-          'En cas de malaise, allonge-toi, jambes levées, et appelle à l’aide. Assieds-toi si tu respires mal. Ne te lève pas et ne marche pas. Mets une personne évanouie sur le côté.',
+          'En cas de malaise, allonge-toi, jambes levées, et crie à l’aide. Assieds-toi si tu respires mal. Ne te lève pas et ne marche pas.',
+        passedOut:
+          'Si quelqu’un s’est évanoui, appelle une ambulance. S’il respire, mets-le sur le côté. Sinon, dis-le au téléphone et commence un massage cardiaque.',
         leave:
           'Éloigne-toi du nid ou de l’essaim. Balaie vite les fourmis avec un tissu.',
         scrape:
@@ -145,7 +153,7 @@ export const firstAid = translated({
         rings:
           'Enlève les bagues et bracelets proches de la piqûre avant que ça gonfle.',
         wash: 'Lave la peau à l’eau et au savon.',
-        cool: 'Refroidis 10 à 20 minutes avec un linge mouillé froid, ou de la glace dans un tissu.',
+        cool: 'Refroidis la peau 20 minutes avec un linge mouillé froid, ou de la glace dans un tissu.',
         noScratching:
           'Essaie de ne pas te gratter : cela fait entrer des microbes.',
         watch:
@@ -156,7 +164,7 @@ export const firstAid = translated({
           'Une fièvre dans une région de paludisme ou de dengue, ou jusqu’à un an après un séjour en zone de paludisme, demande un médecin tout de suite.',
         kissingBug:
           'Si c’est peut-être un triatome, en Amérique : ne le touche pas, ne l’écrase pas, évite que ses crottes touchent la piqûre, les yeux ou la bouche, et montre la photo à un médecin.',
-        home: 'Lave la literie à chaud et passe l’aspirateur. Pour les puces, demande conseil à un vétérinaire. Pour les punaises de lit, appelle un désinsectiseur.',
+        home: 'Lave les draps à l’eau chaude et passe l’aspirateur. Pour les puces, parle de tes animaux à un vétérinaire. Pour les punaises de lit, appelle un spécialiste des nuisibles.',
         lonomia:
           'En Amérique du Sud ou centrale, après un contact avec une chenille épineuse : rince et va tout de suite à l’hôpital, même si tu te sens bien. Emporte la photo.',
         lift: 'Enlève doucement la chenille avec un bâton ou un stylo, jamais avec les doigts.',
@@ -165,35 +173,38 @@ export const firstAid = translated({
         tape: 'Retire les poils qui restent avec du ruban adhésif.',
         clothes:
           'Change de vêtements et lave-les à chaud. Appelle un médecin si la douleur ou les plaques sont fortes.',
-        eyes: 'Dans un œil : ne frotte pas. Rince 15 minutes à l’eau claire et appelle tout de suite un médecin ou un centre antipoison.',
+        eyes: 'Si quelque chose entre dans un œil, ne frotte pas. Rince 15 minutes à l’eau claire et appelle tout de suite un médecin ou un centre antipoison.',
         swallowed:
-          'Mis en bouche ou avalé : appelle tout de suite un centre antipoison ou un médecin. Ne fais pas vomir.',
+          'Si la bête a été mise en bouche ou avalée, appelle tout de suite un centre antipoison ou un médecin. Ne fais pas vomir. En cas de piqûre ou de gonflement dans la bouche, appelle une ambulance.',
         blowOff:
-          'Souffle sur l’insecte ou secoue-le pour le faire tomber. Ne l’écrase pas.',
+          'Souffle sur l’insecte ou secoue-le pour le faire tomber. Ne tape pas dessus et ne l’écrase pas.',
         noSpreading:
           'Lave-toi aussi les mains et ne te touche pas le visage : le liquide se propage.',
         blisters:
-          'Des cloques peuvent venir un jour plus tard, ou après. Ne les perce pas et montre-les à un médecin.',
+          'Des cloques peuvent venir des heures ou des jours plus tard. Ne les perce pas et montre-les à un médecin.',
         tickAllergy:
-          'Si tu es allergique aux tiques, n’y touche pas et appelle les secours.',
+          'Si tu es allergique aux tiques, ne touche pas à la tique et appelle les secours.',
         tickAustralia:
-          'En Australie, ne la tire pas et ne la presse pas. Demande tout de suite à un pharmacien ou à un médecin comment la tuer sur place.',
+          'En Australie, ne la tire pas et ne la presse pas. Demande tout de suite à un pharmacien ou à un médecin comment la tuer sans l’arracher.',
         pullTick:
           'Ailleurs, un adulte la retire sans tarder : il la saisit au ras de la peau avec une pince fine ou un tire-tique, et la sort lentement sans l’écraser.',
         noBurning:
           'N’utilise ni chaleur, ni alcool, ni corps gras pour la faire lâcher.',
+        tickWeakness:
+          'Si tes jambes deviennent faibles, si tu marches de travers ou si tu vois flou, va tout de suite à l’hôpital.',
         tickRash:
-          'Vois un médecin si une rougeur, de la fièvre ou une faiblesse apparaît dans les trois mois, et parle de la tique.',
+          'Si des plaques rouges ou de la fièvre apparaissent dans les trois mois, vois un médecin le jour même et parle de la tique.',
         funnelWeb:
-          'Une grosse araignée noire en Australie : appelle une ambulance, bande fermement la morsure et tout le membre, et ne bouge plus. Ne bande pas les morsures d’autres araignées.',
-        noCutting: 'N’incise pas, n’aspire pas et ne pose pas de garrot.',
+          'Morsure d’une grosse araignée noire en Australie : appelle une ambulance, bande fermement la morsure et tout le bras ou la jambe, ne bouge plus et attends les secours. Pour les autres araignées, ne mets pas de bande et suis les étapes ci-dessous.',
+        noCutting:
+          'Ne coupe pas la peau, ne suce pas le venin et ne serre pas le bras ou la jambe avec un garrot.',
         spiderSigns:
-          'Va à l’hôpital en cas de forte douleur, de sueurs, de crampes, de nausées ou de plaie qui s’étend. Emporte la photo, pas l’araignée.',
+          'Va tout de suite à l’hôpital en cas de forte douleur, de sueurs, de crampes, d’envie de vomir ou de plaie qui s’étend. Emporte la photo, pas l’araignée.',
         scorpionHelp:
-          'Après une piqûre de scorpion, un enfant a besoin des secours tout de suite. Un adulte appelle sans attendre un médecin ou un centre antipoison.',
+          'Si un scorpion a piqué un enfant, appelle tout de suite une ambulance. S’il a piqué un adulte, appelle tout de suite un médecin ou un centre antipoison.',
         calm: 'Reste calme et immobile. N’essaie pas d’attraper l’animal.',
         centipede:
-          'Après une morsure de scolopendre, appelle un médecin ou un centre antipoison si la douleur est forte ou si le gonflement s’étend.',
+          'Refroidis une morsure de mille-pattes avec de la glace dans un tissu, et appelle un médecin ou un centre antipoison.',
       },
     },
   },
@@ -212,15 +223,16 @@ export const firstAid = translated({
         breathing: 'Dificultad para respirar o tragar',
         swelling:
           'Cara, labios, lengua o garganta hinchados, o ronchas por todo el cuerpo',
-        faint: 'Desmayo, mareo, confusión o vómitos',
+        faint:
+          'Sentir que te desmayas o desmayarte, mareo, confusión o vómitos',
         mouth: 'Una picadura en la boca o la garganta',
         many: 'Muchas picaduras: en un niño, cuatro o más de abeja o avispa',
-        allergy: 'Alergia conocida a estas picaduras',
+        allergy: 'Alergia conocida a estas picaduras o mordeduras',
         scorpion: 'Una picadura de escorpión (alacrán) en un niño',
         lonomia:
           'Contacto con una Lonomia (taturana), oruga espinosa de Sudamérica y Centroamérica',
         spider:
-          'Una mordedura de araña peligrosa: de embudo australiana, viuda negra, violinista (de rincón) o bananera',
+          'Una mordedura de araña peligrosa: de embudo australiana, viuda negra, violinista (de rincón) o bananera de Brasil',
       },
       kinds: {
         stings: 'Picaduras de abeja, avispa y hormiga',
@@ -235,9 +247,11 @@ export const firstAid = translated({
         general: 'Otra cosa, o no lo sabes',
       },
       steps: {
-        pen: 'Si hay una reacción alérgica, usa sin esperar tu propio autoinyector de adrenalina si lo tienes. Después llama, aunque te sientas mejor.',
+        pen: 'Si hay una reacción alérgica, usa sin esperar tu propio autoinyector de adrenalina si lo tienes. Después llama a una ambulancia, aunque te sientas mejor.',
         lieDown:
-          'Si te mareas, acuéstate con las piernas en alto y pide ayuda a gritos. Siéntate si te cuesta respirar. No te pongas de pie ni camines. Pon de lado a quien se haya desmayado.',
+          'Si sientes que te desmayas, acuéstate con las piernas en alto y pide ayuda a gritos. Siéntate si te cuesta respirar. No te pongas de pie ni camines.',
+        passedOut:
+          'Si alguien se ha desmayado, llama a una ambulancia. Si respira, ponlo de lado. Si no, dilo por teléfono y empieza la RCP (compresiones en el pecho).',
         leave:
           'Aléjate del nido o del enjambre. Quítate rápido las hormigas con un paño.',
         scrape:
@@ -245,7 +259,7 @@ export const firstAid = translated({
         rings:
           'Quítate los anillos y pulseras cercanos a la picadura antes de que se hinche.',
         wash: 'Lava la piel con agua y jabón.',
-        cool: 'Enfría la zona de 10 a 20 minutos con un paño mojado y frío, o con hielo envuelto en tela.',
+        cool: 'Enfría la zona 20 minutos con un paño mojado y frío, o con hielo envuelto en tela.',
         noScratching: 'Intenta no rascarte: así entran microbios.',
         watch:
           'Quédate dos horas con un adulto y vigila las señales de emergencia de arriba.',
@@ -254,8 +268,8 @@ export const firstAid = translated({
         fever:
           'La fiebre en una zona con malaria o dengue, o hasta un año después de viajar a una zona con malaria, requiere un médico enseguida.',
         kissingBug:
-          'Si puede ser una vinchuca (chinche besucona), en América: no la toques ni la aplastes, evita que sus heces lleguen a la picadura, los ojos o la boca, y muestra la foto a un médico.',
-        home: 'Lava la ropa de cama con agua caliente y pasa la aspiradora. Si son pulgas, consulta a un veterinario. Si son chinches, llama a un servicio de control de plagas.',
+          'Si puede ser una vinchuca (chinche besucona), en América: no la toques ni la aplastes, evita que sus excrementos lleguen a la picadura, los ojos o la boca, y muestra la foto a un médico.',
+        home: 'Lava la ropa de cama con agua caliente y pasa la aspiradora. Si son pulgas, consulta a un veterinario por tus mascotas. Si son chinches, llama a un servicio de control de plagas.',
         lonomia:
           'En Sudamérica o Centroamérica, si tocaste una oruga espinosa: enjuágate y ve ya a un hospital, aunque te sientas bien. Lleva la foto.',
         lift: 'Retira la oruga con cuidado usando un palito o un lápiz, nunca con los dedos.',
@@ -264,34 +278,37 @@ export const firstAid = translated({
         tape: 'Quita los pelos que queden con cinta adhesiva.',
         clothes:
           'Cámbiate de ropa y lávala con agua caliente. Llama a un médico si el dolor o el sarpullido son fuertes.',
-        eyes: 'En un ojo: no frotes. Enjuaga 15 minutos con agua limpia y llama enseguida a un médico o a un centro de toxicología.',
+        eyes: 'Si entra algo en un ojo, no frotes. Enjuaga 15 minutos con agua limpia y llama enseguida a un médico o a un centro de toxicología.',
         swallowed:
-          'En la boca o tragado: llama enseguida a un centro de toxicología o a un médico. No provoques el vómito.',
+          'Si alguien se metió el bicho en la boca o lo tragó, llama enseguida a un centro de toxicología o a un médico. No le hagas vomitar. Si hay una picadura o hinchazón en la boca, llama a una ambulancia.',
         blowOff:
           'Sopla o sacude el insecto para quitarlo. No lo golpees ni lo aplastes.',
         noSpreading:
           'Lávate también las manos y no te toques la cara: el líquido se extiende.',
         blisters:
-          'Pueden salir ampollas un día después o más tarde. No las revientes y muéstralas a un médico.',
+          'Pueden salir ampollas horas o días después. No las revientes y muéstralas a un médico.',
         tickAllergy:
           'Si tienes alergia a las garrapatas, no la toques y pide ayuda de emergencia.',
         tickAustralia:
           'En Australia, no tires de ella ni la aprietes. Pregunta ya en una farmacia o a un médico cómo matarla sin quitarla.',
         pullTick:
-          'En otros lugares, un adulto la quita cuanto antes: la sujeta pegada a la piel con pinzas finas o un extractor y tira despacio, sin aplastarla.',
+          'En otros lugares, un adulto la quita cuanto antes: la sujeta muy cerca de la piel con pinzas finas o un extractor y tira despacio, sin aplastarla.',
         noBurning: 'No uses calor, alcohol ni grasa para que se suelte.',
+        tickWeakness:
+          'Si se te debilitan las piernas, te tambaleas o ves borroso, ve enseguida a un hospital.',
         tickRash:
-          'Ve al médico si en los próximos tres meses aparece una mancha roja, fiebre o debilidad, y menciona la garrapata.',
+          'Si en los próximos tres meses aparecen manchas rojas o fiebre, ve al médico ese mismo día y menciona la garrapata.',
         funnelWeb:
-          'Una araña grande y negra en Australia: llama a una ambulancia, venda con firmeza la mordedura y toda la extremidad, y no te muevas. No vendes mordeduras de otras arañas.',
-        noCutting: 'No cortes, no chupes ni hagas un torniquete.',
+          'Si te muerde una araña grande y negra en Australia: llama a una ambulancia, venda con firmeza la mordedura y todo el brazo o la pierna, no te muevas y espera la ayuda. Con otras arañas, no pongas vendas y sigue los pasos de abajo.',
+        noCutting:
+          'No cortes la piel, no chupes el veneno ni aprietes el brazo o la pierna con un torniquete.',
         spiderSigns:
-          'Ve a un hospital si hay dolor fuerte, sudor, calambres, náuseas o una llaga que crece. Lleva la foto, no la araña.',
+          'Ve enseguida a un hospital si hay dolor fuerte, sudor, calambres, ganas de vomitar o una llaga que crece. Lleva la foto, no la araña.',
         scorpionHelp:
-          'Tras una picadura de escorpión, un niño necesita ayuda de emergencia enseguida. Un adulto debe llamar ya a un médico o a un centro de toxicología.',
+          'Si un escorpión ha picado a un niño, llama enseguida a una ambulancia. Si ha picado a un adulto, llama enseguida a un médico o a un centro de toxicología.',
         calm: 'Mantén la calma y no te muevas. No intentes atrapar al animal.',
         centipede:
-          'Tras una mordedura de ciempiés, llama a un médico o a un centro de toxicología si el dolor es fuerte o la hinchazón se extiende.',
+          'Enfría la mordedura de un ciempiés con hielo envuelto en tela, y llama a un médico o a un centro de toxicología.',
       },
     },
   },
@@ -309,7 +326,8 @@ export const firstAid = translated({
         breathing: 'Atemnot oder Mühe beim Schlucken',
         swelling:
           'Gesicht, Lippen, Zunge oder Hals schwellen an, oder Ausschlag am ganzen Körper',
-        faint: 'Ohnmacht, Schwindel, Verwirrtheit oder Erbrechen',
+        faint:
+          'Schwarzwerden vor den Augen oder Ohnmacht, Schwindel, Verwirrtheit oder Erbrechen',
         mouth: 'Ein Stich in Mund oder Rachen',
         many: 'Viele Stiche: bei Kindern ab vier Bienen- oder Wespenstichen',
         allergy: 'Eine bekannte Allergie gegen solche Stiche oder Bisse',
@@ -317,7 +335,7 @@ export const firstAid = translated({
         lonomia:
           'Kontakt mit einer Lonomia, einer stacheligen Raupe aus Süd- und Mittelamerika',
         spider:
-          'Ein Biss einer gefährlichen Spinne: Trichternetzspinne, Schwarze Witwe, Einsiedler- oder Bananenspinne',
+          'Ein Biss einer gefährlichen Spinne: Australische Trichternetzspinne, Schwarze Witwe, Einsiedlerspinne oder Brasilianische Wanderspinne',
       },
       kinds: {
         stings: 'Stiche von Bienen, Wespen und Ameisen',
@@ -325,16 +343,18 @@ export const firstAid = translated({
         bugs: 'Wanzenstiche',
         fleas: 'Flöhe und Bettwanzen',
         caterpillars: 'Haare und Stacheln von Raupen',
-        beetles: 'Käfer und andere, die ätzen oder spritzen',
+        beetles: 'Käfer und andere, die Blasen machen oder spritzen',
         ticks: 'Zecken',
         spiders: 'Spinnen',
         scorpions: 'Skorpione und Hundertfüßer',
         general: 'Etwas anderes, oder du weißt es nicht',
       },
       steps: {
-        pen: 'Benutze bei einer allergischen Reaktion sofort deinen eigenen Adrenalin-Pen, wenn du einen hast. Ruf danach an, auch wenn es dir besser geht.',
+        pen: 'Benutze bei einer allergischen Reaktion sofort deinen eigenen Adrenalin-Pen, wenn du einen hast. Ruf danach den Rettungswagen, auch wenn es dir besser geht.',
         lieDown:
-          'Wenn dir schwindlig ist, leg dich hin, lagere die Beine hoch und ruf um Hilfe. Setz dich bei Atemnot auf. Steh nicht auf und lauf nicht herum. Dreh Bewusstlose auf die Seite.',
+          'Wenn dir schwarz vor Augen wird, leg dich hin, leg die Beine hoch und ruf um Hilfe. Setz dich bei Atemnot auf. Steh nicht auf und lauf nicht herum.',
+        passedOut:
+          'Ist jemand bewusstlos, ruf den Rettungswagen. Atmet die Person, dreh sie auf die Seite. Wenn nicht, sag es am Telefon und beginn mit der Herzdruckmassage.',
         leave:
           'Geh weg vom Nest oder Schwarm. Streif Ameisen schnell mit einem Tuch ab.',
         scrape:
@@ -342,17 +362,17 @@ export const firstAid = translated({
         rings:
           'Nimm Ringe und Armbänder in der Nähe des Stichs ab, bevor er anschwillt.',
         wash: 'Wasch die Haut mit Wasser und Seife.',
-        cool: 'Kühl die Stelle 10 bis 20 Minuten mit einem kalten, nassen Tuch oder mit Eis in einem Tuch.',
+        cool: 'Kühl die Stelle 20 Minuten mit einem kalten, nassen Tuch oder mit Eis in einem Tuch.',
         noScratching: 'Versuch, nicht zu kratzen: So kommen Keime hinein.',
         watch:
           'Bleib zwei Stunden bei einem Erwachsenen und achte auf die Notfallzeichen oben.',
         infection:
           'Ruf einen Arzt an, wenn die Stelle nah am Auge ist, wenn Rötung, Schwellung oder Schmerz zunehmen oder bei Eiter oder Fieber.',
         fever:
-          'Fieber in einem Gebiet mit Malaria oder Dengue, oder bis zu ein Jahr nach einer Reise in ein Malariagebiet, muss sofort zum Arzt.',
+          'Geh bei Fieber sofort zum Arzt, wenn du in einem Gebiet mit Malaria oder Dengue bist oder in den letzten zwölf Monaten in einem Malariagebiet warst.',
         kissingBug:
           'Falls es eine Kusswanze sein kann, in Amerika: nicht anfassen oder zerdrücken, ihren Kot nicht in den Stich, die Augen oder den Mund bringen und das Foto einem Arzt zeigen.',
-        home: 'Wasch die Bettwäsche heiß und saug Staub. Frag bei Flöhen den Tierarzt. Ruf bei Bettwanzen die Schädlingsbekämpfung.',
+        home: 'Wasch die Bettwäsche heiß und saug Staub. Frag bei Flöhen den Tierarzt wegen deiner Haustiere. Ruf bei Bettwanzen die Schädlingsbekämpfung.',
         lonomia:
           'In Süd- oder Mittelamerika nach Kontakt mit einer stacheligen Raupe: abspülen und sofort ins Krankenhaus, auch wenn es dir gut geht. Nimm das Foto mit.',
         lift: 'Heb die Raupe vorsichtig mit einem Stock oder Stift ab, nie mit den Fingern.',
@@ -361,35 +381,37 @@ export const firstAid = translated({
         tape: 'Zieh übrige Haare mit Klebeband ab.',
         clothes:
           'Zieh dich um und wasch die Kleidung heiß. Ruf bei starkem Schmerz oder Ausschlag einen Arzt an.',
-        eyes: 'Im Auge: nicht reiben. Spül 15 Minuten mit klarem Wasser und ruf sofort einen Arzt oder den Giftnotruf an.',
+        eyes: 'Kommt etwas ins Auge, reib nicht. Spül 15 Minuten mit klarem Wasser und ruf sofort einen Arzt oder den Giftnotruf an.',
         swallowed:
-          'In den Mund genommen oder verschluckt: Ruf sofort den Giftnotruf oder einen Arzt an. Kein Erbrechen auslösen.',
+          'Wurde das Tier in den Mund genommen oder verschluckt, ruf sofort den Giftnotruf oder einen Arzt an. Bring niemanden zum Erbrechen. Ruf bei einem Stich oder einer Schwellung im Mund den Rettungswagen.',
         blowOff:
           'Puste oder schüttle das Insekt ab. Schlag nicht darauf und zerdrück es nicht.',
         noSpreading:
           'Wasch auch die Hände und fass dir nicht ins Gesicht: Der Saft verteilt sich.',
         blisters:
-          'Blasen können einen Tag später oder danach kommen. Stich sie nicht auf und zeig sie einem Arzt.',
+          'Blasen können Stunden oder Tage später kommen. Stich sie nicht auf und zeig sie einem Arzt.',
         tickAllergy:
-          'Wenn du gegen Zecken allergisch bist, lass sie in Ruhe und ruf den Notruf.',
+          'Wenn du gegen Zecken allergisch bist, fass die Zecke nicht an und wähl den Notruf.',
         tickAustralia:
-          'In Australien: nicht ziehen oder quetschen. Frag gleich in der Apotheke oder beim Arzt, wie man sie an Ort und Stelle abtötet.',
+          'In Australien: nicht ziehen oder quetschen. Frag gleich in der Apotheke oder beim Arzt, wie man sie tötet, ohne sie herauszuziehen.',
         pullTick:
           'Anderswo entfernt ein Erwachsener sie gleich: mit einer feinen Pinzette oder Zeckenzange dicht an der Haut fassen und langsam herausziehen, ohne sie zu quetschen.',
-        noBurning:
-          'Nimm weder Hitze noch Alkohol oder Fett, damit sie loslässt.',
+        noBurning: 'Versuch nicht, sie mit Hitze, Alkohol oder Fett zu lösen.',
+        tickWeakness:
+          'Wenn deine Beine schwach werden, du schwankst oder verschwommen siehst, musst du sofort ins Krankenhaus.',
         tickRash:
-          'Geh zum Arzt, wenn in den nächsten drei Monaten Ausschlag, Fieber oder Schwäche auftreten, und erzähl von der Zecke.',
+          'Wenn in den nächsten drei Monaten Ausschlag oder Fieber auftritt, geh noch am selben Tag zum Arzt und erzähl von der Zecke.',
         funnelWeb:
-          'Eine große schwarze Spinne in Australien: Ruf den Rettungswagen, bandagiere den Biss und den ganzen Arm oder das Bein fest und halt still. Bisse anderer Spinnen nicht bandagieren.',
-        noCutting: 'Nicht aufschneiden, nicht aussaugen und nicht abbinden.',
+          'Biss einer großen schwarzen Spinne in Australien: Ruf den Rettungswagen, wickle einen festen Verband um den Biss und den ganzen Arm oder das ganze Bein, halt still und warte auf Hilfe. Mach bei anderen Spinnen keinen Verband und folge den Schritten unten.',
+        noCutting:
+          'Schneid die Stelle nicht auf, saug sie nicht aus und bind den Arm oder das Bein nicht ab.',
         spiderSigns:
-          'Fahr ins Krankenhaus bei starkem Schmerz, Schwitzen, Krämpfen, Übelkeit oder einer wachsenden Wunde. Nimm das Foto mit, nicht die Spinne.',
+          'Bei starkem Schmerz, Schwitzen, Krämpfen, Übelkeit oder einer wachsenden Wunde musst du sofort ins Krankenhaus. Nimm das Foto mit, nicht die Spinne.',
         scorpionHelp:
-          'Nach einem Skorpionstich braucht ein Kind sofort den Notruf. Erwachsene rufen gleich einen Arzt oder den Giftnotruf an.',
+          'Hat ein Skorpion ein Kind gestochen, ruf sofort den Rettungswagen. Hat er einen Erwachsenen gestochen, ruf sofort einen Arzt oder den Giftnotruf an.',
         calm: 'Bleib ruhig und halt still. Versuch nicht, das Tier zu fangen.',
         centipede:
-          'Ruf nach dem Biss eines Hundertfüßers einen Arzt oder den Giftnotruf an, wenn es stark schmerzt oder die Schwellung wächst.',
+          'Kühl den Biss eines Hundertfüßers mit Eis in einem Tuch und ruf einen Arzt oder den Giftnotruf an.',
       },
     },
   },

@@ -3,7 +3,7 @@ import {type DangerCause, LANGUAGES, type Profile} from '../../../contract';
 import {firstAid} from '../../i18n/messages/firstAid';
 import {LADYBIRD, WASP} from '../../testing/fixtures';
 import {emergencyNumberOf} from '../emergencyNumber';
-import {firstAidKindsOf} from '../firstAid';
+import {FIRST_AID_STEPS, firstAidKindsOf} from '../firstAid';
 
 const hurting = (order: string, family: string): Profile => ({
   ...WASP,
@@ -28,7 +28,11 @@ describe('the kind that opens', () => {
     ['Lepidoptera', 'Saturniidae', 'caterpillars'],
     ['Coleoptera', 'Meloidae', 'beetles'],
     ['Coleoptera', 'Lucanidae', 'general'],
+    ['Coleoptera', 'Coleoptera', 'beetles'],
     ['Hymenoptera', 'Hymenoptera', 'stings'],
+    ['Diptera', 'Oestridae', 'general'],
+    ['Psocodea', 'Pediculidae', 'general'],
+    ['Phasmida', 'Pseudophasmatidae', 'beetles'],
   ])('%s, %s: %s', (order, family, kind) => {
     expect(firstAidKindsOf({profile: hurting(order, family)})).toEqual([kind]);
   });
@@ -61,6 +65,10 @@ describe('the kind that opens', () => {
     expect(
       firstAidKindsOf({cause: {...NO_CAUSE, lookedLike: 'scorpion'}}),
     ).toEqual(['scorpions']);
+    expect(firstAidKindsOf({lookedLike: 'centipede-or-millipede'})).toEqual([
+      'scorpions',
+      'beetles',
+    ]);
   });
 
   test('with no clue, the general steps open', () => {
@@ -68,12 +76,22 @@ describe('the kind that opens', () => {
   });
 });
 
+test.each(['stings', 'bugs', 'caterpillars', 'beetles', 'general'] as const)(
+  '%s, some of which spray or shed hairs, say what to do for an eye',
+  kind => {
+    expect(FIRST_AID_STEPS[kind]).toContain('eyes');
+  },
+);
+
 describe('the emergency number', () => {
   test.each([
     ['Europe/London', 'en-GB', '999'],
     ['Europe/Paris', 'fr-FR', '112'],
     ['Europe/Amsterdam', 'nl_NL', '112'],
     ['Europe/Zurich', 'de-CH', '144'],
+    ['Europe/Vienna', 'de-AT', '144'],
+    ['Europe/Vaduz', 'de-LI', '144'],
+    ['Europe/Oslo', 'nb-NO', '113'],
     ['America/Toronto', 'fr-CA', '911'],
     ['America/Buenos_Aires', 'es-AR', '911'],
     ['Asia/Calcutta', 'en-IN', '112'],
