@@ -51,7 +51,9 @@ test('three failures offer Retry, which then identifies the photo', async () => 
   await phone.tap('actions.retry');
   await phone.tap('actions.discard');
   await phone.sees(phone.t('home.empty'));
-  expect(await phone.stored('waiting')).toEqual([]);
+  await eventually(async () =>
+    expect(await phone.stored('waiting')).toEqual([]),
+  );
 });
 
 test('a file that is no photo is named as such, and nothing is queued', async () => {
@@ -121,7 +123,7 @@ test("a shared device never shows one person's finds to another", async () => {
 
 test('photos that all failed on a walk are retried together and saved in a row', async () => {
   const phone = await signedInPhone();
-  await phone.page.route('**/photos', route => route.fulfill({status: 422}), {
+  await phone.page.route('**/photos?*', route => route.fulfill({status: 422}), {
     times: 2,
   });
   for (const sample of ['ladybird', 'hornet']) {

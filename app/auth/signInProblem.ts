@@ -1,4 +1,4 @@
-import {UNDELIVERABLE} from '../../contract';
+import {STORAGE_FULL, UNDELIVERABLE} from '../../contract';
 import {describeError} from '../common/errors';
 import {i18next} from '../i18n';
 import {ApiError} from '../services/api/ApiError';
@@ -34,7 +34,10 @@ export function describeSignInProblem(
       attempt === 'mail' ? 'errors.server' : `welcome.${attempt}Refused`,
     );
   }
-  const isLock = error.kind === 'busy' && retryAfterSeconds !== undefined;
+  const isLock =
+    error.kind === 'busy' &&
+    code !== STORAGE_FULL &&
+    retryAfterSeconds !== undefined;
   return isLock && (attempt === 'mail' || attempt === 'code')
     ? i18next.t(`welcome.${attempt}Locked`, {time: inWords(retryAfterSeconds)})
     : describeError(error);

@@ -1,4 +1,5 @@
 import Toast from 'react-native-toast-message';
+import {STORAGE_FULL} from '../../contract';
 import {MAX_FILE_MEGABYTES, MAX_MEGAPIXELS} from '../../contract/images/format';
 import {i18next} from '../i18n';
 import {ApiError} from '../services/api/ApiError';
@@ -14,6 +15,9 @@ export function describeError(error: unknown): string {
   }
   if (!(error instanceof ApiError)) {
     return i18next.t('errors.storage');
+  }
+  if (error.details.code === STORAGE_FULL) {
+    return i18next.t('errors.serverFull');
   }
   return error.kind === 'unreachable' || error.kind === 'busy'
     ? i18next.t(`errors.${error.kind}`)

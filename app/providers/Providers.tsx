@@ -3,6 +3,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {SwitchOffer} from '../auth/SwitchOffer';
+import {UndoBar} from '../components/Identifying/UndoBar';
 import {KeyboardProvider} from '../services/device/keyboard';
 import type {AppStore} from '../store/createStore';
 import {Housekeeping} from './Housekeeping';
@@ -23,6 +24,7 @@ export function Providers({store, children}: Props): ReactElement {
               <Housekeeping />
               {children}
               <SwitchOffer />
+              <UndoBar />
               <ToastHost />
             </Presentation>
           </KeyboardProvider>

@@ -119,6 +119,19 @@ export function filterEntries(
   );
 }
 
+/** A family that has left the collection has no chip to untick it with. */
+export function withoutLostFamilies(
+  filters: Filters,
+  entries: CollectionEntry[],
+): Filters {
+  const families = filters.families.filter(family =>
+    entries.some(({species}) => species.family === family),
+  );
+  return families.length < filters.families.length
+    ? {...filters, families}
+    : filters;
+}
+
 export function countFilters(filters: Filters): number {
   return [
     filters.families.length > 0,

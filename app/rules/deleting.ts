@@ -3,12 +3,17 @@ import {byId, type Change, type Ledger} from './ledger';
 import type {Removal} from './records';
 import {withoutSighting} from './speciesRecords';
 
+/** A photo is uploaded under its own id, so a lost reply hides no key. */
+export function keyOf({id, photoKey}: Removal): string {
+  return photoKey || id;
+}
+
 function removalsOf(photos: Removal[]): Ledger['removals'] {
   return byId(
-    photos.map(({id, photoKey, localPhotoUri}) => ({
-      id,
-      photoKey,
-      localPhotoUri,
+    photos.map(photo => ({
+      id: photo.id,
+      photoKey: keyOf(photo),
+      localPhotoUri: photo.localPhotoUri,
     })),
   );
 }
@@ -41,7 +46,7 @@ export function deleteObservation(ledger: Ledger, id: string): Change {
   };
 }
 
-/** The server stores a repeated upload once, so two finds can share a key. */
+/** Finds that were uploaded without a key of their own can share one. */
 export function isKeyInUse(ledger: Ledger, photoKey: string): boolean {
   return [ledger.waiting, ledger.observations].some(records =>
     Object.values<Removal>(records).some(photo => photo.photoKey === photoKey),

@@ -109,7 +109,7 @@ export function saveFind(
       completedByObservationId: id,
     }));
 
-  const streak = streakAfterSave(ledger.streak[OWN], now);
+  const streak = streakAfterSave(ledger.streak[OWN], now, ledger.observations);
   const badges = newBadges(
     ledger.badges,
     {

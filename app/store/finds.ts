@@ -1,6 +1,6 @@
 import type {Place} from '../../contract';
 import {rollChallenges} from '../rules/challenges';
-import {byId, type Change, type Ledger, OWN} from '../rules/ledger';
+import {byId, OWN} from '../rules/ledger';
 import {withPlace} from '../rules/placing';
 import type {Removal} from '../rules/records';
 import {type Reward, saveFind, type SaveRequest} from '../rules/saving';
@@ -8,7 +8,6 @@ import {afterRetry, newWaiting} from '../rules/waiting';
 import {newId} from '../services/device/ids';
 import {currentPlace} from '../services/device/location';
 import {
-  deletePhoto,
   keepPhoto,
   listPhotos,
   preparePhoto,
@@ -110,20 +109,6 @@ export const savePhoto =
       }),
     );
     return reward;
-  };
-
-/** Applies one of the rules of deleting, and frees the photos' space at once. */
-export const remove =
-  (rule: (ledger: Ledger, id: string) => Change, id: string): Thunk =>
-  async dispatch => {
-    let change: Change = {};
-    await dispatch(updateLedger(ledger => (change = rule(ledger, id))));
-    // The queue deletes any file that this misses.
-    await Promise.allSettled(
-      Object.values(change.removals ?? {}).map(
-        removal => removal && deletePhoto(removal.localPhotoUri),
-      ),
-    );
   };
 
 export const keepChallengesCurrent = (): Thunk =>

@@ -65,7 +65,9 @@ export const identifyAgain =
         throw error;
       }
       const file = await photoFormPart(photo.localPhotoUri);
-      const {photoKey} = await api.uploadPhoto(account, file);
+      const {photoKey} = await api.uploadPhoto(account, file, {
+        key: photo.photoKey,
+      });
       await dispatch(editWaiting(id, now => ({...now, photoKey}), account));
       return api.identify(account, {...request, photoKey});
     };

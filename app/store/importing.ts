@@ -4,6 +4,7 @@ import {UnreadablePhotoError} from '../services/device/photoErrors';
 import type {ChosenFile} from '../services/device/types';
 import {addPhoto} from './finds';
 import {assertOpen, catchUp} from './ledgerAccess';
+import {selectObservations, selectWaiting} from './selectors';
 import type {State, Thunk} from './types';
 
 export type KnownPhoto = Observation | WaitingObservation;
@@ -21,10 +22,12 @@ interface ImportOptions {
 }
 
 function photoWith(state: State, wanted?: string): KnownPhoto | undefined {
-  const {waiting, observations} = state.ledger.records;
   const matches = ({fingerprint}: KnownPhoto): boolean =>
     fingerprint === wanted;
-  return Object.values(waiting).find(matches) ?? observations.find(matches);
+  return (
+    selectWaiting(state).find(matches) ??
+    selectObservations(state).find(matches)
+  );
 }
 
 /** Queues gallery files, with only one of them in memory at a time. */

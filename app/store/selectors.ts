@@ -48,9 +48,13 @@ export const selectCollection = createSelector(
   entriesOf,
 );
 
+export const selectDiscardedIds = (state: State): string[] =>
+  state.queue.discardedIds;
+
 export const selectWaiting = createSelector(
-  [(state: State) => state.ledger.records.waiting],
-  newestFirst,
+  [(state: State) => state.ledger.records.waiting, selectDiscardedIds],
+  (waiting, discardedIds) =>
+    newestFirst(waiting).filter(({id}) => !discardedIds.includes(id)),
 );
 
 export const selectNextToSave = (state: State): string | undefined =>

@@ -16,6 +16,7 @@ interface Props extends Pick<
   icon: IconName;
   label: string;
   onPress(): void;
+  repeatable?: boolean;
   color?: string;
   style?: StyleProp<ViewStyle>;
 }

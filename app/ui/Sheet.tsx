@@ -18,6 +18,7 @@ import {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {GUTTER, OVERLAY} from '../styles/theme';
 import {usePalette} from '../styles/usePalette';
+import {oncePerBurst} from './doubleTap';
 import {IconButton} from './IconButton';
 import {Row, Stack} from './layout';
 import {pageStyles} from './Page';
@@ -59,7 +60,7 @@ export function Sheet({title, footer, onClose, children}: Props): ReactElement {
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onClose}
+          onPress={oncePerBurst(() => onClose())}
           style={styles.outside}
         />
         <Animated.View

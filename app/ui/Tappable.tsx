@@ -7,18 +7,27 @@ import {
   type ViewStyle,
 } from 'react-native';
 import {TOUCH_TARGET} from '../styles/theme';
+import {oncePerBurst} from './doubleTap';
 
 interface Props extends PressableProps {
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
+  /** Meant to be tapped in quick runs, as a zoom button is. */
+  repeatable?: boolean;
 }
 
-/** The base of every control: large enough for a thumb, and shows a press. */
-export function Tappable({style, ...pressable}: Props): ReactElement {
+/** The base of every control: fits a thumb, shows a press, takes a double tap once. */
+export function Tappable({
+  style,
+  onPress,
+  repeatable,
+  ...pressable
+}: Props): ReactElement {
   return (
     <Pressable
       role="button"
       {...pressable}
+      onPress={onPress && oncePerBurst(onPress, repeatable)}
       style={({pressed}) => [
         styles.target,
         style,

@@ -42,6 +42,7 @@ export function BackBar({children}: PropsWithChildren): ReactElement {
       <IconButton
         icon="chevron-back"
         label={t('actions.back')}
+        repeatable
         onPress={navigation.goBack}
       />
       <Wrap gap={0} style={styles.actions}>

@@ -11,6 +11,7 @@ import type {Language} from '../../contract';
 import type {ServerProcess} from '../../server/testing';
 import {samplePath} from './browser';
 import {readStorage} from './storage';
+import {UNHURRIED_CLICKS} from './unhurried';
 
 type Role = Parameters<Page['getByRole']>[0];
 
@@ -45,6 +46,7 @@ export class Phone {
       permissions: ['camera'],
       ...options,
     });
+    await context.addInitScript(UNHURRIED_CLICKS);
     const phone = new Phone(await context.newPage(), server, language);
     const {page, faults} = phone;
     page.on('pageerror', error => faults.push(error.message));

@@ -76,7 +76,7 @@ export async function tour(
   await phone.pick('spider');
   await stop('unrecognised', 'home.status.unrecognised');
   await phone.tap('actions.retake');
-  await page.route('**/photos', route => route.fulfill({status: 422}), {
+  await page.route('**/photos?*', route => route.fulfill({status: 422}), {
     times: 1,
   });
   await phone.choose(samplePath('moth'));

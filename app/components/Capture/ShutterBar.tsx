@@ -41,6 +41,7 @@ export function ShutterBar({intake, ready, zoom, onZoom}: Props): ReactElement {
       {onZoom ? (
         <Tappable
           aria-label={t('capture.zoom', {zoom: shownZoom})}
+          repeatable
           onPress={onZoom}
           style={[styles.side, styles.plate]}>
           <Type variant="label" color={OVERLAY.ink}>

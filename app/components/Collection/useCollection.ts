@@ -7,6 +7,7 @@ import {
   NO_FILTERS,
   sortEntries,
   type SortOrder,
+  withoutLostFamilies,
 } from '../../rules/collection';
 import {useStoreValue} from '../../store/hooks';
 import {selectCollection, selectLanguage} from '../../store/selectors';
@@ -28,7 +29,11 @@ export function useCollection(): CollectionView {
   const language = useStoreValue(selectLanguage);
   const [search, setSearch] = useState('');
   const [order, setOrder] = useState<SortOrder>('newest');
-  const [filters, setFilters] = useState(NO_FILTERS);
+  const [chosen, setFilters] = useState(NO_FILTERS);
+  const filters = withoutLostFamilies(chosen, all);
+  if (filters !== chosen) {
+    setFilters(filters);
+  }
 
   const sorted = useMemo(
     () => sortEntries(all, order, language),

@@ -17,7 +17,7 @@ export function IdentifyingScreen({
   route,
 }: ScreenProps<'Identifying'>): ReactElement {
   const {t} = useTranslation();
-  const {photo, obstacle} = useProgress(route.params.observationId);
+  const {photo, delay} = useProgress(route.params.observationId);
   if (!photo) {
     return <Page header={<BackBar />}>{null}</Page>;
   }
@@ -27,8 +27,8 @@ export function IdentifyingScreen({
     outcome = <Failed photo={photo} />;
   } else if (photo.status === 'unrecognised') {
     outcome = <Unrecognised photo={photo} />;
-  } else if (photo.status === 'pending' && obstacle) {
-    outcome = <HeldUp photo={photo} obstacle={obstacle} />;
+  } else if (photo.status === 'pending' && delay) {
+    outcome = <HeldUp photo={photo} delay={delay} />;
   }
   const warning = warningOfPhoto(photo);
   const isWarned = photo.status === 'unrecognised' && canHurt(warning);
@@ -48,7 +48,7 @@ export function IdentifyingScreen({
             </View>
           )}
         </HeroPhoto>
-        {outcome ?? <Working />}
+        {outcome ?? <Working photo={photo} />}
       </PageScroll>
     </Page>
   );

@@ -7,12 +7,13 @@ import type {WaitingObservation} from '../../rules/records';
 import {canHurt, warningOfPhoto} from '../../rules/warning';
 import {retryPhotos} from '../../store/finds';
 import {useStoreDispatch} from '../../store/hooks';
-import type {Obstacle} from '../../store/slices/queue';
 import {Button} from '../../ui/Button';
 import {Card, Stack} from '../../ui/layout';
 import {Heading, Type} from '../../ui/Type';
 import {useCauseWords} from '../Warning/useCauseWords';
+import {UploadProgress} from './UploadProgress';
 import {useDiscard} from './useDiscard';
+import type {Delay} from './useProgress';
 
 interface OutcomeProps extends PropsWithChildren {
   title: string;
@@ -32,26 +33,29 @@ function Outcome({title, body, children}: OutcomeProps): ReactElement {
   );
 }
 
-export function Working(): ReactElement {
+export function Working({photo}: {photo: WaitingObservation}): ReactElement {
   const {t} = useTranslation();
-  return <Outcome title={t('identifying.working')} />;
+  return (
+    <Outcome title={t('identifying.working')}>
+      <UploadProgress id={photo.id} />
+    </Outcome>
+  );
 }
 
 interface HeldUpProps {
   photo: WaitingObservation;
-  obstacle: Obstacle;
+  delay: Delay;
 }
 
-export function HeldUp({photo, obstacle}: HeldUpProps): ReactElement {
+export function HeldUp({photo, delay}: HeldUpProps): ReactElement {
   const {t} = useTranslation();
   const stack = useStack();
   const {discard} = useDiscard(photo.id);
   return (
     <Outcome
       title={t('home.status.pending')}
-      body={t(
-        obstacle === 'storage' ? 'errors.storage' : `identifying.${obstacle}`,
-      )}>
+      body={t(delay === 'storage' ? 'errors.storage' : `identifying.${delay}`)}>
+      <UploadProgress id={photo.id} />
       <Button
         label={t('identifying.another')}
         onPress={() => stack.replace('Capture')}
@@ -83,6 +87,7 @@ export function Unrecognised({
 }): ReactElement {
   const {t} = useTranslation();
   const stack = useStack();
+  const {discard, retake} = useDiscard(photo.id);
   const warning = warningOfPhoto(photo);
   const {line, note} = useCauseWords(warning);
   return (
@@ -98,11 +103,8 @@ export function Unrecognised({
         label={t('viewer.point')}
         onPress={() => stack.navigate('Viewer', {observationId: photo.id})}
       />
-      <Button
-        kind="secondary"
-        label={t('actions.retake')}
-        onPress={() => stack.replace('Capture')}
-      />
+      <Button kind="secondary" label={t('actions.retake')} onPress={retake} />
+      <Button kind="plain" label={t('actions.discard')} onPress={discard} />
       <Type variant="small" tone="secondary">
         {t('identifying.tip')}
       </Type>

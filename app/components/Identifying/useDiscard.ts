@@ -1,24 +1,25 @@
-import {useAction} from '../../common/useAction';
 import {useStack} from '../../navigation/routes';
-import {discardWaiting} from '../../rules/deleting';
-import {remove} from '../../store/finds';
 import {useStoreDispatch} from '../../store/hooks';
+import {discardStarted} from '../../store/slices/queue';
 
 interface Discard {
   discard(): void;
   retake(): void;
 }
 
-/** The two ways to give up a photo that has not been saved. */
+/** The two ways to give up a photo that has not been saved. UndoBar ends them. */
 export function useDiscard(observationId: string): Discard {
   const stack = useStack();
   const dispatch = useStoreDispatch();
-  const {run} = useAction(async (leave: () => void) => {
-    await dispatch(remove(discardWaiting, observationId));
-    leave();
-  });
+  const giveUp = (leave: () => void) => (): void => {
+    // A screen that is on its way out can still be pressed.
+    if (stack.isFocused()) {
+      dispatch(discardStarted(observationId));
+      leave();
+    }
+  };
   return {
-    discard: () => run(stack.goBack),
-    retake: () => run(() => stack.replace('Capture')),
+    discard: giveUp(stack.goBack),
+    retake: giveUp(() => stack.replace('Capture')),
   };
 }

@@ -1,28 +1,40 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect} from 'react';
-import {showError} from '../../common/errors';
+import {useEffect, useState} from 'react';
 import {useLastDefined} from '../../common/useLastDefined';
 import {useStack} from '../../navigation/routes';
-import {discardWaiting} from '../../rules/deleting';
 import type {WaitingObservation} from '../../rules/records';
-import {remove} from '../../store/finds';
-import {useStoreDispatch, useStoreValue} from '../../store/hooks';
+import {useStoreValue} from '../../store/hooks';
 import {selectWaitingById} from '../../store/selectors';
 import type {Obstacle} from '../../store/slices/queue';
+import type {State} from '../../store/types';
+
+/** After this long, the screen says that there is no need to wait. */
+const PATIENCE_MS = 12_000;
+
+export type Delay = Obstacle | 'unreachable' | 'slow';
 
 interface Progress {
   photo: WaitingObservation | undefined;
-  obstacle: Obstacle | null;
+  delay: Delay | null;
+}
+
+function selectDelay({queue}: State): Delay | null {
+  if (queue.obstacle !== 'offline') {
+    return queue.obstacle;
+  }
+  if (queue.sentShare !== null) {
+    return 'slow';
+  }
+  return queue.seemsOnline ? 'unreachable' : 'offline';
 }
 
 /** Watches one photo go through the queue, and moves on to its result. */
 export function useProgress(observationId: string): Progress {
   const stack = useStack();
-  const dispatch = useStoreDispatch();
   const photo = useLastDefined(
     useStoreValue(state => selectWaitingById(state, observationId)),
   );
-  const obstacle = useStoreValue(state => state.queue.obstacle);
+  const delay = useStoreValue(selectDelay);
   const isFocused = useIsFocused();
   const status = photo?.status;
 
@@ -31,13 +43,18 @@ export function useProgress(observationId: string): Progress {
     if (status === 'identified' && isFocused) {
       stack.replace('Result', {observationId});
     }
-    if (status === 'unrecognised') {
-      // Once it has been seen, nothing of it is kept.
-      return stack.addListener('beforeRemove', () => {
-        dispatch(remove(discardWaiting, observationId)).catch(showError);
-      });
-    }
-  }, [dispatch, isFocused, observationId, stack, status]);
+  }, [isFocused, observationId, stack, status]);
 
-  return {photo, obstacle};
+  const [isSlow, setIsSlow] = useState(false);
+  useEffect(() => {
+    if (status === 'pending') {
+      const timer = setTimeout(() => setIsSlow(true), PATIENCE_MS);
+      return () => {
+        clearTimeout(timer);
+        setIsSlow(false);
+      };
+    }
+  }, [status]);
+
+  return {photo, delay: delay ?? (isSlow ? 'slow' : null)};
 }

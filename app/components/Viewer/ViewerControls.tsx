@@ -55,12 +55,14 @@ export function ViewerControls({steering, pointing}: Props): ReactElement {
             icon="remove"
             label={t('viewer.zoomOut')}
             color={OVERLAY.ink}
+            repeatable
             onPress={() => steering.zoomBy(1 / 2)}
           />
           <IconButton
             icon="add"
             label={t('viewer.zoomIn')}
             color={OVERLAY.ink}
+            repeatable
             onPress={() => steering.zoomBy(2)}
           />
           {(Object.keys(DIRECTIONS) as Direction[]).map(direction => (
@@ -69,6 +71,7 @@ export function ViewerControls({steering, pointing}: Props): ReactElement {
               icon={ARROWS[direction]}
               label={t(`viewer.move.${direction}`)}
               color={OVERLAY.ink}
+              repeatable
               onPress={() => steering.step(direction)}
             />
           ))}

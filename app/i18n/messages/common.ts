@@ -21,6 +21,7 @@ export const common = translated({
         'Can’t reach the server. Check your connection and try again.',
       busy: 'Too many tries just now. Wait a little and try again.',
       server: 'The server had a problem. Try again in a moment.',
+      serverFull: 'The server has no room just now. Try again later.',
       storage:
         'That could not be saved. Free up some space on this device and try again.',
       unreadableTitle: 'Your finds could not be opened',
@@ -56,6 +57,8 @@ export const common = translated({
         'Le serveur est injoignable. Vérifie ta connexion et réessaie.',
       busy: 'Trop d’essais pour le moment. Attends un peu et réessaie.',
       server: 'Le serveur a eu un problème. Réessaie dans un instant.',
+      serverFull:
+        'Le serveur n’a plus de place pour le moment. Réessaie plus tard.',
       storage:
         'L’enregistrement a échoué. Libère de la place sur cet appareil et réessaie.',
       unreadableTitle: 'Impossible d’ouvrir tes trouvailles',
@@ -92,6 +95,8 @@ export const common = translated({
       busy: 'Demasiados intentos por ahora. Espera un poco y vuelve a intentarlo.',
       server:
         'El servidor tuvo un problema. Vuelve a intentarlo en un momento.',
+      serverFull:
+        'El servidor no tiene espacio por ahora. Vuelve a intentarlo más tarde.',
       storage:
         'No se pudo guardar. Libera espacio en este dispositivo y vuelve a intentarlo.',
       unreadableTitle: 'No se pudieron abrir tus hallazgos',
@@ -127,6 +132,8 @@ export const common = translated({
         'Der Server ist nicht erreichbar. Prüfe deine Verbindung und versuche es noch einmal.',
       busy: 'Gerade gab es zu viele Versuche. Warte etwas und versuche es noch einmal.',
       server: 'Der Server hatte ein Problem. Versuche es gleich noch einmal.',
+      serverFull:
+        'Der Server hat gerade keinen Platz. Versuche es später noch einmal.',
       storage:
         'Das Speichern hat nicht geklappt. Schaffe Platz auf diesem Gerät und versuche es noch einmal.',
       unreadableTitle: 'Deine Funde ließen sich nicht öffnen',

@@ -110,8 +110,34 @@ test('a streak counts calendar days, also across a clock change', () => {
     current: 1,
     best: 3,
   });
-  expect(streakAfterSave(three, new Date('2027-03-20T12:00'))).toEqual(three);
+  expect(streakAfterSave(three, new Date('2027-03-27T12:00'))).toEqual(three);
 });
+
+test.each(['2099-01-01', '2027-02-01', '2001-01-01'])(
+  'a save with the clock at %s neither freezes nor costs the streak',
+  wrongDay => {
+    const days = [
+      '2027-01-04',
+      '2027-01-05',
+      wrongDay,
+      '2027-01-06',
+      '2027-01-07',
+    ];
+    const ledger = days.reduce(
+      (saved, day) =>
+        afterSaving(saved, day, LADYBIRD, new Date(`${day}T12:00`)),
+      NEW_LEDGER,
+    );
+    expect(ledger.streak[OWN]).toEqual({
+      current: 4,
+      best: 4,
+      lastActiveDate: '2027-01-07',
+    });
+    expect(
+      currentStreak(ledger.streak[OWN], new Date('2027-01-09T12:00')),
+    ).toBe(0);
+  },
+);
 
 test('the chart has twelve weeks that turn on Monday', () => {
   const ledger = [

@@ -25,6 +25,13 @@ export interface Caller {
   signal: AbortSignal;
 }
 
+export interface UploadOptions {
+  /** Named beforehand, the photo can be deleted even if the reply is lost. */
+  key?: string;
+  /** From 0 to 1. */
+  onProgress?(share: number): void;
+}
+
 /** Every call that fails rejects with an ApiError. */
 export interface Api {
   health(): Promise<Health>;
@@ -38,7 +45,11 @@ export interface Api {
   species(scientificName: string, language: Language): Promise<Profile>;
   search(query: SearchQuery): Promise<SearchReply>;
   translate(request: TranslateRequest): Promise<TranslateReply>;
-  uploadPhoto(caller: Caller, photo: Blob): Promise<UploadReply>;
+  uploadPhoto(
+    caller: Caller,
+    photo: Blob,
+    options?: UploadOptions,
+  ): Promise<UploadReply>;
   identify(caller: Caller, request: IdentifyRequest): Promise<IdentifyReply>;
   deletePhoto(caller: Caller, photoKey: string): Promise<void>;
 }

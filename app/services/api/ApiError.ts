@@ -2,10 +2,11 @@ export type ApiErrorKind =
   /** No reply at all: no network, or the request was called off. */
   | 'unreachable'
   | 'signedOut'
+  /** A 429, or the server's disk is full. It says when to come back. */
   | 'busy'
   /** Any other 4xx. */
   | 'refused'
-  /** A time-out, a 5xx or a reply that breaks the contract. */
+  /** A time-out, any other 5xx or a reply that breaks the contract. */
   | 'fault';
 
 export interface ApiErrorDetails {

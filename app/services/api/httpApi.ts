@@ -65,12 +65,14 @@ export function createHttpApi(serverUrl: string): Api {
     search: params => send({url: '/species', params}, searchReplySchema),
     translate: request =>
       send(post('/translate', request), translateReplySchema),
-    uploadPhoto: (caller, photo) => {
+    uploadPhoto: (caller, photo, {key, onProgress} = {}) => {
       const form = new FormData();
       form.append(PHOTO_FIELD, photo);
       return sendAs(caller)(
         {
           ...post('/photos', form),
+          params: {key},
+          onUploadProgress: ({progress = 0}) => onProgress?.(progress),
           // Left unset, axios calls it URL-encoded, which Android refuses.
           headers: {'Content-Type': 'multipart/form-data'},
         },

@@ -4,10 +4,13 @@ import axios, {
   type AxiosResponse,
 } from 'axios';
 import type {z} from 'zod';
-import {errorReplySchema} from '../../../contract';
+import {
+  errorReplySchema,
+  REQUEST_TIMEOUT_MS,
+  STORAGE_FULL,
+} from '../../../contract';
 import {ApiError} from './ApiError';
-
-const TIMEOUT_MS = 30_000;
+import {paced} from './pace';
 
 export type Send = <Schema extends z.ZodType>(
   request: AxiosRequestConfig,
@@ -22,24 +25,29 @@ function toApiError({code, response}: AxiosError): ApiError {
     return new ApiError(timedOut ? 'fault' : 'unreachable');
   }
   const {status, data, headers} = response;
-  if (status === 429) {
+  const details = {status, code: errorReplySchema.safeParse(data).data?.error};
+  if (status === 429 || details.code === STORAGE_FULL) {
     const retryAfterSeconds = Number(headers['retry-after']) || undefined;
-    return new ApiError('busy', {status, retryAfterSeconds});
+    return new ApiError('busy', {...details, retryAfterSeconds});
   }
-  return new ApiError(status >= 500 ? 'fault' : 'refused', {
-    status,
-    code: errorReplySchema.safeParse(data).data?.error,
-  });
+  return new ApiError(status >= 500 ? 'fault' : 'refused', details);
 }
 
+/** A request that asks for progress is held to a pace, and any other to 30 s. */
 export function createTransport(baseURL: string): Send {
-  const http = axios.create({baseURL, timeout: TIMEOUT_MS});
+  const http = axios.create({baseURL, timeout: REQUEST_TIMEOUT_MS});
   return async (request, replySchema, onHeaders) => {
+    const transfer =
+      (request.onUploadProgress ?? request.onDownloadProgress) &&
+      paced(request);
     const {data, headers} = await http
-      .request(request)
+      .request(transfer?.request ?? request)
       .catch((error: AxiosError) => {
-        throw toApiError(error);
-      });
+        throw transfer?.wasTooSlow()
+          ? new ApiError('fault')
+          : toApiError(error);
+      })
+      .finally(transfer?.release);
     const reply = replySchema.safeParse(data);
     if (!reply.success) {
       throw new ApiError('fault');

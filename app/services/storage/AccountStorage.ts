@@ -105,6 +105,18 @@ export class AccountStorage {
     Object.keys(writes).forEach(key => this.unreadableValues.delete(key));
   }
 
+  /**
+   * For a deletion that a full disk keeps out of the journal. Its records go at
+   * once, which takes no room, and the next write carries the rest along.
+   */
+  async writeWithoutRoom(change: Change): Promise<void> {
+    const writes = this.writesOf(change);
+    const gone = Object.keys(writes).filter(key => writes[key] === null);
+    await keyValue.removeMany([...gone, this.revisionKey]);
+    this.revision = null;
+    this.unapplied = {...this.unapplied, ...writes};
+  }
+
   /** If this fails, the next write carries the journal along. */
   async applyJournal(): Promise<void> {
     const writes = Object.entries(this.unapplied);

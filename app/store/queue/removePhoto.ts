@@ -2,7 +2,7 @@ import {isKeyInUse} from '../../rules/deleting';
 import type {Removal} from '../../rules/records';
 import {hasStatus} from '../../services/api/ApiError';
 import {deletePhoto} from '../../services/device/photoFiles';
-import {updateLedger} from '../ledgerAccess';
+import {writeDeletion} from '../removing';
 import type {OpenAccount, Thunk} from '../types';
 
 /** Takes a deleted photo off the device and the server. Safe to repeat. */
@@ -17,5 +17,5 @@ export const removePhoto =
         }
       });
     }
-    await dispatch(updateLedger(() => ({removals: {[id]: null}}), account));
+    await dispatch(writeDeletion(() => ({removals: {[id]: null}}), account));
   };

@@ -10,12 +10,12 @@ import {closeAccount} from '../account';
 import {signedIn} from '../slices/session';
 import {
   connectionChanged,
-  type Obstacle,
   queueNudged,
   sendingEnded,
   sendingStarted,
 } from '../slices/queue';
 import type {Dispatch, OpenAccount, Runtime, State} from '../types';
+import {obstacleOf} from './obstacles';
 import {removePhoto} from './removePhoto';
 import {sendPhoto} from './sendPhoto';
 
@@ -37,13 +37,6 @@ function hasWork({session, ledger}: State): boolean {
   );
 }
 
-function obstacleOf(error: unknown): Obstacle {
-  if (error instanceof ApiError) {
-    return error.kind === 'busy' ? 'busy' : 'offline';
-  }
-  return 'storage';
-}
-
 async function doNextJob(
   {dispatch, getState, take}: Listener,
   account: OpenAccount,
@@ -51,6 +44,7 @@ async function doNextJob(
   const {waiting, removals} = getState().ledger.records;
   const photo = nextToSend(waiting);
   if (!photo) {
+    dispatch(sendingEnded(null));
     return dispatch(removePhoto(account, Object.values(removals)[0]));
   }
   dispatch(sendingStarted(photo.id));

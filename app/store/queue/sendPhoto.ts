@@ -7,6 +7,7 @@ import {photoFormPart} from '../../services/device/photoFiles';
 import {identifyRequestOf} from '../identifying';
 import {updateLedger} from '../ledgerAccess';
 import type {OpenAccount, Thunk} from '../types';
+import {upload} from './upload';
 
 /** Null where the photo is not to blame, which costs it none of its tries. */
 function failureOf(error: unknown, seemsOnline: boolean): Failure | null {
@@ -44,7 +45,7 @@ export const sendPhoto =
           if (waiting[id]) {
             return {waiting: {[id]: edit({...waiting[id], photoKey})}};
           }
-          // Discarded in mid-upload, perhaps before its key was known.
+          // Discarded in mid-upload, perhaps by a tab that has removed it already.
           return observations.some(saved => saved.id === id)
             ? {}
             : {removals: {[id]: {id, localPhotoUri, photoKey}}};
@@ -57,7 +58,7 @@ export const sendPhoto =
         if (!file) {
           return await record(waiting => afterFailure(waiting, 'unreadable'));
         }
-        ({photoKey} = await api.uploadPhoto(account, file));
+        photoKey = await dispatch(upload(account, photo, file));
         await record(waiting => waiting);
       }
       const current = getState().ledger.records.waiting[id];
@@ -67,6 +68,10 @@ export const sendPhoto =
         await record(waiting => afterReply(waiting, reply, request));
       }
     } catch (error) {
+      if (!getState().ledger.records.waiting[id]) {
+        // It was discarded on the way, so its fate holds up no other.
+        return;
+      }
       const failure = failureOf(error, getState().queue.seemsOnline);
       if (!failure) {
         throw error;

@@ -1,19 +1,25 @@
 import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {signedOut} from './session';
 
-/** What holds photos up without being their fault. */
-export type Obstacle = 'offline' | 'busy' | 'storage';
+/** What holds photos up without being their fault. `offline` is any silence. */
+export type Obstacle = 'offline' | 'busy' | 'serverFull' | 'storage';
 
 interface QueueState {
   activeId: string | null;
+  /** How much of the active photo has gone, while it is being uploaded. */
+  sentShare: number | null;
   obstacle: Obstacle | null;
+  /** Out of sight but still stored, for as long as Undo is offered. */
+  discardedIds: string[];
   /** The device's own opinion, which is only a hint. */
   seemsOnline: boolean;
 }
 
 const initialState: QueueState = {
   activeId: null,
+  sentShare: null,
   obstacle: null,
+  discardedIds: [],
   seemsOnline: true,
 };
 
@@ -26,6 +32,18 @@ export const queueSlice = createSlice({
   reducers: {
     sendingStarted(state, {payload}: PayloadAction<string>) {
       state.activeId = payload;
+    },
+    uploadAdvanced(state, {payload}: PayloadAction<number>) {
+      state.sentShare = payload;
+    },
+    uploadEnded(state) {
+      state.sentShare = null;
+    },
+    discardStarted(state, {payload}: PayloadAction<string>) {
+      state.discardedIds.push(payload);
+    },
+    discardEnded(state, {payload}: PayloadAction<string>) {
+      state.discardedIds = state.discardedIds.filter(id => id !== payload);
     },
     sendingEnded(state, {payload}: PayloadAction<Obstacle | null>) {
       state.activeId = null;
@@ -45,5 +63,12 @@ export const queueSlice = createSlice({
     })),
 });
 
-export const {sendingStarted, sendingEnded, connectionChanged} =
-  queueSlice.actions;
+export const {
+  sendingStarted,
+  uploadAdvanced,
+  uploadEnded,
+  sendingEnded,
+  discardStarted,
+  discardEnded,
+  connectionChanged,
+} = queueSlice.actions;

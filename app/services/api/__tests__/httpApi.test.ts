@@ -128,6 +128,14 @@ test.each([
     {kind: 'busy', details: {retryAfterSeconds: 7}},
   ],
   [
+    {
+      status: 503,
+      headers: {'retry-after': '60'},
+      data: {error: 'storage_full', message: ''},
+    },
+    {kind: 'busy', details: {code: 'storage_full', retryAfterSeconds: 60}},
+  ],
+  [
     {status: 422, data: {error: 'why', message: ''}},
     {kind: 'refused', details: {status: 422, code: 'why'}},
   ],

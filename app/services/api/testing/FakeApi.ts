@@ -9,7 +9,7 @@ import type {
   VerifyRequest,
 } from '../../../../contract';
 import {LADYBIRD, replyOf} from '../../../testing/fixtures';
-import type {Api, Caller} from '../Api';
+import type {Api, Caller, UploadOptions} from '../Api';
 import {ApiError} from '../ApiError';
 
 /** Canned replies, with switches for delay, errors and being offline. */
@@ -27,7 +27,7 @@ export class FakeApi implements Api {
   /** An address not listed here has its first part for an id. */
   accountIds: Record<string, string> = {};
 
-  /** The stored photos' keys, each `account:content`. */
+  /** The stored photos' keys. One sent without a key gets `account:content`. */
   photos = new Set<string>();
   deletedAccounts: string[] = [];
   identifyRequests: IdentifyRequest[] = [];
@@ -123,11 +123,11 @@ export class FakeApi implements Api {
       text: this.profile.description,
       profile: {...this.profile, profileLanguage: language},
     }));
-  uploadPhoto = (caller: Caller, photo: Blob) =>
+  uploadPhoto = (caller: Caller, photo: Blob, {key}: UploadOptions = {}) =>
     this.answer(
       'uploadPhoto',
       () => {
-        const photoKey = `${caller.accountId}:${photo}`;
+        const photoKey = key ?? `${caller.accountId}:${photo}`;
         this.photos.add(photoKey);
         return {photoKey};
       },
