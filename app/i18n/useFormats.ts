@@ -7,6 +7,7 @@ export interface Formats {
   number(value: number): string;
   percent(share: number): string;
   date(moment: string | Date): string;
+  dateAndTime(moment: string): string;
   /** The date where the photo was taken, wherever the device is now. */
   dayTaken(photo: {takenAt: string; takenOn?: string}): string;
   dayAndMonth(moment: Date): string;
@@ -26,6 +27,13 @@ function formatsOf(language: Language): Formats {
     number: value => number.format(value),
     percent: share => percent.format(share),
     date,
+    dateAndTime: moment =>
+      new Date(moment).toLocaleString(locale, {
+        ...day,
+        year: 'numeric',
+        hour: 'numeric',
+        minute: '2-digit',
+      }),
     dayTaken: ({takenAt, takenOn}) =>
       date(takenOn ? parseISO(takenOn) : takenAt),
     dayAndMonth: moment => moment.toLocaleDateString(locale, day),

@@ -10,6 +10,7 @@ import {Platform} from 'react-native';
 import {enableScreens} from 'react-native-screens';
 import {UnreadableStorageScreen} from '../auth/UnreadableStorageScreen';
 import {WelcomeScreen} from '../auth/WelcomeScreen';
+import {BackupsScreen} from '../components/Backup/BackupsScreen';
 import {CaptureScreen} from '../components/Capture/CaptureScreen';
 import {FirstAidScreen} from '../components/FirstAid/FirstAidScreen';
 import {IdentifyingScreen} from '../components/Identifying/IdentifyingScreen';
@@ -79,6 +80,7 @@ function SignedInStack(): ReactElement {
       <Screen name="FirstAid" component={FirstAidScreen} />
       <Screen name="Species" component={SpeciesScreen} />
       <Screen name="Settings" component={SettingsScreen} />
+      <Screen name="Backups" component={BackupsScreen} />
       <Screen name="Credits" component={CreditsScreen} />
       <Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </Navigator>

@@ -39,6 +39,7 @@ export type StackRoutes = {
   Profile: {scientificName: string} & Naming;
   Settings: undefined;
   FirstAid: {kinds: FirstAidKind[]} | undefined;
+  Backups: undefined;
   Credits: undefined;
   DeleteAccount: undefined;
 };

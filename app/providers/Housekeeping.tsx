@@ -2,8 +2,10 @@ import {useEffect} from 'react';
 import {useIsForeground} from '../common/useIsForeground';
 import {useNow} from '../common/useNow';
 import {useReminders} from '../notifications/useReminders';
+import {isReadingBackup} from '../rules/restoring';
 import {watchConnection} from '../services/device/connectivity';
 import {watchOtherTabs} from '../services/device/tabs';
+import {selectRestore} from '../store/backup/selectors';
 import {finishDeletions} from '../store/deletion';
 import {keepChallengesCurrent} from '../store/finds';
 import {useStoreDispatch, useStoreValue} from '../store/hooks';
@@ -23,6 +25,9 @@ export function Housekeeping(): null {
   const isForeground = useIsForeground();
   const isOpen = useStoreValue(selectIsCollectionRead);
   const seemsOnline = useStoreValue(state => state.queue.seemsOnline);
+  const isRestoring = useStoreValue(state =>
+    isReadingBackup(selectRestore(state)),
+  );
   const hasLaunched = useStoreValue(
     state => state.session.phase !== 'starting',
   );
@@ -38,12 +43,13 @@ export function Housekeeping(): null {
     }
   }, [dispatch, isOpen, now]);
 
+  // Restored species need the catalogue's corrections too.
   useEffect(() => {
     if (isOpen && isForeground) {
       dispatch(queueNudged());
       dispatch(refreshProfiles()).catch(leaveForNextTime);
     }
-  }, [dispatch, isOpen, isForeground, seemsOnline]);
+  }, [dispatch, isOpen, isForeground, seemsOnline, isRestoring]);
 
   useEffect(() => {
     if (hasLaunched) {

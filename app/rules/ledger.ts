@@ -1,4 +1,5 @@
 import type {z} from 'zod';
+import {ownBackupSchema, restoreSchema, unsentSchema} from './backupRecords';
 import {
   badgeSchema,
   challengeSchema,
@@ -22,13 +23,16 @@ export const RECORD_SCHEMAS = {
   observations: observationSchema,
   discoveries: discoverySchema,
   badges: badgeSchema,
+  backup: ownBackupSchema,
+  unsent: unsentSchema,
+  restore: restoreSchema,
 };
 
 export type Kind = keyof typeof RECORD_SCHEMAS;
 export type RecordOf<K extends Kind> = z.infer<(typeof RECORD_SCHEMAS)[K]>;
 export const KINDS = Object.keys(RECORD_SCHEMAS) as Kind[];
 
-/** The id of the user and of the streak, of which an account has one each. */
+/** The id of each record of which an account has only one, such as its user. */
 export const OWN = 'own';
 
 type KeyedKind = Exclude<Kind, 'observations'>;
@@ -52,6 +56,9 @@ export const EMPTY_LEDGER: Ledger = {
   observations: [],
   discoveries: {},
   badges: {},
+  backup: {},
+  unsent: {},
+  restore: {},
 };
 
 export function byId<T extends {id: string}>(records: T[]): Record<string, T> {

@@ -2,6 +2,7 @@ import {configureStore, type Store} from '@reduxjs/toolkit';
 import {Mutex} from 'async-mutex';
 import type {Api} from '../services/api/Api';
 import {createStorageLock} from '../services/device/tabs';
+import {createBackupRunner} from './queue/backupRunner';
 import {createQueueRunner} from './queue/runner';
 import {rootReducer} from './rootReducer';
 import type {Dispatch, Runtime, State} from './types';
@@ -26,6 +27,6 @@ export function createStore(api: Api): AppStore {
         // Both walk every record on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).prepend(createQueueRunner(runtime)),
+      }).prepend(createQueueRunner(runtime), createBackupRunner(runtime)),
   });
 }

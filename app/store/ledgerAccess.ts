@@ -1,10 +1,18 @@
+import {withMarks} from '../rules/backup';
 import {type Change, type Kind, KINDS, type Ledger, OWN} from '../rules/ledger';
 import type {User} from '../rules/records';
 import {collectionRead, essentialsRead, ledgerChanged} from './slices/ledger';
 import type {OpenAccount, Thunk} from './types';
 
 /** Enough to draw Home, however large the collection is. */
-const ESSENTIAL_KINDS: Kind[] = ['user', 'streak', 'challenges', 'waiting'];
+const ESSENTIAL_KINDS: Kind[] = [
+  'user',
+  'streak',
+  'challenges',
+  'waiting',
+  'backup',
+  'restore',
+];
 const COLLECTION_KINDS = KINDS.filter(kind => !ESSENTIAL_KINDS.includes(kind));
 
 export function assertOpen(account: OpenAccount | null): asserts account {
@@ -33,8 +41,9 @@ export const readCollection =
   };
 
 export const writeChange =
-  (account: OpenAccount, change: Change): Thunk =>
-  async (dispatch, _, {ledgerLock}) => {
+  (account: OpenAccount, decided: Change): Thunk =>
+  async (dispatch, getState, {ledgerLock}) => {
+    const change = withMarks(getState().ledger.records, decided);
     await account.storage.write(change);
     assertOpen(account);
     // Nobody needs to wait for this, and the journal outlives its failure.

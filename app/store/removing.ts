@@ -1,3 +1,4 @@
+import {withMarks} from '../rules/backup';
 import {discardWaiting} from '../rules/deleting';
 import type {Change, Ledger} from '../rules/ledger';
 import {deletePhoto} from '../services/device/photoFiles';
@@ -29,7 +30,7 @@ export const writeDeletion =
       return change;
     };
     const withoutRoom = async (ledger: Ledger): Promise<Change> => {
-      const change = decide(ledger);
+      const change = withMarks(ledger, decide(ledger));
       await owner.storage.writeWithoutRoom(change);
       assertOpen(owner);
       dispatch(ledgerChanged(change));

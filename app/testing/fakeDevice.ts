@@ -75,6 +75,12 @@ jest.mock('../services/device/photoFiles', () => {
       mockDevice.write(() => mockDevice.files.set(`${shelfId}/${id}`, full));
       return `${shelfId}/${id}`;
     },
+    photoUriFor: (shelfId: string, id: string) => `${shelfId}/${id}`,
+    prepareCopy: async (jpeg: Uint8Array) => ({
+      full: String.fromCharCode(...jpeg),
+    }),
+    writePhoto: async (uri: string, {full}: {full: string}) =>
+      mockDevice.write(() => mockDevice.files.set(uri, full)),
     photoFormPart: async (uri: string) =>
       mockDevice.files.get(uri) ?? Promise.reject(new Error('Gone')),
     deletePhoto: async (uri: string) =>

@@ -18,6 +18,7 @@ import {Card, Spread, Wrap} from '../../ui/layout';
 import {Logo} from '../../ui/Logo';
 import {Page, PageScroll} from '../../ui/Page';
 import {Heading, Type} from '../../ui/Type';
+import {BackupNews} from '../Backup/BackupNews';
 import {CurrentChallenges} from '../Challenges/CurrentChallenges';
 import {FirstAidLink} from '../FirstAid/FirstAidLink';
 import {WaitingPhotos} from './WaitingPhotos';
@@ -59,6 +60,7 @@ export function HomeScreen(): ReactElement {
           </Spread>
         </Card>
         <WaitingPhotos />
+        <BackupNews />
         <Wrap gap={12}>
           <Figure
             icon="sparkles-outline"

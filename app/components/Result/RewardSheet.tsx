@@ -2,12 +2,14 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStack} from '../../navigation/routes';
 import {NEW_SPECIES_POINTS, type Reward} from '../../rules/saving';
+import {selectIsBackupUndecided} from '../../store/backup/selectors';
 import {useStoreValue} from '../../store/hooks';
-import {selectNextToSave} from '../../store/selectors';
+import {selectNextToSave, selectObservations} from '../../store/selectors';
 import {Button} from '../../ui/Button';
 import {Spread} from '../../ui/layout';
 import {Sheet} from '../../ui/Sheet';
 import {Type} from '../../ui/Type';
+import {BackupQuestion} from '../Backup/BackupQuestion';
 import {BadgeChips} from '../Stats/BadgeChips';
 
 interface Props {
@@ -19,6 +21,10 @@ export function RewardSheet({reward, observationId}: Props): ReactElement {
   const {t} = useTranslation();
   const stack = useStack();
   const nextId = useStoreValue(selectNextToSave);
+  const asksAboutBackup = useStoreValue(
+    state =>
+      selectIsBackupUndecided(state) && selectObservations(state).length === 1,
+  );
   const earnings = [
     ...(reward.isNewSpecies
       ? [{label: t('result.newSpecies'), points: NEW_SPECIES_POINTS}]
@@ -69,6 +75,7 @@ export function RewardSheet({reward, observationId}: Props): ReactElement {
           <BadgeChips badges={reward.badges} />
         </Spread>
       )}
+      {asksAboutBackup && <BackupQuestion />}
     </Sheet>
   );
 }

@@ -23,6 +23,7 @@ import {Card} from '../../ui/layout';
 import {Notice} from '../../ui/Notice';
 import {Page, PageScroll} from '../../ui/Page';
 import {Heading, Type} from '../../ui/Type';
+import {BackupSettings} from '../Backup/BackupSettings';
 import {ConsentSwitch} from './ConsentSwitch';
 import {LanguageChoice} from './LanguageChoice';
 import {RegionCard} from './RegionCard';
@@ -128,6 +129,7 @@ export function SettingsScreen(): ReactElement {
         <AppearanceCard />
         <RegionCard />
         <ConsentCard />
+        <BackupSettings />
         <AccountCard />
         <AboutCard />
       </PageScroll>

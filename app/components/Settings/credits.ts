@@ -23,7 +23,6 @@ export const CREDITS = {
     'Bolly (CC BY-SA 4.0)',
     'Jakkub Mede (CC BY 4.0)',
     'Bill Kendrick and the Tux Paint contributors (GPL 2.0 or later)',
-    'Art4Apps by Smart4Kids (CC BY-SA)',
     'John Severns (public domain)',
     'Kenneth Wimer (LGPL 2.1 or later)',
     'Vincent de Groot (CC BY-SA 4.0)',

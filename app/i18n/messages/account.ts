@@ -55,7 +55,7 @@ export const account = translated({
     },
     deleteAccount: {
       title: 'Delete account',
-      body: 'This deletes your finds, points and badges on this device, your photos on the server, and the account {{email}}. It cannot be undone. Other devices that use this account are signed out, and keep their own finds.',
+      body: 'This deletes your finds, points and badges on this device, your photos and every device’s backup on the server, and the account {{email}}. It cannot be undone. Other devices that use this account are signed out, and keep their own finds.',
       word: 'DELETE',
       prompt: 'Type {{word}} to confirm',
       confirm: 'Delete everything',
@@ -133,7 +133,7 @@ export const account = translated({
     },
     deleteAccount: {
       title: 'Supprimer le compte',
-      body: 'Cela supprime tes trouvailles, tes points et tes badges sur cet appareil, tes photos sur le serveur et le compte {{email}}. C’est définitif. Les autres appareils qui utilisent ce compte sont déconnectés et gardent leurs trouvailles.',
+      body: 'Cela supprime tes trouvailles, tes points et tes badges sur cet appareil, tes photos et les sauvegardes de tous les appareils sur le serveur, et le compte {{email}}. C’est définitif. Les autres appareils qui utilisent ce compte sont déconnectés et gardent leurs trouvailles.',
       word: 'SUPPRIMER',
       prompt: 'Écris {{word}} pour confirmer',
       confirm: 'Tout supprimer',
@@ -211,7 +211,7 @@ export const account = translated({
     },
     deleteAccount: {
       title: 'Eliminar la cuenta',
-      body: 'Se eliminan tus hallazgos, puntos e insignias de este dispositivo, tus fotos del servidor y la cuenta {{email}}. No se puede deshacer. Los demás dispositivos que usan esta cuenta cierran la sesión y conservan sus hallazgos.',
+      body: 'Se eliminan tus hallazgos, puntos e insignias de este dispositivo, tus fotos y las copias de seguridad de todos los dispositivos en el servidor, y la cuenta {{email}}. No se puede deshacer. Los demás dispositivos que usan esta cuenta cierran la sesión y conservan sus hallazgos.',
       word: 'ELIMINAR',
       prompt: 'Escribe {{word}} para confirmar',
       confirm: 'Eliminar todo',
@@ -290,7 +290,7 @@ export const account = translated({
     },
     deleteAccount: {
       title: 'Konto löschen',
-      body: 'Das löscht deine Funde, Punkte und Abzeichen auf diesem Gerät, deine Fotos auf dem Server und das Konto {{email}}. Es lässt sich nicht rückgängig machen. Andere Geräte mit diesem Konto werden abgemeldet und behalten ihre Funde.',
+      body: 'Das löscht deine Funde, Punkte und Abzeichen auf diesem Gerät, deine Fotos und die Sicherungen aller Geräte auf dem Server sowie das Konto {{email}}. Es lässt sich nicht rückgängig machen. Andere Geräte mit diesem Konto werden abgemeldet und behalten ihre Funde.',
       word: 'LÖSCHEN',
       prompt: 'Gib zum Bestätigen {{word}} ein',
       confirm: 'Alles löschen',

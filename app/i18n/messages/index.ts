@@ -1,5 +1,6 @@
 import type {Language} from '../../../contract';
 import {account} from './account';
+import {backup} from './backup';
 import {capture} from './capture';
 import {challenges} from './challenges';
 import {collection} from './collection';
@@ -18,6 +19,7 @@ import {viewer} from './viewer';
 
 const FEATURES = [
   account,
+  backup,
   capture,
   challenges,
   collection,

@@ -19,7 +19,7 @@ export const settings = translated({
       remindersPhoneOnly: 'Reminders need the phone app.',
       account: 'Account',
       keptOnDevice:
-        'Your finds are kept on this device only. They stay when you sign out, but they don’t appear on other devices, and removing the app removes them.',
+        'Your finds are kept on this device, and stay when you sign out. Without a backup, removing the app removes them for good.',
       signOut: 'Sign out',
       about: 'About',
       model: 'Photos are identified by {{model}}.',
@@ -56,7 +56,7 @@ export const settings = translated({
       remindersPhoneOnly: 'Les rappels demandent l’appli du téléphone.',
       account: 'Compte',
       keptOnDevice:
-        'Tes trouvailles sont gardées sur cet appareil seulement. Elles restent quand tu te déconnectes, mais n’apparaissent pas sur d’autres appareils, et disparaissent si tu supprimes l’appli.',
+        'Tes trouvailles sont gardées sur cet appareil et y restent quand tu te déconnectes. Sans sauvegarde, elles sont perdues si tu supprimes l’appli.',
       signOut: 'Se déconnecter',
       about: 'À propos',
       model: 'Les photos sont identifiées par {{model}}.',
@@ -93,7 +93,7 @@ export const settings = translated({
       remindersPhoneOnly: 'Los recordatorios necesitan la app del teléfono.',
       account: 'Cuenta',
       keptOnDevice:
-        'Tus hallazgos se guardan solo en este dispositivo. Se conservan al cerrar sesión, pero no aparecen en otros dispositivos y se pierden si eliminas la app.',
+        'Tus hallazgos se guardan en este dispositivo y se conservan al cerrar sesión. Sin copia de seguridad, se pierden si eliminas la app.',
       signOut: 'Cerrar sesión',
       about: 'Acerca de',
       model: 'Las fotos las identifica {{model}}.',
@@ -130,7 +130,7 @@ export const settings = translated({
       remindersPhoneOnly: 'Erinnerungen gibt es nur in der Handy-App.',
       account: 'Konto',
       keptOnDevice:
-        'Deine Funde liegen nur auf diesem Gerät. Sie bleiben beim Abmelden erhalten, erscheinen aber nicht auf anderen Geräten und verschwinden, wenn du die App entfernst.',
+        'Deine Funde liegen auf diesem Gerät und bleiben beim Abmelden erhalten. Ohne Sicherung sind sie verloren, wenn du die App entfernst.',
       signOut: 'Abmelden',
       about: 'Über die App',
       model: 'Die Fotos bestimmt {{model}}.',

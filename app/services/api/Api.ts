@@ -1,4 +1,10 @@
 import type {
+  BackupDeletionQuery,
+  BackupList,
+  BackupPage,
+  BackupPageQuery,
+  BackupStep,
+  BackupStepReply,
   EmailLinkReply,
   EmailLinkRequest,
   Health,
@@ -52,4 +58,24 @@ export interface Api {
   ): Promise<UploadReply>;
   identify(caller: Caller, request: IdentifyRequest): Promise<IdentifyReply>;
   deletePhoto(caller: Caller, photoKey: string): Promise<void>;
+  downloadPhoto(
+    caller: Caller,
+    photoKey: string,
+  ): Promise<Uint8Array<ArrayBuffer>>;
+  listBackups(caller: Caller): Promise<BackupList>;
+  sendBackupStep(
+    caller: Caller,
+    backupId: string,
+    step: BackupStep,
+  ): Promise<BackupStepReply>;
+  readBackup(
+    caller: Caller,
+    backupId: string,
+    query: BackupPageQuery,
+  ): Promise<BackupPage>;
+  deleteBackup(
+    caller: Caller,
+    backupId: string,
+    query: BackupDeletionQuery,
+  ): Promise<void>;
 }

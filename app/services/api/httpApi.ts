@@ -2,6 +2,9 @@ import type {AxiosRequestConfig} from 'axios';
 import {z} from 'zod';
 import {
   ACCOUNT_DELETED_HEADER,
+  backupListSchema,
+  backupPageSchema,
+  backupStepReplySchema,
   emailLinkReplySchema,
   healthSchema,
   identifyReplySchema,
@@ -14,12 +17,17 @@ import {
   translateReplySchema,
   uploadReplySchema,
 } from '../../../contract';
+import {formatOf} from '../../../contract/images/format';
 import type {Api} from './Api';
 import {withAuthorisation} from './authorisation';
 import {createTransport} from './transport';
 
 // A page of HTML with status 200, as from a hotel's Wi-Fi, is no success.
 const noContent = z.literal('').transform((): void => undefined);
+const jpegSchema = z
+  .instanceof(ArrayBuffer)
+  .transform(buffer => new Uint8Array(buffer))
+  .refine(bytes => formatOf(bytes) === 'jpeg');
 
 function post(url: string, data: unknown): AxiosRequestConfig {
   return {method: 'POST', url, data};
@@ -83,5 +91,25 @@ export function createHttpApi(serverUrl: string): Api {
       sendAs(caller)(post('/identify', request), identifyReplySchema),
     deletePhoto: (caller, photoKey) =>
       sendAs(caller)({method: 'DELETE', url: `/photos/${photoKey}`}, noContent),
+    downloadPhoto: (caller, photoKey) =>
+      sendAs(caller)(
+        {
+          url: `/photos/${photoKey}`,
+          responseType: 'arraybuffer',
+          // Holds it to a pace, since a weak signal needs more than 30 s.
+          onDownloadProgress: () => undefined,
+        },
+        jpegSchema,
+      ),
+    listBackups: caller => sendAs(caller)({url: '/backups'}, backupListSchema),
+    sendBackupStep: (caller, id, step) =>
+      sendAs(caller)(post(`/backups/${id}/steps`, step), backupStepReplySchema),
+    readBackup: (caller, id, params) =>
+      sendAs(caller)({url: `/backups/${id}/records`, params}, backupPageSchema),
+    deleteBackup: (caller, id, params) =>
+      sendAs(caller)(
+        {method: 'DELETE', url: `/backups/${id}`, params},
+        noContent,
+      ),
   };
 }

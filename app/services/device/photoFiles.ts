@@ -3,17 +3,28 @@ import {folderOf, pathOf, photoUriOf} from './photos/paths';
 import type {PreparedPhoto} from './types';
 
 export {formPartOf as photoFormPart} from './photos/files';
-export {preparePhoto} from './photos/prepare';
+export {prepareCopy, preparePhoto} from './photos/prepare';
+
+export function photoUriFor(shelfId: string, photoId: string): string {
+  return `${folderOf(shelfId)}/${photoId}.jpg`;
+}
+
+export async function writePhoto(
+  localPhotoUri: string,
+  {full, thumbnail}: PreparedPhoto,
+): Promise<void> {
+  await writeFile(pathOf(localPhotoUri, 'full'), full);
+  await writeFile(pathOf(localPhotoUri, 'thumbnail'), thumbnail);
+}
 
 /** Returns its `localPhotoUri`. */
 export async function keepPhoto(
   shelfId: string,
   photoId: string,
-  {full, thumbnail}: PreparedPhoto,
+  photo: PreparedPhoto,
 ): Promise<string> {
-  const localPhotoUri = `${folderOf(shelfId)}/${photoId}.jpg`;
-  await writeFile(pathOf(localPhotoUri, 'full'), full);
-  await writeFile(pathOf(localPhotoUri, 'thumbnail'), thumbnail);
+  const localPhotoUri = photoUriFor(shelfId, photoId);
+  await writePhoto(localPhotoUri, photo);
   return localPhotoUri;
 }
 

@@ -1,4 +1,7 @@
 import type {
+  BackupDeletionQuery,
+  BackupPageQuery,
+  BackupStep,
   IdentifyReply,
   IdentifyRequest,
   Language,
@@ -11,6 +14,7 @@ import type {
 import {LADYBIRD, replyOf} from '../../../testing/fixtures';
 import type {Api, Caller, UploadOptions} from '../Api';
 import {ApiError} from '../ApiError';
+import {FakeBackups} from './FakeBackups';
 
 /** Canned replies, with switches for delay, errors and being offline. */
 export class FakeApi implements Api {
@@ -29,6 +33,8 @@ export class FakeApi implements Api {
 
   /** The stored photos' keys. One sent without a key gets `account:content`. */
   photos = new Set<string>();
+  photoContents = new Map<string, string>();
+  backups = new FakeBackups();
   deletedAccounts: string[] = [];
   identifyRequests: IdentifyRequest[] = [];
   calls: (keyof Api)[] = [];
@@ -129,6 +135,7 @@ export class FakeApi implements Api {
       () => {
         const photoKey = key ?? `${caller.accountId}:${photo}`;
         this.photos.add(photoKey);
+        this.photoContents.set(photoKey, String(photo));
         return {photoKey};
       },
       caller,
@@ -149,8 +156,48 @@ export class FakeApi implements Api {
     this.answer(
       'deletePhoto',
       () => {
-        this.photos.delete(photoKey);
+        if (!this.backups.names(photoKey)) {
+          this.photos.delete(photoKey);
+        }
       },
+      caller,
+    );
+  downloadPhoto = (caller: Caller, photoKey: string) =>
+    this.answer(
+      'downloadPhoto',
+      () => {
+        if (!this.photos.has(photoKey)) {
+          throw new ApiError('refused', {status: 404});
+        }
+        return new Uint8Array(
+          new TextEncoder().encode(this.photoContents.get(photoKey)),
+        );
+      },
+      caller,
+    );
+  listBackups = (caller: Caller) =>
+    this.answer('listBackups', () => ({backups: this.backups.list()}), caller);
+  sendBackupStep = (caller: Caller, id: string, step: BackupStep) =>
+    this.answer(
+      'sendBackupStep',
+      () => ({
+        backup: this.backups.write(id, step),
+        missingPhotos: step.put
+          .flatMap(({data}) => ('photoKey' in data ? data.photoKey : []))
+          .filter(key => !this.photos.has(key)),
+      }),
+      caller,
+    );
+  readBackup = (caller: Caller, id: string, query: BackupPageQuery) =>
+    this.answer('readBackup', () => this.backups.read(id, query), caller);
+  deleteBackup = (
+    caller: Caller,
+    id: string,
+    {revision}: BackupDeletionQuery,
+  ) =>
+    this.answer(
+      'deleteBackup',
+      () => this.backups.delete(id, revision),
       caller,
     );
 }

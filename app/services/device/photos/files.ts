@@ -1,5 +1,6 @@
 import {Directory, File, Paths} from 'expo-file-system';
 import FastImage from 'react-native-fast-image';
+import {announceWrite, useWriteCount} from './writes';
 
 function fileAt(path: string): File {
   return new File(Paths.document, path);
@@ -16,6 +17,7 @@ export async function writeFile(
   const file = fileAt(path);
   file.create({intermediates: true, overwrite: true});
   file.write(bytes);
+  announceWrite(path);
 }
 
 export async function formPartOf(path: string): Promise<Blob> {
@@ -28,8 +30,11 @@ export async function formPartOf(path: string): Promise<Blob> {
   return {uri, name, type: 'image/jpeg'} as unknown as Blob;
 }
 
+/** Undefined while there is no such file. */
 export function useFileUri(path: string): string | undefined {
-  return fileAt(path).uri;
+  useWriteCount(path);
+  const {exists, uri} = fileAt(path);
+  return exists ? uri : undefined;
 }
 
 async function remove(entry: File | Directory): Promise<void> {

@@ -1,5 +1,6 @@
 import {createStore, del, get, promisifyRequest, set} from 'idb-keyval';
 import {useEffect, useState} from 'react';
+import {announceWrite, useWriteCount} from './writes';
 
 // IndexedDB, unlike the browser's file system, also works on plain HTTP.
 // It holds bytes, since Safari's private windows refuse to store blobs.
@@ -9,11 +10,12 @@ function inside(folder: string): IDBKeyRange {
   return IDBKeyRange.bound(`${folder}/`, `${folder}/\uffff`);
 }
 
-export function writeFile(
+export async function writeFile(
   path: string,
   bytes: Uint8Array<ArrayBuffer>,
 ): Promise<void> {
-  return set(path, bytes, store);
+  await set(path, bytes, store);
+  announceWrite(path);
 }
 
 export async function formPartOf(path: string): Promise<Blob> {
@@ -27,6 +29,7 @@ export async function formPartOf(path: string): Promise<Blob> {
 /** Undefined while the file loads, and when it is gone. */
 export function useFileUri(path: string): string | undefined {
   const [loaded, setLoaded] = useState<{path: string; uri: string}>();
+  const writeCount = useWriteCount(path);
 
   useEffect(() => {
     let wanted = true;
@@ -46,7 +49,7 @@ export function useFileUri(path: string): string | undefined {
       cancelAnimationFrame(frame);
       URL.revokeObjectURL(uri);
     };
-  }, [path]);
+  }, [path, writeCount]);
 
   return loaded?.path === path ? loaded.uri : undefined;
 }

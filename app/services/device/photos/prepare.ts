@@ -10,7 +10,7 @@ import {asUnreadablePhoto, UnreadablePhotoError} from '../photoErrors';
 import type {PreparedPhoto, RawPhoto} from '../types';
 import {decodePhoto} from './decoder';
 import {discardOriginal, readOriginal, writeOriginal} from './originals';
-import {fitWithin} from './picture';
+import {type DecodedPhoto, fitWithin} from './picture';
 
 const THUMBNAIL_LONG_SIDE = 512;
 
@@ -59,4 +59,23 @@ export function preparePhoto({uri}: RawPhoto): Promise<PreparedPhoto> {
   return prepare(uri)
     .catch(asUnreadablePhoto)
     .finally(() => discardOriginal(uri));
+}
+
+/** For a photo that was prepared on another device: it lacks only a thumbnail. */
+export async function prepareCopy(
+  full: Uint8Array<ArrayBuffer>,
+): Promise<PreparedPhoto> {
+  const uri = writeOriginal(full);
+  let photo: DecodedPhoto | undefined;
+  try {
+    photo = await decodePhoto(uri, 'jpeg');
+    const size = fitWithin(photo, THUMBNAIL_LONG_SIDE);
+    return {full, thumbnail: await photo.toJpeg(size)};
+  } catch {
+    // One photo that won't decode must not hold up a restore.
+    return {full, thumbnail: full};
+  } finally {
+    photo?.release();
+    discardOriginal(uri);
+  }
 }
