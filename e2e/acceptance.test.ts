@@ -74,7 +74,7 @@ test('2. Gallery import', async () => {
   }
   expect(screen).toMatch(/Body length [\d.–]+ mm/);
   expect(screen).toMatch(
-    /Where it lives[^]*(range is not known|worldwide|Europe|America|Asia|Africa|Australia)/,
+    /Where it mainly lives[^]*(range is not known|worldwide|Europe|America|Asia|Africa|Australia)/,
   );
   expect(screen).toMatch(/Caution\nDon’t touch|Dangerous\nKeep away/);
 });

@@ -61,6 +61,15 @@ test('a guess is put right by a mark, and the choice outlives Back and a restart
   expect(await savedNames(phone)).toEqual([RIGHT]);
 });
 
+test("a larva is not compared with the adult's marks", async () => {
+  const phone = await signedInPhone();
+  const named = {...(await candidate(phone, RIGHT, 0.4)), fieldMark: MARK};
+  await answerNext(phone, answerOf(named, {lifeStage: 'larva'}));
+  await phone.pick('hoverfly');
+  await phone.sees(phone.t('result.larva'));
+  expect(await phone.text(MARK).count()).toBe(0);
+});
+
 test('a guess is put right by search', async () => {
   const phone = await wrongGuess();
   await phone.tap('naming.search');

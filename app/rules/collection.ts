@@ -1,13 +1,22 @@
-import type {Colour, DangerLevel, Language, Profile} from '../../contract';
+import {
+  type Colour,
+  type DangerLevel,
+  isWorse,
+  type Language,
+  type Profile,
+} from '../../contract';
 import {compareInstants} from './calendar';
 import type {Ledger} from './ledger';
 import {displayName, firmerOf, type Standing, standingOf} from './names';
 import type {Observation, Species} from './records';
+import {savedWarning} from './warning';
 
 export interface CollectionEntry {
   species: Species;
   /** Absent only where the species' observations could not be read. */
   latest: Observation | undefined;
+  /** The species' own, or for a group that of its gravest photo. */
+  dangerLevel: DangerLevel;
   hasLocation: boolean;
   /** The firmest of its observations'. */
   standing: Standing;
@@ -49,12 +58,24 @@ export function entriesOf(
   const entries = new Map<string, CollectionEntry>(
     Object.values(species).map(one => [
       one.id,
-      {species: one, latest: undefined, hasLocation: false, standing: 'guess'},
+      {
+        species: one,
+        latest: undefined,
+        dangerLevel: one.dangerLevel,
+        hasLocation: false,
+        standing: 'guess',
+      },
     ]),
   );
   for (const observation of observations) {
     const entry = entries.get(observation.speciesId);
     if (entry) {
+      if (entry.species.rank) {
+        const {level} = savedWarning(entry.species, observation);
+        if (!entry.latest || isWorse(level, entry.dangerLevel)) {
+          entry.dangerLevel = level;
+        }
+      }
       entry.hasLocation ||= observation.lat !== null;
       entry.standing = firmerOf(entry.standing, standingOf(observation));
       if (!entry.latest || observation.takenAt > entry.latest.takenAt) {
@@ -97,8 +118,8 @@ function searchTextOf(species: Species): string {
   return text;
 }
 
-function allows<T>(wanted: T[], values: T[]): boolean {
-  return wanted.length === 0 || values.some(value => wanted.includes(value));
+function allows<T>(wanted: T[], value: T): boolean {
+  return wanted.length === 0 || wanted.includes(value);
 }
 
 export function filterEntries(
@@ -108,10 +129,11 @@ export function filterEntries(
 ): CollectionEntry[] {
   const words = searchForm(search).split(/\s+/).filter(Boolean);
   return entries.filter(
-    ({species, hasLocation}) =>
-      allows(filters.families, [species.family]) &&
-      allows(filters.colours, species.colours) &&
-      allows(filters.dangerLevels, [species.dangerLevel]) &&
+    ({species, dangerLevel, hasLocation}) =>
+      allows(filters.families, species.family) &&
+      (filters.colours.length === 0 ||
+        species.colours.some(colour => filters.colours.includes(colour))) &&
+      allows(filters.dangerLevels, dangerLevel) &&
       (species.favourite || !filters.favouritesOnly) &&
       (hasLocation || !filters.hasLocation) &&
       (knownRarity(species) ?? NO_FILTERS.minRarity) >= filters.minRarity &&

@@ -34,6 +34,16 @@ export function isSameTaxon(
   return a.scientificName.toLowerCase() === b.scientificName.toLowerCase();
 }
 
+/** Whether the first is a group that the second lies within. */
+export function holds(group: Profile, member: Profile): boolean {
+  const [genus] = member.scientificName.split(' ');
+  const {family, order} = member;
+  return (
+    group.rank !== undefined &&
+    {genus, family, order}[group.rank] === group.scientificName
+  );
+}
+
 /** The named species, then its look-alikes. */
 export function candidatesOf(reply: InsectReply): Candidate[] {
   return [reply, ...reply.alternatives];

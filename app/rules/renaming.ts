@@ -1,5 +1,6 @@
 import type {Profile} from '../../contract';
 import type {Change, Ledger} from './ledger';
+import {holds} from './names';
 import type {Observation} from './records';
 import {
   collectedAs,
@@ -7,7 +8,7 @@ import {
   withoutSighting,
   withSighting,
 } from './speciesRecords';
-import {savedWarning, toSaved, warningOfSpecies} from './warning';
+import {gravestOf, savedWarning, toSaved, warningOfSpecies} from './warning';
 
 /** Gives a saved find the user's name for it. It earns and costs nothing. */
 export function renameObservation(
@@ -26,12 +27,13 @@ export function renameObservation(
     return {observations: {[id]: {...observation, namedByUser: true}}};
   }
 
+  const kept = savedWarning(from, observation);
+  const own = warningOfSpecies(to, isPlainlyAdult);
+  // A group that holds the old name only widens it. Another could be any member.
+  const isOtherGroup = to.rank && !holds(to, from);
   const renamed: Observation = {
     ...observation,
-    ...toSaved(
-      savedWarning(from, observation),
-      warningOfSpecies(to, isPlainlyAdult),
-    ),
+    ...toSaved(isOtherGroup ? gravestOf(own, kept) : kept, own),
     speciesId: to.id,
     confidence: 0,
     namedByUser: true,

@@ -1,10 +1,12 @@
 import {
   dangerAtStage,
   type IdentifyReply,
+  type InsectReply,
   isWorse,
   type Profile,
   SAFE_TO_TOUCH_FROM,
 } from '../../contract';
+import {holds, isSameTaxon} from './names';
 import type {Observation, WaitingObservation, Warning} from './records';
 
 const NO_WARNING: Warning = {level: 'harmless', reason: null, cause: null};
@@ -73,6 +75,14 @@ export function asNeighbour(warning: Warning): Warning {
   return {...warning, cause: cause && {...cause, kind: 'neighbour'}};
 }
 
+/** The answer's warning covers the members that the photo could show. */
+function onlyWidens(choice: Profile, reply: InsectReply): boolean {
+  const {sureGroup} = reply;
+  return (
+    holds(choice, reply) || (!!sureGroup && isSameTaxon(choice, sureGroup))
+  );
+}
+
 /** What Result leads with: the gravest that this photo has been given. */
 export function warningOfPhoto({
   reply,
@@ -83,13 +93,25 @@ export function warningOfPhoto({
     return NO_WARNING;
   }
   const answered = warningOfReply(reply);
-  return choice && reply.isInsect
+  return choice && reply.isInsect && !onlyWidens(choice, reply)
     ? gravestOf(
         warningOfSpecies(choice, reply.isPlainlyAdult),
         lasting(answered),
         gravest,
       )
     : gravestOf(answered, gravest);
+}
+
+/** Whether a photo's warning says what the level of its name does not. */
+export function isOwnWarning(
+  warning: Warning,
+  named: Profile,
+  isPlainlyAdult?: boolean,
+): boolean {
+  const {dangerLevel} = dangerAtStage(named, isPlainlyAdult);
+  return named.rank && warning.level !== dangerLevel
+    ? warning.level !== 'harmless'
+    : isWorse(warning.level, dangerLevel);
 }
 
 type SavedWarning = Pick<
@@ -99,9 +121,10 @@ type SavedWarning = Pick<
 
 /** The species' own level needs no cause, which keeps most records small. */
 export function toSaved(warning: Warning, own: Warning): SavedWarning {
-  const {reason, cause} = isWorse(warning.level, own.level)
-    ? warning
-    : NO_WARNING;
+  const {reason, cause} =
+    warning.level === own.level || warning.level === 'harmless'
+      ? NO_WARNING
+      : warning;
   return {
     worstDangerLevel: warning.level,
     worstDangerReason: reason,
@@ -109,16 +132,34 @@ export function toSaved(warning: Warning, own: Warning): SavedWarning {
   };
 }
 
-/** A photo keeps its warning, unless the catalogue has since raised it. */
+/**
+ * A photo keeps its warning, unless the catalogue has since raised its species.
+ * A group's worst member says nothing about one photo.
+ */
 export function savedWarning(
   species: Profile,
   observation: Observation,
 ): Warning {
-  return gravestOf(warningOfSpecies(species, observation.isPlainlyAdult), {
+  const own = warningOfSpecies(species, observation.isPlainlyAdult);
+  const stored = {
     level: observation.worstDangerLevel,
     reason: observation.worstDangerReason,
     cause: observation.worstDangerCause ?? null,
-  });
+  };
+  return species.rank && isWorse(own.level, stored.level)
+    ? stored
+    : gravestOf(own, stored);
+}
+
+/** What the collection says: a species' level, or a group's gravest photo's. */
+export function collectedWarning(
+  species: Profile,
+  observations: Observation[],
+): Warning {
+  const [first, ...others] = species.rank
+    ? observations.map(observation => savedWarning(species, observation))
+    : [];
+  return first ? gravestOf(first, ...others) : warningOfSpecies(species);
 }
 
 export type Certainty = Pick<Observation, 'cannotHurtChance' | 'namedByUser'>;

@@ -1,9 +1,13 @@
 import type {ReactElement} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
+import {useHasLasted} from '../common/useHasLasted';
 import {usePalette} from '../styles/usePalette';
 import {Icon, type IconName} from './Icon';
 import {Tappable} from './Tappable';
 import {Type} from './Type';
+
+/** Quicker work is over before a spinner could be made out. */
+const SPINNER_AFTER_MS = 300;
 
 interface Props {
   label: string;
@@ -23,6 +27,7 @@ export function Button({
   disabled,
 }: Props): ReactElement {
   const palette = usePalette();
+  const isSlow = useHasLasted(Boolean(busy), SPINNER_AFTER_MS);
   const {fill, ink} = {
     main: {fill: palette.accent, ink: palette.onAccent},
     secondary: {fill: palette.fill, ink: palette.text},
@@ -39,7 +44,7 @@ export function Button({
         kind !== 'plain' && styles.pill,
         {backgroundColor: fill},
       ]}>
-      {busy ? (
+      {isSlow ? (
         <ActivityIndicator aria-hidden color={ink} />
       ) : (
         icon && <Icon name={icon} color={ink} />

@@ -2,16 +2,19 @@ import {differenceInMinutes} from 'date-fns/differenceInMinutes';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useNow} from '../../common/useNow';
+import {useValueWhenShown} from '../../common/useValueWhenShown';
 import {currentChallenges} from '../../rules/challenges';
 import type {Challenge} from '../../rules/records';
-import {useStoreValue} from '../../store/hooks';
 import {selectChallenges} from '../../store/selectors';
 import {ChallengeCard} from './ChallengeCard';
 
 export function CurrentChallenges(): ReactElement {
   const {t} = useTranslation();
   const now = useNow();
-  const challenges = currentChallenges(useStoreValue(selectChallenges), now);
+  const challenges = currentChallenges(
+    useValueWhenShown(selectChallenges),
+    now,
+  );
 
   const timeLeft = ({endsAt}: Challenge): string => {
     const minutes = Math.max(

@@ -8,6 +8,7 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
+import type {DangerLevel} from '../../../contract';
 import {breakable} from '../../i18n/breakable';
 import {useStack} from '../../navigation/routes';
 import type {CollectionEntry} from '../../rules/collection';
@@ -25,19 +26,37 @@ import {DangerDot} from '../Warning/DangerChip';
 const TILE_PADDING = 4;
 const LARGE_TEXT = 1.4;
 
+// Memoised, so that a tile which gets another species mostly keeps them.
+const PhotoMarks = memo(({level}: {level: DangerLevel}): ReactElement => {
+  const {t} = useTranslation();
+  return (
+    <>
+      <View style={styles.starPlate} />
+      {canHurt({level}) && (
+        <View
+          role="img"
+          aria-label={t(`danger.level.${level}`)}
+          style={styles.danger}>
+          <DangerDot level={level} />
+        </View>
+      )}
+    </>
+  );
+});
+
 interface TileProps {
   species: Species;
   latest: Observation | undefined;
+  level: DangerLevel;
   standing: Standing;
   columns: number;
 }
 
 const Tile = memo(
-  ({species, latest, standing, columns}: TileProps): ReactElement => {
+  ({species, latest, level, standing, columns}: TileProps): ReactElement => {
     const {t} = useTranslation();
     const stack = useStack();
     const name = displayName(species);
-    const level = species.dangerLevel;
     const isPhrase = !hasCommonName(species) && name !== species.scientificName;
     return (
       <View style={[styles.tile, {width: `${100 / columns}%`}]}>
@@ -45,15 +64,7 @@ const Tile = memo(
           onPress={() => stack.navigate('Species', {speciesId: species.id})}
           style={styles.link}>
           <Thumbnail photo={latest} style={styles.photo}>
-            <View style={styles.starPlate} />
-            {canHurt({level}) && (
-              <View
-                role="img"
-                aria-label={t(`danger.level.${level}`)}
-                style={styles.danger}>
-                <DangerDot level={level} />
-              </View>
-            )}
+            <PhotoMarks level={level} />
           </Thumbnail>
           <Type variant="label">{breakable(name)}</Type>
           {isPhrase && (
@@ -99,6 +110,7 @@ export const SpeciesGrid = memo(({entries, query}: Props): ReactElement => {
       <Tile
         species={item.species}
         latest={item.latest}
+        level={item.dangerLevel}
         standing={item.standing}
         columns={columns}
       />

@@ -1,5 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useEffect} from 'react';
+import {useHasLasted} from '../../common/useHasLasted';
 import {useLastDefined} from '../../common/useLastDefined';
 import {useStack} from '../../navigation/routes';
 import type {WaitingObservation} from '../../rules/records';
@@ -45,16 +46,6 @@ export function useProgress(observationId: string): Progress {
     }
   }, [isFocused, observationId, stack, status]);
 
-  const [isSlow, setIsSlow] = useState(false);
-  useEffect(() => {
-    if (status === 'pending') {
-      const timer = setTimeout(() => setIsSlow(true), PATIENCE_MS);
-      return () => {
-        clearTimeout(timer);
-        setIsSlow(false);
-      };
-    }
-  }, [status]);
-
+  const isSlow = useHasLasted(status === 'pending', PATIENCE_MS);
   return {photo, delay: delay ?? (isSlow ? 'slow' : null)};
 }

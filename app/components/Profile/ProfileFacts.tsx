@@ -61,81 +61,82 @@ function Classification({profile}: {profile: Profile}): ReactElement {
   );
 }
 
-export const ProfileFacts = memo(
-  ({profile}: {profile: Profile}): ReactElement => {
-    const {t} = useTranslation();
-    return (
-      <Card gap={14}>
-        {profile.fieldMark && (
-          <>
-            <Fact
-              profile={profile}
-              icon="eye-outline"
-              title={t('profile.lookFor')}>
-              <Type accessibilityLanguage={profile.profileLanguage}>
-                {profile.fieldMark}
-              </Type>
-            </Fact>
-            <Divider />
-          </>
-        )}
-        <Fact
-          profile={profile}
-          field="description"
-          icon="leaf-outline"
-          title={t('profile.behaviour')}>
-          <Type accessibilityLanguage={profile.profileLanguage}>
-            {profile.description}
-          </Type>
-        </Fact>
-        <Divider />
-        <Fact
-          profile={profile}
-          field="avgSizeMm"
-          icon="resize-outline"
-          title={t('profile.size')}>
-          <SizeComparison profile={profile} />
-        </Fact>
-        <Divider />
-        <Fact
-          profile={profile}
-          icon="earth-outline"
-          title={t('profile.habitat')}>
-          <Whereabouts profile={profile} />
-        </Fact>
-        <Divider />
-        <Classification profile={profile} />
-        {profile.colours.length > 0 && (
-          <>
-            <Divider />
-            <Fact
-              profile={profile}
-              field="colours"
-              icon="color-palette-outline"
-              title={t('profile.colours')}>
-              <Wrap>
-                {profile.colours.map(colour => (
-                  <ColourChip key={colour} colour={colour} />
-                ))}
-              </Wrap>
-            </Fact>
-          </>
-        )}
-        {!profile.rank && (
-          <>
-            <Divider />
-            <Fact
-              profile={profile}
-              icon="binoculars-outline"
-              title={t('profile.rarity')}>
-              <RarityChip rarity={knownRarity(profile)} />
-              <Type variant="caption" tone="secondary">
-                {t('profile.rarityNote')}
-              </Type>
-            </Fact>
-          </>
-        )}
-      </Card>
-    );
-  },
-);
+interface Props {
+  profile: Profile;
+  /** A field mark describes the adult, so it is no help with a larva. */
+  isLarva?: boolean;
+}
+
+export const ProfileFacts = memo(({profile, isLarva}: Props): ReactElement => {
+  const {t} = useTranslation();
+  return (
+    <Card gap={14}>
+      {profile.fieldMark && !isLarva && (
+        <>
+          <Fact
+            profile={profile}
+            icon="eye-outline"
+            title={t('profile.lookFor')}>
+            <Type accessibilityLanguage={profile.profileLanguage}>
+              {profile.fieldMark}
+            </Type>
+          </Fact>
+          <Divider />
+        </>
+      )}
+      <Fact
+        profile={profile}
+        field="description"
+        icon="leaf-outline"
+        title={t('profile.behaviour')}>
+        <Type accessibilityLanguage={profile.profileLanguage}>
+          {profile.description}
+        </Type>
+      </Fact>
+      <Divider />
+      <Fact
+        profile={profile}
+        field="avgSizeMm"
+        icon="resize-outline"
+        title={t('profile.size')}>
+        <SizeComparison profile={profile} />
+      </Fact>
+      <Divider />
+      <Fact profile={profile} icon="earth-outline" title={t('profile.habitat')}>
+        <Whereabouts profile={profile} />
+      </Fact>
+      <Divider />
+      <Classification profile={profile} />
+      {profile.colours.length > 0 && (
+        <>
+          <Divider />
+          <Fact
+            profile={profile}
+            field="colours"
+            icon="color-palette-outline"
+            title={t('profile.colours')}>
+            <Wrap>
+              {profile.colours.map(colour => (
+                <ColourChip key={colour} colour={colour} />
+              ))}
+            </Wrap>
+          </Fact>
+        </>
+      )}
+      {!profile.rank && (
+        <>
+          <Divider />
+          <Fact
+            profile={profile}
+            icon="binoculars-outline"
+            title={t('profile.rarity')}>
+            <RarityChip rarity={knownRarity(profile)} />
+            <Type variant="caption" tone="secondary">
+              {t('profile.rarityNote')}
+            </Type>
+          </Fact>
+        </>
+      )}
+    </Card>
+  );
+});

@@ -31,6 +31,7 @@ export const Answer = memo(({photo, reply}: Props): ReactElement => {
   );
   const place = locationEnabled ? placeOf(photo) : null;
   const named = photo.choice ?? reply;
+  const isLarva = reply.lifeStage === 'larva';
   const isUncertain = reply.confidence < UNCERTAIN_BELOW;
 
   // A new name or answer can bring a new warning, which is at the top.
@@ -66,8 +67,8 @@ export const Answer = memo(({photo, reply}: Props): ReactElement => {
       {isUncertain && !isChosen && (
         <Notice icon="bulb-outline" text={t('identifying.tip')} />
       )}
-      {reply.lifeStage === 'larva' && <Notice text={t('result.larva')} />}
-      <ProfileFacts profile={named} />
+      {isLarva && <Notice text={t('result.larva')} />}
+      <ProfileFacts profile={named} isLarva={isLarva} />
       {!isChosen && <ConfidenceCard reply={reply} />}
       {!isUncertain && candidates}
       {place && (

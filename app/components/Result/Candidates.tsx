@@ -69,6 +69,7 @@ export const Candidates = memo(({photo, reply}: Props): ReactElement => {
                 : percent(option.confidence)
             }
             isPlainlyAdult={reply.isPlainlyAdult}
+            isLarva={reply.lifeStage === 'larva'}
             chosen={choice !== undefined && isSameTaxon(option, choice)}
             onPress={() => choose(option)}
           />

@@ -20,6 +20,8 @@ interface Props {
   /** The model's confidence, in words. */
   chance: string | undefined;
   isPlainlyAdult: boolean | undefined;
+  /** Marks, size and colours are the adult's, so a larva is shown none. */
+  isLarva: boolean;
   chosen: boolean;
   onPress(): void;
 }
@@ -28,6 +30,7 @@ export function NameOption({
   profile,
   chance,
   isPlainlyAdult,
+  isLarva,
   chosen,
   onPress,
 }: Props): ReactElement {
@@ -38,6 +41,11 @@ export function NameOption({
   const colours = profile.colours
     .map(colour => t(`colours.${colour}`))
     .join(', ');
+  const mark = isLarva ? null : profile.fieldMark;
+  const looks = isLarva
+    ? null
+    : [size, colours].filter(Boolean).join(' · ') || null;
+  const hint = profile.rank ? t('naming.groupHint') : looks;
   return (
     <Tappable
       role="radio"
@@ -63,16 +71,13 @@ export function NameOption({
           )}
         </Spread>
         <SecondName profile={profile} />
-        {profile.fieldMark ? (
-          <FieldMark text={profile.fieldMark} />
-        ) : (
+        {mark && <FieldMark text={mark} />}
+        {!mark && hint && (
           <Type variant="small" tone="secondary">
-            {profile.rank
-              ? t('naming.groupHint')
-              : [size, colours].filter(Boolean).join(' · ')}
+            {hint}
           </Type>
         )}
-        {canHurt({level}) && <DangerChip level={level} />}
+        {!profile.rank && canHurt({level}) && <DangerChip level={level} />}
       </Fill>
     </Tappable>
   );

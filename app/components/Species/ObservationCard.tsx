@@ -1,11 +1,10 @@
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {isWorse} from '../../../contract';
 import {useFormats} from '../../i18n/useFormats';
 import {standingOf} from '../../rules/names';
 import type {Observation, Species, Warning} from '../../rules/records';
 import {placeOf} from '../../rules/waiting';
-import {savedWarning} from '../../rules/warning';
+import {isOwnWarning, savedWarning} from '../../rules/warning';
 import {IconButton} from '../../ui/IconButton';
 import {Card, Wrap} from '../../ui/layout';
 import {PhotoRow} from '../../ui/PhotoRow';
@@ -63,7 +62,7 @@ export const ObservationCard = memo(
           </Type>
           <StandingLabel standing={standingOf(observation)} />
         </PhotoRow>
-        {isWorse(warning.level, species.dangerLevel) && (
+        {isOwnWarning(warning, species) && (
           <Raised species={species} warning={warning} />
         )}
       </Card>

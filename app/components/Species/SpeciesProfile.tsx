@@ -5,9 +5,9 @@ import {useAction} from '../../common/useAction';
 import {standingOf} from '../../rules/names';
 import type {Observation, Species, Warning} from '../../rules/records';
 import {
+  collectedWarning,
   isSafeToTouch,
   savedWarning,
-  warningOfSpecies,
 } from '../../rules/warning';
 import {useStoreDispatch, useStoreValue} from '../../store/hooks';
 import {selectLanguage} from '../../store/selectors';
@@ -55,18 +55,18 @@ interface Props {
   species: Species;
   /** The observation whose photo is on top. */
   shown: Observation | undefined;
-  count: number;
+  observations: Observation[];
 }
 
 export const SpeciesProfile = memo(
-  ({species, shown, count}: Props): ReactElement => {
+  ({species, shown, observations}: Props): ReactElement => {
     const {t} = useTranslation();
     const dispatch = useStoreDispatch();
     const language = useStoreValue(selectLanguage);
     const translate = useAction(() => dispatch(translateSpecies(species)));
     // Out of sight at first, so a new name need not wait for them.
     const facts = useDeferredValue(species);
-    const own = warningOfSpecies(species);
+    const own = collectedWarning(species, observations);
     const ofPhoto = shown ? savedWarning(species, shown) : own;
     const mayTouch =
       shown && !species.dangerNote && isSafeToTouch(ofPhoto, shown);
@@ -94,7 +94,9 @@ export const SpeciesProfile = memo(
         )}
         <ProfileFacts profile={facts} />
         <LearnMore profile={species} />
-        <Heading>{t('species.observations', {count})}</Heading>
+        <Heading>
+          {t('species.observations', {count: observations.length})}
+        </Heading>
       </Stack>
     );
   },

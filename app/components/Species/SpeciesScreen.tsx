@@ -62,7 +62,7 @@ export function SpeciesScreen({
             shown={
               observations.find(({id}) => id === shownId) ?? observations[0]
             }
-            count={observations.length}
+            observations={observations}
           />
         }
         renderItem={({item}) => (

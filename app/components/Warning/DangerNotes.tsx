@@ -1,14 +1,10 @@
 import type {PropsWithChildren, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {
-  dangerAtStage,
-  type DangerLevel,
-  isWorse,
-  type Profile,
-} from '../../../contract';
+import {dangerAtStage, type DangerLevel, type Profile} from '../../../contract';
 import {displayName} from '../../rules/names';
 import type {Warning} from '../../rules/records';
+import {isOwnWarning} from '../../rules/warning';
 import {Card, Fill, Row} from '../../ui/layout';
 import {Type} from '../../ui/Type';
 import {InheritedNote} from '../Profile/InheritedNote';
@@ -64,7 +60,7 @@ export function DangerNotes({
   const {t} = useTranslation();
   const own = dangerAtStage(profile, isPlainlyAdult);
   const otherStage = profile.adult && dangerAtStage(profile, !isPlainlyAdult);
-  const isRaised = warning && isWorse(warning.level, own.dangerLevel);
+  const isRaised = warning && isOwnWarning(warning, profile, isPlainlyAdult);
   if (!own.dangerNote && !otherStage && !isRaised && !neighbour) {
     return null;
   }
@@ -74,15 +70,17 @@ export function DangerNotes({
     t(`danger.stage.${isAdult ? 'adult' : young}`);
   const lead = (name: string, level: DangerLevel): string =>
     t('danger.levelOf', {name, level: t(`danger.level.${level}`)});
+  const subject =
+    profile.rank && own.dangerLevel !== 'harmless'
+      ? t('danger.worstOfGroup')
+      : displayName(profile);
   const namesNeighbour = isRaised && warning.cause?.kind === 'neighbour';
   return (
     <Card>
       <Line
         level={own.dangerLevel}
         lead={lead(
-          otherStage
-            ? stageName(Boolean(isPlainlyAdult))
-            : displayName(profile),
+          otherStage ? stageName(Boolean(isPlainlyAdult)) : subject,
           own.dangerLevel,
         )}
         note={own.dangerNote}>

@@ -24,6 +24,7 @@ export const danger = translated({
         probably: 'Probably safe, but just look',
         look: 'Look, but leave it be',
       },
+      worstOfGroup: 'The worst in this group',
       levelOf: '{{name}}: {{level}}',
       stage: {
         adult: 'The adult',
@@ -75,6 +76,7 @@ export const danger = translated({
         probably: 'Sans doute sans risque, mais regarde seulement',
         look: 'Regarde, mais laisse-le tranquille',
       },
+      worstOfGroup: 'Le pire de ce groupe',
       levelOf: '{{name}} : {{level}}',
       stage: {adult: 'L’adulte', caterpillar: 'La chenille', larva: 'La larve'},
       cause: {
@@ -122,6 +124,7 @@ export const danger = translated({
         probably: 'Parece seguro, pero solo míralo',
         look: 'Míralo, pero déjalo tranquilo',
       },
+      worstOfGroup: 'El peor de este grupo',
       levelOf: '{{name}}: {{level}}',
       stage: {adult: 'El adulto', caterpillar: 'La oruga', larva: 'La larva'},
       cause: {
@@ -169,6 +172,7 @@ export const danger = translated({
         probably: 'Wohl ungefährlich, aber nur anschauen',
         look: 'Anschauen und in Ruhe lassen',
       },
+      worstOfGroup: 'Im schlimmsten Fall in dieser Gruppe',
       levelOf: '{{name}}: {{level}}',
       stage: {
         adult: 'Das erwachsene Tier',

@@ -5,7 +5,7 @@ export const profile = translated({
     profile: {
       behaviour: 'Behaviour',
       size: 'Size',
-      habitat: 'Where it lives',
+      habitat: 'Where it mainly lives',
       family: 'Family',
       order: 'Order: {{name}} ({{latin}})',
       colours: 'Colours',
@@ -81,7 +81,7 @@ export const profile = translated({
     profile: {
       behaviour: 'Comportement',
       size: 'Taille',
-      habitat: 'Où il vit',
+      habitat: 'Où il vit surtout',
       family: 'Famille',
       order: 'Ordre : {{name}} ({{latin}})',
       colours: 'Couleurs',
@@ -157,7 +157,7 @@ export const profile = translated({
     profile: {
       behaviour: 'Comportamiento',
       size: 'Tamaño',
-      habitat: 'Dónde vive',
+      habitat: 'Dónde vive sobre todo',
       family: 'Familia',
       order: 'Orden: {{name}} ({{latin}})',
       colours: 'Colores',
@@ -233,7 +233,7 @@ export const profile = translated({
     profile: {
       behaviour: 'Verhalten',
       size: 'Größe',
-      habitat: 'Wo es lebt',
+      habitat: 'Wo es vor allem lebt',
       family: 'Familie',
       order: 'Ordnung: {{name}} ({{latin}})',
       colours: 'Farben',

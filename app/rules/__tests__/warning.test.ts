@@ -6,13 +6,27 @@ import {
   isWorse,
   type NoInsectReply,
 } from '../../../contract';
-import {LADYBIRD, NEW_LEDGER, replyOf, WASP} from '../../testing/fixtures';
+import {
+  afterSaving,
+  LADYBIRD,
+  NEW_LEDGER,
+  replyOf,
+  WASP,
+} from '../../testing/fixtures';
 import {afterChoice, afterReply} from '../answers';
+import {entriesOf} from '../collection';
 import {applyChange} from '../ledger';
 import {type WaitingObservation, waitingSchema} from '../records';
+import {renameObservation} from '../renaming';
 import {saveFind} from '../saving';
 import {newWaiting} from '../waiting';
-import {canHurt, isSafeToTouch, savedWarning, warningOfPhoto} from '../warning';
+import {
+  canHurt,
+  collectedWarning,
+  isSafeToTouch,
+  savedWarning,
+  warningOfPhoto,
+} from '../warning';
 
 const NOW = new Date('2027-01-06T12:00');
 const NOTHING: NoInsectReply = {
@@ -89,6 +103,46 @@ test.each([
   expect(pointed.choice).toBeUndefined();
   expect(saved(wasp).observation.box).toEqual(TOP_LEFT);
 });
+
+const groupOf = (
+  scientificName: string,
+  rank: Candidate['rank'],
+): Candidate => ({
+  ...LADYBIRD,
+  scientificName,
+  rank,
+  dangerLevel: 'dangerous',
+});
+
+test.each([
+  [LADYBIRD, 'Coleoptera', 'order', 'harmless'],
+  [LADYBIRD, 'Coccinella', 'genus', 'harmless'],
+  [WASP, 'Vespidae', 'family', 'caution'],
+  [LADYBIRD, 'Meloidae', 'family', 'dangerous'],
+] as const)(
+  "a group's worst member counts only if the name is not in it: %#",
+  (named, name, rank, level) => {
+    const group = groupOf(name, rank);
+    const chosen = afterChoice(answered(replyOf(named)), group);
+    expect(warningOfPhoto(chosen).level).toBe(level);
+
+    const before = afterSaving(NEW_LEDGER, 'a', named, NOW);
+    const renamed = applyChange(before, renameObservation(before, 'a', group));
+    for (const {species, observation} of [
+      saved(chosen),
+      {
+        species: Object.values(renamed.species)[0],
+        observation: renamed.observations[0],
+      },
+    ]) {
+      expect([
+        savedWarning(species, observation).level,
+        collectedWarning(species, [observation]).level,
+        entriesOf({[species.id]: species}, [observation])[0].dangerLevel,
+      ]).toEqual([level, level, level]);
+    }
+  },
+);
 
 test('a new region keeps the name that the user chose', () => {
   const chosen = afterChoice(answered(replyOf(LADYBIRD)), WASP);

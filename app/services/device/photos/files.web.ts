@@ -26,6 +26,11 @@ export async function formPartOf(path: string): Promise<Blob> {
   return new File([bytes], 'photo.jpg', {type: 'image/jpeg'});
 }
 
+/** Making or revoking a blob is a blocking call, so the frame goes first. */
+function afterFrame(work: () => unknown): void {
+  requestAnimationFrame(() => setTimeout(work));
+}
+
 /** Undefined while the file loads, and when it is gone. */
 export function useFileUri(path: string): string | undefined {
   const [loaded, setLoaded] = useState<{path: string; uri: string}>();
@@ -40,14 +45,12 @@ export function useFileUri(path: string): string | undefined {
         setLoaded({path, uri});
       }
     };
-    // Each blob is a blocking call to the browser, so the frame goes first.
-    const frame = requestAnimationFrame(() =>
-      formPartOf(path).then(show, () => {}),
-    );
+    afterFrame(() => wanted && formPartOf(path).then(show, () => {}));
     return () => {
       wanted = false;
-      cancelAnimationFrame(frame);
-      URL.revokeObjectURL(uri);
+      if (uri) {
+        afterFrame(() => URL.revokeObjectURL(uri));
+      }
     };
   }, [path, writeCount]);
 
