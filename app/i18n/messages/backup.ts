@@ -6,7 +6,7 @@ export const backup = translated({
       title: 'Backup',
       question: 'Back up your finds?',
       terms:
-        'A copy on the server brings them back if this device is lost. Places are left out. Anyone who can sign in with {{email}} can restore your finds.',
+        'A copy on the server brings your finds back if this device is lost. Places are left out. Anyone who can sign in with {{email}} can restore them.',
       yes: 'Back up',
       no: 'No thanks',
       last: 'Last backup: {{time}}',
@@ -63,7 +63,7 @@ export const backup = translated({
       title: 'Sauvegarde',
       question: 'Sauvegarder tes trouvailles ?',
       terms:
-        'Une copie sur le serveur permet de les retrouver si cet appareil est perdu. Les lieux n’y figurent pas. Toute personne qui peut se connecter avec {{email}} peut restaurer tes trouvailles.',
+        'Une copie sur le serveur permet de retrouver tes trouvailles si cet appareil est perdu. Les lieux n’y figurent pas. Toute personne qui peut se connecter avec {{email}} peut les restaurer.',
       yes: 'Sauvegarder',
       no: 'Non merci',
       last: 'Dernière sauvegarde : {{time}}',
@@ -121,7 +121,7 @@ export const backup = translated({
       title: 'Copia de seguridad',
       question: '¿Hacer una copia de tus hallazgos?',
       terms:
-        'Una copia en el servidor los recupera si se pierde este dispositivo. No incluye los lugares. Cualquiera que pueda iniciar sesión con {{email}} puede restaurar tus hallazgos.',
+        'Una copia en el servidor recupera tus hallazgos si se pierde este dispositivo. No incluye los lugares. Cualquiera que pueda iniciar sesión con {{email}} puede restaurarlos.',
       yes: 'Hacer copia',
       no: 'No, gracias',
       last: 'Última copia: {{time}}',
@@ -177,7 +177,7 @@ export const backup = translated({
       title: 'Sicherung',
       question: 'Deine Funde sichern?',
       terms:
-        'Eine Kopie auf dem Server bringt sie zurück, wenn dieses Gerät verloren geht. Fundorte bleiben draußen. Wer sich mit {{email}} anmelden kann, kann deine Funde wiederherstellen.',
+        'Eine Kopie auf dem Server bringt deine Funde zurück, wenn dieses Gerät verloren geht. Fundorte sind nicht dabei. Wer sich mit {{email}} anmelden kann, kann deine Funde wiederherstellen.',
       yes: 'Sichern',
       no: 'Nein, danke',
       last: 'Letzte Sicherung: {{time}}',
@@ -206,7 +206,7 @@ export const backup = translated({
       unfinished: 'Unvollständig: Es können Funde fehlen.',
       deleteTitle: 'Diese Sicherung löschen?',
       deleteBody:
-        'Ihre Funde und deren Fotos lassen sich dann nie mehr wiederherstellen. Funde auf einem Gerät bleiben dort.',
+        'Die Funde und Fotos darin lassen sich dann nie mehr wiederherstellen. Funde auf einem Gerät bleiben dort.',
       deleteOwn: 'Das schaltet auch die Sicherung dieses Geräts aus.',
       changed:
         'Diese Sicherung hat sich gerade geändert und wurde nicht gelöscht. Sieh sie dir noch einmal an.',
@@ -217,7 +217,7 @@ export const backup = translated({
         'Dieses Konto hat gesicherte Funde. Stelle sie wieder her, bevor du einen neuen speicherst.',
       action: 'Wiederherstellen',
       title: 'Diese Sicherung wiederherstellen?',
-      body: 'Ihre Funde, Fotos und Punkte werden ohne Fundorte auf dieses Gerät kopiert. Das Gerät, von dem sie stammt, behält seine eigenen.',
+      body: 'Die Funde, Fotos und Punkte darin werden ohne Fundorte auf dieses Gerät kopiert. Das Gerät, von dem sie stammt, behält seine eigenen.',
       underWay: 'Wird wiederhergestellt …',
       finds: 'Funde: {{done, number}} von {{total, number}}',
       photos: 'Fotos: {{done, number}} von {{total, number}}',

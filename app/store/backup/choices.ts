@@ -6,6 +6,7 @@ import {assertOpen, updateLedger} from '../ledgerAccess';
 import {limitChanged} from '../slices/backup';
 import {queueNudged} from '../slices/queue';
 import type {Thunk} from '../types';
+import {selectOwnBackup} from './selectors';
 
 export const retryBackup = (): Thunk => async dispatch => {
   dispatch(limitChanged(null));
@@ -47,15 +48,14 @@ export const dismissRestore = (): Thunk =>
 /** Deleting this device's own switches it off, or it would come straight back. */
 export const deleteBackup =
   ({id, revision}: BackupSummary): Thunk =>
-  async (dispatch, _, {api, account}) => {
+  async (dispatch, getState, {api, account}) => {
     assertOpen(account);
+    const isOwn = selectOwnBackup(getState())?.id === id;
     await api.deleteBackup(account, id, {revision, photos: 'delete'});
     await dispatch(
       updateLedger(
         ({backup: {[OWN]: own}}) =>
-          own?.id === id
-            ? {backup: {[OWN]: begunAnew({...own, isOn: false})}}
-            : {},
+          isOwn ? {backup: {[OWN]: begunAnew({...own, isOn: false})}} : {},
         account,
       ),
     );
