@@ -2,6 +2,7 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import {getSystemErrorMap} from 'node:util';
 import type {IdentifyReply, Language, Point, Region} from '../../contract';
+import {MAX_FILE_MEGABYTES} from '../../contract/images/format';
 import {loadCatalogue} from '../catalogue';
 import {startIdentifier} from '../identification';
 import {UnreadablePhotoError} from '../images';
@@ -19,7 +20,6 @@ export interface IdentifyFlags {
 
 type Outcome = {file: string} & (IdentifyReply | {error: string});
 
-const MAX_FILE_MEGABYTES = 200;
 const PHOTOS_AT_ONCE = 12;
 const PROGRESS_FROM_FILES = 10;
 

@@ -53,7 +53,7 @@ const program = new Command(name)
 program
   .command('identify')
   .description('say what insect each photo shows, and whether it can hurt')
-  .argument('<file...>', 'JPEG, PNG, WebP, GIF or AVIF photos')
+  .argument('<file...>', 'JPEG, HEIC, PNG, WebP, TIFF, GIF or AVIF photos')
   .option('--json', 'print one line of JSON for each file')
   .option(
     '--lang <code>',

@@ -6,7 +6,9 @@ import {Ranker, type Ranking} from './ranking';
 import {presenceIn} from './regions';
 import {
   type Columns,
+  normalised,
   type Priors,
+  type Seen,
   scores,
   softmax,
   type Weights,
@@ -34,22 +36,30 @@ export interface Assessment {
     anywhere: Risks;
     /** With neither: what is seldom photographed, or out of place, still hurts. */
     unweighted: Risks;
+    /** By the look of whole families, which also covers species that we lack. */
+    ofKinds: Risks;
   };
 }
 
 /** An animal that can hurt is mentioned from this share of the non-insects. */
 const MENTION_FROM = 0.25;
+const FAMILY_SHARPNESS = 150;
 
 /** Weighs what the models saw. It is pure, so a benchmark can refit it. */
 export class Judge {
   readonly priors: Priors;
   private readonly ranker: Ranker;
   private readonly hazards: Record<'ofAdults' | 'atWorst', Hazards>;
+  /** Logarithms. A family counts by the root of its size, shared among its adults. */
+  private readonly shareOfFamily: Float64Array;
   private readonly presence = new Map<Region, number[]>();
 
   constructor(readonly labels: Labels) {
     const {insects} = labels;
     this.priors = priorsOf(labels);
+    this.shareOfFamily = Float64Array.from(insects, ({species, larvaOf}) =>
+      larvaOf ? -Infinity : -Math.log(species.family.members.length) / 2,
+    );
     this.ranker = new Ranker(insects);
     this.hazards = {
       ofAdults: new Hazards(insects, 'dangerOfAdult'),
@@ -105,8 +115,17 @@ export class Judge {
         weighted: hazards.risks(here),
         anywhere: hazards.risks(anywhere),
         unweighted: hazards.risks(chancesWith({larva: weights.priors?.larva})),
+        ofKinds: hazards.risks(this.byFamily(looks.scout)),
       },
     };
+  }
+
+  private byFamily({name, family}: Seen): Float64Array {
+    return softmax(
+      this.shareOfFamily.map(
+        (share, at) => FAMILY_SHARPNESS * (name[at] + family[at]) + share,
+      ),
+    );
   }
 
   private inRegion(chances: Float64Array, region: Region): Float64Array {
@@ -114,8 +133,6 @@ export class Judge {
       this.presence.get(region) ??
       this.labels.insects.map(({species}) => presenceIn(region, species));
     this.presence.set(region, presence);
-    const masses = chances.map((chance, at) => chance * presence[at]);
-    const total = masses.reduce((sum, mass) => sum + mass);
-    return masses.map(mass => mass / total);
+    return normalised(chances.map((chance, at) => chance * presence[at]));
   }
 }

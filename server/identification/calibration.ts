@@ -23,6 +23,7 @@ export type Curve = z.infer<typeof curveSchema>;
 const thresholdsSchema = z.object({
   caution: probability,
   cautionUnweighted: probability,
+  cautionOfKinds: probability,
   dangerous: probability,
 });
 export type Thresholds = z.infer<typeof thresholdsSchema>;

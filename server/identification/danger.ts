@@ -44,7 +44,7 @@ export class Hazards {
     return {
       dangerous,
       canHurt: {
-        chance: caution.chance + dangerous.chance,
+        chance: Math.min(caution.chance + dangerous.chance, 1),
         likeliest: (caution.chance > dangerous.chance ? caution : dangerous)
           .likeliest,
       },
@@ -57,7 +57,10 @@ export class Hazards {
       chance += chances[at];
       likeliest = chances[at] > chances[likeliest] ? at : likeliest;
     }
-    return {chance, likeliest: this.insects[likeliest]?.species};
+    return {
+      chance: Math.min(chance, 1),
+      likeliest: this.insects[likeliest]?.species,
+    };
   }
 }
 

@@ -1,12 +1,11 @@
 import type {GroupRank} from '../../contract';
 import type {Species} from '../catalogue';
 import type {InsectLabel} from './labels';
+import {normalised} from './scores';
 
 export interface Match {
   species: Species;
   chance: number;
-  /** The part of `chance` that comes from its larva. */
-  asLarva: number;
 }
 
 export interface Ranking {
@@ -59,19 +58,20 @@ export class Ranker {
   /** `chances` has one entry for each label, and sums to 1. */
   rank(chances: Float64Array): Ranking {
     const {insects, taxa} = this;
-    const ofSpecies = sumsBy(taxa.species, chances);
     const ofFamily = sumsBy(taxa.family, chances);
+    // A species in a likely family beats a slightly likelier one that stands alone.
+    const merits = normalised(
+      chances.map(
+        (chance, at) => chance * Math.sqrt(ofFamily[taxa.family[at]]),
+      ),
+    );
+    const ofSpecies = sumsBy(taxa.species, merits);
     const best = taxa.species.indexOf(indexOfLargest(ofSpecies));
 
     const take = (number: number): Match => {
-      const adult = taxa.species.indexOf(number);
       const chance = ofSpecies[number];
       ofSpecies[number] = 0;
-      return {
-        species: insects[adult].species,
-        chance,
-        asLarva: chance - chances[adult],
-      };
+      return {species: insects[taxa.species.indexOf(number)].species, chance};
     };
     return {
       named: take(taxa.species[best]),

@@ -40,6 +40,24 @@ export async function regionOf(place: Place): Promise<Region | undefined> {
 // Never zero: ranges are incomplete, and insects travel.
 const ELSEWHERE = 0.02;
 const ONLY_ITS_GROUP_IS_HERE = 0.3;
+/** What a range most often lacks is the region next to it. */
+const NEXT_DOOR = 0.1;
+
+const BORDERS: [Region, Region][] = [
+  ['western-north-america', 'eastern-north-america'],
+  ['western-north-america', 'central-america'],
+  ['eastern-north-america', 'central-america'],
+  ['central-america', 'south-america'],
+  ['europe', 'north-africa-middle-east'],
+  ['europe', 'northern-asia'],
+  ['northern-asia', 'southern-asia'],
+];
+
+function isNextTo(region: Region, others: Region[]): boolean {
+  return BORDERS.some(
+    pair => pair.includes(region) && pair.some(one => others.includes(one)),
+  );
+}
 
 /** How much living in `region`, or not, counts for a species. */
 export function presenceIn(region: Region, species: Species): number {
@@ -48,7 +66,7 @@ export function presenceIn(region: Region, species: Species): number {
   }
   const {regions, isKnown} = rangeOf(species);
   if (!regions.includes(region)) {
-    return ELSEWHERE;
+    return isKnown && isNextTo(region, regions) ? NEXT_DOOR : ELSEWHERE;
   }
   return isKnown ? 1 : ONLY_ITS_GROUP_IS_HERE;
 }

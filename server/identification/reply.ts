@@ -168,13 +168,12 @@ function identification(
     isPlainlyAdult: own.isPlainlyAdult,
     cannotHurtChance: rounded(
       (1 - subject.hurtingNonInsect) *
-        Math.max(
-          0,
-          1 -
-            Math.max(
-              ...Object.values(risks).map(({canHurt: {chance}}) => chance),
-            ),
-        ),
+        (1 -
+          Math.max(
+            risks.weighted.canHurt.chance,
+            risks.anywhere.canHurt.chance,
+            risks.unweighted.dangerous.chance,
+          )),
     ),
     // A close-up of one animal needs no mark.
     subjects: [

@@ -59,6 +59,18 @@ export function scores(
   return sums;
 }
 
+/** Scales them, in place, to sum to 1. */
+export function normalised(masses: Float64Array): Float64Array {
+  let total = 0;
+  for (let at = 0; at < masses.length; at++) {
+    total += masses[at];
+  }
+  for (let at = 0; at < masses.length; at++) {
+    masses[at] /= total;
+  }
+  return masses;
+}
+
 /** Labels that trail the best by this much have no chance worth computing. */
 const HOPELESS = 18;
 
@@ -68,15 +80,10 @@ export function softmax(logits: Float64Array): Float64Array {
   for (let at = 0; at < logits.length; at++) {
     highest = logits[at] > highest ? logits[at] : highest;
   }
-  let total = 0;
   for (let at = 0; at < logits.length; at++) {
     if (logits[at] > highest - HOPELESS) {
       chances[at] = Math.exp(logits[at] - highest);
-      total += chances[at];
     }
   }
-  for (let at = 0; at < logits.length; at++) {
-    chances[at] /= total;
-  }
-  return chances;
+  return normalised(chances);
 }

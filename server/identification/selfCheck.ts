@@ -27,8 +27,15 @@ const CHECKS: Check[] = [
   ['flower', reply => !reply.isInsect],
 ];
 
-/** None of them mimics a stinger. A model that warns of everything must fail too. */
-const HARMLESS = ['ladybird', 'dragonfly', 'moth', 'butterfly', 'bush-cricket'];
+/** None of them can hurt or mimics a stinger. A model that warns of everything must fail too. */
+const HARMLESS = [
+  'ladybird',
+  'dragonfly',
+  'moth',
+  'butterfly',
+  'bush-cricket',
+  'mantis',
+];
 const MOST_FALSE_ALARMS = 1;
 
 const FLOOR_MARGIN = 0.002;

@@ -29,6 +29,7 @@ export function warningOf(assessment: Assessment, above: Thresholds): Warning {
     ['dangerous', risks.unweighted.dangerous, above.dangerous],
     ['caution', risks.weighted.canHurt, above.caution],
     ['caution', risks.unweighted.dangerous, above.cautionUnweighted],
+    ['caution', risks.ofKinds.canHurt, above.cautionOfKinds],
     ['caution', risks.anywhere.canHurt, PROBABLY],
   ];
   return gravest<Warning>([

@@ -19,6 +19,9 @@ import {readModelSettings} from '../settings';
 
 const FIRST_START_MS = 600_000;
 const REFUSED = 'The hub refused BioCLIP 2 (HTTP 403).';
+// Some tests start the real scout four times.
+jest.setTimeout(180_000);
+
 const catalogue = loadCatalogue();
 const few = {...catalogue, species: catalogue.species.slice(0, 300)};
 const folder = folderPerTest();

@@ -10,7 +10,7 @@ import {
   squareAt,
 } from './boxes';
 import {animalSpots, type Spot, spotsBesideWings} from './heatMaps';
-import {isRefused, type Sighting, sightingOf} from './Sighting';
+import {isRefused, mayBeStinger, type Sighting, sightingOf} from './Sighting';
 
 /** A crop's side, over the longer side of its spot. */
 const MARGIN = 1.15;
@@ -49,11 +49,11 @@ export class Search {
 
   holdsInsect(sighting: Sighting): boolean {
     const {scouting, floor} = this.team;
+    const {ofHint, ofCrop} = scouting.similarity;
     // Among several scraps of a plant, one will always resemble an insect a little.
+    const ofPart = mayBeStinger(sighting) ? ofHint : ofCrop;
     const least =
-      sighting.box === this.eyes.frame
-        ? floor
-        : Math.max(floor, scouting.similarity.ofCrop);
+      sighting.box === this.eyes.frame ? floor : Math.max(floor, ofPart);
     return (
       !isRefused(sighting, scouting.refuseAbove) &&
       sighting.bestSimilarity >= least

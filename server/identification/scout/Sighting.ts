@@ -46,6 +46,12 @@ export function sightingOf(
   };
 }
 
+export function mayBeStinger({
+  assessment,
+}: Pick<Sighting, 'assessment'>): boolean {
+  return assessment.risks.anywhere.canHurt.chance > 0.5;
+}
+
 /**
  * A plant or a thing needs more evidence than a spider: insects sit on flowers,
  * and a spider is warned of anyway. A likely stinger needs more than other insects.
@@ -58,10 +64,11 @@ export function isRefused(
   }: Pick<Sighting, 'noInsect' | 'lookedLike' | 'assessment'>,
   refuseAbove: Scouting['refuseAbove'],
 ): boolean {
-  const mayBeStinger = assessment.risks.anywhere.canHurt.chance > 0.5;
   const {spider, harmless, stinger} = refuseAbove;
   const [ofOthers, ofStingers] = lookedLike
     ? [spider, harmless]
     : [harmless, stinger];
-  return noInsect > Math.max(ofOthers, mayBeStinger ? ofStingers : 0);
+  return (
+    noInsect > Math.max(ofOthers, mayBeStinger({assessment}) ? ofStingers : 0)
+  );
 }
