@@ -54,6 +54,11 @@ Adela reaumurella:
     fr: Au printemps, les mâles dansent en essaims au soleil autour des chênes et des hêtres, avec leurs immenses antennes blanches. La chenille vit parmi les feuilles mortes, dans un fourreau qu'elle transporte.
     es: En los días soleados de primavera, los machos bailan en grupo junto a robles y hayas, luciendo sus larguísimas antenas blancas. La oruga vive entre la hojarasca, en un estuche que lleva a cuestas.
     de: An sonnigen Frühlingstagen tanzen die Männchen mit ihren überlangen weißen Fühlern in Schwärmen um Eichen und Buchen. Die Raupe lebt im Falllaub, in einem Köcher, den sie mit sich trägt.
+  mark:
+    en: Shiny bronze-green wings with no band
+    fr: Ailes vert bronze brillant, sans bande
+    es: Alas verde bronce brillante, sin banda
+    de: Bronzegrün glänzende Flügel ohne Binde
   look: tiny metallic bronze-green moth with a furry black head and very long white antennae
   forms:
     male: tiny dark metallic bronze moth with white antennae three times its wing length
@@ -117,6 +122,11 @@ Nemophora degeerella:
     fr: Une bande jaune traverse ses ailes dorées, et les antennes du mâle font plusieurs fois la longueur de son corps. Cherche-la dans les bois humides en mai et juin.
     es: Una banda amarilla cruza sus alas doradas, y las antenas del macho miden varias veces lo que su cuerpo. Búscala en bosques húmedos en mayo y junio.
     de: Eine gelbe Binde quert ihre goldenen Flügel, und die Fühler des Männchens sind mehrmals so lang wie sein Körper. Suche sie im Mai und Juni in feuchten Wäldern.
+  mark:
+    en: One yellow band across golden wings, very long feelers
+    fr: Une bande jaune sur fond doré, très longues antennes
+    es: Una banda amarilla sobre dorado, antenas muy largas
+    de: Gelbe Binde auf goldenen Flügeln, sehr lange Fühler
   look: small golden streaked moth with a purple-edged yellow band and extremely long antennae
 
 Nemophora metallica:

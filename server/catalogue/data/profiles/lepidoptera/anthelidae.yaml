@@ -98,6 +98,11 @@ Chelepteryx chalepteryx:
     fr: Ce grand papillon de l'est de l'Australie cache des ailes arrière rougeâtres sous ses ailes avant brunes. Sa chenille hérissée mange les acacias, parfois les pins plantés.
     es: Esta gran polilla del este de Australia oculta unas alas traseras rojizas bajo las delanteras pardas. Su oruga erizada come acacias y a veces pinos plantados.
     de: Dieser große Falter Ostaustraliens verbirgt rötliche Hinterflügel unter braunen Vorderflügeln. Seine borstige Raupe frisst an Akazien und manchmal an gepflanzten Kiefern.
+  mark:
+    en: 'Open wings: back wings flushed with red'
+    fr: 'Ailes ouvertes : du rouge sur les ailes arrière'
+    es: 'Alas abiertas: las traseras teñidas de rojo'
+    de: 'Offene Flügel: Hinterflügel rot überlaufen'
   look: very large brown moth with wavy bands, hooked wingtips and red-flushed hindwings
   larvaLook: big reddish brown bristly caterpillar with pairs of pale yellow spots along its back, on wattle
 
@@ -115,6 +120,11 @@ Chelepteryx collesi:
     fr: Ce papillon australien est si grand qu'on le prend pour une chauve-souris autour des lampadaires. Son énorme chenille mange l'eucalyptus et plante ses poils piquants à travers la paroi de son cocon.
     es: Esta polilla australiana es tan grande que junto a las farolas la confunden con un murciélago. Su enorme oruga come eucalipto y atraviesa su capullo con sus cerdas punzantes.
     de: Dieser australische Falter ist so groß, dass man ihn an Laternen für eine Fledermaus hält. Seine riesige Raupe frisst Eukalyptus und schiebt ihre spitzen Borsten durch die Wand des Kokons.
+  mark:
+    en: Wavy grey-brown bands, small see-through spots near the wingtips
+    fr: Ondes gris-brun, points translucides vers le bout des ailes
+    es: Ondas pardas y puntos translúcidos cerca de las puntas
+    de: Graubraune Wellen, kleine Fenster nahe der Flügelspitze
   look: huge bat-like grey-brown moth with wavy bands and small translucent windows
   larvaLook: huge thick grey and black banded caterpillar with yellow warts and stiff bristles, on a gum trunk
 

@@ -50,6 +50,11 @@ Apatelodes torrefacta:
     fr: Au repos, ce papillon ressemble à un petit avion découpé dans une feuille morte. Sa chenille, une touffe de poils blancs ou jaunes à mèches sombres, mange du cerisier, du frêne et de l'érable. Sous sa fourrure, elle a les pieds rouge vif.
     es: En reposo, esta polilla parece un avioncito recortado en una hoja seca. Su oruga es una melena blanca o amarilla con mechones oscuros, y come cerezo, fresno y arce. Bajo tanto pelo tiene los pies de un rojo vivo.
     de: In Ruhe gleicht dieser Falter einem kleinen Düsenjet aus welkem Laub. Seine Raupe ist ein weißer oder gelber Wuschel mit dunklen Strähnen und frisst an Kirsche, Esche und Ahorn. Unter all dem Pelz hat sie knallrote Füße.
+  mark:
+    en: Grey wings with a dark brown patch near the body
+    fr: Ailes grises à tache brun foncé près du corps
+    es: Alas grises con una mancha parda cerca del cuerpo
+    de: Graue Flügel mit dunkelbraunem Fleck nahe am Körper
   look: grey moth with swept angular wings, dark brown patches near the base and an upturned abdomen
   larvaLook: shaggy white or lemon-yellow caterpillar with a few long black tufts and red feet
 

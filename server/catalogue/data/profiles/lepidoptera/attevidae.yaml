@@ -33,6 +33,11 @@ Atteva aurea:
     fr: Son manteau orange semble imprimé de petites fleurs blanches. Ce papillon butine le jour, et ses chenilles partagent une toile. Il ne vivait que dans le Sud, puis a gagné le Nord quand on y a planté l'ailante.
     es: Su abrigo naranja parece estampado con florecitas blancas. Esta polilla visita flores de día, y sus orugas comparten una tela. Antes vivía solo en el cálido sur, pero avanzó al norte cuando se plantó el ailanto.
     de: Sein oranger Mantel scheint mit weißen Blümchen bedruckt. Der Falter besucht tagsüber Blüten, und seine Raupen teilen ein Gespinst. Früher lebte er nur im warmen Süden, zog aber nordwärts, als man dort Götterbäume pflanzte.
+  mark:
+    en: Orange, with black-ringed white spots like tiny flowers
+    fr: Orange, à points blancs cerclés de noir comme des fleurs
+    es: Naranja, con puntos blancos de borde negro, como florecitas
+    de: Orange, mit schwarz umrandeten weißen Punkten wie Blümchen
   look: slim rolled orange moth with bands of black-ringed white spots like tiny flowers
 
 Atteva pustulella:

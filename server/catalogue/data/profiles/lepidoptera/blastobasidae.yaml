@@ -42,6 +42,11 @@ Blastobasis glandulella:
     fr: Sa chenille grandit dans un gland ou une châtaigne tombés au sol. Elle y entre souvent par le trou qu'un charançon a déjà percé.
     es: Su oruga crece dentro de una bellota o una castaña caída. A menudo entra por el agujero que ya hizo un gorgojo.
     de: Ihre Raupe wächst in einer herabgefallenen Eichel oder Kastanie heran. Oft schlüpft sie durch ein Loch hinein, das ein Rüsselkäfer gebohrt hat.
+  mark:
+    en: A pale, dark-edged V across narrow grey wings
+    fr: Un V pâle bordé de sombre sur d'étroites ailes grises
+    es: Una V clara de borde oscuro en alas grises estrechas
+    de: Helles, dunkel gesäumtes V auf schmalen grauen Flügeln
   look: narrow grey moth with a pale angled band edged dark and a few black dots
 
 Hypatopa punctiferella:

@@ -58,6 +58,11 @@ Limnaecia phragmitella:
     fr: 'Les chenilles passent l''hiver dans les épis bruns des massettes, dont elles mangent les graines. Leur soie empêche le duvet de s''envoler : ces épis restent ébouriffés jusqu''au printemps.'
     es: Las orugas pasan el invierno en las espigas pardas de las espadañas, comiendo semillas. Su seda impide que la pelusa se vuele, y esas espigas siguen despeinadas hasta la primavera.
     de: Die Raupen überwintern in den braunen Kolben des Rohrkolbens und fressen die Samen. Ihre Seide hält die Wolle fest, darum sehen solche Kolben bis zum Frühling zerzaust aus.
+  mark:
+    en: Two white-ringed dark dots on each straw-coloured wing
+    fr: Deux points sombres cerclés de blanc par aile paille
+    es: Dos puntos oscuros con aro blanco en cada ala pajiza
+    de: Zwei weiß umringte dunkle Punkte je strohgelbem Flügel
   look: slender glossy straw-coloured moth with two white-ringed dark dots
 
 Macrobathra:

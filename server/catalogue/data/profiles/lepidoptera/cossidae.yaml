@@ -69,6 +69,11 @@ Cossus cossus:
     fr: Son énorme chenille rouge vin creuse jusqu'à quatre ans dans un saule ou un autre arbre. Elle sent si fort le bouc et le vinaigre qu'on repère sa maison au nez. Tu en verras peut-être une traverser un chemin, en quête d'un endroit où se transformer.
     es: Su enorme oruga color vino pasa hasta cuatro años excavando en un sauce u otro árbol. Huele tanto a cabra y vinagre que su casa se encuentra con la nariz. Quizá veas una cruzando un camino, en busca de un sitio donde transformarse.
     de: Seine riesige weinrote Raupe bohrt bis zu vier Jahre lang in einer Weide oder einem anderen Baum. Sie riecht so stark nach Ziege und Essig, dass man ihr Zuhause erschnuppern kann. Manchmal kreuzt eine den Weg und sucht einen Platz zum Verpuppen.
+  mark:
+    en: Fine black cracks like bark, and a pale collar
+    fr: Fines craquelures noires comme une écorce, col pâle
+    es: Finas grietas negras como de corteza y collar claro
+    de: Feine schwarze Risse wie Rinde, heller Kragen
   look: very stout grey-brown moth with fine black cracks like bark and a pale collar
   larvaLook: huge shiny caterpillar, dark wine-red above and orange-yellow at the sides, with a black head
 
@@ -144,6 +149,11 @@ Prionoxystus robiniae:
     fr: La chenille creuse le bois vivant des chênes, des frênes et des robiniers, et peut mettre trois ou quatre ans à grandir. Le mâle cache une tache jaune orangé sur chaque aile arrière.
     es: La oruga perfora robles, fresnos y falsas acacias vivos, y puede tardar tres o cuatro años en crecer. El macho esconde una mancha anaranjada en cada ala trasera.
     de: Die Raupe bohrt in lebenden Eichen, Eschen und Robinien und kann drei bis vier Jahre zum Wachsen brauchen. Das Männchen verbirgt auf jedem Hinterflügel einen orangegelben Fleck.
+  mark:
+    en: Grey wings covered in a fine black net
+    fr: Ailes grises couvertes d'un fin réseau noir
+    es: Alas grises cubiertas por una fina red negra
+    de: Graue Flügel mit feinem schwarzem Netz
   look: large stout moth with translucent grey, black-netted wings, the male with orange hindwing patches
   forms:
     female: large heavy grey moth with long translucent wings finely netted with black
@@ -177,5 +187,10 @@ Zeuzera pyrina:
     fr: Ce papillon blanc à points bleu-noir ne mange jamais. Sa chenille jaune passe jusqu'à trois ans à creuser les branches des pommiers, des poiriers et de bien d'autres arbres.
     es: Esta polilla blanca con puntos negros azulados nunca come. Su oruga amarilla pasa hasta tres años perforando ramas de manzanos, perales y muchos otros árboles.
     de: Dieser weiße Falter mit blauschwarzen Tupfen frisst nie. Seine gelbe Raupe bohrt bis zu drei Jahre lang in Ästen von Apfel, Birne und vielen anderen Bäumen.
+  mark:
+    en: Six big dark spots on the furry white back
+    fr: Six gros points sombres sur le dos blanc et velu
+    es: Seis puntos oscuros grandes en el dorso blanco y peludo
+    de: Sechs große dunkle Punkte auf dem weißen Pelzrücken
   look: white moth covered in blue-black spots, with six large spots on its furry thorax
   larvaLook: yellow caterpillar with black dots and a dark head shield, inside a branch

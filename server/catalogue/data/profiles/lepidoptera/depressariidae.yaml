@@ -43,6 +43,11 @@ Agonopterix alstroemeriana:
     fr: Ses chenilles ne mangent que la grande ciguë, dont elles roulent les feuilles en petits tubes. Arrivé d'Europe en Amérique du Nord par accident, il aide à y freiner cette plante toxique.
     es: Sus orugas solo comen cicuta, cuyas hojas enrollan en tubitos. Esta polilla europea llegó a Norteamérica por accidente y hoy ayuda a frenar esa planta venenosa.
     de: Ihre Raupen fressen nur den giftigen Schierling und rollen seine Blätter zu Röhrchen. Die europäische Motte kam zufällig nach Nordamerika und hilft dort, ihn einzudämmen.
+  mark:
+    en: A dark blotch touched with red on each pale wing
+    fr: Une tache sombre teintée de rouge par aile pâle
+    es: Una mancha oscura con algo de rojo en cada ala clara
+    de: Dunkler Fleck mit etwas Rot auf jedem hellen Flügel
   look: small flat whitish-tan moth with a dark square blotch touched with rusty red
 
 Agonopterix arenella:
@@ -137,6 +142,11 @@ Carcina quercana:
     fr: Ce papillon rose et jaune a des antennes aussi longues que ses ailes. Sa chenille verte vit sous une toile plate, au revers d'une feuille de chêne ou de hêtre.
     es: Esta polilla rosa y amarilla tiene las antenas tan largas como las alas. Su oruga verde vive bajo una tela plana en el envés de una hoja de roble o haya.
     de: Dieser rosa-gelbe Falter hat Fühler, so lang wie seine Flügel. Seine grüne Raupe lebt in einem flachen Gespinst unter einem Eichen- oder Buchenblatt.
+  mark:
+    en: Pinkish wings with yellow patches, long pale feelers
+    fr: Ailes rosées à taches jaunes, longues antennes pâles
+    es: Alas rosadas con manchas amarillas, largas antenas claras
+    de: Rosa Flügel mit gelben Flecken, lange helle Fühler
   look: small flat pinkish moth with yellow patches and fringe and long pale antennae
 
 Depressaria:
@@ -234,6 +244,11 @@ Machimia tentoriferella:
     fr: La chenille tend une tente de soie sous une feuille d'érable, de chêne, de frêne ou d'un autre arbre. Le papillon, pâle et pointillé, paraît au début de l'automne.
     es: La oruga tiende un toldo de seda bajo una hoja de arce, roble, fresno u otro árbol. La polilla, pálida y punteada, aparece a principios del otoño.
     de: Die Raupe spannt ein Seidenzelt unter ein Blatt von Ahorn, Eiche, Esche oder einem anderen Baum. Der blasse, gepunktete Falter erscheint im Frühherbst.
+  mark:
+    en: Two black dots and a curved dotted line on tan
+    fr: Deux points noirs et un arc pointillé sur fond beige
+    es: Dos puntos negros y un arco punteado sobre canela
+    de: Zwei schwarze Punkte und ein Punktbogen auf Beige
   look: flat pale tan moth with two black dots and a curved dotted line on each wing
 
 Peritropha oligodrachma:

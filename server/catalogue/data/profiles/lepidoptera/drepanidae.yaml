@@ -77,6 +77,11 @@ Drepana arcuata:
     fr: Avec ses ailes crochues à plat, ce papillon ressemble à une feuille de bouleau tombée. Sa chenille se bâtit un abri de soie sur le bouleau ou l'aulne. Si une autre approche, elle tambourine et gratte la feuille pour lui dire de partir.
     es: Con sus alas ganchudas extendidas, parece una hoja de abedul caída. Su oruga construye un refugio de seda en abedules o alisos. Si otra se acerca demasiado, tamborilea y rasca la hoja para decirle que se vaya.
     de: Mit flach ausgebreiteten Sichelflügeln gleicht dieser Falter einem abgefallenen Birkenblatt. Seine Raupe baut auf Birke oder Erle ein Seidenversteck. Kommt eine andere zu nah, trommelt und kratzt sie auf dem Blatt, um sie fortzuschicken.
+  mark:
+    en: A rusty line curving into each hooked wingtip
+    fr: Une ligne rousse qui file dans chaque pointe crochue
+    es: Una línea rojiza que entra en cada punta ganchuda
+    de: Rostrote Linie, die in jede Hakenspitze läuft
   look: pale tan flat moth with hooked wing tips and a rusty line curving into each hook
 
 Drepana bilineata:
@@ -90,6 +95,11 @@ Drepana bilineata:
     fr: Deux lignes droites traversent ses ailes festonnées et crochues. Sa chenille bosselée vit sur le bouleau ou l'aulne et ressemble à un bout de feuille morte.
     es: Dos líneas rectas cruzan sus alas festoneadas y ganchudas. La oruga, llena de bultos, vive en abedules o alisos y parece un trozo de hoja seca.
     de: Zwei gerade Linien queren seine gezackten Sichelflügel. Die höckerige Raupe sitzt auf Birke oder Erle und gleicht einem welken Blattfetzen.
+  mark:
+    en: Two parallel lines on scalloped, hooked wings
+    fr: Deux lignes parallèles sur des ailes dentées et crochues
+    es: Dos líneas paralelas en alas festoneadas y ganchudas
+    de: Zwei parallele Linien auf gezackten Hakenflügeln
   look: tan moth with scalloped hooked wings and two parallel brown lines
 
 Drepana curvatula:
@@ -110,6 +120,11 @@ Drepana falcataria:
     fr: Chaque aile avant, en forme de faucille, porte une tache ronde comme un petit galet. La chenille replie le bord d'une feuille de bouleau ou d'aulne pour s'abriter.
     es: Cada ala delantera, en forma de hoz, lleva una mancha redonda como un guijarro. La oruga dobla el borde de una hoja de abedul o aliso para refugiarse.
     de: Jeder sichelförmige Vorderflügel trägt einen runden Fleck wie ein Kieselchen. Die Raupe klappt den Rand eines Birken- oder Erlenblatts zum Versteck um.
+  mark:
+    en: A round grey spot on each hooked wing
+    fr: Une tache ronde grise sur chaque aile crochue
+    es: Una mancha gris redonda en cada ala ganchuda
+    de: Runder grauer Fleck auf jedem Hakenflügel
   look: pale brown hook-tipped moth with wavy lines, a round grey spot and a dark curved stripe
 
 Eudeilinia herminiata:
@@ -150,6 +165,11 @@ Habrosyne pyritoides:
     fr: Ses ailes évoquent un éclat de silex, gris lisse à côté de fins zigzags orange. La chenille rousse porte de chaque côté une tache blanche comme un œil et mange la ronce la nuit.
     es: Sus alas parecen una lasca de sílex, gris liso junto a finos zigzags naranjas. La oruga rojiza tiene a cada lado una mancha blanca como un ojo y come zarza de noche.
     de: Seine Flügel gleichen einem Feuersteinsplitter, glattes Grau neben feinen orangen Zacken. Die rostbraune Raupe hat seitlich einen weißen Augenfleck und frisst nachts Brombeerlaub.
+  mark:
+    en: Smooth grey shoulders, then fine orange and white zigzags
+    fr: Épaules gris lisse, puis fins zigzags orange et blancs
+    es: Hombros gris liso y luego finos zigzags naranjas y blancos
+    de: Glatte graue Schultern, dahinter feine orange-weiße Zacken
   look: moth with a smooth flint-grey base, white lines and fine orange zigzags
 
 Habrosyne scripta:
@@ -163,6 +183,11 @@ Habrosyne scripta:
     fr: De fins zigzags blancs courent sur ses ailes comme une écriture. Sa chenille mange les framboisiers et les ronces des bois d'Amérique du Nord.
     es: Finos zigzags blancos recorren sus alas como si fueran letras. La oruga come frambuesos y zarzas en los bosques de Norteamérica.
     de: Feine weiße Zickzacklinien laufen wie Schrift über seine Flügel. Die Raupe frisst in Nordamerikas Wäldern an wilden Himbeeren und Brombeeren.
+  mark:
+    en: Fine zigzags like handwriting on grey-brown wings
+    fr: Fins zigzags comme une écriture sur fond gris-brun
+    es: Finos zigzags como escritura en alas pardo grisáceo
+    de: Feine Zacken wie Schrift auf graubraunen Flügeln
   look: grey-brown moth with a smooth basal patch, white lines and fine zigzag scribbles
 
 Macrocilix:
@@ -192,6 +217,11 @@ Oreta rosea:
     fr: Certains sont brun rosé et jaune, d'autres tout bruns comme une feuille sèche. La chenille mange la viorne et se termine par une longue queue pointue.
     es: Unas son rosadas y amarillas, y otras pardas como una hoja seca. La oruga come viburno y termina en una larga cola puntiaguda.
     de: Manche sind rosabraun mit Gelb, andere ganz braun wie ein trockenes Blatt. Die Raupe frisst Schneeball und endet in einem langen, spitzen Schwanz.
+  mark:
+    en: Hooked wingtips on pinkish-brown wings, often with yellow
+    fr: Ailes brun rosé à bout crochu, souvent avec du jaune
+    es: Alas pardo rosado de punta ganchuda, a menudo con amarillo
+    de: Rosabraune Flügel mit Hakenspitzen, oft mit Gelb
   look: hook-tipped moth in pinkish brown with broad yellow bands, or all brown
   forms:
     yellow form: hook-tipped moth with pinkish-brown inner wings and a broad yellow outer band
@@ -213,6 +243,11 @@ Pseudothyatira cymatophoroides:
     fr: Il existe sous deux formes, l'une gris-brun uni, l'autre à bandes sombres bien nettes. La chenille mange le bouleau, l'aulne et d'autres arbres, et se cache le jour entre des feuilles.
     es: 'Tiene dos formas: una gris parda lisa y otra con marcadas bandas oscuras. La oruga come abedul, aliso y otros árboles, y de día se oculta entre hojas.'
     de: Es gibt ihn in zwei Formen, schlicht graubraun oder mit kräftigen dunklen Binden. Die Raupe frisst an Birke, Erle und anderen Bäumen und versteckt sich tags zwischen Blättern.
+  mark:
+    en: Grey-brown, often with dark shoulder bands and corner patches
+    fr: Gris-brun, souvent marqué de sombre aux épaules et aux coins
+    es: Pardo grisáceo, a menudo con hombros y esquinas oscuros
+    de: Graubraun, oft mit dunklen Schulterbinden und Eckflecken
   look: grey-brown moth with roof-like wings, dark wavy basal bands and a dark corner patch
 
 Sabra harpagula:
@@ -249,6 +284,11 @@ Thyatira batis:
     fr: Les taches roses de ses ailes ressemblent à des pétales de pêcher. Sa chenille vit sur la ronce et le framboisier ; jeune, elle passe pour une fiente d'oiseau.
     es: Las manchas rosadas de sus alas parecen pétalos caídos. Su oruga vive en zarzas y frambuesos, y de joven pasa por un excremento de pájaro.
     de: Die rosa Flecken auf seinen Flügeln sehen aus wie Pfirsichblütenblätter. Die Raupe lebt an Brombeere und Himbeere und gleicht jung einem Vogelklecks.
+  mark:
+    en: Pink and white spots like petals on brown wings
+    fr: Taches roses et blanches en pétales sur des ailes brunes
+    es: Manchas rosas y blancas como pétalos en alas pardas
+    de: Rosa-weiße Flecken wie Blütenblätter auf braunen Flügeln
   look: olive-brown moth with five large pink and white petal-like spots on each forewing
 
 Watsonalla:
@@ -270,6 +310,11 @@ Watsonalla binaria:
     fr: Deux petits points sombres marquent chaque aile crochue, brun orangé. La chenille mange les feuilles de chêne, et les mâles volent parfois de jour autour des cimes.
     es: Dos puntitos oscuros marcan cada ala ganchuda, de color pardo anaranjado. La oruga come hojas de roble, y los machos a veces vuelan de día por las copas.
     de: Zwei dunkle Pünktchen sitzen auf jedem orangebraunen Sichelflügel. Die Raupe frisst Eichenlaub, und die Männchen fliegen manchmal tags um die Wipfel.
+  mark:
+    en: Twin dark dots on each hooked orange-brown wing
+    fr: Deux points sombres jumeaux par aile fauve et crochue
+    es: Dos puntos oscuros juntos en cada ala ocre ganchuda
+    de: Dunkler Doppelpunkt auf jedem orangebraunen Hakenflügel
   look: small orange-brown hook-tipped moth with two pale lines and twin dark dots
 
 Watsonalla cultraria:
@@ -286,6 +331,11 @@ Watsonalla cultraria:
     fr: Elle vit là où poussent les hêtres, dont sa chenille mange les feuilles. Une bande plus sombre barre ses ailes orange, et les mâles volent au soleil.
     es: Vive donde crecen las hayas, porque su oruga come sus hojas. Una banda más oscura cruza sus alas naranjas, y los machos vuelan al sol.
     de: Er lebt, wo Buchen wachsen, denn seine Raupe frisst ihr Laub. Eine dunklere Binde quert die orangen Flügel, und die Männchen fliegen bei Sonne.
+  mark:
+    en: A darker band across the middle of hooked wings
+    fr: Une bande plus sombre au milieu des ailes crochues
+    es: Una banda más oscura en medio de las alas ganchudas
+    de: Dunklere Binde mitten über den Hakenflügeln
   look: small ochre hook-tipped moth with a darker brown central band
 
 Watsonalla uncinula:

@@ -71,6 +71,11 @@ Achaea janata:
     fr: Ses chenilles arpenteuses peuvent dépouiller les ricins. La nuit, le papillon perce les fruits mûrs pour en boire le jus.
     es: Sus orugas medidoras pueden pelar las plantas de ricino. De noche el adulto perfora frutas maduras para beber el jugo.
     de: Die buckelnd laufenden Raupen können Rizinuspflanzen kahl fressen. Nachts sticht der Falter reife Früchte an und trinkt den Saft.
+  mark:
+    en: 'Open wings: black back wings with white band and spots'
+    fr: 'Ailes ouvertes : l''arrière noir à bande et taches blanches'
+    es: 'Alas abiertas: traseras negras con banda y manchas blancas'
+    de: 'Offene Flügel: hinten schwarz mit Binde und Flecken in Weiß'
   look: stout brown triangular moth with black hindwings banded and spotted white
 
 Achaea lienardi:
@@ -107,6 +112,11 @@ Allotria elonympha:
     fr: Avec ses ailes arrière jaune et noir, il ressemble à une petite likenée. Sa chenille vit sur le tupélo noir.
     es: Con sus alas traseras amarillas y negras parece una catocala pequeña. Su oruga se alimenta del tupelo negro.
     de: Mit gelb-schwarzen Hinterflügeln sieht er aus wie ein kleines Ordensband. Seine Raupe frisst am Tupelobaum.
+  mark:
+    en: 'Open wings: yellow back wings with one wide black border'
+    fr: 'Ailes ouvertes : l''arrière jaune à large bord noir'
+    es: 'Alas abiertas: traseras amarillas con ancho borde negro'
+    de: 'Offene Flügel: hinten gelb mit breitem schwarzem Rand'
   look: mottled grey moth with yellow-orange hindwings broadly bordered black
 
 Amata:
@@ -143,6 +153,11 @@ Amata huebneri:
     fr: Ses anneaux orange et ses fenêtres sur les ailes le font ressembler à une guêpe. Il vole lentement de jour, et on trouve parfois ses chenilles sur le riz.
     es: Sus bandas naranjas y las ventanas de sus alas la hacen parecer una avispa. Vuela despacio de día, y sus orugas aparecen a veces en el arroz.
     de: Orange Ringe und glasige Flügelflecken lassen ihn wie eine Wespe aussehen. Er fliegt langsam am Tag, seine Raupen sitzen manchmal an Reis.
+  mark:
+    en: Clear wing windows and many orange body rings
+    fr: Ailes à fenêtres, nombreux anneaux orange sur le corps
+    es: Alas con ventanas y muchos anillos naranjas en el cuerpo
+    de: Flügel mit Fenstern, viele orange Ringe am Körper
   look: wasp-like black moth with clear wing windows and orange abdominal bands
 
 Amata kuhlweinii:
@@ -177,6 +192,11 @@ Amata phegea:
     fr: Il flotte lentement de fleur en fleur sur les pentes chaudes. Ses taches blanches et sa ceinture jaune annoncent aux oiseaux son mauvais goût. Sa chenille sombre et velue mange pissenlits et plantes basses.
     es: Vuela despacio de flor en flor por laderas soleadas. Sus manchas blancas y su cinturón amarillo avisan de su mal sabor. Su oruga oscura y peluda come diente de león y otras hierbas.
     de: An warmen Hängen gleitet es langsam von Blüte zu Blüte. Weiße Flecken und ein gelber Gürtel warnen Vögel vor dem Geschmack. Die dunkle Pelzraupe frisst Löwenzahn und andere Kräuter.
+  mark:
+    en: White-spotted blue-black wings and a yellow belt
+    fr: Ailes bleu-noir à taches blanches, ceinture jaune
+    es: Alas negro azulado con manchas blancas y cinturón amarillo
+    de: Blauschwarze Flügel mit weißen Flecken, gelber Gürtel
   look: blue-black narrow-winged moth with white spots, yellow belt and white antenna tips
 
 Amata polymita:
@@ -274,6 +294,11 @@ Anticarsia gemmatalis:
     fr: Une ligne sur ses ailes imite la nervure d'une feuille morte. Ce papillon tropical remonte loin au nord chaque été. Sa chenille mange le soja et bondit si on la dérange.
     es: Una línea en sus alas imita el nervio de una hoja seca. Esta polilla tropical viaja muy al norte cada verano. Su oruga come soja y brinca si la molestan.
     de: Eine Linie über den Flügeln ahmt die Ader eines welken Blattes nach. Jeden Sommer wandert dieser Tropenfalter weit nach Norden. Seine Raupe frisst Soja und hüpft bei Störung.
+  mark:
+    en: One straight line from wingtip to wingtip on grey-brown
+    fr: Une ligne droite d'une pointe à l'autre sur fond gris-brun
+    es: Una línea recta de punta a punta sobre pardo grisáceo
+    de: Gerade Linie von Spitze zu Spitze auf Graubraun
   look: grey or brown moth with one straight line running from wingtip to wingtip
   forms:
     plain form: flat grey-tan moth with one straight rusty line running from wingtip to wingtip
@@ -311,6 +336,11 @@ Apantesis arge:
     fr: Plus pâle que la plupart des écailles, elle est crème rosé avec de fins coins noirs. Sa chenille rayée et poilue mange des herbes basses dans les champs secs et sableux.
     es: 'Es más pálida que casi todas las polillas tigre: crema rosada con finas cuñas negras. Su oruga, rayada y cerdosa, come hierbas bajas en campos secos y arenosos.'
     de: Er ist blasser als die meisten Bären, cremerosa mit schmalen schwarzen Keilen. Die gestreifte, borstige Raupe frisst niedrige Kräuter auf trockenen Sandfeldern.
+  mark:
+    en: Mostly pinkish-cream wings with thin black wedges
+    fr: Ailes surtout crème rosé, à fins coins noirs
+    es: Alas sobre todo crema rosado, con finas cuñas negras
+    de: Überwiegend cremerosa Flügel mit schmalen schwarzen Keilen
   look: pinkish cream moth with thin black wedges and pale spotted hindwings
 
 Apantesis carlotta:
@@ -345,6 +375,11 @@ Apantesis ornata:
     fr: Un filet de lignes crème couvre ses ailes noires. Au printemps, dans l'Ouest américain, les mâles viennent aux lampes, tandis que les femelles volent de jour.
     es: Una red de líneas crema cubre sus alas negras. En primavera, en el oeste de Norteamérica, los machos acuden a las luces y las hembras vuelan de día.
     de: Ein Netz cremefarbener Linien überzieht die schwarzen Flügel. Im Frühling kommen im Westen Nordamerikas die Männchen ans Licht, die Weibchen fliegen am Tag.
+  mark:
+    en: Several cream bands form a lattice on black wings
+    fr: Des bandes crème en treillis sur des ailes noires
+    es: Varias bandas crema forman una celosía en alas negras
+    de: Gitter aus cremefarbenen Binden auf schwarzen Flügeln
   look: black moth with a cream lattice and orange or red spotted hindwings
 
 Apantesis parthenice:
@@ -358,6 +393,11 @@ Apantesis parthenice:
     fr: Elle vole en fin d'été, après une grande cousine qui lui ressemble beaucoup. Sa chenille dort tout l'hiver et mange pissenlits et autres plantes basses.
     es: Vuela a finales del verano, después de una pariente mayor muy parecida. Su oruga duerme todo el invierno y come diente de león y otras plantas bajas.
     de: Er fliegt im Spätsommer, nach einem größeren, sehr ähnlichen Verwandten. Die Raupe verschläft den Winter und frisst Löwenzahn und andere niedrige Pflanzen.
+  mark:
+    en: Cream-netted wings; back wings spotted only near the edge
+    fr: Réseau crème ; ailes arrière tachées seulement vers le bord
+    es: Red crema; alas traseras con manchas solo cerca del borde
+    de: Cremefarbenes Netz; Hinterflügel nur am Rand gefleckt
   look: black moth with fine cream veins and bands, pinkish orange spotted hindwings
 
 Apantesis phalerata:
@@ -371,6 +411,11 @@ Apantesis phalerata:
     fr: Les lignes crème de ses ailes noires rappellent les sangles d'un harnais. Ses chenilles poilues courent dans les pelouses et mangent trèfle, plantain et pissenlit.
     es: Las líneas crema de sus alas negras parecen las correas de un arnés. Sus orugas cerdosas corren por el césped y comen trébol, llantén y diente de león.
     de: Die hellen Linien auf den schwarzen Flügeln gleichen den Riemen eines Geschirrs. Die borstigen Raupen eilen über Rasen und fressen Klee, Wegerich und Löwenzahn.
+  mark:
+    en: A few bold cream stripes on black, no fine veins
+    fr: Quelques larges rayures crème sur noir, sans fines nervures
+    es: Pocas franjas crema anchas sobre negro, sin venas finas
+    de: Wenige breite Cremestreifen auf Schwarz, keine feinen Adern
   look: black moth with bold cream stripes and yellow to pinkish hindwings
 
 Apantesis phyllira:
@@ -388,6 +433,11 @@ Apantesis proxima:
     fr: Les mâles ont les ailes arrière blanchâtres, les femelles les ont rouges. Elle a plusieurs générations par an au Mexique et dans le Sud-Ouest des États-Unis.
     es: Los machos tienen las alas traseras blanquecinas, y las hembras, rojas. Tiene varias generaciones al año en México y el suroeste de Estados Unidos.
     de: Die Männchen haben weißliche Hinterflügel, die Weibchen rote. In Mexiko und im Südwesten der USA gibt es mehrere Bruten im Jahr.
+  mark:
+    en: A cream grid on black wings, and a red body
+    fr: Un quadrillage crème sur ailes noires, corps rouge
+    es: Cuadrícula crema en alas negras y cuerpo rojo
+    de: Cremefarbenes Gitter auf schwarzen Flügeln, roter Körper
   look: black moth with a cream grid, white or pink hindwings and red abdomen
 
 Apantesis virgo:
@@ -401,6 +451,11 @@ Apantesis virgo:
     fr: C'est l'une des plus grandes écailles rayées, et elle vole en plein été. Attaquée, elle montre ses ailes arrière rouges et laisse sortir une mousse malodorante.
     es: Es de las mayores polillas tigre rayadas y vuela en pleno verano. Si la atacan, enseña sus alas traseras rojas y suelta una espuma maloliente.
     de: Als einer der größten gestreiften Bären fliegt er im Hochsommer. Bei einem Angriff zeigt er die roten Hinterflügel und sondert übel riechenden Schaum ab.
+  mark:
+    en: Cream-netted wings; red back wings spotted in the middle too
+    fr: Réseau crème ; ailes arrière rouges tachées jusqu'au milieu
+    es: Red crema; alas traseras rojas con manchas también al centro
+    de: Cremefarbenes Netz; rote Hinterflügel auch mittig gefleckt
   look: black moth netted with cream lines, with pink-red black-spotted hindwings
   forms:
     wings folded: triangular black moth covered with a network of cream stripes and veins
@@ -417,6 +472,11 @@ Apantesis virguncula:
     fr: Cette petite écaille a les ailes avant finement quadrillées et les ailes arrière jaunes. Elle aime les prés humides et les tourbières, où sa chenille mange des plantes basses.
     es: Esta pequeña polilla tigre tiene una fina red en las alas delanteras y las traseras amarillas. Prefiere prados húmedos y turberas, donde su oruga come plantas bajas.
     de: Der kleine Bär hat fein genetzte Vorderflügel und gelbe Hinterflügel. Er mag feuchte Wiesen und Moore, wo seine Raupe niedrige Pflanzen frisst.
+  mark:
+    en: Fine cream veins on black, yellow back wings
+    fr: Fines nervures crème sur noir, ailes arrière jaunes
+    es: Finas venas crema sobre negro, alas traseras amarillas
+    de: Feine cremefarbene Adern auf Schwarz, gelbe Hinterflügel
   look: black moth with fine cream veins and yellow black-spotted hindwings
 
 Apantesis vittata:
@@ -446,6 +506,11 @@ Arachnis picta:
     fr: Ses ailes marbrées de gris cachent des ailes arrière rose vif. Sa chenille noire et poilue se repose pendant l'été sec, et le papillon paraît en automne.
     es: Sus alas jaspeadas de gris ocultan otras de un rosa vivo. Su oruga negra y cerdosa reposa durante el verano seco, y el adulto aparece en otoño.
     de: Grau marmorierte Flügel verbergen leuchtend rosa Hinterflügel. Die schwarze Borstenraupe ruht im trockenen Sommer, der Falter erscheint im Herbst.
+  mark:
+    en: Wavy black-edged grey bands on white wings
+    fr: Bandes grises ondulées bordées de noir sur fond blanc
+    es: Bandas grises onduladas de borde negro en alas blancas
+    de: Wellige, schwarz gerandete graue Binden auf Weiß
   look: white moth with wavy black-edged grey bands and pink-red hindwings
 
 Araeopteron:
@@ -477,6 +542,11 @@ Arctia caja:
     fr: Il n'y a pas deux écailles martres au dessin identique. Menacée, elle montre ses ailes orange pour dire qu'elle est toxique. Sa chenille laineuse mange orties et oseilles.
     es: No hay dos gitanas con el mismo dibujo. Si la amenazan, enseña sus alas naranjas para avisar de que es tóxica. Su oruga lanuda come ortigas y acederas.
     de: Kein Brauner Bär ist gemustert wie der andere. Bei Gefahr zeigt er seine orangen Hinterflügel und warnt so vor seinem Gift. Seine zottige Raupe frisst Brennnesseln und Ampfer.
+  mark:
+    en: Chocolate patches split by cream lines, like a giraffe
+    fr: Taches chocolat séparées de crème, comme une girafe
+    es: Manchas chocolate entre líneas crema, como una jirafa
+    de: Schokobraune Flecken zwischen hellen Linien, wie eine Giraffe
   look: chocolate and cream giraffe-patterned moth with orange hindwings spotted blue-black
   forms:
     wings folded: stout furry moth with chocolate-brown patches divided by winding cream lines
@@ -514,6 +584,11 @@ Arctia parthenos:
     fr: Cette grande écaille brune à taches crème vit dans les forêts fraîches du Nord. Sa chenille met deux ans à grandir, et en bien des lieux on voit surtout le papillon un été sur deux.
     es: Esta gran polilla parda con manchas crema vive en bosques frescos del norte. Su oruga tarda dos años en crecer, y en muchos sitios el adulto se ve sobre todo un verano de cada dos.
     de: Der große braune Bär mit hellen Flecken lebt in kühlen Wäldern des Nordens. Die Raupe braucht zwei Jahre, darum sieht man den Falter vielerorts vor allem jeden zweiten Sommer.
+  mark:
+    en: Small cream spots on chocolate-brown front wings
+    fr: Petites taches crème sur des ailes avant chocolat
+    es: Manchitas crema en alas delanteras color chocolate
+    de: Kleine cremefarbene Flecken auf schokobraunen Vorderflügeln
   look: chocolate moth with small cream spots and yellow-orange black-banded hindwings
 
 Arctia plantaginis:
@@ -529,6 +604,11 @@ Arctia plantaginis:
     fr: Les mâles volent au soleil, les uns avec des ailes arrière blanches, les autres jaunes. Elle produit deux liquides de défense, l'un contre les oiseaux, l'autre contre les fourmis.
     es: Los machos vuelan al sol, unos con las alas traseras blancas y otros amarillas. Produce dos líquidos de defensa, uno contra las aves y otro contra las hormigas.
     de: Die Männchen fliegen im Sonnenschein, manche mit weißen, manche mit gelben Hinterflügeln. Er bildet zwei Abwehrsäfte, einen gegen Vögel und einen gegen Ameisen.
+  mark:
+    en: Cream stripes form a cross near each black wingtip
+    fr: Une croix crème vers le bout de chaque aile noire
+    es: Una cruz crema cerca de la punta de cada ala negra
+    de: Cremefarbenes Kreuz nahe jeder schwarzen Flügelspitze
   look: black moth with cream crossing stripes and yellow, white or red hindwings
 
 Arctia testudinaria:
@@ -552,6 +632,11 @@ Arctia villica:
     fr: Au début de l'été, elle se pose souvent bien en vue, noire à grosses taches crème. Sa chenille sombre à tête rouge prend le soleil au printemps, après avoir dormi tout l'hiver.
     es: A comienzos del verano suele posarse bien a la vista, negra con grandes manchas crema. Su oruga, oscura y de cabeza roja, toma el sol en primavera tras invernar.
     de: Im Frühsommer sitzt er oft ganz offen da, schwarz mit großen Cremeflecken. Die dunkle Raupe mit rotem Kopf sonnt sich im Frühling nach der Winterruhe.
+  mark:
+    en: Big cream spots on black, yellow back wings
+    fr: Grosses taches crème sur noir, ailes arrière jaunes
+    es: Grandes manchas crema sobre negro, alas traseras amarillas
+    de: Große cremeweiße Flecken auf Schwarz, gelbe Hinterflügel
   look: black moth with large cream spots, yellow hindwings and red abdomen tip
   forms:
     wings folded: triangular velvety black moth with large rounded cream-white blotches
@@ -568,6 +653,11 @@ Arctia virginalis:
     fr: Elle vole de jour sur les prés humides de l'Ouest américain. Sa chenille noire et orange à longs poils blancs peut manger des lupins et même de la ciguë.
     es: Vuela de día sobre prados húmedos del oeste de Norteamérica. Su oruga negra y naranja, de largos pelos blancos, puede comer lupinos y hasta cicuta.
     de: Er fliegt tagsüber über feuchte Wiesen im Westen Nordamerikas. Die schwarz-orange Raupe mit langen weißen Haaren frisst Lupinen und sogar Schierling.
+  mark:
+    en: Many cream spots on black wings, and an orange head
+    fr: Nombreuses taches crème sur ailes noires, tête orange
+    es: Muchas manchas crema en alas negras y cabeza naranja
+    de: Viele cremeweiße Flecken auf Schwarz, oranger Kopf
   look: black moth with many large cream spots and orange banded hindwings
 
 Arctornis:
@@ -685,6 +775,11 @@ Ascalapha odorata:
     fr: Grand comme une chauve-souris, ce papillon dort sous les toits et boit la nuit le jus des fruits trop mûrs. Il voyage très loin. Selon les légendes, il porte malheur ou apporte la fortune.
     es: Grande como un murciélago, descansa bajo los techos y de noche bebe fruta muy madura. Viaja distancias enormes. Unas leyendas dicen que trae mala suerte y otras, que trae dinero.
     de: Groß wie eine Fledermaus ruht dieser Falter unter Dächern und saugt nachts an überreifem Obst. Er wandert sehr weit. Manchen Sagen nach bringt er Unglück, anderen nach Geld.
+  mark:
+    en: A comma-shaped eyespot on each dark front wing
+    fr: Un œil en virgule sur chaque aile avant sombre
+    es: Un ojo en forma de coma en cada ala delantera oscura
+    de: Kommaförmiger Augenfleck auf jedem dunklen Vorderflügel
   look: huge dark brown bat-like moth with comma eyespots, females with a pale lilac band
   forms:
     male: huge blackish-brown moth with pointed spread wings, fine wavy lines and comma-shaped eyespots
@@ -717,6 +812,11 @@ Asota caricae:
     fr: Ses chenilles mangent en groupe les feuilles des figuiers. Dans le sud de l'Inde, les papillons orange envahissent parfois les lampes, et on les a liés à des vagues de fièvre.
     es: Sus orugas comen en grupo hojas de higueras. En el sur de la India los adultos, naranjas, invaden a veces las luces de las casas y se han relacionado con brotes de fiebre.
     de: Die Raupen fressen in Gruppen Feigenlaub. In Südindien schwärmen die orangen Falter manchmal an Hauslampen und wurden mit Fieberausbrüchen in Verbindung gebracht.
+  mark:
+    en: Pale-veined grey wings with black-dotted orange shoulders
+    fr: Ailes grises veinées de clair, épaules orange à points noirs
+    es: Alas grises de venas claras, hombros naranjas con puntos
+    de: Graue, hell geaderte Flügel, orange Schultern mit Punkten
   look: grey-brown pale-veined moth with orange black-dotted base and orange spotted hindwings
 
 Asota egens:
@@ -739,6 +839,11 @@ Asota heliconia:
     fr: Un trait blanc parcourt chaque aile gris-brun, derrière des épaules orange à points noirs. Il vit dans les forêts chaudes, de l'Inde au nord de l'Australie.
     es: Una raya blanca recorre cada ala pardo grisácea, tras unos hombros naranjas con puntos negros. Vive en selvas cálidas desde la India hasta el norte de Australia.
     de: Ein weißer Strich zieht über jeden graubraunen Flügel, die Schultern sind orange mit schwarzen Punkten. Er lebt in warmen Wäldern von Indien bis Nordaustralien.
+  mark:
+    en: A white streak along each grey-brown wing
+    fr: Une rayure blanche le long de chaque aile gris-brun
+    es: Una raya blanca a lo largo de cada ala grisácea
+    de: Weißer Längsstreif auf jedem graubraunen Flügel
   look: grey-brown moth with a white lengthwise streak and orange black-dotted thorax
 
 Asota iodamia:
@@ -797,6 +902,11 @@ Atolmis rubricollis:
     fr: Noire de suie à collier rouge, elle vole parfois en nombre autour des cimes par beau temps. Ses chenilles broutent lichens et algues sur les branches.
     es: Negra como el hollín y con collar rojo, a veces revolotea en masa por las copas en días de sol. Sus orugas pacen líquenes y algas en las ramas.
     de: Rußschwarz mit rotem Kragen schwärmt es an sonnigen Tagen manchmal um Baumwipfel. Die Raupen weiden Flechten und Algen von den Ästen.
+  mark:
+    en: Narrow black wings and a red collar
+    fr: Ailes noires étroites et col rouge
+    es: Alas negras estrechas y collar rojo
+    de: Schmale schwarze Flügel und roter Kragen
   look: narrow sooty black moth with a red collar and yellow abdomen tip
 
 Avatha:
@@ -879,6 +989,11 @@ Bleptina caradrinalis:
     fr: Le bord avant de ses ailes est un peu creusé, et ses longs palpes se recourbent sur sa tête. La chenille mange des feuilles mortes au sol.
     es: El borde delantero de sus alas se curva un poco hacia dentro, y sus largos palpos se doblan sobre la cabeza. La oruga come hojas secas en el suelo.
     de: Der Vorderrand der Flügel ist leicht eingebogen, die langen Taster krümmen sich über den Kopf. Die Raupe frisst welkes Laub am Boden.
+  mark:
+    en: Slightly dented front edges and an orange or black spot
+    fr: Bord avant un peu creusé, tache orange ou noire
+    es: Borde delantero algo hundido y mancha naranja o negra
+    de: Leicht eingebogener Vorderrand, oranger oder schwarzer Fleck
   look: grey-brown triangular moth with concave wing edges, upcurved palps and orange or black spot
 
 Bocana:
@@ -899,6 +1014,11 @@ Brunia antica:
     fr: Ce papillon étroit, couleur paille, vit de l'Inde à l'Australie, souvent près des côtes. Sa chenille broute les lichens des écorces.
     es: Esta polilla estrecha, de color paja, vive desde la India hasta Australia, a menudo cerca de la costa. Su oruga pace líquenes en la corteza.
     de: Der schmale strohgelbe Falter lebt von Indien bis Australien, oft nahe der Küste. Seine Raupe weidet Flechten auf Rinde ab.
+  mark:
+    en: Narrow buff or grey wings with a yellow front edge
+    fr: Ailes étroites beiges ou grises à bord avant jaune
+    es: Alas estrechas beige o grises con borde delantero amarillo
+    de: Schmale beige oder graue Flügel mit gelbem Vorderrand
   look: narrow buff or grey moth with a pale yellow front edge
 
 Bulia deducta:
@@ -912,6 +1032,11 @@ Bulia deducta:
     fr: Il se presse parfois autour des lampes en pays sec, où ses chenilles mangent le mesquite. Les mâles ont une bande pâle sur chaque aile, les femelles sont plus unies.
     es: Puede amontonarse en las luces de zonas secas, donde sus orugas comen mezquite. Los machos tienen una banda clara en cada ala, y las hembras son más lisas.
     de: In trockenem Land, wo die Raupen Mesquite fressen, drängt er sich oft an Lampen. Männchen haben ein helles Flügelband, Weibchen sind schlichter.
+  mark:
+    en: Grey-brown, often with a pale band and bean-shaped patch
+    fr: Gris-brun, souvent à bande pâle et tache en haricot
+    es: Pardo grisáceo, a menudo con banda clara y mancha de riñón
+    de: Graubraun, oft mit heller Binde und Bohnenfleck
   look: grey-brown moth with a pale slanted band and kidney patch
 
 Buzara:
@@ -941,6 +1066,11 @@ Caenurgia chloropha:
     fr: Il s'envole de l'herbe à ton passage en montrant des ailes arrière jaunâtres. Sa fine chenille arpenteuse mange les vesces.
     es: Salta de la hierba a tu paso y enseña unas alas traseras amarillentas. Su delgada oruga medidora come veza.
     de: Er flattert vor deinen Füßen aus dem Gras auf und zeigt gelbliche Hinterflügel. Die schlanke Raupe läuft buckelnd und frisst Wicken.
+  mark:
+    en: Plain tan wings with faint lines, no bold bands
+    fr: Ailes beiges à lignes discrètes, sans bandes nettes
+    es: Alas canela con líneas tenues, sin bandas marcadas
+    de: Schlicht beige Flügel mit blassen Linien, ohne starke Binden
   look: plain tan or yellowish triangular moth with faint lines and yellowish hindwings
 
 Caenurgia togataria:
@@ -957,6 +1087,11 @@ Caenurgina crassiuscula:
     fr: De jour comme de nuit, il fait de petits vols sur les prés et les pelouses. La chenille arpente les tiges de trèfle et d'herbe.
     es: De día o de noche hace vuelos cortos sobre prados y céspedes. La oruga avanza arqueándose por tallos de trébol y de hierba.
     de: Tags wie nachts fliegt er kurze Strecken über Wiesen und Rasen. Die Raupe buckelt an Klee- und Grashalmen entlang.
+  mark:
+    en: Two dark bands that often meet at the inner edge
+    fr: Deux bandes sombres souvent réunies au bord interne
+    es: Dos bandas oscuras que suelen unirse en el borde interior
+    de: Zwei dunkle Binden, die sich am Innenrand oft treffen
   look: brown triangular moth with two dark bands meeting near the inner edge
 
 Caenurgina erechtea:
@@ -970,6 +1105,11 @@ Caenurgina erechtea:
     fr: Traverse un champ et ce papillon surgira peut-être devant tes pieds. Il vole de jour comme de nuit. Sa chenille arpente l'herbe et le trèfle.
     es: Cruza un campo y quizá esta polilla salte delante de tus pies. Vuela de día y de noche. Su oruga avanza arqueándose por pastos y tréboles.
     de: Geh über eine Wiese, und dieser Falter fliegt vielleicht vor deinen Füßen auf. Er ist Tag und Nacht munter. Seine Raupe buckelt über Gras und Klee.
+  mark:
+    en: Two dark bands with a gap between them
+    fr: Deux bandes sombres qui restent séparées
+    es: Dos bandas oscuras que quedan separadas
+    de: Zwei dunkle Binden mit einer Lücke dazwischen
   look: grey-brown triangular moth with two dark bands that do not touch
 
 Calamidia hirta:
@@ -988,6 +1128,11 @@ Callimorpha dominula:
     fr: Elle vole de jour dans les lieux humides, ses ailes noires à reflets verts couvrant de l'écarlate. Les chenilles noir et jaune adorent la consoude.
     es: Vuela de día en sitios húmedos, con un brillo verde en las alas negras y escarlata debajo. A sus orugas, negras y amarillas, les encanta la consuelda.
     de: Er fliegt tagsüber an feuchten Orten, die schwarzen Flügel schimmern grün, darunter leuchtet Rot. Die schwarz-gelben Raupen lieben Beinwell.
+  mark:
+    en: White and yellow spots on glossy green-black wings
+    fr: Taches blanches et jaunes sur ailes noir-vert luisant
+    es: Manchas blancas y amarillas en alas negro verdoso
+    de: Weiße und gelbe Flecken auf grünschwarz glänzenden Flügeln
   look: glossy green-black moth with white and yellow spots and scarlet hindwings
   forms:
     wings folded: glossy green-black moth with white and yellow-orange spots on its closed wings
@@ -1014,6 +1159,11 @@ Callistege mi:
     fr: Chaque aile montre le profil d'une sorcière, au nez et au menton crochus. Il vole au soleil du début de l'été sur les prés à trèfle.
     es: Cada ala muestra el perfil de una bruja, de nariz y barbilla ganchudas. Vuela al sol de principios de verano sobre prados con trébol.
     de: Jeder Flügel zeigt das Profil einer Hexe mit Hakennase und spitzem Kinn. Sie fliegt in der Frühsommersonne über Wiesen mit Klee.
+  mark:
+    en: A witch's face outlined in cream on each wing
+    fr: Un profil de sorcière tracé en crème sur chaque aile
+    es: Un perfil de bruja trazado en crema en cada ala
+    de: Hell umrandetes Hexengesicht auf jedem Flügel
   look: brown day-flying moth with a cream outline like a witch's face
 
 Calliteara:
@@ -1053,6 +1203,11 @@ Calliteara pudibunda:
     fr: Ce papillon se repose en étirant ses pattes velues comme un chat. Sa chenille jaune mange les feuilles des arbres et montre des bandes de velours noir en cas d'alerte. Les cueilleurs de houblon anglais la surnommaient « chien du houblon ».
     es: Descansa con las patas peludas estiradas como un gato. Su oruga amarilla come hojas de árboles y muestra bandas negras si se alarma. Los recolectores ingleses la llamaban «perro del lúpulo».
     de: Dieser Falter streckt seine pelzigen Vorderbeine aus wie eine Katze. Seine gelbe Raupe frisst Laub und zeigt bei Gefahr samtschwarze Ringe. Englische Hopfenpflücker nannten sie Hopfenhund.
+  mark:
+    en: Pale grey, with very fluffy front legs stretched forward
+    fr: Gris pâle, pattes avant très velues tendues devant
+    es: Gris claro, con patas delanteras muy peludas estiradas
+    de: Hellgrau, sehr flauschige Vorderbeine nach vorn gestreckt
   look: pale grey furry moth with darker band and very fluffy forelegs stretched forward
   forms:
     male: furry grey moth with a dark central band, orange feathery antennae and outstretched forelegs
@@ -1147,6 +1302,11 @@ Catocala amatrix:
     fr: Ce grand papillon cache des ailes arrière roses barrées de noir. Ses chenilles mangent peupliers et saules, et les adultes s'abritent souvent sous les ponts et les toits.
     es: Esta gran polilla oculta alas traseras rosadas con bandas negras. Sus orugas comen álamo y sauce, y los adultos suelen refugiarse bajo puentes y aleros.
     de: Der große Falter verbirgt rosarote, schwarz gebänderte Hinterflügel. Die Raupen fressen Pappel und Weide, die Falter ruhen oft unter Brücken und Dächern.
+  mark:
+    en: Often a dark streak along each wing; pink-red back wings
+    fr: Souvent une longue rayure sombre ; ailes arrière rouge rosé
+    es: A menudo una larga raya oscura; alas traseras rojo rosado
+    de: Oft ein dunkler Längsstreif; rosarote Hinterflügel
   look: large grey-brown moth with a dark lengthwise streak and pink-red banded hindwings
 
 Catocala amestris:
@@ -1188,6 +1348,11 @@ Catocala cara:
     fr: Ses ailes avant sombres et violacées couvrent des bandes rose vif. Il vole en fin d'été le long des rivières, où ses chenilles mangent le saule.
     es: Sus alas delanteras, oscuras y violáceas, tapan bandas de un rosa vivo. Vuela a finales del verano junto a los ríos, donde sus orugas comen sauce.
     de: Die dunklen, violett getönten Vorderflügel decken leuchtend rosa Bänder. Es fliegt im Spätsommer an Flüssen, wo die Raupen Weiden fressen.
+  mark:
+    en: Dark violet-brown front wings, bright pink back wings
+    fr: Ailes avant brun violacé, ailes arrière rose vif
+    es: Alas delanteras pardo violáceo, traseras rosa vivo
+    de: Violettbraune Vorderflügel, leuchtend rosa Hinterflügel
   look: large dark violet-brown moth with bright pink black-banded hindwings
 
 Catocala carissima:
@@ -1216,6 +1381,11 @@ Catocala concumbens:
     fr: Ses ailes avant gris argent cachent des ailes roses frangées de blanc. Il vit dans le Nord, parmi les saules et peupliers qui nourrissent sa chenille.
     es: Sus alas gris plata ocultan otras rosas con fleco blanco. Vive en el norte, entre los sauces y álamos que alimentan a su oruga.
     de: Glatte silbergraue Vorderflügel verbergen rosa Hinterflügel mit weißem Saum. Es lebt im Norden bei den Weiden und Pappeln, die seine Raupe frisst.
+  mark:
+    en: Smooth pale grey front wings, pink back wings
+    fr: Ailes avant gris pâle uni, ailes arrière roses
+    es: Alas delanteras gris claro liso, traseras rosas
+    de: Glatt hellgraue Vorderflügel, rosa Hinterflügel
   look: smooth pale grey moth with pink black-banded hindwings fringed white
 
 Catocala coniuncta:
@@ -1283,6 +1453,11 @@ Catocala grynea:
     fr: Cette petite likenée gris verdâtre a un bord rouille et des bandes orange dessous. Sa chenille en forme de brindille vit sur le pommier et l'aubépine.
     es: Esta pequeña catocala es gris verdosa, con un borde rojizo y bandas naranjas debajo. Su oruga, igual que una ramita, vive en manzanos y espinos.
     de: Das kleine Ordensband ist grünlich grau mit rostigem Rand und orangen Bändern darunter. Seine zweigähnliche Raupe lebt an Apfel und Weißdorn.
+  mark:
+    en: Greenish-grey wings with a rusty inner edge
+    fr: Ailes gris verdâtre à bord interne roux
+    es: Alas gris verdoso con borde interior rojizo
+    de: Grüngraue Flügel mit rostrotem Innenrand
   look: greenish grey underwing with rusty inner edge and orange banded hindwings
 
 Catocala habilis:
@@ -1300,6 +1475,11 @@ Catocala ilia:
     fr: Caché sur un tronc de chêne, ce papillon surprend les oiseaux d'un éclair rouge. La nuit, il boit de la sève. Sa chenille mange du chêne et peut imiter une brindille couverte de lichen.
     es: Oculta en un tronco de roble, asusta a las aves con un destello rojo. De noche bebe savia. Su oruga come roble y puede parecer una ramita con liquen.
     de: Am Eichenstamm getarnt, erschreckt er Vögel mit einem roten Blitz. Nachts trinkt er Baumsaft. Seine Raupe frisst Eichenlaub und kann wie ein Zweig voller Flechten aussehen.
+  mark:
+    en: A white or white-ringed spot on each bark-like wing
+    fr: Une tache blanche ou cerclée de blanc par aile d'écorce
+    es: Una mancha blanca o con aro blanco en cada ala de corteza
+    de: Weißer oder weiß umringter Fleck je rindenfarbenem Flügel
   look: large bark-patterned moth with white-ringed spot and red-orange black-banded hindwings
   forms:
     wings folded: large triangular moth mottled grey-brown like bark, with a whitish spot on each wing
@@ -1340,6 +1520,11 @@ Catocala lineella:
     fr: C'est l'une des plus petites likenées, posée en été sur les troncs de chêne. Ses ailes arrière jaunes n'ont pas la bande noire intérieure de la plupart de ses cousines.
     es: Es de las catocalas más pequeñas y en verano descansa en troncos de roble. A sus alas traseras amarillas les falta la banda negra interior de casi todas sus parientes.
     de: Als eines der kleinsten Ordensbänder ruht es im Sommer an Eichenstämmen. Den gelben Hinterflügeln fehlt das innere schwarze Band der meisten Verwandten.
+  mark:
+    en: Peppery grey front wings with black lines, yellow back wings
+    fr: Ailes avant gris poivré à lignes noires, l'arrière jaune
+    es: Alas grises moteadas con líneas negras, traseras amarillas
+    de: Vorn grau gesprenkelt mit schwarzen Linien, hinten gelb
   look: small peppery grey underwing with black lines and yellow hindwings
 
 Catocala maestosa:
@@ -1353,6 +1538,11 @@ Catocala maestosa:
     fr: Ses ailes arrière sont noires à frange blanche, comme en deuil. Ce grand papillon du Sud grandit sur les pacaniers et les noyers.
     es: Sus alas traseras son negras con fleco blanco, como de luto. Esta gran polilla del sur se cría en pacanas y nogales.
     de: Die Hinterflügel sind schwarz mit weißem Saum, als trüge es Trauer. Der große Falter des Südens wächst auf Pekan- und Walnussbäumen heran.
+  mark:
+    en: Brown-shaded grey front wings, black back wings fringed white
+    fr: Avant gris ombré de brun, arrière noir frangé de blanc
+    es: Alas grises con sombra parda; traseras negras de fleco blanco
+    de: Vorn grau mit Braun, Hinterflügel schwarz mit weißen Fransen
   look: large grey moth with brown shading and black hindwings fringed white
   forms:
     wings folded: large triangular grey moth with jagged lines, brown shading and a dark curved streak
@@ -1369,6 +1559,11 @@ Catocala micronympha:
     fr: 'Il n''y en a pas deux pareils : ses ailes avant vont du clair rayé au presque noir. Les chenilles mangent les jeunes feuilles de chêne au printemps.'
     es: 'No hay dos iguales: sus alas delanteras van de claras con bandas a casi negras. Las orugas comen hojas tiernas de roble en primavera.'
     de: Keines gleicht dem anderen, die Vorderflügel reichen von hell gebändert bis fast schwarz. Die Raupen fressen im Frühling junges Eichenlaub.
+  mark:
+    en: Often a dark arc on each wing; yellow back wings
+    fr: Souvent un arc sombre par aile ; ailes arrière jaunes
+    es: A menudo un arco oscuro por ala; alas traseras amarillas
+    de: Oft ein dunkler Bogen je Flügel; gelbe Hinterflügel
   look: small variable grey-brown underwing with curved dark band and yellow hindwings
 
 Catocala minuta:
@@ -1394,6 +1589,11 @@ Catocala neogama:
     fr: Il se tient sur les troncs en fin d'été et montre des bandes jaune orangé en s'enfuyant. Ses chenilles mangent les feuilles des noyers.
     es: Descansa en los troncos a finales del verano y enseña bandas anaranjadas al huir. Sus orugas comen hojas de nogal.
     de: Es ruht im Spätsommer an Stämmen und zeigt beim Wegfliegen orangegelbe Bänder. Die Raupen fressen Walnuss- und Butternusslaub.
+  mark:
+    en: 'Open wings: yellow-orange back wings with wavy black bands'
+    fr: 'Ailes ouvertes : l''arrière jaune orangé à ondes noires'
+    es: 'Alas abiertas: traseras anaranjadas con ondas negras'
+    de: 'Offene Flügel: hinten gelborange mit welligen schwarzen Binden'
   look: large grey-brown moth with yellow-orange hindwings and wavy black bands
 
 Catocala nupta:
@@ -1410,6 +1610,11 @@ Catocala nupta:
     fr: Grise comme un mur le jour, elle surprend les oiseaux par un éclair rouge en s'envolant. Elle boit aux fruits pourris, et ses chenilles mangent saules et peupliers.
     es: Gris como un muro de día, asusta a los pájaros con un destello rojo al despegar. Bebe de la fruta pasada, y sus orugas comen sauce y álamo.
     de: Tagsüber grau wie eine Mauer, erschreckt es Vögel beim Abflug mit rotem Aufblitzen. Es saugt an Fallobst, die Raupen fressen Weide und Pappel.
+  mark:
+    en: 'Open wings: red back wings with a bent black band'
+    fr: 'Ailes ouvertes : l''arrière rouge à bande noire coudée'
+    es: 'Alas abiertas: traseras rojas con banda negra acodada'
+    de: 'Offene Flügel: hinten rot mit geknickter schwarzer Binde'
   look: large mottled grey moth with red hindwings banded black
 
 Catocala nymphaea:
@@ -1443,6 +1648,11 @@ Catocala piatrix:
     fr: Une bande pâle oblique près de l'épaule distingue ce grand papillon à bandes orange. Il grandit sur les noyers et les caryers et se cache souvent le jour dans les remises.
     es: Una franja clara y oblicua junto al hombro distingue a esta gran polilla de bandas naranjas. Se cría en nogales y suele esconderse de día en cobertizos.
     de: Ein helles Schrägband nahe der Schulter kennzeichnet den großen, orange gebänderten Falter. Er wächst an Walnuss und Hickory heran und ruht tags oft in Schuppen.
+  mark:
+    en: A pale slanting band beyond dark shoulders
+    fr: Une bande pâle oblique après des épaules sombres
+    es: Una banda clara oblicua tras unos hombros oscuros
+    de: Helle Schrägbinde hinter dunklen Schultern
   look: large grey-brown moth with a pale slanted band and orange banded hindwings
 
 Catocala praeclara:
@@ -1473,6 +1683,11 @@ Catocala relicta:
     fr: Blanche, grise et noire, elle disparaît sur les troncs clairs des bouleaux et des trembles. Contrairement à la plupart des likenées, la bande de ses ailes arrière est blanche.
     es: Blanca, gris y negra, desaparece en los troncos claros de abedules y álamos. A diferencia de casi todas las catocalas, la banda de sus alas traseras es blanca.
     de: Weiß, grau und schwarz verschwindet es auf hellen Birken- und Espenstämmen. Anders als bei den meisten Ordensbändern ist das Band der Hinterflügel weiß.
+  mark:
+    en: White and grey like birch bark; white-banded black back wings
+    fr: Blanc et gris comme un bouleau ; arrière noir à bande blanche
+    es: Blanco y gris como abedul; traseras negras con banda blanca
+    de: Weiß-grau wie Birkenrinde; hinten schwarz mit weißer Binde
   look: large white and grey moth with black hindwings crossed by a white band
   forms:
     wings folded: large triangular white moth with grey and black cross bands like birch bark
@@ -1527,6 +1742,11 @@ Catocala ultronia:
     fr: Une bande sombre le long de chaque aile avant l'aide à passer pour de l'écorce, l'écarlate restant caché dessous. Ses chenilles mangent cerisiers et pruniers sauvages.
     es: Una franja oscura en cada ala delantera la ayuda a pasar por corteza y oculta bandas escarlatas. Sus orugas comen cerezo y ciruelo silvestres.
     de: Ein dunkler Streifen auf jedem Vorderflügel tarnt es als Rinde, darunter liegen scharlachrote Bänder. Die Raupen fressen wilde Kirschen und Pflaumen.
+  mark:
+    en: A dark stripe down the back and brown wingtip patches
+    fr: Une bande sombre sur le dos, bout des ailes brun
+    es: Una franja oscura por el dorso y puntas pardas
+    de: Dunkler Streif längs des Rückens, braune Spitzenflecken
   look: grey moth with dark brown lower wing edge and red black-banded hindwings
   forms:
     wings folded: triangular grey moth with a dark brown stripe down the back and brown wingtip patches
@@ -1551,6 +1771,11 @@ Catocala vidua:
     fr: Un arc noir traverse chaque aile avant grise, au-dessus d'ailes noires bordées de blanc. Il vole jusqu'en automne dans les bois de caryers, dont vit sa chenille.
     es: Un arco negro cruza cada ala delantera gris, sobre otras negras con borde blanco. Vuela hasta el otoño en bosques de nogal americano, el alimento de su oruga.
     de: Ein schwarzer Bogen zieht über jeden grauen Vorderflügel, die Hinterflügel sind schwarz mit weißem Rand. Es fliegt bis in den Herbst in Hickorywäldern, wo die Raupe lebt.
+  mark:
+    en: Heavy black arcs on pale grey wings
+    fr: De gros arcs noirs sur des ailes gris pâle
+    es: Gruesos arcos negros en alas gris claro
+    de: Kräftige schwarze Bögen auf hellgrauen Flügeln
   look: pale grey moth with heavy black arcs and black white-fringed hindwings
 
 Celiptera:
@@ -1595,6 +1820,11 @@ Chytolita morbidalis:
     fr: Pâle comme un fantôme, ce papillon s'envole du sous-bois au début de l'été. Sa chenille vit dans les feuilles mortes et les mange, même brunes et détrempées.
     es: Pálida como un fantasma, alza el vuelo del suelo del bosque al empezar el verano. Su oruga vive en la hojarasca y se la come, aunque esté empapada.
     de: Geisterhaft blass flattert er im Frühsommer vom Waldboden auf. Seine Raupe lebt im Falllaub und frisst es, auch wenn es braun und matschig ist.
+  mark:
+    en: Pale tan wings with faint curved lines, long snout
+    fr: Ailes beige pâle à vagues lignes courbes, long museau
+    es: Alas beige con tenues líneas curvas, hocico largo
+    de: Blassbeige Flügel mit zarten Bogenlinien, lange Schnauze
   look: pale greyish tan triangular moth with faint wavy lines and long curved palps
 
 Cisseps fulvicollis:
@@ -1608,6 +1838,11 @@ Cisseps fulvicollis:
     fr: Souvent pris pour une guêpe, ce papillon butine de jour la verge d'or et d'autres fleurs des prés. La nuit, il repart vers les lampes. Sa chenille mange des herbes.
     es: Fácil de confundir con una avispa, bebe de día en la vara de oro y otras flores. De noche vuelve a volar y visita las luces. Su oruga come pastos.
     de: Dieser Falter wird leicht für eine Wespe gehalten und saugt tagsüber an Goldrute und anderen Blumen. Nachts besucht er auch Lampen. Seine Raupe frisst Gräser.
+  mark:
+    en: An orange collar behind a black head
+    fr: Un col orange derrière une tête noire
+    es: Un collar naranja tras una cabeza negra
+    de: Oranger Kragen hinter schwarzem Kopf
   look: narrow smoky black moth with an orange collar and comb-like antennae, on flowers
 
 Cissusa:
@@ -1660,6 +1895,11 @@ Cisthene plumbea:
     fr: Ce tout petit papillon est couleur de plomb, bordé de jaune, avec des ailes arrière roses. Ses chenilles broutent les lichens des écorces.
     es: Esta polilla diminuta es de color plomo, con bordes amarillos y alas traseras rosas. Sus orugas pacen líquenes en la corteza.
     de: Der winzige Falter ist bleigrau mit gelben Rändern und rosa Hinterflügeln. Seine Raupen weiden Flechten auf Baumrinde ab.
+  mark:
+    en: Lead-grey wings with a yellow back stripe and edge triangle
+    fr: Ailes gris plomb, raie dorsale et triangle jaunes
+    es: Alas gris plomo con franja dorsal y triángulo amarillos
+    de: Bleigrau mit gelbem Rückenstreif und gelbem Randdreieck
   look: tiny lead-grey moth with a yellow back stripe and triangular edge spot
 
 Cisthene subrufa:
@@ -1677,6 +1917,11 @@ Cisthene tenuifascia:
     fr: Une fine bande orange traverse ses ailes sombres. Il butine de jour au Texas et dans le Sud-Ouest, et ses chenilles vivent de lichens.
     es: Una fina banda naranja cruza sus alas oscuras. Visita flores de día en Texas y el suroeste, y sus orugas viven de líquenes.
     de: Ein schmales oranges Band quert die dunklen Flügel. In Texas und im Südwesten der USA besucht er tags Blüten, die Raupen leben von Flechten.
+  mark:
+    en: A thin orange band across dark wings
+    fr: Une fine bande orange en travers des ailes sombres
+    es: Una fina banda naranja que cruza las alas oscuras
+    de: Dünne orange Querbinde auf dunklen Flügeln
   look: tiny dark moth with a thin orange cross band and pink-red abdomen
 
 Cisthene unifascia:
@@ -1694,6 +1939,11 @@ Clemensia albata:
     fr: Petit et blanc moucheté, il ne ressemble guère à une écaille. Sa chenille broute les algues vertes et les lichens des troncs humides.
     es: Pequeña y blanca con motas, apenas parece una polilla tigre. Su oruga pace las algas verdes y los líquenes de los troncos húmedos.
     de: Klein und weiß gesprenkelt sieht er kaum wie ein Bärenspinner aus. Seine Raupe weidet Grünalgen und Flechten an feuchten Stämmen ab.
+  mark:
+    en: Rounded whitish wings, dusted brown, with a black spot
+    fr: Ailes rondes blanchâtres poudrées de brun, un point noir
+    es: Alas redondas blanquecinas con polvo pardo y un punto negro
+    de: Runde weißliche Flügel, braun bestäubt, mit schwarzem Punkt
   look: small rounded whitish moth dusted grey-brown with a black spot
 
 Clemensia ochreata:
@@ -1777,6 +2027,11 @@ Crambidia pallida:
     fr: Ses ailes unies bien serrées, il ressemble à une graine d'herbe aux nervures pâles. La chenille mange des lichens dans les bois de l'Est.
     es: Con sus alas lisas bien cerradas parece una semilla de hierba de venas claras. La oruga come líquenes en los bosques del este.
     de: Mit eng angelegten, schlichten Flügeln gleicht er einem hell geäderten Grassamen. Die Raupe frisst Flechten in den Wäldern des Ostens.
+  mark:
+    en: Narrow, plain grey-brown wings with slightly paler veins
+    fr: Ailes étroites gris-brun à nervures un peu plus pâles
+    es: Alas estrechas pardo grisáceo con venas algo más claras
+    de: Schmale graubraune Flügel mit etwas helleren Adern
   look: narrow plain brownish grey moth with slightly paler veins
 
 Creatonotos gangis:
@@ -1790,6 +2045,11 @@ Creatonotos gangis:
     fr: Le mâle gonfle quatre tubes poilus au bout de son ventre pour répandre son parfum. Leur taille dépend des plantes qu'il a mangées quand il était chenille.
     es: El macho infla cuatro tubos peludos en la cola para esparcir su olor. Su tamaño depende de las plantas que comió cuando era oruga.
     de: Das Männchen bläst am Hinterleib vier haarige Schläuche auf, um seinen Duft zu verbreiten. Wie groß sie werden, hängt von den Pflanzen ab, die es als Raupe fraß.
+  mark:
+    en: Bold black streaks on pinkish-buff wings, red body
+    fr: Grosses rayures noires sur ailes beige rosé, corps rouge
+    es: Gruesas rayas negras en alas beige rosado, cuerpo rojo
+    de: Kräftige schwarze Streifen auf Rosabeige, roter Körper
   look: pinkish buff moth with bold black streaks and a red abdomen
 
 Creatonotos transiens:
@@ -1803,6 +2063,11 @@ Creatonotos transiens:
     fr: Des ailes pâles et unies couvrent son corps jaune à points noirs. Les mâles se rassemblent à la nuit et déploient des tubes parfumés pour attirer les femelles.
     es: Unas alas pálidas y lisas cubren su cuerpo amarillo de puntos negros. Los machos se reúnen al anochecer e inflan tubos de olor para atraer a las hembras.
     de: Schlichte helle Flügel decken den gelben, schwarz gepunkteten Leib. Die Männchen sammeln sich abends und stülpen Duftschläuche aus, um Weibchen anzulocken.
+  mark:
+    en: Greyish-white wings with a few black dots, yellow body
+    fr: Ailes blanc grisâtre à rares points noirs, corps jaune
+    es: Alas blanco grisáceo con pocos puntos negros, cuerpo amarillo
+    de: Grauweiße Flügel mit wenigen schwarzen Punkten, gelber Körper
   look: pale greyish white moth with a few black dots and a yellow abdomen
 
 Crithote:
@@ -1844,6 +2109,11 @@ Ctenucha virginica:
     fr: Avec son corps bleu brillant et sa tête orange, ce papillon se repère bien sur les fleurs d'été. Il vole jour et nuit. Sa chenille touffue mange l'herbe des prés humides.
     es: Con su cuerpo azul brillante y su cabeza naranja, destaca en las flores de verano. Vuela de día y de noche. Su oruga peluda come pasto en prados húmedos.
     de: Mit blau glänzendem Körper und orangem Kopf fällt dieser Falter auf Sommerblumen auf. Er fliegt Tag und Nacht. Seine büschelige Raupe frisst Gras auf feuchten Wiesen.
+  mark:
+    en: A shiny blue body and an orange head
+    fr: Corps bleu brillant et tête orange
+    es: Cuerpo azul brillante y cabeza naranja
+    de: Blau glänzender Körper und oranger Kopf
   look: dark brown moth with metallic blue body, orange head and feathery antennae
   larvaLook: tufted black, cream and yellow caterpillar with reddish feet
 
@@ -1916,6 +2186,11 @@ Cycnia collaris:
     fr: Sa chenille orange à touffes grises mange les asclépiades des prairies sèches. Elle garde les poisons de la plante pour se protéger.
     es: Su oruga naranja, con mechones grises, come algodoncillo en praderas secas. Guarda los venenos de la planta para protegerse.
     de: Die orange Raupe mit grauen Haarbüscheln frisst Seidenpflanzen in trockenem Grasland. Deren Gifte speichert sie zu ihrem Schutz.
+  mark:
+    en: A short yellow stripe on the pale wing's front edge
+    fr: Une courte raie jaune au bord avant de l'aile pâle
+    es: Una raya amarilla corta en el borde delantero del ala clara
+    de: Kurzer gelber Streif am Vorderrand des hellen Flügels
   look: pale grey or white moth with orange-yellow head and short wing-edge stripe
   larvaLook: bright orange caterpillar with grey hair tufts on milkweed
 
@@ -1936,6 +2211,11 @@ Cycnia tenera:
     fr: Ce papillon délicat répond aux chauves-souris par des rafales de clics, et elles font demi-tour. Il a un goût affreux, car sa chenille grise et duveteuse mange l'apocyn, une plante toxique.
     es: Esta delicada polilla responde a los murciélagos con ráfagas de clics, y ellos se apartan. Sabe fatal, porque su oruga gris y esponjosa come plantas venenosas.
     de: Dieser zarte Falter antwortet jagenden Fledermäusen mit Klicksalven, und sie drehen ab. Er schmeckt scheußlich, denn seine flauschige Raupe frisst giftiges Hundsgift.
+  mark:
+    en: A long butter-yellow front edge on white wings
+    fr: Un long bord avant jaune beurre sur des ailes blanches
+    es: Un largo borde delantero amarillo en alas blancas
+    de: Langer buttergelber Vorderrand an weißen Flügeln
   look: white moth with butter-yellow head and front wing edges
   larvaLook: caterpillar covered in soft pale grey or white fur
 
@@ -1950,6 +2230,11 @@ Cyligramma latona:
     fr: Ce grand papillon africain porte de chaque côté un œil de hibou et une bande crème. Ses chenilles mangent l'acacia, et les adultes viennent aux fruits trop mûrs et dans les maisons.
     es: Esta gran polilla africana tiene a cada lado un ojo de búho y una franja crema. Sus orugas comen acacia, y los adultos acuden a la fruta pasada y entran en las casas.
     de: Der große afrikanische Falter hat auf jeder Seite ein Eulenauge und einen Cremestreifen. Die Raupen fressen Akazien, die Falter kommen an überreifes Obst und in Häuser.
+  mark:
+    en: Big swirling eyespots and a cream stripe across the wings
+    fr: Gros yeux en spirale et bande crème en travers des ailes
+    es: Grandes ojos en espiral y una franja crema en las alas
+    de: Große Spiralaugen und ein cremefarbener Querstreif
   look: large brown moth with big swirling eyespots and a cream stripe across the wings
 
 Cymbalophora pudica:
@@ -1997,6 +2282,11 @@ Dasychira chekiangensis:
   habitats: [woods]
   danger: caution
   adultDanger: harmless
+  mark:
+    en: Mottled grey-brown, with hairy front legs stretched forward
+    fr: Gris-brun marbré, pattes avant velues tendues devant
+    es: Pardo moteado, con patas delanteras peludas estiradas
+    de: Graubraun gescheckt, haarige Vorderbeine vorgestreckt
   look: furry mottled brown-grey moth with wavy lines and outstretched hairy forelegs
 
 Dasychira meridionalis:
@@ -2033,6 +2323,11 @@ Dasypodia cymatodes:
     fr: Ce grand papillon brun aux ocelles soulignés de bleu s'abrite souvent dans les maisons et les remises. Ses chenilles mangent l'acacia, et il a gagné la Nouvelle-Zélande depuis l'Australie.
     es: Esta gran polilla parda, de ocelos con azul, suele refugiarse en casas y cobertizos. Sus orugas comen acacia, y ha pasado de Australia a Nueva Zelanda.
     de: Der große braune Falter mit blau gesäumten Augenflecken ruht oft in Häusern und Schuppen. Die Raupen fressen Akazien, und von Australien aus hat er Neuseeland erreicht.
+  mark:
+    en: A blue-black eyespot on each brown front wing
+    fr: Un œil bleu-noir sur chaque aile avant brune
+    es: Un ojo negro azulado en cada ala delantera parda
+    de: Blauschwarzer Augenfleck auf jedem braunen Vorderflügel
   look: large brown moth with wavy lines and a blue-black eyespot on each forewing
 
 Dasypodia selenophora:
@@ -2062,6 +2357,11 @@ Diacrisia sannio:
     fr: Le mâle jaune bordé de rose s'envole de jour des bruyères et des herbes. La femelle, orange et plus petite, semble d'une autre espèce et bouge peu avant la nuit.
     es: El macho, amarillo con borde rosa, alza el vuelo de día entre brezos y hierbas. La hembra, naranja y menor, parece de otra especie y apenas se mueve antes de la noche.
     de: Das gelbe, rosa gesäumte Männchen fliegt tags aus Heide und Gras auf. Das kleinere orange Weibchen wirkt wie eine andere Art und regt sich kaum vor der Nacht.
+  mark:
+    en: Yellow or orange wings with pink fringes and reddish spot
+    fr: Ailes jaunes ou orange, franges roses et tache rougeâtre
+    es: Alas amarillas o naranjas con flecos rosas y mancha rojiza
+    de: Gelbe oder orange Flügel, rosa Fransen, rötlicher Fleck
   look: yellow or orange moth with pink fringes and a reddish central spot
   forms:
     male: pale yellow triangular moth with pink fringes and a red and grey central spot
@@ -2204,6 +2504,11 @@ Dysgonia algira:
     fr: Une bande pâle, pincée au milieu, traverse ses ailes sombres. Elle aime les lieux chauds, où sa chenille mange la ronce et le saule.
     es: Una banda clara, estrecha en el centro, cruza sus alas oscuras. Le gustan los sitios cálidos, donde su oruga come zarza y sauce.
     de: Ein helles, in der Mitte eingeschnürtes Band quert die dunklen Flügel. Sie liebt warme Orte, wo ihre Raupe Brombeere und Weide frisst.
+  mark:
+    en: A pale hourglass band across dark brown wings
+    fr: Une bande pâle en sablier sur des ailes brun foncé
+    es: Una banda clara de reloj de arena en alas pardas
+    de: Helle Sanduhrbinde auf dunkelbraunen Flügeln
   look: dark brown triangular moth with a pale hourglass band
 
 Dysgonia constricta:
@@ -2245,6 +2550,11 @@ Dysschema howardi:
     fr: C'est l'une des plus grandes écailles au nord du Mexique. Les ailes arrière sont blanches chez le mâle, orange chez la femelle, et tous deux volent dans les canyons aux pluies d'été.
     es: Es una de las mayores polillas tigre al norte de México. El macho tiene las alas traseras blancas y la hembra naranjas, y vuelan en cañones de montaña con las lluvias de verano.
     de: Er ist einer der größten Bären nördlich von Mexiko. Männchen haben weiße, Weibchen orange Hinterflügel, beide fliegen zur Zeit der Sommerregen in Bergschluchten.
+  mark:
+    en: White-striped dark front wings, white or orange back wings
+    fr: Ailes avant sombres rayées de blanc, arrière blanc ou orange
+    es: Alas oscuras con rayas blancas; traseras blancas o naranjas
+    de: Vorn dunkel mit weißen Streifen, hinten weiß oder orange
   look: large moth with white-striped dark forewings and white or orange hindwings
 
 Dysschema leucophaea:
@@ -2328,6 +2638,11 @@ Eilema depressa:
     fr: Ses chenilles broutent lichens et algues sur les épicéas, les ifs et d'autres vieux arbres. Le mâle est beige pâle, la femelle plus grise et bordée de jaune.
     es: Sus orugas pacen líquenes y algas en píceas, tejos y otros árboles viejos. El macho es ocre claro, y la hembra más gris, con el borde amarillo.
     de: Die Raupen weiden Flechten und Algen auf Fichten, Eiben und anderen alten Bäumen ab. Das Männchen ist blass ocker, das Weibchen grauer mit gelbem Rand.
+  mark:
+    en: Flat, narrow buff or grey wings with yellowish edges
+    fr: Ailes plates et étroites, beiges ou grises, bordées de jaune
+    es: Alas planas y estrechas, beige o grises, de borde amarillento
+    de: Flache, schmale beige oder graue Flügel, gelblich gerandet
   look: narrow flat buff or grey moth with yellowish edges
 
 Eilema griseola:
@@ -2355,6 +2670,11 @@ Eilema lurideola:
     fr: Ses ailes grises bordées de jaune posées à plat, elle ressemble à un pépin de melon. La chenille mange les lichens des troncs, des clôtures et des murs.
     es: Con sus alas grises de borde amarillo bien planas, parece una pepita de melón. La oruga come líquenes de troncos, vallas y muros.
     de: Mit flach angelegten grauen, gelb gesäumten Flügeln gleicht es einem Melonenkern. Die Raupe frisst Flechten an Stämmen, Zäunen und Mauern.
+  mark:
+    en: A yellow edge stripe that narrows towards the grey wingtip
+    fr: Un liseré jaune qui s'amincit vers le bout de l'aile grise
+    es: Un borde amarillo que se afina hacia la punta del ala gris
+    de: Gelber Randstreif, der zur grauen Spitze schmaler wird
   look: narrow lead-grey moth with a tapering yellow front edge
 
 Eilema lutarella:
@@ -2384,6 +2704,11 @@ Eilema sororcula:
     fr: Jaune d'œuf, il vole au printemps, plus tôt que la plupart des lithosies. Ses chenilles mangent les lichens des chênes et des hêtres.
     es: Amarilla como la yema, vuela en primavera, antes que casi todas sus parientes. Sus orugas comen líquenes de robles y hayas.
     de: Dottergelb fliegt es im Frühling, früher als die meisten Flechtenbärchen. Die Raupen fressen Flechten an Eichen und Buchen.
+  mark:
+    en: Plain orange-yellow wings wrapped round the body
+    fr: Ailes jaune orangé uni enroulées autour du corps
+    es: Alas amarillo anaranjado liso que envuelven el cuerpo
+    de: Einfarbig dottergelbe Flügel, um den Körper gelegt
   look: small plain orange-yellow moth with wings wrapped round the body
 
 Empyreuma pugione:
@@ -2433,6 +2758,11 @@ Erebus ephesperis:
     fr: Deux énormes ocelles en spirale et une bande blanche ornent ses ailes brunes. Il se cache le jour dans l'ombre des forêts et boit aux fruits la nuit.
     es: Dos enormes ocelos en espiral y una banda blanca adornan sus alas pardas. De día se oculta en la sombra del bosque y de noche bebe de las frutas.
     de: Zwei riesige gewirbelte Augenflecken und ein weißes Band zieren die braunen Flügel. Tags verbirgt er sich im Waldschatten, nachts saugt er an Früchten.
+  mark:
+    en: Swirling eyespots with a white band curving round them
+    fr: Yeux en spirale contournés par une bande blanche
+    es: Ojos en espiral rodeados por una banda blanca curva
+    de: Spiralaugen, um die sich eine weiße Binde biegt
   look: very large brown moth with swirling eyespots and a curved white band
 
 Erebus hieroglyphica:
@@ -2475,6 +2805,11 @@ Estigmene acrea:
     fr: Ce papillon vit dans les champs, les jardins et les marais. Sa chenille poilue court sur le sol entre deux repas. Les mâles gonflent de longs tubes parfumés pour attirer les femelles.
     es: Esta polilla vive en campos, huertos y marismas. Su oruga peluda corre por el suelo entre comida y comida. Los machos inflan largos tubos perfumados para atraer a las hembras.
     de: Dieser Falter lebt auf Feldern, in Gärten und Sümpfen. Seine pelzige Raupe rennt zwischen den Mahlzeiten über den Boden. Die Männchen locken Weibchen mit aufblasbaren Duftschläuchen.
+  mark:
+    en: Long white wings peppered with black spots, orange body
+    fr: Longues ailes blanches piquetées de noir, corps orange
+    es: Alas blancas largas salpicadas de negro, cuerpo naranja
+    de: Lange weiße Flügel mit schwarzen Tupfen, oranger Körper
   look: white moth peppered with black spots, with an orange black-spotted abdomen
   forms:
     wings folded: long white moth peppered with small black spots, with a furry thorax and banded legs
@@ -2536,6 +2871,11 @@ Eubolina impartialis:
     fr: Ce petit papillon brun marbré est commun aux lampes dans les broussailles épineuses du Texas et du Mexique. Son dessin varie beaucoup d'un individu à l'autre.
     es: Esta pequeña polilla parda y jaspeada es común en las luces del matorral espinoso de Texas y México. Su dibujo varía mucho de una a otra.
     de: Der kleine braun gescheckte Falter ist im Dornbusch von Texas und Mexiko häufig an Lampen. Sein Muster ist von Tier zu Tier sehr verschieden.
+  mark:
+    en: Fine wavy lines across flat grey-brown wings
+    fr: Fines lignes ondulées sur des ailes plates gris-brun
+    es: Finas líneas onduladas en alas planas pardo grisáceo
+    de: Feine Wellenlinien auf flachen graubraunen Flügeln
   look: grey-brown moth with fine wavy lines across its flat wings
 
 Euchaetes bolteri:
@@ -2553,6 +2893,11 @@ Euchaetes egle:
     fr: Les chenilles, pareilles à des brins de laine orange, noire et blanche, se serrent sur l'asclépiade. Elles en gardent le poison. Plus tard, le papillon cliquette pour avertir les chauves-souris de son mauvais goût.
     es: Las orugas parecen trocitos de lana naranja, negra y blanca, y se apiñan en el algodoncillo. Guardan su veneno. Luego la polilla hace clics para avisar a los murciélagos de su mal sabor.
     de: Die Raupen sehen aus wie bunte Wollreste und drängen sich auf Seidenpflanzen. Sie speichern deren Gift. Der Falter warnt Fledermäuse später mit Klicklauten vor seinem Geschmack.
+  mark:
+    en: Plain grey wings over a black-dotted yellow body
+    fr: Ailes gris uni sur un corps jaune à points noirs
+    es: Alas gris liso sobre un cuerpo amarillo con puntos negros
+    de: Schlicht graue Flügel, gelber Körper mit schwarzen Punkten
   look: plain grey moth with a yellow abdomen bearing rows of black dots
   larvaLook: caterpillar with dense black, orange and white tufts on milkweed
 
@@ -2578,6 +2923,11 @@ Euclidia cuspidea:
     fr: Des triangles sombres comme des dents marquent ses ailes gris-brun. Il vole de jour à la fin du printemps, au ras du trèfle que mange sa chenille.
     es: Unos triángulos oscuros como dientes marcan sus alas pardas. Vuela de día a finales de la primavera, a ras del trébol que come su oruga.
     de: Dunkle Dreiecke wie Zähne zeichnen die graubraunen Flügel. Er fliegt im Spätfrühling am Tag, dicht über dem Klee, den seine Raupe frisst.
+  mark:
+    en: A dark tooth-shaped mark on each violet-brown wing
+    fr: Une marque sombre en dent sur chaque aile brun violacé
+    es: Una marca oscura como un diente en cada ala pardo violáceo
+    de: Dunkler Zahnfleck auf jedem violettbraunen Flügel
   look: violet-brown moth with dark bands and a tooth-shaped black mark
 
 Euclidia glyphica:
@@ -2590,6 +2940,11 @@ Euclidia glyphica:
     fr: Souvent pris pour un papillon de jour, il jaillit de l'herbe des prés ensoleillés et se repose quelques pas plus loin. Sa fine chenille mange du trèfle.
     es: 'Suele confundirse con una mariposa diurna: salta de la hierba en prados soleados y se posa unos pasos más allá. Su delgada oruga come trébol.'
     de: Oft für einen Tagfalter gehalten, fliegt er auf sonnigen Wiesen aus dem Gras auf und landet ein paar Schritte weiter. Seine dünne Raupe frisst Klee.
+  mark:
+    en: Brown-banded front wings, orange-yellow on the back wings
+    fr: Ailes avant à bandes brunes, du jaune orangé à l'arrière
+    es: Alas delanteras con bandas pardas, amarillo en las traseras
+    de: Braun gebänderte Vorderflügel, Orangegelb auf den hinteren
   look: brown banded day-flying moth showing orange-yellow on the hindwings
 
 Eudesmeola:
@@ -2650,6 +3005,11 @@ Eudocima phalonia:
     fr: Sa trompe barbelée perce la peau d'une orange, et les producteurs de fruits le redoutent. Au repos, il imite une feuille et cache ses ailes arrière orange.
     es: Su trompa con púas atraviesa la piel de una naranja, y los fruticultores la temen. En reposo parece una hoja y oculta sus alas traseras anaranjadas.
     de: Sein Rüssel mit Widerhaken durchbohrt Orangenschalen, darum fürchten ihn Obstbauern. In Ruhe gleicht er einem Blatt und verbirgt die orangen Hinterflügel.
+  mark:
+    en: 'Open wings: a black comma on each orange back wing'
+    fr: 'Ailes ouvertes : une virgule noire par aile arrière orange'
+    es: 'Alas abiertas: una coma negra en cada ala trasera naranja'
+    de: 'Offene Flügel: schwarzes Komma je orangem Hinterflügel'
   look: large leaf-like brown moth with orange hindwings bearing a black comma
   larvaLook: dark caterpillar with two large eyespots, resting with its front end curled
 
@@ -2683,6 +3043,11 @@ Euparthenos nubilis:
     fr: Ses ailes arrière jaunes portent plusieurs bandes noires ondulées. Les chenilles mangent la nuit sur les robiniers.
     es: Sus alas traseras amarillas llevan varias bandas negras onduladas. Las orugas comen de noche en las falsas acacias.
     de: Die gelben Hinterflügel tragen mehrere schwarze Wellenbänder. Die Raupen fressen nachts an Robinien.
+  mark:
+    en: 'Open wings: four wavy black bands on yellow back wings'
+    fr: 'Ailes ouvertes : quatre ondes noires sur l''arrière jaune'
+    es: 'Alas abiertas: cuatro ondas negras en las traseras amarillas'
+    de: 'Offene Flügel: vier schwarze Wellen auf gelben Hinterflügeln'
   look: grey-brown moth with yellow hindwings crossed by four wavy black bands
 
 Euplagia quadripunctaria:
@@ -2698,6 +3063,11 @@ Euplagia quadripunctaria:
     fr: Ce papillon zébré butine au soleil en fin d'été et lance un éclair rouge en s'envolant. Sur l'île grecque de Rhodes, il se rassemble en foule dans une vallée fraîche.
     es: Esta polilla rayada visita flores al sol a finales del verano y destella en rojo al despegar. En la isla griega de Rodas se reúnen multitudes en un valle fresco.
     de: Dieser gestreifte Falter besucht im Spätsommer Blüten und blitzt beim Abflug rot auf. Auf der Insel Rhodos sammeln sich riesige Scharen in einem kühlen Tal.
+  mark:
+    en: Slanting cream stripes on a black arrowhead shape
+    fr: Rayures crème obliques sur un triangle noir
+    es: Franjas crema oblicuas sobre un triángulo negro
+    de: Schräge cremeweiße Streifen auf schwarzem Dreieck
   look: triangular black moth with cream stripes and red-orange black-spotted hindwings
   forms:
     wings folded: triangular black moth with bold slanting cream stripes like an arrowhead
@@ -2758,6 +3128,11 @@ Euproctis chrysorrhoea:
     fr: Les chenilles passent l'hiver ensemble dans de solides nids de soie blanche, au bout des branches. Au printemps, elles dépouillent haies et arbres fruitiers. La femelle couvre ses œufs des poils bruns de son ventre.
     es: Las orugas pasan el invierno juntas en nidos de seda blanca en la punta de las ramas. En primavera pelan setos y frutales. La hembra cubre los huevos con los pelos pardos de su cola.
     de: Die Raupen überwintern gemeinsam in festen weißen Nestern an Zweigspitzen. Im Frühling fressen sie Hecken und Obstbäume kahl. Das Weibchen bedeckt die Eier mit braunen Haaren vom Hinterleib.
+  mark:
+    en: Pure white wings and a brown tail tuft
+    fr: Ailes blanc pur et touffe brune au bout du corps
+    es: Alas blanco puro y un mechón pardo en la cola
+    de: Reinweiße Flügel und braunes Schwanzbüschel
   look: pure white furry moth with a brown abdomen tipped by a thick brown tuft
   larvaLook: dark brown hairy caterpillar with white side dashes and two orange-red dots near the tail
 
@@ -2825,6 +3200,11 @@ Gnophaela vermiculata:
     fr: Noir et blanc comme une vieille voiture de police, il butine de jour dans les Rocheuses. Ses chenilles mangent les mertensies à clochettes bleues.
     es: Blanca y negra como un viejo coche de policía, liba de día en las Montañas Rocosas. Sus orugas comen campanillas azules de montaña.
     de: Schwarz-weiß wie ein altes Polizeiauto saugt er tags in den Rocky Mountains an Blüten. Seine Raupen fressen Blauglöckchen.
+  mark:
+    en: Big white patches crossed by black veins on black wings
+    fr: Grandes taches blanches veinées de noir sur ailes noires
+    es: Grandes manchas blancas con venas negras en alas negras
+    de: Große weiße, schwarz geaderte Felder auf schwarzen Flügeln
   look: black day-flying moth with large white black-veined patches and an orange throat
 
 Goniapteryx:
@@ -2938,6 +3318,11 @@ Halone sejuncta:
     fr: Ce minuscule papillon australien peut passer pour une fiente d'oiseau. Ses chenilles broutent sur les rochers et les murs couverts de lichens.
     es: Esta diminuta polilla australiana puede pasar por un excremento de pájaro. Sus orugas pacen en rocas y muros cubiertos de líquenes.
     de: Der winzige australische Falter geht als Vogelkot durch. Seine Raupen weiden auf Felsen und Mauern mit Flechten.
+  mark:
+    en: Uneven dark brown bands on whitish wings
+    fr: Bandes brun foncé irrégulières sur des ailes blanchâtres
+    es: Bandas pardas irregulares en alas blanquecinas
+    de: Ungleichmäßige dunkelbraune Binden auf weißlichen Flügeln
   look: tiny whitish moth with irregular dark brown bands and yellow hindwings
 
 Halysidota:
@@ -2966,6 +3351,11 @@ Halysidota harrisii:
     fr: Sa chenille blanche à pinceaux orange ne mange que des feuilles de platane. Le papillon ressemble tant à l'halysidote du pommier que même les experts hésitent sur une photo.
     es: Su oruga blanca con mechones naranjas solo come hojas de sicomoro. La polilla se parece tanto a una pariente que ni los expertos las distinguen en una foto.
     de: Die weiße Raupe mit orangen Pinseln frisst nur Platanenblätter. Der Falter gleicht einem Verwandten so sehr, dass selbst Fachleute sie auf Fotos nicht unterscheiden können.
+  mark:
+    en: Straw-coloured wings and blue-green lines behind the head
+    fr: Ailes paille et lignes bleu-vert derrière la tête
+    es: Alas pajizas y líneas verdiazules tras la cabeza
+    de: Strohgelbe Flügel, blaugrüne Linien hinter dem Kopf
   look: translucent straw moth with darker bands and blue-green lines on the thorax
   larvaLook: white or yellow furry caterpillar with orange hair pencils at the front
 
@@ -2989,6 +3379,11 @@ Halysidota tessellaris:
     fr: Cherche les rayures turquoise sur le dos velu de ce papillon pâle. En fin d'été, sa chenille à pinceaux reste bien en vue sur les feuilles, car les oiseaux n'aiment pas son goût.
     es: Fíjate en las rayas turquesa del lomo de esta pálida polilla. A finales del verano su oruga descansa a la vista en las hojas, porque a las aves no les gusta su sabor.
     de: Achte auf die türkisen Streifen im Pelz dieses blassen Falters. Seine Raupe sitzt im Spätsommer offen auf Baumblättern, denn Vögel mögen ihren Geschmack nicht.
+  mark:
+    en: Wavy tan bands, and turquoise stripes behind the head
+    fr: Bandes beiges ondulées, raies turquoise derrière la tête
+    es: Bandas canela onduladas y rayas turquesa tras la cabeza
+    de: Wellige beige Binden, türkise Streifen hinter dem Kopf
   look: translucent pale tan moth with wavy bands and turquoise stripes on the thorax
   larvaLook: grey or yellowish furry caterpillar with long black and white hair pencils
 
@@ -3015,6 +3410,11 @@ Haploa clymene:
     fr: Quand ce papillon ferme les ailes, ses marques sombres forment une croix. En plein été, il se pose sur les feuilles des bois et vole souvent de jour. Sa chenille dort tout l'hiver.
     es: Al cerrar las alas, sus marcas oscuras forman una cruz. En pleno verano se posa en hojas del bosque y suele volar de día. Su oruga duerme todo el invierno.
     de: Schließt dieser Falter die Flügel, bilden die dunklen Zeichen ein Kreuz. Im Hochsommer sitzt er auf Blättern im Wald und fliegt oft am Tag. Seine Raupe verschläft den Winter.
+  mark:
+    en: A bold dark cross on closed cream wings
+    fr: Une grande croix sombre sur les ailes crème fermées
+    es: Una gran cruz oscura en las alas crema cerradas
+    de: Kräftiges dunkles Kreuz auf geschlossenen cremegelben Flügeln
   look: cream triangular moth with a bold dark cross shape and orange-yellow hindwings
   forms:
     wings folded: cream triangular moth with an orange head and bold dark cross on its back
@@ -3031,6 +3431,11 @@ Haploa confusa:
     fr: Des lignes brunes découpent ses ailes blanches en un fouillis de taches. Elle s'envole facilement de jour en plein été, et ses chenilles aiment la cynoglosse.
     es: Unas líneas pardas parten sus alas blancas en un lío de manchas. Alza el vuelo fácilmente de día en pleno verano, y a sus orugas les gusta la lengua de perro.
     de: Braune Linien teilen die weißen Flügel in ein Gewirr von Flecken. Im Hochsommer fliegt er tags leicht auf, seine Raupen mögen Hundszunge.
+  mark:
+    en: A broken net of brown bands on white wings
+    fr: Un réseau brisé de bandes brunes sur des ailes blanches
+    es: Una red rota de bandas pardas en alas blancas
+    de: Lückiges Netz brauner Binden auf weißen Flügeln
   look: white triangular moth with a broken network of brown bands
 
 Haploa contigua:
@@ -3048,6 +3453,11 @@ Haploa lecontei:
     fr: Certaines sont bien marquées de brun, d'autres presque toutes blanches. Elle se pose sur les feuilles des lisières au début de l'été.
     es: Unas tienen fuertes marcas pardas y otras son casi del todo blancas. Se posa en las hojas del borde del bosque a comienzos del verano.
     de: Manche sind kräftig braun gezeichnet, andere fast reinweiß. Im Frühsommer sitzt er an Waldrändern auf Blättern.
+  mark:
+    en: Brown-edged white wings with a stripe slanting from the tip
+    fr: Ailes blanches bordées de brun, raie oblique depuis la pointe
+    es: Alas blancas de borde pardo y raya oblicua desde la punta
+    de: Weiße, braun gerandete Flügel, Schrägstreif ab der Spitze
   look: white triangular moth edged brown with a diagonal brown stripe
 
 Haploa reversa:
@@ -3182,6 +3592,11 @@ Hypena abalienalis:
     fr: De fines lignes blanches ondulent sur ses ailes sombres et triangulaires. La chenille mange l'orme, surtout l'orme rouge.
     es: Finas líneas blancas se curvan sobre sus alas oscuras y triangulares. La oruga come olmo, sobre todo el olmo rojo.
     de: Feine weiße Linien schwingen über die dunklen, dreieckigen Flügel. Die Raupe frisst Ulme, vor allem die Rot-Ulme.
+  mark:
+    en: Wavy double white lines on dark brown wings
+    fr: Doubles lignes blanches ondulées sur des ailes brun foncé
+    es: Líneas blancas dobles y onduladas en alas pardo oscuro
+    de: Wellige weiße Doppellinien auf dunkelbraunen Flügeln
   look: snouted dark brown moth with wavy double white lines
 
 Hypena baltimoralis:
@@ -3195,6 +3610,11 @@ Hypena baltimoralis:
     fr: Son nez pointu est en fait une paire de palpes velus. Ce papillon vole dans les bois du printemps à l'automne. Sa fine chenille verte se cache sous les feuilles d'érable.
     es: Su nariz puntiaguda es en realidad un par de palpos peludos. Vuela en los bosques de primavera a otoño. Su fina oruga verde se oculta bajo hojas de arce.
     de: Seine spitze Nase ist in Wahrheit ein Paar pelziger Taster. Er fliegt von Frühling bis Herbst im Wald. Die schlanke grüne Raupe sitzt unter Ahornblättern.
+  mark:
+    en: A big dark patch that stops before the inner edge
+    fr: Une grande tache sombre qui n'atteint pas le bord interne
+    es: Una gran mancha oscura que no llega al borde interior
+    de: Großer dunkler Fleck, der den Innenrand nicht erreicht
   look: snouted triangular moth with a large dark brown patch on each paler wing
 
 Hypena bijugalis:
@@ -3208,6 +3628,11 @@ Hypena bijugalis:
     fr: La femelle a une grande tache brune bordée de blanc, le mâle est couleur de suie avec un point pâle. Leurs fines chenilles vertes mangent le cornouiller.
     es: La hembra tiene una gran mancha parda con borde blanco, y el macho es tiznado con un punto claro. Sus delgadas orugas verdes comen cornejo.
     de: Das Weibchen hat einen großen braunen, weiß gesäumten Fleck, das Männchen ist rußig mit einem hellen Punkt. Die schlanken grünen Raupen fressen Hartriegel.
+  mark:
+    en: Male sooty with a white spot; female pale, dark-patched
+    fr: Mâle suie à point blanc ; femelle pâle à tache sombre
+    es: Macho negruzco con punto blanco; hembra clara y manchada
+    de: Männchen rußig mit weißem Fleck; Weibchen hell, dunkel gefleckt
   look: snouted moth, sooty with a white spot or pale with a large dark patch
 
 Hypena californica:
@@ -3233,6 +3658,11 @@ Hypena deceptalis:
     fr: Ce papillon à museau se confond facilement avec ses cousins. Il vit là où pousse le tilleul d'Amérique, dont se nourrit sa chenille.
     es: Esta polilla hocicuda se confunde fácilmente con sus parientes. Vive donde crece el tilo americano, el alimento de su oruga.
     de: Die Schnabeleule ist leicht mit ihren Verwandten zu verwechseln. Sie lebt dort, wo die Amerikanische Linde wächst, das Futter ihrer Raupe.
+  mark:
+    en: A nearly straight pale line ends the dark inner wing
+    fr: Une ligne pâle presque droite borde la zone sombre
+    es: Una línea clara casi recta limita la zona oscura del ala
+    de: Fast gerade helle Linie begrenzt das dunkle Flügelfeld
   look: snouted moth with dark brown inner wing bounded by a nearly straight pale line
 
 Hypena degesalis:
@@ -3273,6 +3703,11 @@ Hypena madefactalis:
     fr: Ses ailes brunes passent au gris sur le bord. La chenille verte se tient sous les feuilles des noyers.
     es: Sus alas pardas se vuelven grises hacia el borde. La oruga verde vive bajo las hojas de los nogales.
     de: Die braunen Flügel werden zum Rand hin grau. Die grüne Raupe liegt unter den Blättern von Walnussbäumen.
+  mark:
+    en: Snout, and dull brown wings with a darker middle
+    fr: Museau et ailes brun terne plus sombres au milieu
+    es: Hocico y alas pardo apagado más oscuras en el centro
+    de: Schnauze und mattbraune Flügel mit dunklerer Mitte
   look: snouted dull brown moth with a darker middle and grey outer edge
 
 Hypena manalis:
@@ -3286,6 +3721,11 @@ Hypena manalis:
     fr: Une ligne pâle coule autour de la tache sombre de chaque aile. Il reste dans les bois humides, où sa chenille mange la fausse ortie.
     es: Una línea clara rodea la mancha oscura de cada ala. Vive en bosques húmedos, donde su oruga come falsa ortiga.
     de: Eine helle Linie umfließt den dunklen Fleck auf jedem Flügel. Sie lebt in feuchten Wäldern, wo ihre Raupe Scheinnesseln frisst.
+  mark:
+    en: A dark patch outlined by a flowing white line
+    fr: Une tache sombre cernée d'une ligne blanche sinueuse
+    es: Una mancha oscura perfilada por una línea blanca sinuosa
+    de: Dunkler Fleck, von geschwungener weißer Linie umrahmt
   look: snouted pale moth with a dark brown patch outlined by a flowing white line
 
 Hypena minualis:
@@ -3307,6 +3747,11 @@ Hypena palparia:
     fr: Ce papillon marbré à long museau se pose en triangle sombre dans les bois ombragés. Sa chenille mange l'ostryer et le noisetier.
     es: Esta polilla jaspeada, de hocico largo, se posa como un triángulo oscuro en bosques umbríos. Su oruga come carpe negro y avellano.
     de: Die gescheckte Schnabeleule sitzt wie ein dunkles Dreieck in schattigen Wäldern. Ihre Raupe frisst Hopfenbuche und Hasel.
+  mark:
+    en: Snout, and dark brown wings with mottled pale ends
+    fr: Museau et ailes brun foncé au bout pâle et marbré
+    es: Hocico y alas pardo oscuro con final claro y moteado
+    de: Schnauze und dunkelbraune Flügel mit hell gescheckten Enden
   look: snouted moth with a dark brown inner patch and mottled pale outer wing
 
 Hypena proboscidalis:
@@ -3322,6 +3767,11 @@ Hypena proboscidalis:
     fr: Ce papillon a un nez digne de Pinocchio, fait de deux longs palpes. Il volette au crépuscule autour des orties. Sa chenille en mange les feuilles sans se piquer.
     es: Tiene una nariz digna de Pinocho, formada por dos largos palpos. Revolotea al anochecer entre las ortigas. Su oruga se come las hojas sin pincharse.
     de: Dieser Falter hat eine Nase wie Pinocchio, gebildet aus zwei langen Tastern. In der Dämmerung flattert er um Brennnesseln. Seine Raupe frisst die Blätter unbeschadet.
+  mark:
+    en: A very long snout and slightly hooked brown wings
+    fr: Très long museau et ailes brunes un peu crochues
+    es: Hocico muy largo y alas pardas algo ganchudas
+    de: Sehr lange Schnauze, braune Flügel mit leichter Hakenspitze
   look: brown triangular moth with a very long snout, cross lines and hooked tips
 
 Hypena rostralis:
@@ -3344,6 +3794,11 @@ Hypena scabra:
     fr: Ce papillon au long museau vole même par les douces nuits d'hiver. Sa chenille verte mange trèfle et haricots, et frétille comme un poisson si on la dérange.
     es: Esta polilla de largo hocico vuela hasta en las noches templadas de invierno. Su oruga verde come trébol y soja, y salta como un pez si la molestan.
     de: Dieser langnasige Falter fliegt sogar in milden Winternächten. Seine grüne Raupe frisst Klee und Bohnen und zappelt bei Störung wie ein Fisch.
+  mark:
+    en: Long snout and narrow dark wings with tiny raised tufts
+    fr: Long museau, ailes sombres étroites à petites touffes
+    es: Hocico largo y alas oscuras estrechas con mechoncitos
+    de: Lange Schnauze, schmale dunkle Flügel mit winzigen Büscheln
   look: narrow dark grey-brown triangular moth with a long snout and small raised tufts
   forms:
     plain form: narrow triangular sooty brown moth with a long snout and tiny raised tufts
@@ -3390,6 +3845,11 @@ Hypercompe oslari:
     fr: Ce papillon blanc marqué de petits anneaux sombres vit au sud du Texas et au Mexique. C'est un petit cousin de la grande écaille léopard d'Amérique.
     es: Esta polilla blanca, con pequeños anillos oscuros, vive en el sur de Texas y en México. Es una prima menor de la polilla leopardo gigante.
     de: Der weiße Falter mit kleinen dunklen Ringen lebt in Südtexas und Mexiko. Er ist ein kleinerer Vetter des großen amerikanischen Leopardenbären.
+  mark:
+    en: Rows of thin dark rings on white wings
+    fr: Rangs de fins anneaux sombres sur des ailes blanches
+    es: Filas de finos aros oscuros en alas blancas
+    de: Reihen dünner dunkler Ringe auf weißen Flügeln
   look: white moth with rows of dark-outlined rings
 
 Hypercompe permaculata:
@@ -3407,6 +3867,11 @@ Hypercompe scribonia:
     fr: Sous ses ailes de léopard, ce papillon cache un corps bleu et orange brillant. Sa chenille noire mange des herbes et s'enroule en montrant ses anneaux rouges quand elle a peur.
     es: Bajo sus alas de leopardo, esta polilla esconde un cuerpo azul y naranja. Su oruga negra come hierbas y, si se asusta, se enrosca y muestra anillos rojos.
     de: Unter den Leopardenflügeln verbirgt dieser Falter einen blau-orangen Körper. Seine schwarze Raupe frisst Kräuter, rollt sich bei Angst ein und zeigt rote Ringe.
+  mark:
+    en: Bold black rings on white, blue and orange body
+    fr: Gros anneaux noirs sur blanc, corps bleu et orange
+    es: Aros negros marcados sobre blanco, cuerpo azul y naranja
+    de: Kräftige schwarze Ringe auf Weiß, blau-oranger Körper
   look: large white moth covered in black rings, with blue and orange abdomen
   forms:
     wings folded: large white moth covered in hollow black rings and solid black spots
@@ -3454,6 +3919,11 @@ Hyphantria cunea:
     fr: En fin d'été, les chenilles enveloppent le bout des branches de grandes toiles et mangent les feuilles à l'abri. En cas de danger, elles s'agitent toutes en même temps.
     es: A finales del verano, las orugas envuelven las puntas de las ramas en grandes telas y se comen las hojas de dentro. Ante un peligro, se sacuden todas a la vez.
     de: Im Spätsommer hüllen die Raupen Zweigenden in große Gespinste und fressen die Blätter darin. Bei Gefahr zucken alle im Takt.
+  mark:
+    en: Furry white, plain or dark-dotted, often with orange front legs
+    fr: Blanc velu, uni ou pointillé, pattes avant souvent orange
+    es: Blanca, lisa o punteada, a menudo con naranja en las patas
+    de: Pelzig weiß, oft gepunktet, Vorderbeine oft orange
   look: small furry white moth, plain or dotted with black, with orange on the front legs
   forms:
     white form: small furry pure white moth with unmarked wings held like a tent
@@ -3486,6 +3956,11 @@ Hypoprepia fucosa:
     fr: Ses rayures vives préviennent que ce papillon des bois a mauvais goût. La chenille broute lichens et algues sur les arbres, et sait catapulter ses crottes au loin.
     es: Sus vivas rayas avisan de que esta polilla del bosque sabe mal. La oruga come líquenes y algas de los árboles, y puede lanzar lejos sus excrementos.
     de: Grelle Streifen warnen, dass dieser Waldfalter schlecht schmeckt. Die Raupe weidet Flechten und Algen an Bäumen ab und kann ihren Kot weit wegschleudern.
+  mark:
+    en: Grey stripes on wings that are both yellow and red
+    fr: Rayures grises sur des ailes à la fois jaunes et rouges
+    es: Franjas grises en alas amarillas y rojas
+    de: Graue Streifen auf gelb-roten Flügeln
   look: narrow yellow and red moth with broad lead-grey lengthwise stripes
 
 Hypoprepia miniata:
@@ -3499,6 +3974,11 @@ Hypoprepia miniata:
     fr: Ses ailes écarlates rayées de gris annoncent son mauvais goût. La chenille mange les lichens des arbres et peut projeter ses crottes au loin.
     es: Sus alas escarlatas con rayas grises avisan de que sabe mal. La oruga come líquenes de los árboles y puede lanzar lejos sus excrementos.
     de: Scharlachrote Flügel mit grauen Streifen warnen vor seinem schlechten Geschmack. Die Raupe frisst Baumflechten und kann ihren Kot weit wegschleudern.
+  mark:
+    en: Grey stripes on scarlet wings with no yellow
+    fr: Rayures grises sur des ailes écarlates, sans jaune
+    es: Franjas grises en alas escarlata, sin amarillo
+    de: Graue Streifen auf scharlachroten Flügeln ohne Gelb
   look: narrow scarlet moth with broad dark grey lengthwise stripes
 
 Hypopyra:
@@ -3529,6 +4009,11 @@ Hypsoropha hormos:
     fr: Une rangée de points blancs traverse ses ailes fermées comme un collier. Les chenilles vivent sur les plaqueminiers.
     es: Una hilera de puntos blancos cruza sus alas cerradas como un collar. Las orugas comen en los caquis silvestres.
     de: Eine Reihe weißer Flecken quert die geschlossenen Flügel wie eine Halskette. Die Raupen fressen an Persimonenbäumen.
+  mark:
+    en: A short necklace of white spots across the back
+    fr: Un court collier de points blancs en travers du dos
+    es: Un collar corto de puntos blancos sobre el dorso
+    de: Kurze Kette weißer Punkte quer über dem Rücken
   look: grey-brown moth with a short necklace of white spots across the back
 
 Hypsoropha monilis:
@@ -3557,6 +4042,11 @@ Idia aemula:
     fr: 'Ce petit papillon des bois se pose souvent sur les murs éclairés. Sa chenille boude la verdure et mange des feuilles mortes : elle fait le ménage en forêt.'
     es: Esta polillita del bosque suele posarse en paredes iluminadas. Su oruga prefiere las hojas secas a las verdes, y así ayuda a limpiar el bosque.
     de: Dieser kleine Waldfalter sitzt oft an beleuchteten Hauswänden. Seine Raupe frisst lieber welkes als frisches Laub und räumt so den Wald auf.
+  mark:
+    en: Fine jagged lines and a cream spot on grey-brown
+    fr: Fines lignes dentées et tache crème sur fond gris-brun
+    es: Finas líneas dentadas y mancha crema sobre pardo grisáceo
+    de: Feine Zackenlinien und cremefarbener Fleck auf Graubraun
   look: flat grey-brown triangular moth with fine jagged lines and a cream kidney spot
 
 Idia americalis:
@@ -3570,6 +4060,11 @@ Idia americalis:
     fr: Ses zigzags cachent ce petit papillon sur les troncs. Il vole du printemps à l'automne. Sa chenille grignote des lichens et on l'a même trouvée dans des fourmilières.
     es: Sus zigzags ocultan a esta polillita en los troncos. Vuela de primavera a otoño. Su oruga mordisquea líquenes y hasta se ha encontrado en hormigueros.
     de: Zickzacklinien tarnen diesen kleinen Falter an Stämmen. Er fliegt von Frühling bis Herbst. Seine Raupe knabbert Flechten und wurde sogar in Ameisennestern gefunden.
+  mark:
+    en: Jagged black lines, thickest at the pale wing's front edge
+    fr: Lignes noires dentées, épaissies au bord avant de l'aile pâle
+    es: Líneas negras dentadas, más gruesas en el borde delantero
+    de: Schwarze Zackenlinien, am Vorderrand am dicksten
   look: pale grey triangular moth with jagged black lines and an orange-brown kidney spot
 
 Idia calvaria:
@@ -3599,6 +4094,11 @@ Idia lubricalis:
     fr: Ses ailes noirâtres brillent comme si elles étaient huilées. La chenille vit près du sol, de champignons, de lichens et de plantes pourries.
     es: Sus alas negruzcas brillan como si tuvieran aceite. La oruga vive cerca del suelo, de hongos, líquenes y plantas podridas.
     de: Die schwärzlichen Flügel glänzen wie geölt. Die Raupe lebt am Boden von Pilzen, Flechten und faulenden Pflanzen.
+  mark:
+    en: Glossy blackish wings with jagged pale lines
+    fr: Ailes noirâtres luisantes à lignes pâles dentées
+    es: Alas negruzcas brillantes con líneas claras dentadas
+    de: Glänzend schwärzliche Flügel mit hellen Zackenlinien
   look: glossy blackish brown moth with jagged pale yellowish lines
 
 Idia rotundalis:
@@ -3612,6 +4112,11 @@ Idia rotundalis:
     fr: Ce petit papillon couleur de suie a des ailes arrondies, presque sans dessin. Sa chenille mange feuilles mortes et champignons sur le sol des forêts.
     es: Esta pequeña polilla tiznada tiene alas redondeadas, casi sin dibujo. Su oruga come hojarasca y hongos en el suelo del bosque.
     de: Der kleine rußige Falter hat runde Flügel fast ohne Muster. Seine Raupe frisst Falllaub und Pilze am Waldboden.
+  mark:
+    en: Rounded, shiny sooty wings with barely any pattern
+    fr: Ailes rondes, suie luisant, presque sans dessin
+    es: Alas redondas, color hollín brillante, casi sin dibujo
+    de: Runde, rußig glänzende Flügel fast ohne Muster
   look: small shiny sooty brown moth with rounded wings and faint lines
 
 Idia scobialis:
@@ -3649,6 +4154,11 @@ Isogona tenuis:
     fr: De fines lignes pâles barrent ses ailes pointues comme les nervures d'une feuille sèche. La chenille vit sur les micocouliers.
     es: Finas líneas claras cruzan sus alas puntiagudas como los nervios de una hoja seca. La oruga come en los almeces.
     de: Dünne helle Linien queren die spitzen Flügel wie die Adern eines dürren Blatts. Die Raupe frisst an Zürgelbäumen.
+  mark:
+    en: Thin pale veins and lines on pointed wings, dark collar
+    fr: Fines nervures et lignes pâles, ailes pointues, col sombre
+    es: Finas venas y líneas claras, alas en punta, collar oscuro
+    de: Dünne helle Adern und Linien, spitze Flügel, dunkler Kragen
   look: grey-brown moth with pointed wings, thin pale veins and lines, dark collar
 
 Isogona texana:
@@ -3675,6 +4185,11 @@ Lascoria ambigualis:
     fr: Le mâle a une encoche dans chaque aile, comme si on l'avait croqué. Cherche-le aux lampes près des friches. La chenille mange des plantes basses.
     es: El macho tiene una muesca en cada ala, como si le hubieran dado un mordisco. Búscalo en las luces cerca de herbazales. La oruga come plantas bajas.
     de: Das Männchen hat in jedem Flügel eine Kerbe, als hätte jemand abgebissen. Suche es an Lampen nahe Brachen. Die Raupe frisst niedrige Pflanzen.
+  mark:
+    en: A straight dark band; males have notched wing ends
+    fr: Une bande sombre droite ; ailes échancrées chez le mâle
+    es: Una banda oscura recta; el macho, con muesca en las alas
+    de: Gerade dunkle Binde; Männchen mit gekerbtem Flügelende
   look: small purplish brown triangular moth with a straight dark band and notched wing edge
 
 Laspeyria:
@@ -3695,6 +4210,11 @@ Laspeyria flexula:
     fr: Le bout de ses ailes est crochu et bordé de rouille. La chenille gris-vert et frangée mange les lichens des rameaux et leur ressemble tout à fait.
     es: Las puntas de sus alas son ganchudas y de borde rojizo. La oruga, gris verdosa y con flecos, come líquenes de las ramas y es igual que ellos.
     de: Die Flügelspitzen sind sichelförmig und rostig gesäumt. Die graugrüne, gefranste Raupe frisst Flechten an Zweigen und sieht genauso aus.
+  mark:
+    en: Two pale lines on lilac-grey wings with rusty hooked tips
+    fr: Deux lignes pâles sur gris lilas, pointes rousses crochues
+    es: Dos líneas claras sobre gris lila, puntas rojizas ganchudas
+    de: Zwei helle Linien auf Lilagrau, rostrote Hakenspitzen
   look: lilac-grey moth with hooked rusty wingtips and two pale lines
 
 Latebraria:
@@ -3759,6 +4279,11 @@ Leucoma salicis:
     fr: Ses ailes blanches brillent comme du satin, sur des pattes annelées de noir. La chenille, ornée d'une rangée de grosses taches blanches, mange peupliers et saules.
     es: Sus alas blancas brillan como el raso, sobre patas anilladas de negro. La oruga, con una fila de grandes manchas blancas, come álamo y sauce.
     de: Die weißen Flügel glänzen wie Atlasseide, die Beine sind schwarz geringelt. Die Raupe mit einer Reihe großer weißer Flecken frisst Pappel und Weide.
+  mark:
+    en: Satin-white wings and black and white ringed legs
+    fr: Ailes blanc satiné, pattes annelées de noir et blanc
+    es: Alas blanco satinado y patas con anillos blancos y negros
+    de: Seidenweiße Flügel, schwarz-weiß geringelte Beine
   look: satin white moth with black and white ringed legs
   larvaLook: hairy black caterpillar with a row of large white blotches and red warts
 
@@ -3790,6 +4315,11 @@ Lithosia quadra:
     fr: Seule la femelle, jaune, porte les quatre points sombres ; le mâle est gris. Les chenilles broutent les lichens des vieux arbres, surtout des chênes.
     es: Solo la hembra, amarilla, tiene los cuatro puntos oscuros; el macho es gris. Las orugas pacen líquenes en árboles viejos, sobre todo robles.
     de: Nur das gelbe Weibchen hat die vier dunklen Punkte, das Männchen ist grau. Die Raupen weiden Flechten an alten Bäumen ab, besonders an Eichen.
+  mark:
+    en: Female yellow with dark spots; male grey with yellow shoulders
+    fr: Femelle jaune à points noirs ; mâle gris à épaules jaunes
+    es: Hembra amarilla con puntos; macho gris de hombros amarillos
+    de: Weibchen gelb mit Punkten; Männchen grau mit gelben Schultern
   look: long narrow moth, yellow with four dark spots or grey with a yellow shoulder
   forms:
     male: long narrow grey moth with an orange-yellow thorax and blue-black shoulder edge
@@ -3840,6 +4370,11 @@ Lophocampa annulosa:
     fr: Le papillon ne pique pas, mais il peut être toxique si on l'avale. Ne le mets jamais à la bouche et lave-toi les mains après un contact.
     es: La polilla no pica, pero puede ser tóxica si se come. Nunca te la lleves a la boca y lávate las manos si hubo contacto.
     de: Der Falter sticht nicht, kann aber beim Verschlucken giftig sein. Nimm ihn nie in den Mund und wasch dir nach Kontakt die Hände.
+  mark:
+    en: Fine brown chain-like bands on pale tan wings
+    fr: Fines bandes brunes en chaînette sur des ailes beiges
+    es: Finas bandas pardas como cadenas en alas beige
+    de: Feine braune Kettenbinden auf hellbeigen Flügeln
   look: pale tan moth with fine brown chain-like bands
 
 Lophocampa argentata:
@@ -3859,6 +4394,11 @@ Lophocampa argentata:
     fr: Les jeunes chenilles partagent une toile sur le douglas et d'autres conifères. Elles grignotent des aiguilles même par les jours doux d'hiver. Les papillons tachés d'argent volent en été.
     es: Las orugas jóvenes comparten una tela en abetos y otras coníferas. Mordisquean agujas hasta en los días templados de invierno. Las polillas, de motas plateadas, vuelan en verano.
     de: Die jungen Raupen teilen sich ein Gespinst an Douglasien und anderen Nadelbäumen. Sie fressen sogar an milden Wintertagen. Die silbern gefleckten Falter fliegen im Sommer.
+  mark:
+    en: Rows of silvery-white spots on red-brown wings
+    fr: Rangs de taches blanc argenté sur des ailes brun-rouge
+    es: Filas de manchas plateadas en alas pardo rojizo
+    de: Reihen silberweißer Flecken auf rotbraunen Flügeln
   look: reddish brown moth with rows of silvery white spots and a cream furry thorax
   larvaLook: rusty and black tufted caterpillar with yellow tufts along the back, on conifers
 
@@ -3881,6 +4421,11 @@ Lophocampa caryae:
     fr: En fin d'été, ses chenilles noir et blanc mangent caryers, noyers et autres arbres. Chacune tisse ses propres poils dans son cocon et attend le printemps sous les feuilles mortes.
     es: A finales del verano, sus orugas blancas y negras comen en nogales y otros árboles. Cada una teje sus propios pelos en el capullo y espera la primavera bajo la hojarasca.
     de: Im Spätsommer fressen die schwarz-weißen Raupen an Hickory, Walnuss und anderen Bäumen. Jede webt ihre Haare in den Kokon und wartet unter Laub auf den Frühling.
+  mark:
+    en: Rows of cream spots on golden-brown wings
+    fr: Rangs de taches crème sur des ailes brun doré
+    es: Filas de manchas crema en alas pardo dorado
+    de: Reihen cremefarbener Flecken auf goldbraunen Flügeln
   look: golden tan moth with rows of translucent cream spots
   larvaLook: fluffy white caterpillar with black back tufts and four long black hair pencils
 
@@ -3907,6 +4452,11 @@ Lophocampa maculata:
     fr: Sa chenille porte une ceinture jaune et de longues moustaches blanches. Elle mange saule, aulne et érable, puis part en automne filer un cocon poilu.
     es: Su oruga lleva un cinturón amarillo y largos bigotes blancos. Come sauce, aliso y arce, y en otoño se marcha a tejer un capullo peludo.
     de: Seine Raupe trägt einen gelben Gürtel und lange weiße Schnurrhaare. Sie frisst an Weide, Erle und Ahorn und zieht im Herbst los, um einen haarigen Kokon zu spinnen.
+  mark:
+    en: Blotchy brown bands across deep yellow wings
+    fr: Bandes de taches brunes sur des ailes jaune foncé
+    es: Bandas de manchas pardas en alas amarillo intenso
+    de: Fleckige braune Binden auf sattgelben Flügeln
   look: deep yellow moth with blotchy brown bands across pointed forewings
   larvaLook: furry caterpillar black at both ends, yellow-orange in the middle, with white lashes
 
@@ -3935,6 +4485,11 @@ Lycomorpha pholus:
     fr: Moitié orange, moitié bleu-noir, il imite un coléoptère au mauvais goût en butinant de jour la verge d'or. Ses chenilles mangent les lichens des rochers.
     es: Mitad naranja y mitad negra azulada, imita a un escarabajo de mal sabor mientras visita de día la vara de oro. Sus orugas comen líquenes de las rocas.
     de: Halb orange, halb blauschwarz ahmt er einen übel schmeckenden Käfer nach und besucht tags Goldruten. Seine Raupen fressen Flechten auf Felsen.
+  mark:
+    en: Orange in front, blue-black behind, with a black head
+    fr: Orange devant, bleu-noir derrière, tête noire
+    es: Naranja delante, negro azulado detrás, cabeza negra
+    de: Vorn orange, hinten blauschwarz, schwarzer Kopf
   look: narrow beetle-like moth with orange front half and blue-black rear half
 
 Lygephila:
@@ -3991,6 +4546,11 @@ Lymantria dispar:
     fr: Les chenilles peuvent dépouiller des chênaies entières au début de l'été. À peine nées, elles s'envolent au bout d'un fil de soie. La femelle pond sur l'écorce un amas qui ressemble à une éponge beige.
     es: Las orugas pueden pelar robledales enteros a comienzos del verano. Recién nacidas, viajan con el viento colgadas de un hilo. La hembra pone en la corteza una masa de huevos como una esponja.
     de: Die Raupen können im Frühsommer ganze Eichenwälder kahl fressen. Frisch geschlüpft segeln sie an Seidenfäden im Wind. Das Gelege an der Rinde sieht aus wie ein beiger Schwamm.
+  mark:
+    en: Dark V and dot on brown or white wings
+    fr: Un V et un point sombres sur des ailes brunes ou blanches
+    es: Una V y un punto oscuros en alas pardas o blancas
+    de: Dunkles V und Punkt auf braunen oder weißen Flügeln
   look: brown male with feathery antennae, or heavy white female with dark zigzag lines
   forms:
     male: brown triangular moth with dark wavy lines and large feathery antennae
@@ -4019,6 +4579,11 @@ Lymantria monacha:
     fr: Des zigzags noirs barrent ses ailes blanches, et son ventre est teinté de rose. Certaines années, ses chenilles dépouillent des forêts entières d'épicéas et de pins.
     es: Zigzags negros cruzan sus alas blancas, y su cuerpo tiene un tono rosa. Algunos años sus orugas pelan bosques enteros de pinos y píceas.
     de: Schwarze Zacken queren die weißen Flügel, der Leib ist rosa getönt. In manchen Jahren fressen die Raupen ganze Fichten- und Kiefernwälder kahl.
+  mark:
+    en: Bold black zigzags on white wings, pinkish body
+    fr: Nets zigzags noirs sur ailes blanches, corps rosé
+    es: Zigzags negros marcados en alas blancas, cuerpo rosado
+    de: Kräftige schwarze Zacken auf weißen Flügeln, rosa Hinterleib
   look: white moth with black zigzag lines and a pink-banded abdomen
   larvaLook: grey bristly caterpillar with a dark back stripe broken by a pale saddle
 
@@ -4114,6 +4679,11 @@ Melipotis acontioides:
     fr: Ses chenilles montent la nuit dans les flamboyants et les palos verdes pour manger les feuilles. Le jour, elles se cachent près du pied de l'arbre.
     es: Sus orugas suben de noche a flamboyanes y palos verdes para comer las hojas. De día se esconden cerca del pie del tronco.
     de: Die Raupen klettern nachts zum Fressen auf Flammenbäume und Palo Verde. Tagsüber verstecken sie sich am Fuß des Stamms.
+  mark:
+    en: Streaky grey wings; a black patch on white back wings
+    fr: Ailes grises striées ; tache noire sur l'arrière blanc
+    es: Alas grises rayadas; mancha negra en las traseras blancas
+    de: Grau gestreift; schwarzer Fleck auf weißen Hinterflügeln
   look: streaky grey moth with white hindwings bearing a black patch
 
 Melipotis agrotoides:
@@ -4131,6 +4701,11 @@ Melipotis cellaris:
     fr: Une étroite barre pâle traverse en biais chaque aile brune. Il vit dans les broussailles épineuses chaudes et vient aux lampes et aux fruits fermentés.
     es: Una barra clara y estrecha cruza en diagonal cada ala parda. Vive en matorrales espinosos cálidos y acude a las luces y a la fruta fermentada.
     de: Ein schmaler heller Balken zieht schräg über jeden braunen Flügel. Er lebt in warmem Dornbusch und kommt an Lampen und gärendes Obst.
+  mark:
+    en: A narrow, straight pale band beside a dark triangle
+    fr: Une étroite bande pâle droite près d'un triangle sombre
+    es: Una banda clara, recta y estrecha, junto a un triángulo oscuro
+    de: Schmale, gerade helle Binde neben dunklem Dreieck
   look: brown moth with a narrow straight pale band and a dark triangular patch
 
 Melipotis famelica:
@@ -4152,6 +4727,11 @@ Melipotis indomita:
     fr: Ce papillon des régions chaudes et sèches peut pulluler autour des lampes. Ses chenilles se cachent le jour sous l'écorce ou au sol, puis grimpent manger dans les mesquites la nuit.
     es: Esta polilla de tierras cálidas y secas puede llegar en masa a las luces. Sus orugas se ocultan de día bajo la corteza o en el suelo, y de noche suben a comer a los mezquites.
     de: Dieser Falter heißer, trockener Gegenden umschwärmt oft Lampen. Seine Raupen verstecken sich tagsüber unter Rinde oder am Boden und klettern nachts zum Fressen auf Mesquitebäume.
+  mark:
+    en: A slanting cream band and a big pale patch
+    fr: Une bande crème oblique et une grande tache pâle
+    es: Una banda crema oblicua y una gran mancha clara
+    de: Schräge cremefarbene Binde und großer heller Fleck
   look: grey-brown moth with a slanted cream band and a large pale patch
 
 Melipotis jucunda:
@@ -4165,6 +4745,11 @@ Melipotis jucunda:
     fr: Ses ailes avant grises et striées couvrent des ailes blanches bordées de noir. Dans l'Ouest, ses chenilles mangent le saule et l'acacia.
     es: Sus alas delanteras grises y veteadas tapan otras blancas de borde negro. En el oeste sus orugas comen sauce y acacia.
     de: Grau gestrichelte Vorderflügel decken weiße Hinterflügel mit schwarzem Rand. Im Westen fressen die Raupen Weide und Akazie.
+  mark:
+    en: Streaky grey wings with a jagged pale patch
+    fr: Ailes grises striées à tache pâle dentelée
+    es: Alas grises rayadas con una mancha clara dentada
+    de: Grau gestreifte Flügel mit gezacktem hellem Fleck
   look: streaky grey moth with a jagged pale patch and black and white hindwings
 
 Melipotis novanda:
@@ -4210,6 +4795,11 @@ Metalectra discalis:
     fr: Sa chenille mange les champignons du bois mort au lieu de feuilles. Le papillon marbré se pose les ailes bien à plat.
     es: Su oruga come hongos de la madera muerta en vez de hojas. El adulto, jaspeado, se posa con las alas extendidas.
     de: Die Raupe frisst Baumpilze an Totholz statt Blätter. Der gescheckte Falter ruht mit flach ausgebreiteten Flügeln.
+  mark:
+    en: A squarish black spot on each mottled brown wing
+    fr: Une tache noire carrée par aile brune marbrée
+    es: Una mancha negra cuadrada en cada ala parda moteada
+    de: Eckiger schwarzer Fleck je braun geschecktem Flügel
   look: mottled dark brown flat moth with a black squarish spot and wavy lines
 
 Metalectra quadrisignata:
@@ -4238,6 +4828,11 @@ Metria amella:
     fr: Ce papillon couleur d'écorce vit parmi les chênes verts du sud des États-Unis. Ses chenilles en mangent les jeunes feuilles.
     es: Esta polilla con dibujo de corteza vive entre los encinos del sur de Estados Unidos. Sus orugas comen sus hojas tiernas.
     de: Der rindenfarbene Falter lebt bei den immergrünen Eichen im Süden der USA. Seine Raupen fressen deren junge Blätter.
+  mark:
+    en: Wavy lines and pale outer patches on dark mottled wings
+    fr: Ondes et taches pâles au bout d'ailes sombres marbrées
+    es: Ondas y manchas claras al final de alas oscuras moteadas
+    de: Wellenlinien und helle Außenflecken auf dunklen Flügeln
   look: mottled grey and dark brown moth with wavy lines and pale outer patches
 
 Miltochrista miniata:
@@ -4252,6 +4847,11 @@ Miltochrista miniata:
     fr: Un fin gribouillis noir court sur ses ailes rose saumon. La chenille grise et touffue mange les lichens des arbres dans les bois humides.
     es: Un fino garabato negro recorre sus alas rosa salmón. La oruga, gris y esponjosa, come líquenes de los árboles en bosques húmedos.
     de: Ein feines schwarzes Gekritzel läuft über die lachsrosa Flügel. Die flauschige graue Raupe frisst Baumflechten in feuchten Wäldern.
+  mark:
+    en: A thin looping black line on salmon-pink wings
+    fr: Une fine ligne noire en boucles sur des ailes saumon
+    es: Una fina línea negra con bucles en alas salmón
+    de: Dünne schwarze Schlingenlinie auf lachsrosa Flügeln
   look: small salmon-pink rounded moth with a thin looping black line
 
 Minucia:
@@ -4294,6 +4894,11 @@ Mocis frugalis:
     fr: Il jaillit des hautes herbes, une ligne sombre et droite sur chaque aile. Ses chenilles arpenteuses mangent des graminées, dont le riz et la canne à sucre.
     es: Sale disparada de la hierba alta, con una línea oscura y recta en cada ala. Sus orugas medidoras comen gramíneas, como el arroz y la caña de azúcar.
     de: Er schießt aus hohem Gras auf und hat eine gerade dunkle Linie auf jedem Flügel. Die Raupen fressen Gräser, auch Reis und Zuckerrohr.
+  mark:
+    en: A straight dark line slanting to each wingtip
+    fr: Une ligne sombre droite qui file vers chaque pointe
+    es: Una línea oscura recta que sube hasta cada punta
+    de: Gerade dunkle Schräglinie bis in jede Flügelspitze
   look: grey-tan moth with a straight dark diagonal line to the wingtip
 
 Mocis latipes:
@@ -4309,6 +4914,11 @@ Mocis latipes:
     fr: Des armées de ses chenilles rayées peuvent raser un pâturage jusqu'aux tiges. Chacune plie ensuite un brin d'herbe autour de son cocon.
     es: Ejércitos de sus orugas rayadas pueden dejar un pastizal en los tallos. Luego cada una dobla una hoja de hierba alrededor de su capullo.
     de: Heere der gestreiften Raupen können eine Weide bis auf die Stängel abfressen. Danach faltet jede ein Grasblatt um ihren Kokon.
+  mark:
+    en: Ring-shaped marks and a straight line on grey-brown wings
+    fr: Des anneaux et une ligne droite sur des ailes gris-brun
+    es: Aros y una línea recta en alas pardo grisáceo
+    de: Ringflecken und eine gerade Linie auf graubraunen Flügeln
   look: grey-brown triangular moth with a straight outer line and ring-shaped marks
 
 Mocis marcida:
@@ -4322,6 +4932,11 @@ Mocis marcida:
     fr: Couleur de feuille fanée, il se cache dans les herbes du Sud-Est des États-Unis. En automne, certains s'égarent loin vers le nord.
     es: Del color de una hoja marchita, se esconde en herbazales del sureste de Estados Unidos. En otoño algunas vagan muy al norte.
     de: Gefärbt wie ein welkes Blatt verbirgt er sich im Gras des warmen Südostens der USA. Im Herbst wandern manche weit nach Norden.
+  mark:
+    en: A small black dot near each wing's inner edge
+    fr: Un petit point noir près du bord interne de chaque aile
+    es: Un puntito negro junto al borde interior de cada ala
+    de: Kleiner schwarzer Punkt nahe jedem Flügelinnenrand
   look: greyish tan triangular moth with a straight pale outer line and small black dot
 
 Mocis texana:
@@ -4358,6 +4973,11 @@ Nigetia formosalis:
     fr: Ce minuscule papillon blanc porte une bande sombre sur ses ailes étroites. Il vit dans les bois du sud-est des États-Unis et vient aux lampes en été.
     es: Esta diminuta polilla blanca lleva una banda oscura en sus alas estrechas. Vive en bosques del sureste de Estados Unidos y acude a las luces en verano.
     de: Der winzige weiße Falter trägt ein dunkles Band auf schmalen Flügeln. Er lebt in Wäldern im Südosten der USA und kommt im Sommer ans Licht.
+  mark:
+    en: A wide black and grey band across whitish wings
+    fr: Une large bande noire et grise sur des ailes blanchâtres
+    es: Una ancha banda negra y gris en alas blanquecinas
+    de: Breite schwarz-graue Binde auf weißlichen Flügeln
   look: small whitish moth with a broad black and grey middle band
 
 Nodaria:
@@ -4392,6 +5012,11 @@ Nyctemera adversata:
     fr: Blanc strié de sombre, il volette de jour et passe souvent pour un papillon diurne. Ses chenilles mangent les séneçons et leurs cousins.
     es: Blanca con vetas oscuras, revolotea de día y suele tomarse por una mariposa diurna. Sus orugas comen senecios y plantas parecidas.
     de: Weiß mit dunklen Streifen flattert er am Tag und wird oft für einen Tagfalter gehalten. Seine Raupen fressen Greiskräuter und deren Verwandte.
+  mark:
+    en: White wings streaked and blotched with dark brown
+    fr: Ailes blanches striées et tachées de brun foncé
+    es: Alas blancas con rayas y manchas pardo oscuro
+    de: Weiße Flügel mit dunkelbraunen Streifen und Flecken
   look: white moth streaked and blotched dark brown, with yellow spotted body
 
 Nyctemera amicus:
@@ -4405,6 +5030,11 @@ Nyctemera amicus:
     fr: Il vole lentement de jour, protégé par son mauvais goût. Sa chenille noir et orange, à deux pinceaux en forme de cornes, tire ses poisons des séneçons.
     es: Vuela despacio de día, a salvo por su mal sabor. Su oruga negra y naranja, con dos mechones como cuernos, saca sus venenos de los senecios.
     de: Er fliegt gemächlich am Tag, geschützt durch seinen schlechten Geschmack. Die schwarz-orange Raupe mit zwei Haarhörnern holt ihr Gift aus Greiskraut.
+  mark:
+    en: Cream patches on black wings with yellowish fringes
+    fr: Taches crème sur des ailes noires à franges jaunâtres
+    es: Manchas crema en alas negras con flecos amarillentos
+    de: Cremefarbene Flecken auf schwarzen Flügeln, gelbliche Fransen
   look: black moth with cream wing patches and a yellow-ringed abdomen
 
 Nyctemera annulata:
@@ -4418,6 +5048,11 @@ Nyctemera annulata:
     fr: Ce papillon noir et blanc, actif de jour, ne vit qu'en Nouvelle-Zélande. Ses chenilles poilues mangeaient des plantes du pays et prospèrent aussi sur le séneçon introduit.
     es: Esta polilla diurna, blanca y negra, solo vive en Nueva Zelanda. Sus orugas peludas comían plantas nativas y ahora prosperan también en la hierba de Santiago introducida.
     de: Der schwarz-weiße Tagflieger lebt nur in Neuseeland. Seine pelzigen Raupen fraßen einst heimische Korbblütler und gedeihen nun auch am eingeschleppten Jakobskraut.
+  mark:
+    en: Small white patches on black wings, yellow-ringed body
+    fr: Petites taches blanches sur ailes noires, corps annelé de jaune
+    es: Manchitas blancas en alas negras, cuerpo con aros amarillos
+    de: Kleine weiße Flecken auf Schwarz, gelb geringelter Körper
   look: black moth with small white patches and a yellow-ringed abdomen
   larvaLook: black bristly caterpillar with orange-red stripes on ragwort
 
@@ -4434,6 +5069,11 @@ Nyctemera baulus:
     fr: Ce papillon brun et blanc vole de jour sur les îles, de l'Asie du Sud-Est jusque loin dans le Pacifique. Ses chenilles mangent des herbes de la famille des marguerites.
     es: Esta polilla parda y blanca vuela de día en islas desde el sureste de Asia hasta bien dentro del Pacífico. Sus orugas comen hierbas de la familia de las margaritas.
     de: Der braun-weiße Falter fliegt tags auf Inseln von Südostasien bis weit in den Pazifik. Seine Raupen fressen wilde Korbblütler.
+  mark:
+    en: A broken white band, and mostly white back wings
+    fr: Une bande blanche brisée, ailes arrière surtout blanches
+    es: Una banda blanca cortada y alas traseras casi blancas
+    de: Unterbrochene weiße Binde, überwiegend weiße Hinterflügel
   look: dark brown moth with a broken white band and white dark-bordered hindwings
 
 Nyctemera coleta:
@@ -4597,6 +5237,11 @@ Orgyia antiqua:
     fr: Les mâles zigzaguent de jour dans les parcs, sur la piste d'une femelle. Elle n'a presque pas d'ailes et ne quitte jamais son cocon. Les chenilles à brosses mangent les feuilles des arbres et arbustes.
     es: Los machos zigzaguean de día por los parques tras el olor de una hembra. Ella casi no tiene alas y nunca deja su capullo. Las orugas comen hojas de árboles y arbustos.
     de: Die Männchen folgen tagsüber im Zickzack dem Duft eines Weibchens. Es hat fast keine Flügel und verlässt seinen Kokon nie. Die Bürstenraupen fressen an Bäumen und Sträuchern.
+  mark:
+    en: 'Male: one white spot on each rusty-orange wing'
+    fr: 'Mâle : un point blanc sur chaque aile rousse'
+    es: 'Macho: un punto blanco en cada ala color óxido'
+    de: 'Männchen: ein weißer Fleck auf jedem rostbraunen Flügel'
   look: rusty brown moth with one white spot per wing and feathery antennae
   forms:
     male: rusty brown moth with one white spot on each wing and feathery antennae
@@ -4618,6 +5263,11 @@ Orgyia definita:
     fr: Sa chenille a la tête jaune, quatre brosses claires et de longs plumets noirs. La femelle n'a pas d'ailes et pond sur son propre cocon.
     es: Su oruga tiene la cabeza amarilla, cuatro cepillos claros y largos penachos negros. La hembra no tiene alas y pone los huevos sobre su propio capullo.
     de: Die Raupe hat einen gelben Kopf, vier helle Bürsten und lange schwarze Pinsel. Das Weibchen ist flügellos und legt die Eier auf den eigenen Kokon.
+  mark:
+    en: 'Male: brown wings with black streaks and a white spot'
+    fr: 'Mâle : ailes brunes à stries noires et point blanc'
+    es: 'Macho: alas pardas con rayas negras y un punto blanco'
+    de: 'Männchen: braune Flügel, schwarze Striche, weißer Fleck'
   look: brown moth with fine black streaks, a white spot and feathery antennae
   larvaLook: yellow-headed pale caterpillar with four yellowish brushes and black pencils
 
@@ -4633,6 +5283,11 @@ Orgyia detrita:
     fr: Au printemps, ses chenilles à tête rouge et points orange tombent des chênes verts de Floride et des environs. Elles filent leurs cocons urticants sur les murs et sous les toits.
     es: En primavera sus orugas, de cabeza roja y puntos naranjas, caen de los encinos de Florida y alrededores. Tejen sus capullos urticantes en muros y aleros.
     de: Im Frühling fallen die rotköpfigen, orange gepunkteten Raupen in Florida und Umgebung von den Eichen. Ihre juckenden Kokons spinnen sie an Wände und unter Dächer.
+  mark:
+    en: 'Male: dull grey-brown, with white spots faint or missing'
+    fr: 'Mâle : gris-brun terne, points blancs faibles ou absents'
+    es: 'Macho: pardo apagado, con puntos blancos tenues o sin ellos'
+    de: 'Männchen: matt graubraun, weiße Flecken blass oder fehlend'
   look: small dull grey-brown moth with dark curved lines and feathery antennae
   larvaLook: grey-sided red-headed caterpillar with orange spots and four pale brushes
 
@@ -4653,6 +5308,11 @@ Orgyia leucostigma:
     fr: La chenille à tête rouge porte quatre touffes en brosse à dents et mange les feuilles de nombreux arbres. La femelle ne vole pas. Elle pond dans une mousse blanche, sur son propre cocon.
     es: La oruga, de cabeza roja, lleva cuatro penachos como un cepillo y come hojas de muchos árboles. La hembra no vuela. Pone los huevos en una espuma blanca sobre su propio capullo.
     de: Die rotköpfige Raupe trägt vier Büschel wie eine Zahnbürste und frisst an vielen Bäumen. Das Weibchen kann nicht fliegen. Es legt seine Eier in weißem Schaum auf den eigenen Kokon.
+  mark:
+    en: 'Male: grey wings with a white spot near each corner'
+    fr: 'Mâle : ailes grises, un point blanc près de chaque coin'
+    es: 'Macho: alas grises con un punto blanco en cada esquina'
+    de: 'Männchen: graue Flügel mit weißem Fleck nahe jeder Ecke'
   look: grey-brown moth with a white spot near each wing corner and furry outstretched legs
   forms:
     male: grey-brown moth with small white corner spots, feathery antennae and furry outstretched legs
@@ -4671,6 +5331,11 @@ Orgyia postica:
     fr: Ses chenilles à brosses mangent cacaoyer, théier, manguier et bien d'autres cultures tropicales. Seul le mâle brun vole, et il part à la recherche de la femelle sans ailes.
     es: Sus orugas con mechones comen cacao, té, mango y muchos otros cultivos tropicales. Solo vuela el macho, pardo, que busca a la hembra sin alas.
     de: Die Bürstenraupen fressen Kakao, Tee, Mango und viele andere Tropenpflanzen. Nur das braune Männchen fliegt und sucht das flügellose Weibchen.
+  mark:
+    en: 'Male: brown wings with dark waves and a blue-grey band'
+    fr: 'Mâle : ailes brunes à ondes sombres et bande gris-bleu'
+    es: 'Macho: alas pardas con ondas oscuras y banda gris azulada'
+    de: 'Männchen: braun mit dunklen Wellen und blaugrauer Binde'
   look: small brown moth with wavy dark lines, bluish grey band and feathery antennae
 
 Orgyia pseudotsugata:
@@ -4707,6 +5372,11 @@ Orgyia vetusta:
     fr: En Californie, ses chenilles à brosses et points rouges pullulent parfois sur les chênes et les lupins du littoral. Toutes petites, elles voyagent au vent, car leur mère ne vole pas.
     es: En California sus orugas, con mechones y puntos rojos, pueden cubrir encinos y lupinos costeros. De pequeñas viajan con el viento, pues su madre no vuela.
     de: In Kalifornien wimmeln die rot gepunkteten Bürstenraupen manchmal auf Eichen und Küstenlupinen. Winzig klein reisen sie mit dem Wind, denn ihre Mutter fliegt nicht.
+  mark:
+    en: 'Male: brown wings with grey shading and a white spot'
+    fr: 'Mâle : ailes brunes ombrées de gris, un point blanc'
+    es: 'Macho: alas pardas con sombras grises y un punto blanco'
+    de: 'Männchen: braune Flügel mit Grau und einem weißen Fleck'
   look: brown moth with grey band, small white spot and feathery antennae
 
 Oruza:
@@ -4737,6 +5407,11 @@ Orvasca subnotata:
     fr: Ce petit papillon brun a des taches jaunes au bord des ailes. Ses chenilles poilues mangent le sorgho, les légumes secs et bien d'autres plantes d'Asie du Sud.
     es: Esta pequeña polilla parda tiene manchas amarillas en el borde de las alas. Sus orugas peludas comen sorgo, legumbres y muchas otras plantas del sur de Asia.
     de: Der kleine braune Falter hat gelbe Flecken am Flügelrand. Seine haarigen Raupen fressen in Südasien Hirse, Hülsenfrüchte und viele andere Pflanzen.
+  mark:
+    en: Speckled brown wings edged with yellow patches
+    fr: Ailes brunes mouchetées bordées de taches jaunes
+    es: Alas pardas moteadas con manchas amarillas en el borde
+    de: Braun gesprenkelte Flügel mit gelben Randflecken
   look: small furry moth with speckled brown wings edged by yellow patches
   larvaLook: dark hairy caterpillar with a yellow back stripe and red spots
 
@@ -4794,6 +5469,11 @@ Palthis angulalis:
     fr: Ses ailes plissées lui donnent l'air d'un bout de feuille morte. Le mâle a de longs palpes qui cachent des pinceaux parfumés. La chenille vit sur de nombreux arbres et arbustes.
     es: Sus alas plegadas la hacen parecer un trozo de hoja seca. El macho lleva junto a la boca unos pinceles perfumados. La oruga come en muchos árboles y arbustos.
     de: Mit geknickten Flügeln wirkt dieser Falter wie ein Stück Laub. Das Männchen hat lange Taster mit versteckten Duftpinseln. Die Raupe frisst an vielen Bäumen und Sträuchern.
+  mark:
+    en: Shaped like a jet, with a slanting dark band
+    fr: En forme d'avion, avec une bande sombre oblique
+    es: Con forma de avión y una banda oscura oblicua
+    de: Geformt wie ein Düsenjet, mit dunkler Schrägbinde
   look: tan jet-shaped moth with slanted dark band, rusty patches and upturned palps
 
 Palthis asopialis:
@@ -4807,6 +5487,11 @@ Palthis asopialis:
     fr: Au repos, ce papillon ressemble à un minuscule avion en papier. Il vient aux lampes près des bois et des jardins. Sa chenille mange des feuilles, fraîches ou fanées.
     es: Posada, parece un avioncito de papel. Acude a las luces cerca de bosques y jardines. Su oruga come hojas, tanto frescas como marchitas.
     de: In Ruhe sieht dieser Falter aus wie ein winziger Papierflieger. Er kommt an Wäldern und Gärten ans Licht. Seine Raupe frisst frische und welke Blätter.
+  mark:
+    en: Shaped like a jet, with dark patches near the wingtips
+    fr: En forme d'avion, taches sombres vers le bout des ailes
+    es: Con forma de avión y manchas oscuras cerca de las puntas
+    de: Geformt wie ein Düsenjet, dunkle Flecken nahe den Spitzen
   look: small brown jet-shaped moth with creased wings, long palps and dark wingtip patches
 
 Pandesma:
@@ -4827,6 +5512,11 @@ Pangrapta decoralis:
     fr: Il se pose les ailes ouvertes, festonnées et ornées, comme un petit papillon de jour. La chenille vit sur les bleuets et les myrtilles.
     es: Se posa con sus alas festoneadas y adornadas abiertas, como una mariposita. La oruga come en las matas de arándano.
     de: Er ruht mit ausgebreiteten, gezackten und gemusterten Flügeln wie ein kleiner Tagfalter. Die Raupe frisst an Heidelbeersträuchern.
+  mark:
+    en: Scalloped violet-brown wings held open and slightly raised
+    fr: Ailes festonnées brun violacé, ouvertes et un peu levées
+    es: Alas festoneadas pardo violáceo, abiertas y algo alzadas
+    de: Gezackte violettbraune Flügel, offen und leicht angehoben
   look: mottled violet-brown moth holding scalloped wings spread and slightly raised
 
 Panopoda:
@@ -4843,6 +5533,11 @@ Panopoda carneicosta:
     fr: Chaque aile gris-brun porte un petit point noir et une marque en L. Sa chenille verte mange les feuilles de caryer et de chêne.
     es: Cada ala pardo grisácea lleva un puntito negro y una marca como una L. Su oruga verde come hojas de nogal americano y roble.
     de: Jeder graubraune Flügel trägt einen schwarzen Punkt und ein Zeichen wie ein L. Die grüne Raupe frisst Hickory- und Eichenlaub.
+  mark:
+    en: A black dot and an L on violet-brown wings
+    fr: Un point et un L noirs sur des ailes brun violacé
+    es: Un punto y una L negros en alas pardo violáceo
+    de: Schwarzer Punkt und ein L auf violettbraunen Flügeln
   look: violet-brown moth with thin dark lines, black dot and L-shaped mark
 
 Panopoda repanda:
@@ -4860,6 +5555,11 @@ Panopoda rufimargo:
     fr: De fines lignes rouges traversent ce papillon couleur de feuille. Il vole l'été dans les bois et vient aux lampes. Sa chenille verte vit sur le chêne et le hêtre.
     es: Finas líneas rojas cruzan esta polilla color hoja. Vuela en verano por los bosques y acude a las luces. Su oruga verde come roble y haya.
     de: Dünne rote Linien ziehen über diesen laubbraunen Falter. Er fliegt im Sommerwald und kommt ans Licht. Seine grüne Raupe frisst an Eiche und Buche.
+  mark:
+    en: Two yellow-edged red lines across tan wings
+    fr: Deux lignes rouges bordées de jaune sur des ailes beiges
+    es: Dos líneas rojas con borde amarillo en alas canela
+    de: Zwei gelb gesäumte rote Linien auf hellbraunen Flügeln
   look: tan moth with two yellow-edged red lines and a dark collar
 
 Pantydia:
@@ -4884,6 +5584,11 @@ Pantydia sparsa:
     fr: Ce papillon australien gris-brun a un col sombre et une ligne pâle près du bord des ailes. Il s'est aussi installé en Nouvelle-Zélande.
     es: Esta polilla australiana pardo grisácea tiene el cuello oscuro y una línea clara junto al borde del ala. También se ha asentado en Nueva Zelanda.
     de: Der graubraune australische Falter hat einen dunklen Kragen und eine helle Linie am Flügelrand. Er hat sich auch in Neuseeland angesiedelt.
+  mark:
+    en: Dark collar, and a pale line near the wing end
+    fr: Col sombre et ligne pâle près du bout de l'aile
+    es: Collar oscuro y una línea clara cerca del final del ala
+    de: Dunkler Kragen, helle Linie nahe dem Flügelende
   look: speckled grey-brown moth with dark collar and pale outer line with black marks
 
 Panula:
@@ -4916,6 +5621,11 @@ Parallelia bistriaris:
     fr: Deux lignes nettes barrent ses ailes, comme tracées à la règle. Il vit dans les bois humides, où sa chenille mange l'érable et se cache le long des rameaux.
     es: Dos líneas cruzan sus alas como trazadas con regla. Vive en bosques húmedos, donde su oruga come arce y se esconde pegada a las ramitas.
     de: Zwei Linien queren seine Flügel wie mit dem Lineal gezogen. Er lebt in feuchten Wäldern, wo seine Raupe Ahorn frisst und sich an Zweige schmiegt.
+  mark:
+    en: Two thin parallel lines on brown wings with frosted ends
+    fr: Deux fines lignes parallèles, ailes brunes au bout givré
+    es: Dos líneas finas paralelas, alas pardas de final escarchado
+    de: Zwei dünne parallele Linien, braune Flügel mit bereiftem Saum
   look: plain brown moth with two thin parallel pale lines and frosted outer edges
 
 Parascotia:
@@ -4942,6 +5652,11 @@ Pareuchaetes insulata:
     fr: Les chenilles de ce papillon jaune uni mangent l'herbe du Laos. On l'a introduit exprès en Afrique du Sud pour freiner cet arbuste envahissant.
     es: Las orugas de esta polilla amarilla comen la hierba de Siam. Se llevó a propósito a Sudáfrica para frenar ese arbusto invasor.
     de: Die Raupen des schlicht gelben Falters fressen Siamkraut. Man brachte ihn gezielt nach Südafrika, um diesen wuchernden Strauch zu bremsen.
+  mark:
+    en: Plain pale yellow wings over a black-dotted body
+    fr: Ailes jaune pâle uni sur un corps à points noirs
+    es: Alas amarillo claro liso sobre un cuerpo con puntos negros
+    de: Schlicht hellgelbe Flügel, schwarz gepunkteter Körper
   look: plain pale yellow moth with black dots along an orange abdomen
 
 Pareuchaetes pseudoinsulata:
@@ -5002,6 +5717,11 @@ Perina nuda:
     fr: Le mâle, sombre, a les ailes transparentes, et la femelle est blanc crème. Leurs chenilles vivent sur les banians et autres figuiers, même en ville.
     es: El macho, oscuro, tiene alas transparentes, y la hembra es blanca crema. Sus orugas viven en banianos y otros ficus, incluso en ciudades.
     de: Das dunkle Männchen hat durchsichtige Flügel, das Weibchen ist cremeweiß. Die Raupen leben auf Banyan- und anderen Feigenbäumen, auch in Städten.
+  mark:
+    en: Male clear-winged with an orange tail; female plain cream
+    fr: Mâle à ailes transparentes et queue orange ; femelle crème
+    es: Macho de alas transparentes y cola naranja; hembra crema
+    de: Männchen glasflügelig mit orangem Schwanz; Weibchen cremeweiß
   look: dark male with clear wings and orange tail, or plain cream female
   larvaLook: hairy grey caterpillar with red and blue warts and dark tufts on fig leaves
 
@@ -5019,6 +5739,11 @@ Phalaenophana pyramusalis:
     fr: 'Ce petit papillon à bandes habite les bois humides. Sa chenille a des goûts curieux : elle préfère les feuilles mortes, mouillées et noircies.'
     es: 'Esta polillita con bandas vive en bosques húmedos. Su oruga tiene gustos raros: prefiere las hojas muertas, mojadas y ennegrecidas.'
     de: 'Dieser kleine gebänderte Falter wohnt in feuchten Wäldern. Seine Raupe hat einen seltsamen Geschmack: Sie mag Blätter am liebsten tot, nass und schwarz.'
+  mark:
+    en: Pale-edged lines and dark shading on greyish-tan wings
+    fr: Lignes bordées de clair et ombres sur des ailes gris-beige
+    es: Líneas de borde claro y sombras en alas beige grisáceo
+    de: Hell gesäumte Linien und dunkle Schatten auf Graubeige
   look: small greyish tan triangular moth with pale-edged lines and dark shaded bands
 
 Phalaenostola:
@@ -5051,6 +5776,11 @@ Phalaenostola larentioides:
     fr: Des bandes sombres ondulent sur les quatre ailes de ce petit papillon. Sa chenille mange l'herbe morte et les feuilles tombées.
     es: Bandas oscuras y onduladas cruzan las cuatro alas de esta pequeña polilla. Su oruga come hierba seca y hojas caídas.
     de: Dunkle Wellenbänder ziehen über alle vier Flügel des kleinen Falters. Seine Raupe frisst totes Gras und Falllaub.
+  mark:
+    en: A blackish band and scalloped lines across open wings
+    fr: Bande noirâtre et lignes festonnées sur les ailes ouvertes
+    es: Banda negruzca y líneas festoneadas en las alas abiertas
+    de: Schwärzliche Binde und Bogenlinien auf offenen Flügeln
   look: small grey-brown moth with a blackish band and scalloped lines across spread wings
 
 Phalaenostola metonalis:
@@ -5067,6 +5797,11 @@ Philenora aspectalella:
   regions: [australia]
   habitats: [woods]
   danger: mild
+  mark:
+    en: Dark brown patches on whitish wings, pale head
+    fr: Taches brun foncé sur des ailes blanchâtres, tête pâle
+    es: Manchas pardas en alas blanquecinas, cabeza clara
+    de: Dunkelbraune Flecken auf weißlichen Flügeln, heller Kopf
   look: tiny whitish moth with dark brown patches and a pale head
 
 Philenora chionastis:
@@ -5087,6 +5822,11 @@ Phoberia atomaris:
     fr: Il vole au début du printemps, quand s'ouvrent les bourgeons des chênes. Ses chenilles mangent la nuit les feuilles tendres et se cachent le jour.
     es: Vuela al empezar la primavera, cuando se abren las yemas de los robles. Sus orugas comen de noche las hojas tiernas y se ocultan de día.
     de: Er fliegt im Vorfrühling, wenn die Eichenknospen aufgehen. Die Raupen fressen nachts die zarten Blätter und verstecken sich am Tag.
+  mark:
+    en: A dark bean-shaped spot between pale-edged lines
+    fr: Une tache sombre en haricot entre des lignes bordées de clair
+    es: Una mancha oscura de riñón entre líneas de borde claro
+    de: Dunkler Bohnenfleck zwischen hell gesäumten Linien
   look: grey-tan spring moth with pale-edged lines and a dark kidney spot
 
 Phoenicoprocta hampsonii:
@@ -5110,6 +5850,11 @@ Phragmatobia fuliginosa:
     fr: Ce papillon cache un corps rouge rubis sous des ailes cannelle. Sa chenille poilue mange oseille et pissenlit. Par beau temps d'hiver, elle se promène parfois sur la neige.
     es: Esta polilla esconde un cuerpo rojo rubí bajo alas color canela. Su oruga peluda come acedera y diente de león. En días soleados de invierno a veces camina sobre la nieve.
     de: Dieser Falter verbirgt einen rubinroten Körper unter zimtfarbenen Flügeln. Seine pelzige Raupe frisst Ampfer und Löwenzahn. An sonnigen Wintertagen läuft sie manchmal über den Schnee.
+  mark:
+    en: Furry cinnamon-brown wings over a red body
+    fr: Ailes cannelle velues sur un corps rouge
+    es: Alas canela peludas sobre un cuerpo rojo
+    de: Pelzige zimtbraune Flügel über rotem Körper
   look: furry cinnamon moth with small black dots and a red abdomen
   larvaLook: ginger or dark brown caterpillar with dense even tufts
 
@@ -5124,6 +5869,11 @@ Phyprosopus callitrichoides:
     fr: Son étrange chenille porte de longues pointes recourbées et ressemble à une vrille desséchée. Elle vit sur les salsepareilles épineuses.
     es: Su extraña oruga tiene largas puntas curvas y parece un zarcillo seco. Vive en las zarzaparrillas espinosas.
     de: Die seltsame Raupe hat lange gebogene Fortsätze und gleicht einer vertrockneten Ranke. Sie lebt an stacheligen Stechwinden.
+  mark:
+    en: Dead-leaf wings with a line curving to the tip
+    fr: Comme une feuille morte, une ligne courbe jusqu'à la pointe
+    es: Como una hoja seca, con una línea curva hasta la punta
+    de: Wie ein welkes Blatt, mit Bogenlinie bis zur Spitze
   look: tan dead-leaf moth with tented pointed wings and a curved pale line
   larvaLook: contorted brown and white caterpillar with long curling tentacles, like a dead tendril
 
@@ -5170,6 +5920,11 @@ Plusiodonta compressipalpis:
     fr: Des volutes dorées brillent sur ses ailes. Sa chenille mange une liane, le ménisperme, et échappe aux prédateurs en imitant une fiente d'oiseau.
     es: En sus alas relucen remolinos dorados. Su oruga come ciertas enredaderas y se salva de ser comida porque parece caca de pájaro.
     de: Goldene Wirbel glänzen auf seinen Flügeln. Die Raupe frisst an Mondsamen-Ranken und bleibt verschont, weil sie wie Vogelkot aussieht.
+  mark:
+    en: Golden patches, lilac waves and a tooth on the back
+    fr: Taches dorées, ondes lilas et une dent sur le dos
+    es: Manchas doradas, ondas lilas y un diente en el dorso
+    de: Goldflecken, lila Wellen und ein Zahn auf dem Rücken
   look: tan moth with golden patches, lilac wavy lines and a tooth on its back
 
 Polydesma:
@@ -5223,6 +5978,11 @@ Premolis semirufa:
     fr: Sa chenille, la pararama, vit sur les hévéas d'Amazonie. Des récolteurs de latex qui la frôlaient année après année en ont gardé les doigts raides et gonflés.
     es: Su oruga, la pararama, vive en los árboles del caucho de la Amazonia. A los caucheros que la rozaban año tras año les quedaban los dedos rígidos e hinchados.
     de: Die Raupe, Pararama genannt, lebt am Amazonas auf Kautschukbäumen. Gummizapfer, die sie Jahr für Jahr streiften, behielten steife, geschwollene Finger.
+  mark:
+    en: Yellowish wings with faint brown marks, reddish body
+    fr: Ailes jaunâtres à vagues marques brunes, corps rougeâtre
+    es: Alas amarillentas con marcas pardas tenues, cuerpo rojizo
+    de: Gelbliche Flügel mit blassbrauner Zeichnung, rötlicher Körper
   look: yellow moth with faint brown marks on the forewings and a reddish abdomen
   larvaLook: mottled bristly caterpillar with short red-brown brushes and long pale tufts at both ends
 
@@ -5272,6 +6032,11 @@ Pyrrharctia isabella:
     fr: Sa chenille rousse et noire traverse les chemins à toute allure en automne. Elle mange pissenlits et autres herbes. Elle peut geler en hiver, dégeler au printemps et repartir.
     es: Su oruga, el osito lanudo, cruza los caminos a toda prisa en otoño. Come diente de león y otras hierbas. Puede congelarse en invierno, descongelarse en primavera y seguir andando.
     de: Seine Bärenraupe eilt im Herbst über die Wege. Sie frisst Löwenzahn und andere Kräuter. Im Winter kann sie einfrieren, im Frühling auftauen und weiterlaufen.
+  mark:
+    en: Tawny yellow wings with faint lines and scattered dark dots
+    fr: Ailes jaune fauve à lignes discrètes et points épars
+    es: Alas amarillo tostado con líneas tenues y puntos dispersos
+    de: Ockergelbe Flügel mit blassen Linien und verstreuten Punkten
   look: plain tawny yellow moth with faint lines and black spots along an orange abdomen
   forms:
     wings folded: furry tawny yellow moth with faint brown lines and scattered dark dots
@@ -5326,6 +6091,11 @@ Renia flavipunctalis:
     fr: Ce papillon à long museau a souvent deux taches jaunâtres sur chaque aile. Il vole en été, et sa chenille mange les feuilles tombées.
     es: Esta polilla de hocico largo suele tener dos manchas amarillentas en cada ala. Vuela en verano, y su oruga come hojas caídas.
     de: Der langschnauzige Falter hat oft zwei gelbliche Flecken auf jedem Flügel. Er fliegt im Sommer, seine Raupe frisst Falllaub.
+  mark:
+    en: Long snout, and often a yellowish spot on brown wings
+    fr: Long museau, souvent une tache jaunâtre sur l'aile brune
+    es: Hocico largo y a menudo una mancha amarillenta en el ala
+    de: Lange Schnauze, oft ein gelblicher Fleck auf braunem Flügel
   look: brown triangular moth with long palps and a yellowish kidney spot
 
 Renia salusalis:
@@ -5353,6 +6123,11 @@ Rhapsa scotosialis:
     fr: Propre à la Nouvelle-Zélande, il vole toute l'année dans les forêts du pays. Ses chenilles vivent dans les feuilles mortes et les mangent.
     es: Solo vive en Nueva Zelanda, donde vuela todo el año en el bosque nativo. Sus orugas viven entre la hojarasca y se la comen.
     de: Er lebt nur in Neuseeland und fliegt dort das ganze Jahr im heimischen Wald. Die Raupen leben im Falllaub und fressen es.
+  mark:
+    en: Long snout, and pale spots on brown triangular wings
+    fr: Long museau, taches pâles sur un triangle d'ailes brunes
+    es: Hocico largo y manchas claras en alas pardas triangulares
+    de: Lange Schnauze, helle Flecken auf braunen Dreiecksflügeln
   look: brown triangular moth with long palps, pale spots and dark front-edge marks
 
 Rhapsa suscitatalis:
@@ -5382,6 +6157,11 @@ Rivula propinqualis:
     fr: Couleur de paille, ce petit papillon se cache bien dans les prés humides et au bord des marais. Il se pose tête en bas sur les tiges. Sa chenille mange des herbes.
     es: De color paja, esta polillita se esconde bien en prados húmedos y orillas de pantanos. Se posa cabeza abajo en los tallos. Su oruga come pastos.
     de: Strohfarben versteckt sich dieser kleine Falter auf feuchten Wiesen und an Sumpfrändern. Er ruht kopfunter an Halmen. Seine Raupe frisst Gräser.
+  mark:
+    en: Cream wings with slanting lines and a dark smudge
+    fr: Ailes crème à lignes obliques et tache sombre floue
+    es: Alas crema con líneas oblicuas y un borrón oscuro
+    de: Cremefarbene Flügel mit Schräglinien und dunklem Wisch
   look: small cream triangular moth with slanted lines and a dark smudged spot
 
 Rivula sericealis:
@@ -5398,6 +6178,11 @@ Rivula sericealis:
     fr: Ce petit papillon jaune paille a une tache sombre sur chaque aile et se pose souvent tête en bas. Sa chenille mange des graminées dans les lieux humides.
     es: Esta pequeña polilla color paja tiene un punto oscuro en cada ala y suele posarse cabeza abajo. Su oruga come gramíneas en sitios húmedos.
     de: Der kleine strohgelbe Falter hat einen dunklen Fleck auf jedem Flügel und sitzt oft kopfunter. Seine Raupe frisst Gräser an feuchten Stellen.
+  mark:
+    en: One dark spot on each straw-yellow, brown-fringed wing
+    fr: Une tache sombre par aile paille frangée de brun
+    es: Una mancha oscura en cada ala pajiza de fleco pardo
+    de: Ein dunkler Fleck je strohgelbem, braun gefranstem Flügel
   look: small straw-yellow triangular moth with a dark spot and brown fringe
 
 Saroba:
@@ -5442,6 +6227,11 @@ Scolecocampa liburna:
     fr: Sa chenille creuse les troncs pourris, comme une larve de coléoptère. Le papillon, pâle, vient aux lampes près des bois en été.
     es: Su oruga excava en troncos podridos, como una larva de escarabajo. El adulto, pálido, acude en verano a las luces cercanas al bosque.
     de: Die Raupe bohrt wie eine Käferlarve in morschen Stämmen. Der blasse Falter kommt im Sommer in Waldnähe ans Licht.
+  mark:
+    en: Pale wings with black dots and a dark end smudge
+    fr: Ailes pâles à points noirs et tache sombre au bout
+    es: Alas claras con puntos negros y un borrón al final
+    de: Helle Flügel mit schwarzen Punkten und dunklem Saumfleck
   look: pale tan moth with black dots, a dark kidney spot and dark edge patch
 
 Scoliacma bicolora:
@@ -5466,6 +6256,11 @@ Scoliopteryx libatrix:
     fr: Pareil à une feuille d'automne déchirée, ce papillon se nourrit de mûres et de fleurs de lierre. Il hiverne dans les grottes et les caves, souvent couvert de gouttelettes. Sa chenille mange du saule.
     es: Parece una hoja de otoño rota y se alimenta de moras y flores de hiedra. Duerme todo el invierno en cuevas y sótanos, a menudo cubierta de gotitas. Su oruga come sauce.
     de: Dieser Falter gleicht einem zerrissenen Herbstblatt und saugt an Brombeeren und Efeublüten. Er überwintert in Höhlen und Kellern, oft voller Tautropfen. Seine Raupe frisst Weide.
+  mark:
+    en: Ragged wings with glowing orange patches and white dots
+    fr: Ailes déchiquetées à taches orange vif et points blancs
+    es: Alas recortadas con manchas naranja vivo y puntos blancos
+    de: Zackige Flügel mit leuchtend orangen Flecken, weißen Punkten
   look: ragged-edged brown moth with glowing orange patches, white dots and pale lines
 
 Seirarctia echo:
@@ -5482,6 +6277,11 @@ Selenisa sueroides:
     fr: Une large bande crème longe l'avant de ses ailes sombres. Ses fines chenilles mangent des plantes sauvages de la famille des pois.
     es: Una ancha franja crema recorre el frente de sus alas oscuras. Sus delgadas orugas comen leguminosas silvestres.
     de: Ein breiter Cremestreifen läuft vorn über die dunklen Flügel. Die schlanken Raupen fressen wilde Hülsenfrüchtler.
+  mark:
+    en: A wide cream front stripe from wingtip to wingtip
+    fr: Une large bande crème à l'avant, d'une pointe à l'autre
+    es: Una ancha franja crema delante, de punta a punta
+    de: Breiter heller Vorderstreif von Spitze zu Spitze
   look: dark brown spread-winged moth with a broad cream stripe along the front edge
 
 Serrodes:
@@ -5590,6 +6390,11 @@ Sphrageidus similis:
     fr: Dérangé, ce papillon blanc dresse entre ses ailes une touffe dorée. La femelle couvre ses œufs de ces poils urticants.
     es: Si algo la molesta, esta polilla blanca asoma entre las alas un mechón dorado. La hembra cubre sus huevos con esos pelos urticantes.
     de: Bei Störung streckt der weiße Falter einen goldenen Afterbusch zwischen den Flügeln hoch. Mit diesen Juckhaaren bedeckt das Weibchen seine Eier.
+  mark:
+    en: White wings and a golden-yellow tail tuft
+    fr: Ailes blanches et touffe jaune d'or au bout du corps
+    es: Alas blancas y un mechón dorado en la cola
+    de: Weiße Flügel und goldgelbes Schwanzbüschel
   look: silky white furry moth with a golden yellow tail tuft and small dark wing spots
   larvaLook: black hairy caterpillar with a double red back stripe and white side spots
 
@@ -5617,6 +6422,11 @@ Spilosoma congrua:
     fr: Son corps est tout blanc, sans les marques jaunes de ses sosies. La chenille poilue mange pissenlit et plantain, et parfois des champignons.
     es: Su cuerpo es todo blanco, sin las marcas amarillas de sus dobles. La oruga cerdosa come diente de león y llantén, y a veces setas.
     de: Sein Leib ist reinweiß, ohne die gelben Zeichen seiner Doppelgänger. Die borstige Raupe frisst Löwenzahn und Wegerich, manchmal auch Pilze.
+  mark:
+    en: An all-white body and yellow-orange on the front legs
+    fr: Corps tout blanc, du jaune orangé aux pattes avant
+    es: Cuerpo todo blanco y naranja en las patas delanteras
+    de: Ganz weißer Körper, Gelborange an den Vorderbeinen
   look: white furry moth with pure white abdomen and yellow-orange forelegs
 
 Spilosoma curvata:
@@ -5630,6 +6440,11 @@ Spilosoma curvata:
     fr: Cette écaille australienne a le ventre cramoisi à points noirs. Ses chenilles brunes et poilues mangent pissenlits, haricots et autres plantes du jardin.
     es: Esta polilla tigre australiana tiene el cuerpo carmesí con puntos negros. Sus orugas pardas y peludas comen diente de león y plantas de huerta.
     de: Der australische Bär hat einen karminroten Leib mit schwarzen Punkten. Seine braunen Pelzraupen fressen Löwenzahn, Bohnen und andere Gartenpflanzen.
+  mark:
+    en: Black-streaked cream wings over a red body
+    fr: Ailes crème striées de noir sur un corps rouge
+    es: Alas crema con rayas negras sobre un cuerpo rojo
+    de: Cremefarbene, schwarz gestrichelte Flügel, roter Körper
   look: cream moth with variable black streaks and a crimson abdomen
 
 Spilosoma latipennis:
@@ -5650,6 +6465,11 @@ Spilosoma lubricipeda:
     fr: Blanche à points noirs, elle rappelle le manteau d'hermine d'un roi, et les oiseaux la délaissent. Sa chenille sombre à raie orange court très vite.
     es: Blanca con puntos negros, recuerda el manto de armiño de un rey, y los pájaros la evitan. Su oruga oscura, con una raya naranja, corre muy deprisa.
     de: Weiß mit schwarzen Punkten gleicht er einem Hermelinmantel, und Vögel meiden ihn. Die dunkle Raupe mit orangem Rückenstreif läuft sehr schnell.
+  mark:
+    en: White wings sprinkled with many black dots
+    fr: Ailes blanches semées de nombreux points noirs
+    es: Alas blancas salpicadas de muchos puntos negros
+    de: Weiße Flügel mit vielen schwarzen Pünktchen
   look: furry white moth dotted with black, with a yellow abdomen
   forms:
     wings folded: furry white moth with tented wings sprinkled with small black dots
@@ -5669,6 +6489,11 @@ Spilosoma lutea:
     fr: Une rangée oblique de points sombres traverse ses ailes jaune crème. Sa chenille poilue, brun clair, mange orties, oseilles et bien des plantes du jardin.
     es: Una fila oblicua de puntos oscuros cruza sus alas amarillo crema. Su oruga peluda, parda clara, come ortigas, acederas y muchas plantas de jardín.
     de: Eine schräge Reihe dunkler Punkte quert die cremegelben Flügel. Die hellbraune Pelzraupe frisst Brennnesseln, Ampfer und viele Gartenpflanzen.
+  mark:
+    en: A slanting row of black dots on buff-yellow wings
+    fr: Un rang oblique de points noirs sur des ailes jaune chamois
+    es: Una fila oblicua de puntos negros en alas amarillentas
+    de: Schräge schwarze Punktreihe auf ledergelben Flügeln
   look: buff-yellow furry moth with a diagonal row of black dots
 
 Spilosoma urticae:
@@ -5699,6 +6524,11 @@ Spilosoma virginica:
     fr: Dérangé, ce papillon de neige fait parfois le mort en montrant son ventre taché de jaune. Sa chenille mange bien des plantes du jardin et peut être blanche, blonde ou rousse.
     es: Si la molestan, esta polilla nívea puede hacerse la muerta y mostrar sus marcas amarillas. Su oruga come muchas plantas del jardín y puede ser blanca, rubia o pelirroja.
     de: Bei Störung stellt sich dieser schneeweiße Falter oft tot und zeigt gelbe Flecken. Seine Raupe frisst viele Gartenpflanzen und kann weiß, blond oder fuchsrot sein.
+  mark:
+    en: Snow-white wings with hardly any dots, yellow-marked body
+    fr: Ailes blanc neige presque sans points, corps marqué de jaune
+    es: Alas blancas casi sin puntos, cuerpo con marcas amarillas
+    de: Schneeweiße Flügel fast ohne Punkte, Körper mit Gelb
   look: fluffy white moth with a few black dots and a yellow-marked abdomen
   forms:
     wings folded: fluffy snow-white moth with tented wings bearing just one or two tiny black dots
@@ -5737,6 +6567,11 @@ Syntomeida epilais:
     fr: Bleu brillant à pois blancs et bout rouge, il vole de jour comme une guêpe. Ses chenilles orange mangent le laurier-rose toxique, et les couples s'appellent par des clics trop aigus pour nous.
     es: Azul brillante, con lunares blancos y cola roja, vuela de día como una avispa. Sus orugas naranjas comen la venenosa adelfa, y las parejas se llaman con chasquidos que no oímos.
     de: Glänzend blau mit weißen Tupfen und rotem Ende fliegt er tags wie eine Wespe. Die orangen Raupen fressen giftigen Oleander, und Paare rufen sich mit Klicks, die wir nicht hören.
+  mark:
+    en: Shiny blue-black with white dots and a red tail
+    fr: Bleu-noir brillant à points blancs et queue rouge
+    es: Negro azulado brillante con puntos blancos y cola roja
+    de: Blauschwarz glänzend, mit weißen Punkten und rotem Schwanz
   look: iridescent blue-black wasp-like moth with white dots and a red abdomen tip
   larvaLook: orange caterpillar with tufts of long black hairs on oleander
 
@@ -5755,6 +6590,11 @@ Syntomoides imaon:
     fr: Deux ceintures jaunes et des fenêtres dans les ailes le déguisent en guêpe. Il vole mollement de jour, et les couples se posent souvent dos à dos sur les feuilles.
     es: Dos cinturones amarillos y unas ventanas en las alas la disfrazan de avispa. Vuela flojo de día, y las parejas suelen posarse cola con cola en las hojas.
     de: Zwei gelbe Gürtel und Glasfenster in den Flügeln verkleiden ihn als Wespe. Er fliegt tags schwach umher, Paare sitzen oft Ende an Ende auf Blättern.
+  mark:
+    en: Big clear wing windows and two yellow body bands
+    fr: Grandes fenêtres aux ailes, deux anneaux jaunes sur le corps
+    es: Grandes ventanas en las alas y dos aros amarillos en el cuerpo
+    de: Große Flügelfenster, zwei gelbe Ringe am Körper
   look: black wasp-like moth with large clear windows and two yellow abdominal bands
 
 Tathorhynchus:
@@ -5785,6 +6625,11 @@ Tetanolita mynesalis:
     fr: Ce petit papillon couleur fumée est un habitué des lampes du sud-est des États-Unis. Il fait partie des herminies, dont les chenilles recyclent les feuilles mortes.
     es: Esta polillita color humo es habitual en las luces del sureste de Estados Unidos. Pertenece a un grupo cuyas orugas reciclan las hojas secas.
     de: Dieser rauchgraue kleine Falter ist im Südosten der USA Stammgast an Lampen. Er gehört zu den Spannereulen, deren Raupen Falllaub verwerten.
+  mark:
+    en: A pale yellowish spot on each smoky grey wing
+    fr: Une tache jaunâtre sur chaque aile gris fumée
+    es: Una mancha amarillenta en cada ala gris humo
+    de: Gelblicher Fleck auf jedem rauchgrauen Flügel
   look: small smoky grey triangular moth with a pale yellowish spot and pale outer line
 
 Tetanolita palligera:
@@ -5900,6 +6745,11 @@ Trigonodes hyppasia:
     fr: Chaque aile porte deux triangles sombres bordés de blanc. Il s'envole de l'herbe en plein jour, et ses chenilles mangent des plantes basses de la famille des pois.
     es: Cada ala lleva dos triángulos oscuros con borde blanco. Alza el vuelo de día entre la hierba, y sus orugas comen leguminosas bajas.
     de: Jeder Flügel trägt zwei dunkle, weiß gesäumte Dreiecke. Er fliegt tags aus dem Gras auf, seine Raupen fressen niedrige Hülsenfrüchtler.
+  mark:
+    en: Two white-edged dark triangles on each wing
+    fr: Deux triangles sombres bordés de blanc par aile
+    es: Dos triángulos oscuros de borde blanco en cada ala
+    de: Zwei weiß gerandete dunkle Dreiecke je Flügel
   look: grey-tan moth with two white-edged dark triangles on each forewing
 
 Trisateles:
@@ -5924,6 +6774,11 @@ Tyria jacobaeae:
     fr: Ses chenilles rayées d'orange et de noir dévorent le séneçon et en gardent le poison. Les oiseaux apprennent vite à les éviter. Le papillon rouge et noir volette de jour dans les prés.
     es: Sus orugas de rayas naranjas y negras devoran la hierba de Santiago y se quedan con su veneno. Las aves aprenden a evitarlas. La polilla revolotea de día por los prados.
     de: Die orange-schwarz geringelten Raupen fressen Jakobskreuzkraut und behalten dessen Gift. Vögel lernen schnell, sie zu meiden. Der rot-schwarze Falter flattert tagsüber über Wiesen.
+  mark:
+    en: A red stripe and two red spots per dark wing
+    fr: Une raie et deux points rouges par aile sombre
+    es: Una raya y dos puntos rojos en cada ala oscura
+    de: Roter Streif und zwei rote Punkte je dunklem Flügel
   look: charcoal moth with a red stripe and two red spots per forewing, red hindwings
   forms:
     wings folded: triangular charcoal moth with a red edge stripe and two red spots on each wing
@@ -5963,6 +6818,11 @@ Utetheisa ornatrix:
     fr: Ce papillon rose vole de jour près des crotalaires, dont sa chenille récolte le poison. Il a si mauvais goût que les araignées le libèrent de leur toile.
     es: Esta polilla rosada vuela de día junto a las crotalarias, cuyo veneno acumula de oruga. Sabe tan mal que las arañas la sueltan de su tela.
     de: Dieser rosa Falter fliegt tagsüber um Klapperhülsen, deren Gift er als Raupe sammelt. Er schmeckt so übel, dass Spinnen ihn aus ihrem Netz schneiden.
+  mark:
+    en: White-ringed black dots on orange, or whitish with red edges
+    fr: Points noirs cerclés sur orange, ou blanchâtre bordé de rouge
+    es: Puntos negros con aro sobre naranja, o blanca de borde rojo
+    de: Weiß umringte Punkte auf Orange oder weißlich mit rotem Rand
   look: pink, orange or whitish moth with white-ringed black dots and pink hindwings
   forms:
     orange form: narrow orange or pink moth crossed by white bands dotted with black
@@ -5982,6 +6842,11 @@ Utetheisa pulchella:
     fr: Blanche, mouchetée de rouge et de noir, elle volette de jour dans les lieux chauds et secs. Certaines années, elle migre d'Afrique et de Méditerranée jusqu'en Angleterre.
     es: Blanca con motas rojas y negras, revolotea de día en sitios cálidos y secos. Algunos años migra desde África y el Mediterráneo hasta Gran Bretaña.
     de: Rot und schwarz auf Weiß getupft flattert er tags an heißen, trockenen Orten. In manchen Jahren wandert er aus Afrika und vom Mittelmeer bis nach England.
+  mark:
+    en: White wings speckled with both red and black
+    fr: Ailes blanches mouchetées de rouge et de noir
+    es: Alas blancas moteadas de rojo y negro
+    de: Weiße Flügel, rot und schwarz gesprenkelt
   look: narrow white moth speckled with red and black spots
 
 Utetheisa pulchelloides:
@@ -6004,6 +6869,11 @@ Virbia aurantiaca:
     fr: Ce petit papillon orange s'envole de jour dans les champs d'herbe. Sa chenille poilue mange pissenlit, plantain et autres plantes basses.
     es: Esta pequeña polilla naranja alza el vuelo de día en los herbazales. Su oruga cerdosa come diente de león, llantén y otras plantas bajas.
     de: Der kleine orange Falter flattert tags aus Wiesen auf. Seine borstige Raupe frisst Löwenzahn, Wegerich und andere niedrige Pflanzen.
+  mark:
+    en: Plain orange-brown front wings, brighter orange back wings
+    fr: Ailes avant brun orangé uni, ailes arrière plus vives
+    es: Alas delanteras pardo naranja liso, traseras más vivas
+    de: Schlicht orangebraune Vorderflügel, leuchtendere Hinterflügel
   look: small plain orange-brown moth with brighter dark-edged hindwings
 
 Virbia ferruginosa:
@@ -6021,6 +6891,11 @@ Virbia laeta:
     fr: Ses ailes gris foncé sont lisérées de rouge, et celles de derrière sont rouges à bord noir. Il se pose souvent sur les feuilles basses des bois clairs.
     es: Sus alas gris oscuro tienen un ribete rojo, y las traseras son rojas con borde negro. Suele posarse en hojas bajas de bosques abiertos.
     de: Die dunkelgrauen Flügel sind rot gesäumt, die Hinterflügel rot mit schwarzem Rand. Er sitzt oft auf niedrigen Blättern in lichten Wäldern.
+  mark:
+    en: Dark grey wings with a thin red front edge
+    fr: Ailes gris foncé à fin bord avant rouge
+    es: Alas gris oscuro con un fino borde delantero rojo
+    de: Dunkelgraue Flügel mit dünnem rotem Vorderrand
   look: small dark grey moth with a red collar stripe and red hindwings
 
 Virbia opella:
@@ -6073,6 +6948,11 @@ Zale horrida:
     fr: Sombre, le dos hérissé de touffes et le bord clair et ridé, il ressemble à un éclat d'écorce. Sa chenille mange les feuilles de viorne.
     es: Oscura, con mechones en el lomo y un borde claro y ondulado, parece una astilla de corteza. Su oruga come hojas de viburno.
     de: Dunkel, mit Rückenbüscheln und hellem, gewelltem Rand gleicht er einem Stück Rinde. Seine Raupe frisst Schneeballblätter.
+  mark:
+    en: Blackish wings with pale, wood-grained scalloped borders
+    fr: Ailes noirâtres à bord festonné couleur bois clair
+    es: Alas negruzcas con borde festoneado como madera clara
+    de: Schwärzliche Flügel mit hellem, holzartig gemasertem Saum
   look: blackish brown moth with pale wood-grained scalloped borders and tufted thorax
 
 Zale intenta:
@@ -6090,6 +6970,11 @@ Zale lunata:
     fr: Les ailes à plat, ce papillon ressemble à du bois poli. La nuit, il boit de la sève et du jus de fruits gâtés. La chenille mange saule, ronce et bien d'autres plantes.
     es: Con las alas extendidas parece madera pulida. De noche bebe savia y fruta pasada. La oruga come sauce, zarza y muchas otras plantas.
     de: Mit flach ausgebreiteten Flügeln sieht er aus wie poliertes Holz. Nachts saugt er Baumsaft und Fallobst. Die Raupe frisst Weide, Brombeere und vieles mehr.
+  mark:
+    en: Fine wood-grain lines across all four brown wings
+    fr: Fines veines de bois sur les quatre ailes brunes
+    es: Finas vetas de madera en las cuatro alas pardas
+    de: Feine Holzmaserung über alle vier braunen Flügel
   look: broad brown moth with fine wood-grain lines across all four spread wings
   forms:
     plain form: broad tawny brown moth with fine wavy wood-grain lines across spread wings
@@ -6106,6 +6991,11 @@ Zale minerea:
     fr: Il se pose les ailes étalées, veinées comme du bois. Il vole dès le printemps, et sa longue chenille mange bouleaux, érables et bien d'autres arbres.
     es: Se posa con las alas abiertas, veteadas como la madera. Vuela desde la primavera, y su larga oruga come abedul, arce y muchos otros árboles.
     de: Er ruht mit ausgebreiteten Flügeln, gemasert wie Holz. Er fliegt ab dem Frühling, seine lange Raupe frisst Birke, Ahorn und viele andere Bäume.
+  mark:
+    en: Wings marbled with dark brown and pale tan bands
+    fr: Ailes marbrées de bandes brun foncé et beige clair
+    es: Alas jaspeadas con bandas pardo oscuro y canela
+    de: Flügel mit dunkelbraunen und beigen Binden marmoriert
   look: broad moth marbled with dark brown and pale tan wood-grain bands
 
 Zale undularis:
@@ -6156,6 +7046,11 @@ Zanclognatha laevigata:
     fr: Certains sont unis, d'autres ont une bande sombre ou orange au milieu des ailes. La chenille mange les feuilles mortes du sous-bois.
     es: Unas son lisas y otras tienen una banda oscura o naranja en medio de las alas. La oruga come hojas muertas del suelo del bosque.
     de: Manche sind einfarbig, andere haben ein dunkles oder oranges Mittelband. Die Raupe frisst totes Laub am Waldboden.
+  mark:
+    en: Often a wide middle band and black spots beyond it
+    fr: Souvent une large bande au milieu, puis des points noirs
+    es: A menudo una ancha banda central y luego puntos negros
+    de: Oft breite Mittelbinde, dahinter schwarze Flecken
   look: tan triangular moth, often with a dark middle band and black outer spots
 
 Zanclognatha lituralis:
@@ -6180,6 +7075,11 @@ Zanclognatha pedipilalis:
     fr: Le mâle, gris, porte des éventails de poils parfumés sur ses pattes avant. Sa chenille grandit en mangeant des feuilles tombées.
     es: El macho, gris, lleva abanicos de pelos olorosos en las patas delanteras. Su oruga crece comiendo hojas caídas.
     de: Das graue Männchen trägt Fächer aus Dufthaaren an den Vorderbeinen. Die Raupe wächst mit Falllaub heran.
+  mark:
+    en: Three thin lines on greyish-tan, the last one straight
+    fr: Trois fines lignes sur gris-beige, la dernière droite
+    es: Tres líneas finas sobre beige grisáceo, la última recta
+    de: Drei dünne Linien auf Graubeige, die letzte gerade
   look: greyish tan triangular moth with three thin lines, the outer one straight
 
 Zanclognatha protumnusalis:

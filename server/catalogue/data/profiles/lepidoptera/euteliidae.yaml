@@ -47,6 +47,11 @@ Marathyssa inficita:
     fr: Il se pose les ailes enroulées et le bout du corps relevé, comme un débris de brindille. Sa chenille se nourrit de sumac.
     es: Descansa con las alas enrolladas y la cola levantada, como un trocito de rama. La oruga se alimenta de zumaque.
     de: Er ruht mit eingerollten Flügeln und erhobenem Hinterleib, wie ein abgebrochenes Zweigstück. Die Raupe frisst an Sumach.
+  mark:
+    en: Rolled wings held out sideways, tail curled up
+    fr: Ailes roulées tendues sur les côtés, queue relevée
+    es: Alas enrolladas abiertas a los lados, cola levantada
+    de: Gerollte Flügel seitlich abgespreizt, Hinterleib erhoben
   look: grey and rusty moth with rolled wings held out and abdomen curled up
 
 Paectes abrostoloides:
@@ -60,6 +65,11 @@ Paectes abrostoloides:
     fr: Ce papillon gris-brun a une tache pâle et courbe près de la base de chaque aile. Sa chenille verte mange les feuilles du copalme.
     es: Esta polilla gris parda tiene una mancha pálida y curva cerca de la base de cada ala. Su oruga verde come hojas de liquidámbar.
     de: Dieser graubraune Falter hat nahe jeder Flügelwurzel einen hellen, gebogenen Fleck. Seine grüne Raupe frisst Blätter des Amberbaums.
+  mark:
+    en: A pale half-moon near the base of each grey-brown wing
+    fr: Un croissant pâle à la base de chaque aile gris-brun
+    es: Una media luna clara en la base de cada ala grisácea
+    de: Heller Halbmond am Ansatz jedes graubraunen Flügels
   look: grey-brown moth with curved double lines and a pale basal crescent
 
 Paectes oculatrix:
@@ -73,6 +83,11 @@ Paectes oculatrix:
     fr: Un grand anneau semblable à un œil orne chaque aile avant. Sa chenille se régale d'herbe à puce, une plante à ne jamais toucher.
     es: Un gran anillo parecido a un ojo mira desde cada ala delantera. Su oruga come hiedra venenosa, una planta que no debes tocar.
     de: Von jedem Vorderflügel blickt ein großer Augenring. Seine Raupe frisst Giftsumach, eine Pflanze, die Menschen nicht berühren dürfen.
+  mark:
+    en: A big eye-like ring near each wingtip
+    fr: Un grand anneau en forme d'œil vers chaque bout d'aile
+    es: Un gran aro como un ojo cerca de cada punta
+    de: Großer Augenring nahe jeder Flügelspitze
   look: brown moth with pale loops and a large eyespot near each wingtip
 
 Pataeta carbo:

@@ -105,6 +105,11 @@ Chionodes mediofuscella:
     fr: Ce minuscule papillon est pâle à l'avant et barbouillé de noir à l'arrière. Sa chenille mange les graines de la grande ambroisie.
     es: Esta polilla diminuta es pálida por delante y tiznada de negro por detrás. Su oruga come semillas de ambrosía gigante.
     de: Diese winzige Motte ist vorn hell und hinten schwarz verschmiert. Ihre Raupe frisst die Samen der Riesen-Ambrosie.
+  mark:
+    en: Narrow wings, tan in front and smudged blackish behind
+    fr: Ailes étroites, beiges devant et noirâtres derrière
+    es: Alas estrechas, canela delante y negruzcas detrás
+    de: Schmale Flügel, vorn beige, hinten schwärzlich verwischt
   look: tiny narrow moth with tan base and smudged blackish outer wing
 
 Chrysoesthia drurella:
@@ -142,6 +147,11 @@ Dichomeris flavocostella:
     fr: Une bande crème borde chacune de ses ailes sombres. La chenille plie les feuilles des verges d'or et des asters pour manger à l'abri.
     es: Una franja crema bordea cada ala oscura. La oruga dobla hojas de vara de oro y de áster para comer escondida.
     de: Ein cremefarbener Streifen säumt jeden dunklen Flügel. Die Raupe faltet Blätter von Goldruten und Astern, um versteckt zu fressen.
+  mark:
+    en: A cream edge stripe with a tooth, on blackish wings
+    fr: Un liseré crème muni d'une dent sur des ailes noirâtres
+    es: Un borde crema con un diente en alas negruzcas
+    de: Heller Randstreif mit Zahn auf schwärzlichen Flügeln
   look: small blackish moth with a cream front stripe bearing a tooth
 
 Dichomeris inserrata:
@@ -280,6 +290,11 @@ Stegasta bosqueella:
     fr: La chenille est crème, avec un collier rouge derrière la tête. Elle mange dans les jeunes feuilles encore pliées de l'arachide.
     es: La oruga es de color crema, con un collar rojo tras la cabeza. Come dentro de las hojas tiernas, aún plegadas, del maní o cacahuete.
     de: Die Raupe ist cremefarben mit einem roten Kragen hinter dem Kopf. Sie frisst in den noch gefalteten jungen Blättern der Erdnuss.
+  mark:
+    en: An orange-cream patch down the back of blackish wings
+    fr: Une tache crème orangé sur le dos des ailes noirâtres
+    es: Una mancha crema anaranjada en el dorso de alas negruzcas
+    de: Cremeoranger Rückenfleck auf schwärzlichen Flügeln
   look: tiny blackish moth with an orange-cream back patch and white spot
 
 Stegasta variana:

@@ -65,6 +65,11 @@ Abraxas sylvata:
     fr: Elle se pose bien en vue sur les feuilles, où on la prend pour une fiente d'oiseau. Sa chenille mange l'orme dans les bois humides.
     es: Descansa a la vista sobre las hojas, donde parece un excremento de pájaro. La oruga come olmo en bosques húmedos.
     de: Er ruht offen auf Blättern und sieht dort genau wie ein Vogelklecks aus. Die Raupe frisst in feuchten Wäldern an Ulmen.
+  mark:
+    en: White wings with grey blotches and rusty patches
+    fr: Ailes blanches à taches grises et plaques rousses
+    es: Alas blancas con manchas grises y parches rojizos
+    de: Weiße Flügel mit grauen und rostbraunen Flecken
   look: white moth with grey blotches and rusty patches like bird droppings
 
 Acasis viretata:
@@ -169,6 +174,11 @@ Alcis repandata:
     fr: Ses ailes marbrées disparaissent sur l'écorce, et il n'y en a guère deux pareilles. La chenille dort en hiver, puis mange myrtille, bouleau, ronce et bien d'autres plantes.
     es: Sus alas jaspeadas desaparecen sobre la corteza, y casi no hay dos iguales. La oruga duerme en invierno y luego come arándano, abedul, zarza y mucho más.
     de: Seine marmorierten Flügel verschwinden auf Rinde, und kaum zwei sehen gleich aus. Die Raupe überwintert und frisst dann Heidelbeere, Birke, Brombeere und vieles mehr.
+  mark:
+    en: Mottled wings with a dark line that bends twice
+    fr: Ailes marbrées à ligne sombre deux fois courbée
+    es: Alas moteadas con una línea oscura que se curva dos veces
+    de: Gescheckte Flügel mit zweimal gebogener dunkler Linie
   look: mottled grey-brown flat moth with wavy black lines and scalloped hindwings
 
 Aleucis distinctata:
@@ -202,6 +212,11 @@ Alsophila pometaria:
     fr: À la fin de l'automne, les femelles sans ailes grimpent aux troncs pour pondre. Au printemps, les chenilles pendent à des fils et peuvent dépouiller chênes, érables et ormes.
     es: A finales del otoño, las hembras, sin alas, trepan por los troncos para poner huevos. En primavera, las orugas cuelgan de hilos y pueden pelar robles, arces y olmos.
     de: Im Spätherbst klettern die flügellosen Weibchen zur Eiablage die Stämme hinauf. Im Frühling baumeln die Raupen an Fäden und können Eichen, Ahorne und Ulmen kahl fressen.
+  mark:
+    en: 'Male: overlapping grey wings with a jagged pale line'
+    fr: 'Mâle : ailes grises superposées à ligne pâle dentée'
+    es: 'Macho: alas grises solapadas con una línea clara dentada'
+    de: 'Männchen: überlappende graue Flügel mit heller Zackenlinie'
   look: glossy grey-brown moth with overlapping wings and jagged pale line, females wingless
 
 Amblychia angeronaria:
@@ -222,6 +237,11 @@ Anavitrinella pampinaria:
     fr: Bien des papillons gris se ressemblent, mais celui-ci porte une ceinture claire. Il vient aux lampes du printemps à l'automne. Sa chenille mange de tout, du trèfle au pommier.
     es: Muchas polillas grises se parecen, pero esta lleva un cinturón claro. Acude a las luces de primavera a otoño. Su oruga come de todo, de trébol a manzano.
     de: Viele graue Falter ähneln sich, doch dieser trägt einen hellen Gürtel. Er kommt von Frühling bis Herbst ans Licht. Seine Raupe frisst alles von Klee bis Apfellaub.
+  mark:
+    en: A pale belt on the body, between mottled grey wings
+    fr: Une ceinture pâle sur le corps, ailes grises marbrées
+    es: Un cinturón claro en el cuerpo, alas grises moteadas
+    de: Heller Gürtel am Körper, grau gescheckte Flügel
   look: mottled grey flat moth with black lines and a pale band on the abdomen
 
 Angerona prunaria:
@@ -251,6 +271,11 @@ Anticlea vasiliata:
     fr: C'est l'un des premiers papillons du printemps dans les forêts du nord, et ses bandes varient beaucoup. La chenille mange les feuilles du framboisier sauvage.
     es: Es una de las primeras polillas de la primavera en los bosques del norte, y sus bandas varían mucho. La oruga come hojas de frambueso silvestre.
     de: Er gehört in nördlichen Wäldern zu den ersten Faltern des Frühlings, und seine Binden wechseln stark. Die Raupe frisst Blätter wilder Himbeeren.
+  mark:
+    en: Dark lines on brown, often with a pale middle band
+    fr: Lignes sombres sur brun, souvent une bande pâle au milieu
+    es: Líneas oscuras sobre pardo, a menudo con banda central clara
+    de: Dunkle Linien auf Braun, oft mit heller Mittelbinde
   look: brown triangular moth with dark lines and often a pale central band
 
 Anticollix sparsata:
@@ -283,6 +308,11 @@ Aplocera plagiata:
     fr: Trois barres sombres traversent chaque aile grise. Sa chenille mange le millepertuis, et on l'a introduite en Amérique du Nord pour freiner cette plante.
     es: Tres barras oscuras cruzan cada ala gris. Su oruga come hierba de San Juan, y la llevaron a Norteamérica para controlar esa planta.
     de: Drei dunkle Binden queren jeden grauen Flügel. Seine Raupe frisst Johanniskraut, und um es einzudämmen, brachte man ihn nach Nordamerika.
+  mark:
+    en: Dark bars of three lines each across pointed grey wings
+    fr: Barres de trois lignes sombres sur des ailes grises pointues
+    es: Barras de tres líneas oscuras en alas grises en punta
+    de: Binden aus je drei dunklen Linien auf spitzen grauen Flügeln
   look: pointed grey triangular moth with dark triple-lined bars
 
 Aplocera praeformata:
@@ -322,6 +352,11 @@ Arhodia lasiocamparia:
     fr: Ce robuste papillon australien peut être rosé, gris ou beige, avec une tache sombre cachée sous les ailes. Sa chenille mange des feuilles d'eucalyptus.
     es: Esta robusta polilla australiana puede ser rosada, gris o canela, con una mancha oscura oculta bajo las alas. La oruga come hojas de eucalipto.
     de: Dieser kräftige australische Falter ist rosa, grau oder beige und verbirgt unter den Flügeln einen dunklen Fleck. Die Raupe frisst Eukalyptusblätter.
+  mark:
+    en: Furry and pinkish-fawn, with rosy back wings
+    fr: Velu et beige rosé, ailes arrière rosées
+    es: Peluda y beige rosado, con alas traseras rosadas
+    de: Pelzig und rosabeige, mit rosigen Hinterflügeln
   look: large furry pinkish fawn moth with a faint line and rosy hindwings
 
 Arichanna melanaria:
@@ -371,6 +406,11 @@ Besma quercivoraria:
     fr: De fines lignes et nervures brunes donnent à ses ailes couleur paille l'air d'une feuille sèche. Sa chenille en forme de brindille aime le chêne, mais mange aussi d'autres arbres.
     es: Finas líneas y venas marrones hacen que sus alas pajizas parezcan una hoja seca. La oruga, igual a una ramita, prefiere el roble, aunque come otros árboles.
     de: Feine braune Linien und Adern lassen seine strohgelben Flügel wie ein trockenes Blatt wirken. Die zweigähnliche Raupe mag Eichen, frisst aber auch an anderen Bäumen.
+  mark:
+    en: Thin brown lines and veins on angular straw-coloured wings
+    fr: Fines lignes et nervures brunes sur ailes paille anguleuses
+    es: Finas líneas y venas pardas en alas pajizas angulosas
+    de: Dünne braune Linien und Adern auf eckigen strohgelben Flügeln
   look: straw angular moth with thin brown lines and veins
 
 Biston:
@@ -393,6 +433,11 @@ Biston betularia:
     fr: Quand la suie des usines a noirci les arbres, les phalènes noires, mieux cachées, sont devenues communes. Avec l'air pur, les claires sont revenues. La chenille prend la couleur de sa branche.
     es: Cuando el hollín de las fábricas ennegreció los árboles, las negras se ocultaban mejor y se hicieron comunes. Con el aire limpio volvieron las claras. La oruga toma el color de su rama.
     de: Als Fabrikruß die Bäume schwärzte, waren schwarze Birkenspanner besser getarnt und wurden häufig. Mit sauberer Luft kehrten die hellen zurück. Die Raupe nimmt die Farbe ihres Zweiges an.
+  mark:
+    en: Long wings peppered black and white, or all sooty
+    fr: Longues ailes poivre et sel, ou toutes noires
+    es: Alas largas salpicadas de blanco y negro, o todas negras
+    de: Lange Flügel, schwarz-weiß gesprenkelt oder ganz rußschwarz
   look: stout long-winged white moth peppered with black, or entirely sooty
   forms:
     typical: stout white moth with long spread wings densely peppered with black
@@ -451,6 +496,11 @@ Cabera erythemaria:
     fr: Ses ailes crème semblent poudrées de jaune-brun. Il vit près des saules et des peupliers, dont les feuilles nourrissent sa chenille verte.
     es: Sus alas de color crema parecen espolvoreadas de ocre. Vive cerca de sauces y álamos, cuyas hojas alimentan a su oruga verde.
     de: Seine cremefarbenen Flügel wirken gelbbraun bestäubt. Er lebt bei Weiden und Pappeln, deren Blätter seine grüne Raupe frisst.
+  mark:
+    en: Cream wings dusted yellowish, with faint tan lines
+    fr: Ailes crème poudrées de jaune, à vagues lignes beiges
+    es: Alas crema con polvo amarillento y tenues líneas canela
+    de: Cremeweiße, gelblich bestäubte Flügel mit zarten Linien
   look: cream moth dusted yellowish with faint tan lines
 
 Cabera exanthemata:
@@ -471,6 +521,11 @@ Cabera pusaria:
     fr: Trois fines lignes grises traversent ses ailes avant d'un blanc pur. Elle s'échappe des bouleaux et des aulnes quand une branche bouge, et sa chenille en mange les feuilles.
     es: Tres finas líneas grises cruzan sus alas delanteras, de un blanco puro. Sale de abedules y alisos cuando se mueve una rama, y su oruga come sus hojas.
     de: Drei dünne graue Linien queren seine reinweißen Vorderflügel. Er flattert aus Birken und Erlen, wenn ein Ast wackelt, und seine Raupe frisst ihr Laub.
+  mark:
+    en: Three thin grey lines across white front wings
+    fr: Trois fines lignes grises sur les ailes avant blanches
+    es: Tres finas líneas grises en las alas delanteras blancas
+    de: Drei dünne graue Linien auf weißen Vorderflügeln
   look: white moth with three thin grey lines
 
 Cabera variolaria:
@@ -493,6 +548,11 @@ Campaea margaritaria:
     fr: À sa naissance, il est vert tendre, mais il blanchit en quelques jours. Il vit dans les bois de feuillus. L'hiver, sa chenille s'allonge sur les rameaux et grignote l'écorce.
     es: Nace de un verde suave, pero en pocos días queda casi blanca. Vive en bosques frondosos. En invierno, su oruga se tiende en las ramitas y roe la corteza.
     de: Frisch geschlüpft ist er zartgrün, nach Tagen fast weiß. Er lebt in Laubwäldern. Im Winter liegt seine Raupe an Zweigen und knabbert Rinde.
+  mark:
+    en: Straight white lines and tiny red wingtips
+    fr: Lignes blanches droites et minuscules pointes rouges
+    es: Líneas blancas rectas y diminutas puntas rojas
+    de: Gerade weiße Linien und winzige rote Flügelspitzen
   look: pale green moth with straight white lines and tiny red wingtips
 
 Campaea perlata:
@@ -508,6 +568,11 @@ Campaea perlata:
     fr: Ce papillon naît vert pâle, puis devient blanc perle. Sa chenille frangée mange les feuilles de nombreux arbres et passe l'hiver plaquée sur l'écorce.
     es: Nace verde pálida y se va volviendo blanca como una perla. Su oruga con flecos come hojas de muchos árboles y pasa el invierno pegada a la corteza.
     de: Dieser Falter ist erst blassgrün und bleicht dann perlweiß aus. Seine gefranste Raupe frisst an vielen Bäumen und überwintert flach an die Rinde gedrückt.
+  mark:
+    en: Two straight white-edged lines on greenish-white wings
+    fr: Deux lignes droites bordées de blanc sur blanc verdâtre
+    es: Dos líneas rectas de borde blanco en alas blanco verdoso
+    de: Zwei gerade, weiß gesäumte Linien auf Grünlichweiß
   look: pale greenish white moth with two straight white-edged lines
 
 Camptogramma bilineata:
@@ -520,6 +585,11 @@ Camptogramma bilineata:
     fr: De fines vagues couvrent ses ailes dorées, comme sur un coquillage. Elle jaillit des haies à ton passage et file sous une feuille. La chenille mange mouron et gaillet.
     es: Finas ondas cubren sus alas doradas, como en una concha. Sale de los setos cuando pasas y se mete bajo una hoja. La oruga come pamplina y galio.
     de: Feine Wellen überziehen die goldenen Flügel wie bei einer Muschel. Er huscht vor dir aus der Hecke und schlüpft unter ein Blatt. Die Raupe frisst Vogelmiere und Labkraut.
+  mark:
+    en: Golden-yellow wings rippled with fine brown and white lines
+    fr: Ailes jaune d'or à fines ondes brunes et blanches
+    es: Alas doradas con finas ondas pardas y blancas
+    de: Goldgelbe Flügel mit feinen braunen und weißen Wellen
   look: golden yellow moth with many fine wavy brown and white lines
 
 Caripeta:
@@ -548,6 +618,11 @@ Caripeta divisata:
     fr: Une bande sombre à tache blanche barre chaque aile avant mouchetée. En fin d'été, la chenille mange les aiguilles de l'épinette, du sapin et de la pruche.
     es: Una banda oscura con una mancha blanca cruza cada ala delantera. A finales del verano, la oruga come agujas de pícea, abeto y tsuga.
     de: Eine dunkle Binde mit weißem Fleck quert jeden gesprenkelten Vorderflügel. Im Spätsommer frisst die Raupe Nadeln von Fichte, Tanne und Hemlocktanne.
+  mark:
+    en: A white spot inside a white-edged brown band
+    fr: Une tache blanche dans une bande brune bordée de blanc
+    es: Una mancha blanca dentro de una banda parda de borde blanco
+    de: Weißer Fleck in einer weiß gesäumten braunen Binde
   look: speckled grey moth with white-edged brown band and white spot
 
 Caripeta piniata:
@@ -561,6 +636,11 @@ Caripeta piniata:
     fr: Ses ailes brun orangé sont striées de blanc argenté. La chenille mange des aiguilles de pin et ressemble à un rameau rugueux.
     es: Sus alas anaranjadas están veteadas de blanco plateado. La oruga come agujas de pino y parece una ramita rugosa.
     de: Seine orangebraunen Flügel sind silberweiß gestreift. Die Raupe frisst Kiefernnadeln und gleicht einem rauen Kiefernzweig.
+  mark:
+    en: Silvery-white lines and streaks on orange-brown wings
+    fr: Lignes et stries argentées sur des ailes brun orangé
+    es: Líneas y rayas plateadas en alas pardo anaranjado
+    de: Silberweiße Linien und Striche auf orangebraunen Flügeln
   look: orange-brown moth with silvery white lines and streaks
 
 Carsia sororiata:
@@ -656,6 +736,11 @@ Chiasmia clathrata:
     fr: Ses ailes ressemblent à un treillis de jardin. Il vole dans les prés ensoleillés et se pose souvent les ailes à demi levées. La chenille mange trèfle et luzerne.
     es: Sus alas parecen una celosía. Vuela por prados soleados y suele posarse con ellas medio levantadas, como una mariposa. La oruga come trébol y alfalfa.
     de: Seine Flügel sehen aus wie ein Rankgitter. Er fliegt auf sonnigen Wiesen und hält sie im Sitzen oft halb erhoben. Die Raupe frisst Klee und Luzerne.
+  mark:
+    en: A dark lattice on pale wings with chequered fringes
+    fr: Un treillis sombre sur ailes pâles, franges à damier
+    es: Una celosía oscura en alas claras con flecos a cuadros
+    de: Dunkles Gitter auf hellen Flügeln, gescheckte Fransen
   look: cream or yellowish moth with a dark brown lattice and chequered fringe
   forms:
     upperside: small cream or yellowish moth with a dark brown lattice across its spread wings
@@ -667,6 +752,11 @@ Chiasmia emersaria:
   regions: [southern-asia]
   habitats: [tropical-forests, gardens]
   danger: harmless
+  mark:
+    en: A pale middle band, and angled back wings
+    fr: Une bande pâle au milieu, ailes arrière anguleuses
+    es: Una banda central clara y alas traseras angulosas
+    de: Helle Mittelbinde und eckige Hinterflügel
   look: grey-brown speckled moth with a pale central band and angled hindwings
 
 Chiasmia fidoniata:
@@ -685,6 +775,11 @@ Chloraspilates bicoloraria:
   regions: [western-north-america, eastern-north-america, central-america]
   habitats: [scrub, dry-grassland]
   danger: harmless
+  mark:
+    en: Green front wings with a brown line, tan back wings
+    fr: Ailes avant vertes à ligne brune, ailes arrière beiges
+    es: Alas delanteras verdes con línea parda, traseras canela
+    de: Grüne Vorderflügel mit brauner Linie, beige Hinterflügel
   look: small green moth with a brown line and dots and tan hindwings
 
 Chlorissa cloraria:
@@ -709,6 +804,11 @@ Chlorochlamys chloroleucaria:
     fr: Ce petit papillon vert vit au bord des champs. Sa fine chenille mange mûres et pétales, et s'y dresse comme une petite tige.
     es: Esta polillita verde vive en los bordes de los campos. Su fina oruga come moras y pétalos, y se queda tiesa sobre ellos como un tallito.
     de: Dieser kleine grüne Falter lebt an Feldrändern. Seine dünne Raupe frisst Brombeeren und Blütenblätter und steht davon ab wie ein Stiel.
+  mark:
+    en: Grey-green wings with wide cream lines, cream body stripe
+    fr: Ailes gris-vert à larges lignes crème, raie crème sur le corps
+    es: Alas verde gris con líneas crema, raya crema en el cuerpo
+    de: Graugrün mit breiten hellen Linien, heller Rückenstreif
   look: small grey-green moth with two cream lines and a cream body stripe
 
 Chlorochlamys phyllinaria:
@@ -732,6 +832,11 @@ Chloroclysta siterata:
     fr: Ce papillon vert strié de rougeâtre paraît en automne. Seules les femelles passent l'hiver, pour pondre au printemps sur les chênes et d'autres arbres.
     es: Esta polilla verde con vetas rojizas aparece en otoño. Solo las hembras sobreviven al invierno, y en primavera ponen huevos en robles y otros árboles.
     de: Dieser grüne, rötlich gestreifte Falter erscheint im Herbst. Nur die Weibchen überwintern und legen im Frühling ihre Eier an Eichen und andere Bäume.
+  mark:
+    en: Dark green wings streaked with red-brown
+    fr: Ailes vert foncé striées de brun-rouge
+    es: Alas verde oscuro con vetas rojizas
+    de: Dunkelgrüne Flügel mit rotbraunen Streifen
   look: dark green triangular moth streaked with reddish brown
 
 Chloroclystis:
@@ -756,6 +861,11 @@ Chloroclystis filata:
     fr: Ce petit papillon australien s'est aussi installé en Nouvelle-Zélande. Sa chenille mange des fleurs, dont celles des acacias et des ajoncs.
     es: Esta pequeña polilla australiana se ha instalado también en Nueva Zelanda. Su oruga come flores, entre ellas las de acacias y tojos.
     de: Dieser kleine australische Falter hat sich auch in Neuseeland angesiedelt. Seine Raupe frisst Blüten, etwa von Akazien und Stechginster.
+  mark:
+    en: Finely rippled brown wings, often with a pale patch
+    fr: Ailes brunes finement ondées, souvent à tache pâle
+    es: Alas pardas con finas ondas, a menudo con una mancha clara
+    de: Fein gewellte braune Flügel, oft mit hellem Fleck
   look: small brown moth with fine wavy lines and often a pale patch
 
 Chloroclystis inductata:
@@ -769,6 +879,11 @@ Chloroclystis inductata:
     fr: Ce petit papillon ne vit qu'en Nouvelle-Zélande et se pose ses ailes ondées bien à plat. Sa chenille mange les fleurs de nombreuses plantes du pays.
     es: Esta pequeña polilla solo vive en Nueva Zelanda y descansa con sus alas onduladas bien abiertas. Su oruga come flores de muchas plantas nativas.
     de: Dieser kleine Falter lebt nur in Neuseeland und ruht mit flach ausgebreiteten, gewellten Flügeln. Seine Raupe frisst Blüten vieler heimischer Pflanzen.
+  mark:
+    en: Narrow brownish wings held flat, with fine wavy bands
+    fr: Étroites ailes brunâtres à plat, à fines bandes ondulées
+    es: Alas parduscas estrechas y planas, con finas ondas
+    de: Schmale, flach gehaltene bräunliche Flügel mit feinen Wellen
   look: tiny brownish moth with fine wavy bands and spread narrow wings
 
 Chloroclystis metallospora:
@@ -845,6 +960,11 @@ Cingilia catenaria:
     fr: Des chaînes de points noirs traversent ses ailes blanches, et elle vole de jour sur les tourbières et les landes au début de l'automne. Ses chenilles jaunes dépouillent parfois bleuets et comptonies.
     es: Cadenas de puntos negros cruzan sus alas blancas, y vuela de día sobre turberas y brezales al empezar el otoño. Sus orugas amarillas a veces pelan las matas de arándano.
     de: Ketten schwarzer Punkte queren seine weißen Flügel, und im Frühherbst fliegt er tags über Moore und Heiden. Die gelben Raupen fressen manchmal Heidelbeeren und Farnmyrten kahl.
+  mark:
+    en: Chains of black dots on white, and an orange head
+    fr: Chaînes de points noirs sur blanc, tête orange
+    es: Cadenas de puntos negros sobre blanco y cabeza naranja
+    de: Schwarze Punktketten auf Weiß, oranger Kopf
   look: white moth with chains of black dots and an orange head
 
 Circopetes obtusata:
@@ -858,6 +978,11 @@ Circopetes obtusata:
     fr: Il se pose le corps tordu sur le côté, comme une feuille morte cassée. Sa chenille vit sur les eucalyptus.
     es: Descansa con el cuerpo torcido hacia un lado, y así parece una hoja seca rota. La oruga vive en los eucaliptos.
     de: Er ruht mit seitlich gebogenem Leib und sieht so wie ein zerbrochenes welkes Blatt aus. Die Raupe lebt auf Eukalyptusbäumen.
+  mark:
+    en: Like a dry leaf, with its body bent sideways
+    fr: Comme une feuille sèche, le corps plié de côté
+    es: Como una hoja seca, con el cuerpo doblado hacia un lado
+    de: Wie ein dürres Blatt, Hinterleib zur Seite gebogen
   look: grey-brown dry-leaf moth resting with its abdomen bent sideways
 
 Cladara atroliturata:
@@ -871,6 +996,11 @@ Cladara atroliturata:
     fr: Des lignes noires courent sur ses ailes vert pâle comme des gribouillis. Il vole au printemps, et sa chenille mange l'aulne et le bouleau.
     es: Unas líneas negras recorren sus alas verde pálido como garabatos. Vuela en primavera, y su oruga come hojas de aliso y abedul.
     de: Schwarze Linien laufen wie Gekritzel über seine blassgrünen Flügel. Er fliegt im Frühling, und seine Raupe frisst Erlen- und Birkenlaub.
+  mark:
+    en: Black scribbles on pale green or whitish wings
+    fr: Gribouillis noirs sur des ailes vert pâle ou blanchâtres
+    es: Garabatos negros en alas verde claro o blanquecinas
+    de: Schwarzes Gekritzel auf blassgrünen oder weißlichen Flügeln
   look: pale green or whitish moth with scribbled black lines
 
 Cladara limitaria:
@@ -884,6 +1014,11 @@ Cladara limitaria:
     fr: Ce papillon gris marbré vole tôt au printemps dans les forêts de conifères. Sa chenille verte se cache parmi les jeunes aiguilles du sapin, de l'épinette et de la pruche.
     es: Esta polilla gris jaspeada vuela al inicio de la primavera en bosques de coníferas. Su oruga verde se oculta entre las agujas nuevas de abetos, píceas y tsugas.
     de: Dieser grau marmorierte Falter fliegt zeitig im Frühjahr in Nadelwäldern. Seine grüne Raupe versteckt sich zwischen jungen Nadeln von Tanne, Fichte und Hemlocktanne.
+  mark:
+    en: Grey wings with mottled brown and greenish bands
+    fr: Ailes grises à bandes marbrées brunes et verdâtres
+    es: Alas grises con bandas moteadas pardas y verdosas
+    de: Graue Flügel mit braun und grünlich gescheckten Binden
   look: grey triangular moth mottled with green and brown bands
 
 Cleora:
@@ -968,6 +1103,11 @@ Colostygia pectinataria:
     fr: Vert mousse à la naissance, elle pâlit vite jusqu'au blanc jaunâtre. Sa chenille mange les gaillets le long des haies et des lisières.
     es: Recién nacida es verde musgo, pero pronto se destiñe hasta un blanco amarillento. La oruga come galios en setos y bordes de bosque.
     de: Frisch geschlüpft ist er moosgrün, verblasst aber bald zu Gelblichweiß. Die Raupe frisst Labkraut an Hecken und Waldrändern.
+  mark:
+    en: Green wings with black wedges on the front edge
+    fr: Ailes vertes à coins noirs sur le bord avant
+    es: Alas verdes con cuñas negras en el borde delantero
+    de: Grüne Flügel mit schwarzen Keilen am Vorderrand
   look: mossy green triangular moth with black edge marks and white lines
 
 Colotois pennaria:
@@ -984,6 +1124,11 @@ Colotois pennaria:
     fr: Elle vole par les nuits froides d'automne, de la couleur des feuilles qui tombent. Le mâle a de larges antennes en plumes, et les œufs attendent le printemps sur les rameaux.
     es: Vuela en las noches frías de otoño, con el color de las hojas que caen. El macho tiene anchas antenas plumosas, y los huevos esperan la primavera en las ramitas.
     de: Er fliegt in kalten Herbstnächten, gefärbt wie das fallende Laub. Das Männchen hat breite Federfühler, und die Eier warten an Zweigen auf den Frühling.
+  mark:
+    en: Orange-brown wings, often with a white dot near the tip
+    fr: Ailes brun orangé, souvent un point blanc vers la pointe
+    es: Alas anaranjadas, a menudo con un punto blanco en la punta
+    de: Orangebraune Flügel, oft mit weißem Punkt nahe der Spitze
   look: furry orange-brown moth with two lines, white tip dot and feathery antennae
 
 Comibaena bajularia:
@@ -1010,6 +1155,11 @@ Comostola laesaria:
     fr: Ce minuscule papillon bleu-vert est orné de points rouges et crème. Il vit dans les forêts chaudes, de l'Inde à l'Australie.
     es: Esta diminuta polilla verde azulada está adornada con puntos rojos y crema. Vive en bosques cálidos desde la India hasta Australia.
     de: Dieser winzige blaugrüne Falter ist mit roten und cremefarbenen Punkten verziert. Er lebt in warmen Wäldern von Indien bis Australien.
+  mark:
+    en: Red and cream spots on blue-green wings
+    fr: Taches rouges et crème sur des ailes bleu-vert
+    es: Manchas rojas y crema en alas verdiazules
+    de: Rote und cremefarbene Flecken auf blaugrünen Flügeln
   look: tiny blue-green moth with red and cream spots on each wing
 
 Comostola leucomerata:
@@ -1044,6 +1194,11 @@ Coryphista meadii:
     fr: 'Sa chenille dodue est sombre, à rayures blanches et tête orange. Elle mange l''épine-vinette et le mahonia : le papillon vit donc souvent dans les jardins.'
     es: Su oruga rechoncha es oscura, con rayas blancas y cabeza naranja. Come agracejo y mahonia, por eso la polilla suele vivir en jardines.
     de: Seine dicke Raupe ist dunkel mit weißen Streifen und orangem Kopf. Sie frisst Berberitze und Mahonie, darum lebt der Falter oft in Gärten.
+  mark:
+    en: Scalloped brown wings, often with an orange-tan band
+    fr: Ailes brunes festonnées, souvent à bande fauve
+    es: Alas pardas festoneadas, a menudo con banda anaranjada
+    de: Gezackte braune Flügel, oft mit orangebrauner Binde
   look: brown scalloped moth with wavy lines and often an orange-tan band
 
 Cosmorhoe ocellata:
@@ -1061,6 +1216,11 @@ Costaconvexa centrostrigaria:
     fr: Ce petit papillon vole du début du printemps jusqu'aux gelées. La femelle porte une bande plus sombre que le mâle. La chenille mange les renouées.
     es: Esta polillita vuela desde el inicio de la primavera hasta las heladas. La hembra lleva una banda más oscura que el macho. La oruga come hierbas silvestres.
     de: Dieser kleine Falter fliegt vom Vorfrühling bis zum Frost. Das Weibchen trägt eine dunklere Binde als das Männchen. Die Raupe frisst Knöterich.
+  mark:
+    en: A dark, bent band and tiny black dots on grey
+    fr: Bande sombre coudée et petits points noirs sur gris
+    es: Banda oscura acodada y puntitos negros sobre gris
+    de: Dunkle geknickte Binde und schwarze Pünktchen auf Grau
   look: small grey moth with a dark bent band and tiny black dots
 
 Costaconvexa polygrammata:
@@ -1081,6 +1241,11 @@ Crocallis elinguaria:
     fr: Une bande brune à point noir barre chaque aile avant jaune pâle. Ses œufs, en forme de petites briques, passent l'hiver alignés sur un rameau.
     es: Una banda marrón con un punto negro cruza cada ala delantera amarillenta. Sus huevos, como ladrillos diminutos, pasan el invierno en fila sobre una ramita.
     de: Eine braune Binde mit schwarzem Punkt quert jeden blassgelben Vorderflügel. Seine Eier sehen aus wie winzige Ziegel und überwintern aufgereiht an einem Zweig.
+  mark:
+    en: A black dot in a wide brown band on yellow
+    fr: Un point noir dans une large bande brune sur fond jaune
+    es: Un punto negro en una ancha banda parda sobre amarillo
+    de: Schwarzer Punkt in breiter brauner Binde auf Gelb
   look: pale yellow moth with a broad brown band holding a black dot
 
 Crocallis tusciaria:
@@ -1098,6 +1263,11 @@ Crypsiphona ocultaria:
     fr: Gris terne dessus, il est blanc dessous, avec des bandes cramoisies et noires. Sa chenille bleu-vert se tient toute raide parmi les feuilles d'eucalyptus.
     es: Por arriba es gris, pero por debajo es blanca con bandas carmesí y negras. Su oruga verde azulada se queda tiesa entre las hojas de eucalipto.
     de: Von oben ist er schlicht grau, unten aber weiß mit karminroten und schwarzen Binden. Seine blaugrüne Raupe sitzt stocksteif zwischen Eukalyptusblättern.
+  mark:
+    en: Pale grey above; underside white with red and black bands
+    fr: Dessus gris pâle ; dessous blanc à bandes rouges et noires
+    es: Gris claro por encima; debajo, bandas rojas y negras
+    de: Oben hellgrau; unten weiß mit roten und schwarzen Binden
   look: pale grey flat moth with toothed lines, red and black banded beneath
   forms:
     upperside: pale grey moth lying flat with thin toothed dark lines across its wings
@@ -1136,6 +1306,11 @@ Cyclophora linearia:
     fr: Trois lignes traversent ses ailes couleur d'argile. Elle vit dans les hêtraies, et sa chrysalide est attachée à une feuille par une ceinture de soie.
     es: Tres líneas cruzan sus alas de color arcilla. Vive en hayedos, y su crisálida se sujeta a una hoja con un cinturón de seda.
     de: Drei Linien queren seine lehmfarbenen Flügel. Er lebt in Buchenwäldern, und seine Puppe ist wie bei Tagfaltern mit einem Seidengürtel am Blatt befestigt.
+  mark:
+    en: Three thin lines on clay-orange wings, the middle one boldest
+    fr: Trois lignes sur ailes ocre, celle du milieu plus marquée
+    es: Tres líneas en alas ocres, la central más marcada
+    de: Drei Linien auf lehmgelben Flügeln, die mittlere am stärksten
   look: clay-orange moth with three thin dark lines
 
 Cyclophora myrtaria:
@@ -1153,6 +1328,11 @@ Cyclophora nanaria:
     fr: Chacune de ses quatre ailes fauves porte un minuscule point blanc bordé de sombre. Il vit dans les régions chaudes des Amériques et a atteint Hawaï.
     es: Cada una de sus cuatro alas leonadas tiene un puntito blanco de borde oscuro. Vive en las zonas cálidas de América y ha llegado a Hawái.
     de: Jeder seiner vier gelbbraunen Flügel trägt einen winzigen weißen Punkt mit dunklem Rand. Er lebt in den warmen Teilen Amerikas und hat Hawaii erreicht.
+  mark:
+    en: A dark-ringed white dot on each heavily speckled wing
+    fr: Un point blanc cerclé sur chaque aile très mouchetée
+    es: Un punto blanco con aro oscuro en cada ala muy moteada
+    de: Dunkel umringter weißer Punkt je stark gesprenkeltem Flügel
   look: small speckled tawny moth with a dark-ringed white dot on each wing
 
 Cyclophora packardi:
@@ -1166,6 +1346,11 @@ Cyclophora packardi:
     fr: Chaque aile fauve porte un petit point blanc cerclé de sombre. On pense que sa chenille mange le chêne et la comptonie.
     es: Cada ala leonada tiene un puntito blanco con borde oscuro. Se cree que la oruga come roble y un arbusto llamado comptonia.
     de: Jeder gelbbraune Flügel trägt einen kleinen weißen, dunkel umringten Punkt. Die Raupe frisst wohl an Eiche und Farnmyrte.
+  mark:
+    en: Ringed white dots and dotted lines on orange-tan wings
+    fr: Points blancs cerclés et pointillés sur des ailes fauves
+    es: Puntos blancos con aro y líneas punteadas sobre anaranjado
+    de: Umringte weiße Punkte und Punktlinien auf Orangebraun
   look: orange-tan moth with dotted lines and a ringed white dot on each wing
 
 Cyclophora pendularia:
@@ -1183,6 +1368,11 @@ Cyclophora pendulinaria:
     fr: Cherche quatre petits anneaux, un sur chaque aile gris pâle. La chenille mange le bouleau, l'aulne et la comptonie voyageuse.
     es: Busca cuatro anillitos, uno en cada ala gris clara. La oruga come abedul, aliso y comptonia.
     de: Achte auf vier kleine Ringe, einen auf jedem hellgrauen Flügel. Die Raupe frisst Birke, Erle und Farnmyrte.
+  mark:
+    en: A small ring on each speckled pale grey wing
+    fr: Un petit anneau sur chaque aile gris pâle mouchetée
+    es: Un pequeño aro en cada ala gris claro moteada
+    de: Kleiner Ring auf jedem hellgrau gesprenkelten Flügel
   look: speckled pale grey moth with a small ring on each wing
 
 Cyclophora punctaria:
@@ -1233,6 +1423,11 @@ Declana floccosa:
     fr: Ce papillon gris et velu de Nouvelle-Zélande a des dessins très variés. Une frange sur les flancs fond sa chenille dans les rameaux, sur les arbres du pays comme sur les pins plantés.
     es: Esta polilla gris y peluda de Nueva Zelanda tiene dibujos muy variados. Un fleco en los costados funde a su oruga con las ramas, en árboles nativos y en pinos plantados.
     de: Dieser pelzige graue Neuseeländer kommt in vielen Mustern vor. Seitliche Fransen lassen seine Raupe mit Zweigen verschmelzen, auf heimischen Bäumen wie auf gepflanzten Kiefern.
+  mark:
+    en: A woolly back and grey wings speckled like lichen
+    fr: Dos laineux, ailes grises mouchetées comme un lichen
+    es: Dorso lanudo y alas grises moteadas como un liquen
+    de: Wolliger Rücken, graue Flügel wie Flechten gesprenkelt
   look: furry grey moth with variable dark speckles, lines and blotches
 
 Declana junctilinea:
@@ -1264,6 +1459,11 @@ Dichorda iridaria:
     fr: De nettes lignes blanches traversent ses ailes vert feuille. Sa chenille brune vit sur le sumac et porte des lobes sur les côtés, comme un débris de feuille fanée.
     es: Marcadas líneas blancas cruzan sus alas verdes. La oruga parda vive en el zumaque y tiene aletas a los lados, como un trozo de hoja marchita.
     de: Kräftige weiße Linien queren seine blattgrünen Flügel. Die braune Raupe lebt an Sumach und hat seitliche Lappen wie ein welker Blattrest.
+  mark:
+    en: Bold, straight white lines and a speckled front edge
+    fr: Nettes lignes blanches droites, bord avant moucheté
+    es: Líneas blancas rectas y marcadas, borde delantero moteado
+    de: Kräftige gerade weiße Linien, gesprenkelter Vorderrand
   look: green moth with bold straight white lines and a speckled front edge
 
 Dichorda rectaria:
@@ -1302,6 +1502,11 @@ Didymoctenia exsuperata:
   regions: [australia]
   habitats: [woods, scrub]
   danger: harmless
+  mark:
+    en: Thin wavy dark lines on flat, speckled grey wings
+    fr: Fines ondes sombres sur des ailes plates gris moucheté
+    es: Finas ondas oscuras en alas planas gris moteado
+    de: Dünne dunkle Wellen auf flachen, grau gesprenkelten Flügeln
   look: speckled pale grey flat moth with thin wavy dark lines
 
 Digrammia:
@@ -1315,6 +1520,11 @@ Digrammia atrofasciata:
   regions: [western-north-america, eastern-north-america]
   habitats: [woods, scrub]
   danger: harmless
+  mark:
+    en: Two thick black bands across grey wings
+    fr: Deux épaisses bandes noires sur des ailes grises
+    es: Dos gruesas bandas negras en alas grises
+    de: Zwei dicke schwarze Querbinden auf grauen Flügeln
   look: grey moth with two thick black cross bands
 
 Digrammia colorata:
@@ -1331,6 +1541,11 @@ Digrammia continuata:
     fr: Deux lignes sombres et courbes barrent ses ailes grises. Verte et tachetée de blanc, sa chenille est presque invisible sur les genévriers qu'elle mange.
     es: Dos líneas oscuras y curvas cruzan sus alas grises. La oruga, verde con motas blancas, es casi invisible en los enebros que come.
     de: Zwei dunkle Bogenlinien queren seine grauen Flügel. Die grüne, weiß gefleckte Raupe ist auf dem Wacholder, den sie frisst, kaum zu entdecken.
+  mark:
+    en: Two bold, curved black lines on grey wings
+    fr: Deux nettes lignes noires courbes sur des ailes grises
+    es: Dos líneas negras curvas y marcadas en alas grises
+    de: Zwei kräftige schwarze Bogenlinien auf grauen Flügeln
   look: grey moth with two bold curved black lines
 
 Digrammia gnophosaria:
@@ -1344,6 +1559,11 @@ Digrammia gnophosaria:
     fr: 'Ce papillon gris-brun poudré a une petite tache creuse sur chaque aile avant. Sa chenille mange le saule : cherche-le près des rivières et des lieux humides.'
     es: Esta polilla gris parda tiene una manchita hueca en cada ala delantera. Su oruga come sauce, así que búscala cerca de ríos y terrenos húmedos.
     de: Dieser staubig graubraune Falter hat auf jedem Vorderflügel einen kleinen hohlen Fleck. Seine Raupe frisst Weide, suche ihn also an Flüssen und nassen Stellen.
+  mark:
+    en: Speckled grey-brown wings with a small hollow spot
+    fr: Ailes gris-brun mouchetées à petite tache creuse
+    es: Alas pardas moteadas con una manchita hueca
+    de: Graubraun gesprenkelte Flügel mit kleinem hohlem Fleck
   look: speckled grey-brown moth with dark lines and a small hollow spot
 
 Digrammia mellistrigata:
@@ -1368,6 +1588,11 @@ Digrammia ocellinata:
     fr: Une rangée de taches sombres et floues longe le bord de ses ailes grises. La chenille se nourrit sur le robinier.
     es: Una fila de manchas oscuras y borrosas corre junto al borde de sus alas grises. La oruga come falsa acacia.
     de: Eine Reihe verwaschener dunkler Flecken läuft am Rand seiner grauen Flügel entlang. Die Raupe frisst an Robinien.
+  mark:
+    en: A row of blurry dark spots across grey-tan wings
+    fr: Un rang de taches sombres floues sur des ailes gris-beige
+    es: Una fila de manchas oscuras borrosas en alas grisáceas
+    de: Reihe unscharfer dunkler Flecken auf graubeigen Flügeln
   look: grey-tan moth with a row of blurred dark spots across the wings
 
 Disclisioprocta stellata:
@@ -1381,6 +1606,11 @@ Disclisioprocta stellata:
     fr: De nombreuses lignes fines ondulent sur ses ailes brun sombre. La nuit, sa chenille grignote les bougainvilliers des jardins chauds.
     es: Muchas líneas finas ondulan por sus alas pardas. De noche, la oruga mordisquea las buganvillas en los jardines cálidos.
     de: Viele feine Wellenlinien kräuseln seine düsterbraunen Flügel. Die Raupe knabbert nachts in warmen Gärten an Bougainvilleen.
+  mark:
+    en: Dark brown wings covered in fine scalloped lines
+    fr: Ailes brun foncé couvertes de fines lignes festonnées
+    es: Alas pardo oscuro cubiertas de finas líneas festoneadas
+    de: Dunkelbraune Flügel voller feiner Bogenlinien
   look: dark brown moth with many fine scalloped lines
 
 Drepanogynis bifasciata:
@@ -1420,6 +1650,11 @@ Dysphania militaris:
     fr: Jaune vif marqué de bleu-noir, il vole lentement en plein jour, comme un papillon de jour. Sa chenille jaune à pois mange les feuilles d'un arbre tropical, le carallia.
     es: Amarilla con marcas negras azuladas, vuela despacio de día y suele pasar por mariposa. Su oruga, amarilla y moteada, come hojas de caralia, un árbol tropical.
     de: Leuchtend gelb mit blauschwarzen Zeichen fliegt er langsam am Tag und wird oft für einen Tagfalter gehalten. Seine gelbe, getupfte Raupe frisst Blätter von Carallia-Bäumen.
+  mark:
+    en: Yellow with blue-black spots, and dark, pale-spotted wingtips
+    fr: Jaune taché de bleu-noir, bout des ailes sombre à taches pâles
+    es: Amarilla con manchas negras, puntas oscuras con motas claras
+    de: Gelb mit blauschwarzen Flecken, Spitzen dunkel, hell gefleckt
   look: large yellow day-flying moth with blue-black spots and dark white-spotted wingtips
 
 Dysphania numana:
@@ -1440,6 +1675,11 @@ Dyspteris abortivaria:
     fr: Les ailes arrière de ce papillon vert pâle sont étrangement petites à côté des ailes avant. Sa chenille mange la vigne sauvage et la vigne vierge.
     es: Las alas traseras de esta polilla verde clara son curiosamente pequeñas junto a las delanteras. Su oruga come vid silvestre y parra virgen.
     de: Die Hinterflügel dieses blassgrünen Falters sind neben den Vorderflügeln seltsam klein. Seine Raupe frisst Wildreben und Wilden Wein.
+  mark:
+    en: Blue-green, with back wings much smaller than the front
+    fr: Bleu-vert, ailes arrière bien plus petites que l'avant
+    es: Verdiazul, con alas traseras mucho menores que las delanteras
+    de: Blaugrün, Hinterflügel viel kleiner als die vorderen
   look: blue-green moth with two white lines and very small hindwings
 
 Dysstroma citrata:
@@ -1455,6 +1695,11 @@ Dysstroma citrata:
     fr: Il vole en fin d'été sur les landes et dans les bois du nord, et ses œufs passent l'hiver. La chenille mange la myrtille, le saule et le bouleau.
     es: Vuela a finales del verano en páramos y bosques del norte, y sus huevos pasan el invierno. La oruga come arándano, sauce y abedul.
     de: Er fliegt im Spätsommer in Mooren und nördlichen Wäldern, und seine Eier überwintern. Die Raupe frisst Heidelbeere, Weide und Birke.
+  mark:
+    en: A dark middle band with a long outward tooth
+    fr: Une bande médiane sombre à longue dent vers l'extérieur
+    es: Una banda central oscura con un largo diente hacia fuera
+    de: Dunkle Mittelbinde mit langem Zahn nach außen
   look: marbled triangular moth with jagged grey or black band and rusty edges
 
 Dysstroma hersiliata:
@@ -1468,6 +1713,11 @@ Dysstroma hersiliata:
     fr: Une barre orange traverse chaque aile avant grise, près de sa base. La chenille se nourrit sur les groseilliers.
     es: Una barra naranja cruza cada ala delantera gris cerca de la base. La oruga se alimenta de groselleros.
     de: Eine orange Binde quert jeden grauen Vorderflügel nahe der Wurzel. Die Raupe frisst an Johannis- und Stachelbeeren.
+  mark:
+    en: An orange bar near the base of grey wings
+    fr: Une barre orange près de la base des ailes grises
+    es: Una barra naranja cerca de la base de las alas grises
+    de: Orange Binde nahe dem Ansatz der grauen Flügel
   look: grey triangular moth with an orange bar near the wing base
 
 Dysstroma truncata:
@@ -1485,6 +1735,11 @@ Dysstroma truncata:
     fr: Le milieu de ses ailes peut être blanc, gris, noir ou roux. Sa fine chenille verte mange la ronce, le fraisier, le bouleau et bien d'autres plantes.
     es: El centro de sus alas puede ser blanco, gris, negro o anaranjado. Su fina oruga verde come zarza, fresa, abedul y muchas otras plantas.
     de: Die Mitte seiner Flügel kann weiß, grau, schwarz oder rostorange sein. Seine schlanke grüne Raupe frisst Brombeere, Erdbeere, Birke und vieles mehr.
+  mark:
+    en: Marbled wings with a wide orange, white or grey middle
+    fr: Ailes marbrées à large milieu orange, blanc ou gris
+    es: Alas jaspeadas con ancho centro naranja, blanco o gris
+    de: Marmorierte Flügel, Mitte breit orange, weiß oder grau
   look: marbled dark triangular moth with a white, grey or orange central patch
   forms:
     orange form: dark grey-brown triangular moth with a large tawny orange patch on each wing
@@ -1509,6 +1764,11 @@ Ecliptopera silaceata:
     fr: La bande sombre de ses ailes est souvent coupée en deux par des lignes claires, et le mâle se pose le bout du corps relevé. La chenille mange les épilobes.
     es: La banda oscura de sus alas suele estar partida por líneas claras, y el macho descansa con la cola levantada. La oruga come epilobios.
     de: Die dunkle Binde seiner Flügel ist oft von hellen Linien zerteilt, und das Männchen ruht mit hochgebogenem Hinterleib. Die Raupe frisst Weidenröschen.
+  mark:
+    en: White lines pinch or cut the dark middle band
+    fr: Des lignes blanches pincent ou coupent la bande sombre
+    es: Líneas blancas estrechan o cortan la banda oscura
+    de: Weiße Linien schnüren die dunkle Mittelbinde ein
   look: dark brown triangular moth with white lines pinching the central band
 
 Ectropis:
@@ -1538,6 +1798,11 @@ Ectropis crepuscularia:
     fr: 'De fines lignes dentées la cachent sur l''écorce dès le début du printemps. Sa chenille n''est pas difficile : elle mange feuilles et aiguilles.'
     es: 'Finas líneas dentadas la ocultan en la corteza desde el inicio de la primavera. Su oruga no es exigente: come tanto hojas como agujas.'
     de: Feine Zackenlinien tarnen ihn schon im Vorfrühling auf Rinde. Seine Raupe ist nicht wählerisch und frisst Laub ebenso wie Nadeln.
+  mark:
+    en: A dark double tooth on each pale, finely lined wing
+    fr: Une double dent sombre par aile pâle finement rayée
+    es: Un doble diente oscuro en cada ala clara de líneas finas
+    de: Dunkler Doppelzahn auf jedem hellen, fein linierten Flügel
   look: pale grey-brown flat moth with fine toothed lines and a dark double tooth
 
 Ectropis excursaria:
@@ -1575,6 +1840,11 @@ Ematurga atomaria:
     fr: Par beau temps, ces papillons mouchetés s'envolent de la bruyère à chaque pas. Les mâles arborent de grandes antennes plumeuses. La chenille mange bruyère et trèfle.
     es: En días de sol, estas polillas pecosas salen del brezo a cada paso. Los machos lucen grandes antenas plumosas. La oruga come brezo y trébol.
     de: An Sonnentagen fliegen diese gesprenkelten Falter bei jedem Schritt aus der Heide auf. Die Männchen tragen große Federfühler. Die Raupe frisst Heidekraut und Klee.
+  mark:
+    en: Speckled wings with brown bands and chequered fringes
+    fr: Ailes mouchetées à bandes brunes et franges à damier
+    es: Alas moteadas con bandas pardas y flecos a cuadros
+    de: Gesprenkelte Flügel mit braunen Binden, gescheckte Fransen
   look: speckled ochre or whitish day-flying moth with brown bands and chequered fringe
   forms:
     male: speckled ochre-yellow moth with brown cross bands and large feathery antennae
@@ -1618,6 +1888,11 @@ Ennomos magnaria:
     fr: Il vole en automne et relève ses ailes découpées comme une feuille d'érable. Sa chenille mange les feuilles des arbres et compte parmi les meilleures imitatrices de brindilles.
     es: Vuela en otoño y levanta sus alas recortadas como una hoja de arce. Su oruga come hojas de árboles y es de las mejores imitadoras de ramitas.
     de: Er fliegt im Herbst und hebt die zackigen Flügel wie ein welkes Ahornblatt. Seine Raupe frisst Laub und ist eine der besten Zweigkopien im Wald.
+  mark:
+    en: Ragged, freckled orange wings raised like an autumn leaf
+    fr: Ailes orange découpées, levées comme une feuille d'automne
+    es: Alas naranjas recortadas, alzadas como una hoja de otoño
+    de: Zackige orange Flügel, angehoben wie ein Herbstblatt
   look: orange-yellow freckled moth with ragged wings held raised like an autumn leaf
 
 Ennomos quercinaria:
@@ -1638,6 +1913,11 @@ Ennomos subsignaria:
     fr: Les années de pullulation, ces papillons tout blancs tourbillonnent autour des lampes comme une neige d'été. Les chenilles peuvent dépouiller ormes, caryers, chênes et érables.
     es: En años de plaga, estas polillas blancas giran en torno a las luces como una nevada de verano. Las orugas pueden pelar olmos, nogales americanos, robles y arces.
     de: In Massenjahren wirbeln diese reinweißen Falter wie ein Sommerschneesturm um die Lampen. Die Raupen können Ulmen, Hickorys, Eichen und Ahorne kahl fressen.
+  mark:
+    en: Pure white wings with angled edges, held partly raised
+    fr: Ailes blanc pur à bord anguleux, un peu relevées
+    es: Alas blanco puro de borde anguloso, algo alzadas
+    de: Reinweiße eckige Flügel, halb angehoben
   look: pure white angular moth holding its wings partly raised
 
 Entephria caesiata:
@@ -1662,6 +1942,11 @@ Epidesmia tryxaria:
   regions: [australia]
   habitats: [woods, scrub]
   danger: harmless
+  mark:
+    en: A long snout and a straight line across flat wings
+    fr: Un long museau et une ligne droite sur des ailes plates
+    es: Hocico largo y una línea recta en alas planas
+    de: Lange Schnauze und gerade Linie auf flachen Flügeln
   look: grey-tan triangular moth with a long snout and straight dark cross line
 
 Epimecis hortaria:
@@ -1675,6 +1960,11 @@ Epimecis hortaria:
     fr: Malgré sa taille, ce papillon à zigzags est presque invisible sur l'écorce. Sa chenille aux épaules gonflées mange tulipier et sassafras.
     es: Pese a su tamaño, cuesta mucho ver sus zigzags sobre la corteza. Su oruga de hombros hinchados come tulípero y sasafrás.
     de: Trotz seiner Größe ist dieser Zickzackfalter auf Rinde kaum zu sehen. Seine Raupe mit den dicken Schultern frisst Tulpenbaum und Sassafras.
+  mark:
+    en: Zigzag bands and deeply scalloped back wings
+    fr: Bandes en zigzag, ailes arrière très festonnées
+    es: Bandas en zigzag y alas traseras muy festoneadas
+    de: Zickzackbinden und tief gezackte Hinterflügel
   look: large flat moth with zigzag brown and cream bands and scalloped hindwings
   forms:
     typical: large flat whitish-grey moth with dark zigzag lines and scalloped hindwings
@@ -1710,6 +2000,11 @@ Epirrhoe alternata:
     fr: Ses bandes brunes et blanches rappellent un tapis. De jour, elle s'envole vite des haies. La chenille mange les gaillets, dont celui qui s'accroche aux chaussettes.
     es: Sus bandas pardas y blancas recuerdan a una alfombra. De día sale fácilmente de los setos. La oruga come galios, incluido el que se pega a los calcetines.
     de: Seine braun-weißen Binden erinnern an einen Teppich. Tagsüber fliegt er leicht aus Hecken auf. Die Raupe frisst Labkraut, auch das, das an Socken klebt.
+  mark:
+    en: A thin grey line runs through the white band
+    fr: Une fine ligne grise parcourt la bande blanche
+    es: Una fina línea gris recorre la banda blanca
+    de: Eine dünne graue Linie teilt die weiße Binde
   look: white and grey-brown banded moth with a thin line through the white band
 
 Epirrhoe galiata:
@@ -1742,6 +2037,11 @@ Epirrita autumnata:
     fr: Ce papillon gris argenté vole en automne. Tous les dix ans environ, ses chenilles vertes dépouillent des forêts entières de bouleaux en Laponie.
     es: Esta polilla gris plateada vuela en otoño. Más o menos cada diez años, sus orugas verdes pelan bosques enteros de abedules en Laponia.
     de: Dieser silbergraue Falter fliegt im Herbst. Etwa alle zehn Jahre fressen seine grünen Raupen in Lappland ganze Birkenwälder kahl.
+  mark:
+    en: Rounded silvery-grey wings with faint wavy bands
+    fr: Ailes rondes gris argenté à vagues bandes ondulées
+    es: Alas redondas gris plata con tenues bandas onduladas
+    de: Runde silbergraue Flügel mit blassen Wellenbinden
   look: silvery grey rounded moth with faint wavy darker bands
 
 Epirrita dilutata:
@@ -1762,6 +2062,11 @@ Epyaxa rosearia:
     fr: Il ne vit qu'en Nouvelle-Zélande et peut être rosé, brun ou verdâtre. Sa chenille mange des plantes basses, comme le trèfle et le cresson.
     es: Solo vive en Nueva Zelanda y puede ser rosada, parda o verdosa. La oruga come plantas bajas, como el trébol y el berro.
     de: Er lebt nur in Neuseeland und kann rosa, braun oder grünlich sein. Die Raupe frisst niedrige Pflanzen wie Klee und Brunnenkresse.
+  mark:
+    en: Pinkish or olive-tan wings with a darker wavy band
+    fr: Ailes rosées ou olive à bande ondulée plus sombre
+    es: Alas rosadas u oliva con una banda ondulada más oscura
+    de: Rosa oder olivbeige Flügel mit dunklerer Wellenbinde
   look: pinkish or olive-tan triangular moth with a darker wavy band
 
 Epyaxa sodaliata:
@@ -1787,6 +2092,11 @@ Erannis defoliaria:
     fr: Les mâles volent par les nuits froides de fin d'année. La femelle, sans ailes, grimpe aux troncs comme une araignée. Au printemps, les chenilles mangent les feuilles et pendent à des fils.
     es: Los machos vuelan en las noches frías de fin de año. La hembra no tiene alas y trepa por los troncos como una araña. En primavera, las orugas comen hojas y cuelgan de hilos.
     de: Die Männchen fliegen in kalten Nächten am Jahresende. Das flügellose Weibchen klettert wie eine Spinne am Stamm hoch. Im Frühling fressen die Raupen Laub und baumeln an Fäden.
+  mark:
+    en: Male brown-banded or freckled; female wingless and black-spotted
+    fr: Mâle rayé ou moucheté ; femelle sans ailes, à points noirs
+    es: Macho con bandas o pecas; hembra sin alas, con puntos negros
+    de: Männchen gebändert oder gesprenkelt; Weibchen ohne Flügel
   look: tan moth with dark brown bands, or wingless black-spotted female
   forms:
     banded male: triangular cream or tan moth with two wavy dark brown bands and a dark dot
@@ -1822,6 +2132,11 @@ Eubaphe mendica:
     fr: Les taches grises de ses fines ailes jaunes évoquent les trous d'un vieux manteau. Il volette faiblement dans les bois, et sa chenille mange des violettes.
     es: Las manchas grises de sus finas alas amarillas parecen agujeros de un abrigo viejo. Revolotea sin fuerza por el bosque, y su oruga come violetas.
     de: Graue Flecken auf seinen dünnen gelben Flügeln wirken wie Löcher in einem alten Mantel. Er flattert matt durch den Wald, und seine Raupe frisst Veilchen.
+  mark:
+    en: Grey blotches on see-through pale yellow wings
+    fr: Taches grises sur des ailes jaune pâle translucides
+    es: Manchas grises en alas amarillo claro translúcidas
+    de: Graue Flecken auf durchscheinend hellgelben Flügeln
   look: translucent pale yellow moth with rows of grey blotches
 
 Eubaphe unicolor:
@@ -1842,6 +2157,11 @@ Euchlaena amoenaria:
   regions: [eastern-north-america]
   habitats: [woods]
   danger: harmless
+  mark:
+    en: A pale patch at each tip of brown-bordered wings
+    fr: Une tache pâle à la pointe des ailes bordées de brun
+    es: Una mancha clara en la punta de las alas de borde pardo
+    de: Heller Fleck an jeder Spitze der braun gesäumten Flügel
   look: yellowish speckled moth with brown outer band and pale wingtip patch
 
 Euchlaena irraria:
@@ -1871,6 +2191,11 @@ Euchlaena serrata:
     fr: Ses ailes jaunes ont une large bordure brune, dentée à l'arrière comme une scie. La chenille mange les feuilles du pommier, de l'érable et du bleuet.
     es: Sus alas amarillas tienen un ancho borde marrón, dentado por detrás como una sierra. La oruga come hojas de manzano, arce y arándano.
     de: Seine gelben Flügel haben breite braune Säume, hinten gezähnt wie eine Säge. Die Raupe frisst Blätter von Apfel, Ahorn und Heidelbeere.
+  mark:
+    en: Yellow with wide brown borders and saw-toothed back wings
+    fr: Jaune à large bord brun, ailes arrière en dents de scie
+    es: Amarilla con ancho borde pardo y alas traseras aserradas
+    de: Gelb mit breitem braunem Saum und gesägten Hinterflügeln
   look: yellow moth with broad brown borders and saw-toothed hindwings
 
 Euchlaena tigrinaria:
@@ -1928,6 +2253,11 @@ Eulithis explanata:
     fr: Ce papillon blanchâtre à bande sombre vole en été dans les bois et les tourbières du nord. Sa chenille se nourrit sur les bleuets.
     es: Esta polilla blanquecina con una banda oscura vuela en verano por bosques y turberas del norte. Su oruga come matas de arándano.
     de: Dieser weißliche Falter mit dunkler Mittelbinde fliegt im Sommer in Wäldern und Mooren des Nordens. Seine Raupe frisst an Heidelbeeren.
+  mark:
+    en: Dark bands on whitish wings, tail curled up
+    fr: Bandes sombres sur ailes blanchâtres, queue relevée
+    es: Bandas oscuras en alas blanquecinas, cola levantada
+    de: Dunkle Binden auf weißlichen Flügeln, Hinterleib erhoben
   look: whitish moth with dark grey-brown bands, abdomen curled up
 
 Eulithis mellinata:
@@ -1992,6 +2322,11 @@ Euphyia intermediata:
     fr: La bande sombre de son aile avant forme un angle pointu contre une raie blanche. Sa chenille mange des plantes basses, comme la stellaire.
     es: La banda oscura de su ala delantera forma un ángulo agudo contra una franja blanca. Su oruga come plantas bajas, como la pamplina.
     de: Die dunkle Binde des Vorderflügels springt mit spitzer Ecke in einen weißen Streifen vor. Die Raupe frisst niedrige Pflanzen wie Vogelmiere.
+  mark:
+    en: A dark band with a sharp tooth, followed by white
+    fr: Une bande sombre à dent pointue, suivie de blanc
+    es: Una banda oscura con un diente agudo, seguida de blanco
+    de: Dunkle Binde mit spitzem Zahn, dahinter Weiß
   look: dark brown moth with a sharply toothed central band followed by white
 
 Euphyia unangulata:
@@ -2072,6 +2407,11 @@ Eupithecia miserulata:
     fr: Ce petit papillon gris tient ses ailes étroites bien écartées et vole du début du printemps à la fin de l'automne. Sa chenille mange des pétales, souvent d'asters et de rudbeckies.
     es: Esta pequeña polilla gris extiende rectas sus alas estrechas y vuela desde la primavera hasta finales del otoño. Su oruga come pétalos, a menudo de ásteres y rudbeckias.
     de: Dieser kleine graue Falter streckt die schmalen Flügel gerade aus und fliegt vom Vorfrühling bis zum Spätherbst. Seine Raupe frisst Blütenblätter, oft von Astern und Sonnenhut.
+  mark:
+    en: Narrow grey-brown wings held straight out, each with a dot
+    fr: Ailes étroites gris-brun bien étalées, un point chacune
+    es: Alas grisáceas estrechas y extendidas, con un punto cada una
+    de: Schmale graubraune Flügel, abgespreizt, mit je einem Punkt
   look: tiny grey-brown moth with long narrow wings held straight out, black dots
 
 Eupithecia nanata:
@@ -2151,6 +2491,11 @@ Eusarca confusaria:
     fr: Ce papillon paille s'envole des hautes herbes à ton passage. Il a tant de sosies qu'on le confond souvent. Sa chenille mange asters et verge d'or.
     es: Esta polilla color paja sale de la hierba alta cuando pasas. Tiene tantas dobles que es fácil confundirla. Su oruga come ásteres y vara de oro.
     de: Dieser strohfarbene Falter fliegt vor dir aus hohem Gras auf. Er hat so viele Doppelgänger, dass man ihn leicht verwechselt. Seine Raupe frisst Astern und Goldrute.
+  mark:
+    en: A thin straight line that fades before the wingtip
+    fr: Une fine ligne droite qui s'efface avant la pointe
+    es: Una fina línea recta que se borra antes de la punta
+    de: Dünne gerade Linie, die vor der Flügelspitze verblasst
   look: pale tan moth with one thin straight brown line and small dots
 
 Eusarca fundaria:
@@ -2167,6 +2512,11 @@ Eutrapela clemataria:
     fr: Le bout crochu de ses ailes le fait passer pour une feuille sèche. Sa chenille mange le feuillage des arbres et imite un rameau, faux bourgeons compris.
     es: Las puntas curvas de sus alas la hacen pasar por una hoja seca. Su oruga come hojas de árboles e imita una ramita, con bultos como yemas.
     de: Mit hakigen Flügelspitzen geht er als trockenes Blatt durch. Seine Raupe frisst Laub und ahmt einen Zweig nach, samt falschen Knospen.
+  mark:
+    en: A thin pale line across hooked, leaf-like brown wings
+    fr: Une fine ligne pâle sur des ailes crochues en feuille morte
+    es: Una fina línea clara en alas ganchudas como hojas secas
+    de: Dünne helle Linie auf blattartigen braunen Hakenflügeln
   look: large brown leaf-like moth with hooked tips and a thin straight pale line
 
 Fascellina chromataria:
@@ -2187,6 +2537,11 @@ Fernaldella fimetaria:
     fr: Il vole de jour sur les plaines sèches et montre en se posant des taches blanches sous ses ailes. Sa chenille mange de petits buissons à fleurs jaunes, les gutierrézies.
     es: Vuela de día por llanuras secas y al posarse muestra manchas blancas bajo las alas. La oruga come escobillas, unas matas de flores amarillas.
     de: Er fliegt tags über trockene Ebenen und zeigt beim Landen weiße Flecken auf der Flügelunterseite. Die Raupe frisst gelb blühende Gutierrezia-Büsche.
+  mark:
+    en: Holds its wings upright, showing white spots underneath
+    fr: Ailes dressées, montrant des taches blanches dessous
+    es: Alas levantadas, con manchas blancas por debajo
+    de: Flügel hochgeklappt, unterseits weiß gefleckt
   look: small ochre moth holding wings upright, showing white-spotted undersides
 
 Gabriola dyari:
@@ -2211,6 +2566,11 @@ Gastrina cristaria:
     fr: Des lignes sombres et ondulées cachent ce papillon australien sur l'écorce. Sa chenille se nourrit d'acacias.
     es: Unas líneas oscuras y onduladas ocultan a esta polilla australiana en la corteza. Su oruga se alimenta de acacias.
     de: Dunkle Wellenlinien tarnen diesen australischen Falter auf Rinde. Seine Raupe frisst an Akazien.
+  mark:
+    en: Black zigzags on streaky wings, crest behind the head
+    fr: Zigzags noirs sur ailes striées, crête derrière la tête
+    es: Zigzags negros en alas rayadas, cresta tras la cabeza
+    de: Schwarze Zacken auf streifigen Flügeln, Schopf hinterm Kopf
   look: streaked grey-brown moth with zigzag black lines and a crested thorax
 
 Gastrophora henricaria:
@@ -2230,6 +2590,11 @@ Geometra papilionaria:
     fr: Ce grand papillon vert vit parmi les bouleaux. Brune comme un rameau en hiver, sa chenille verdit au printemps et ressemble alors à un chaton.
     es: Esta gran polilla verde vive entre abedules. Su oruga es parda como una ramita en invierno y se vuelve verde en primavera, como los brotes del árbol.
     de: Dieser große grüne Falter lebt bei Birken. Seine Raupe ist im Winter braun wie ein Zweig und wird im Frühling grün wie ein Birkenkätzchen.
+  mark:
+    en: Bright green wings with rows of small white scallops
+    fr: Ailes vert vif à rangs de petits festons blancs
+    es: Alas verde vivo con filas de pequeños arcos blancos
+    de: Leuchtend grüne Flügel mit Reihen kleiner weißer Bögen
   look: large bright green moth with fine scalloped white lines
 
 Gerinia honoraria:
@@ -2249,6 +2614,11 @@ Glena quinquelinearia:
   regions: [western-north-america, eastern-north-america, central-america]
   habitats: [woods, scrub]
   danger: harmless
+  mark:
+    en: Several thin, slanting parallel lines on pale grey wings
+    fr: Plusieurs fines lignes obliques parallèles sur gris pâle
+    es: Varias líneas finas, oblicuas y paralelas sobre gris claro
+    de: Mehrere dünne parallele Schräglinien auf Hellgrau
   look: pale grey flat moth with several thin slanted parallel lines
 
 Glenoides texanaria:
@@ -2262,6 +2632,11 @@ Glenoides texanaria:
     fr: Décrit du Texas, ce petit papillon moucheté habite une grande partie de l'est des États-Unis. Il vient aux lampes près des bois jusque tard dans l'année.
     es: Aunque lleva el nombre de Texas, esta polillita moteada vive en gran parte del este de Estados Unidos. Acude a las luces cerca de bosques hasta fin de año.
     de: Obwohl nach Texas benannt, lebt dieser kleine Sprenkelfalter in weiten Teilen der östlichen USA. Er kommt in Waldnähe bis spät im Jahr ans Licht.
+  mark:
+    en: Speckled grey, with dark front-edge spots and a brown band
+    fr: Gris moucheté, bord avant taché de sombre et bande brune
+    es: Gris moteado, con manchas en el borde delantero y banda parda
+    de: Grau gesprenkelt, dunkle Vorderrandflecken, braune Binde
   look: small speckled grey flat moth with dark edge spots and a brown outer band
 
 Gnophos obfuscata:
@@ -2287,6 +2662,11 @@ Gymnoscelis rufifasciata:
     fr: Ce minuscule papillon se pose les ailes en croix et se montre presque toute l'année. Sa chenille mange des fleurs et en a souvent la couleur.
     es: Esta polilla diminuta se posa con las alas en cruz y aparece casi cualquier mes. Su oruga come flores y suele tener su mismo color.
     de: Dieser Winzling ruht mit gerade abgespreizten Flügeln und taucht fast in jedem Monat auf. Seine Raupe frisst Blüten und hat oft deren Farbe.
+  mark:
+    en: Reddish bands on narrow wings held straight out
+    fr: Bandes rougeâtres sur d'étroites ailes bien étalées
+    es: Bandas rojizas en alas estrechas y extendidas
+    de: Rötliche Binden auf schmalen, abgespreizten Flügeln
   look: tiny narrow-winged moth with reddish and dark bands, wings held straight out
 
 Haematopis grataria:
@@ -2300,6 +2680,11 @@ Haematopis grataria:
     fr: Jaune rayé de rose, il vole de jour sur les pelouses et les champs. Les mâles ont des antennes en plumes. La chenille mange mouron et trèfle.
     es: Amarilla con rayas rosas, vuela de día sobre céspedes y campos. Los machos tienen antenas como plumas. La oruga come pamplina y trébol.
     de: Gelb mit rosa Streifen fliegt er tagsüber über Rasen und Felder. Die Männchen haben Fühler wie Federn. Die Raupe frisst Vogelmiere und Klee.
+  mark:
+    en: Yellow wings with two pink bands and a pink dot
+    fr: Ailes jaunes à deux bandes roses et un point rose
+    es: Alas amarillas con dos bandas y un punto rosas
+    de: Gelbe Flügel mit zwei rosa Binden und rosa Punkt
   look: yellow moth with two pink bands, pink dot and pink fringe
 
 Heliomata cycladata:
@@ -2313,6 +2698,11 @@ Heliomata cycladata:
     fr: Sombre avec de grandes taches crème, il vole de jour à la fin du printemps. Il reste près des robiniers, qui nourrissent sa chenille.
     es: Oscura con grandes manchas crema, vuela de día a finales de la primavera. No se aleja de las falsas acacias, que alimentan a su oruga.
     de: Dunkel mit großen cremefarbenen Flecken fliegt er im späten Frühling am Tag. Er bleibt nahe bei Robinien, an denen seine Raupe frisst.
+  mark:
+    en: Big cream patches on blackish wings, orange collar
+    fr: Grandes taches crème sur ailes noirâtres, col orange
+    es: Grandes manchas crema en alas negruzcas, collar naranja
+    de: Große cremeweiße Flecken auf Schwarz, oranger Kragen
   look: small blackish moth with large cream patches and an orange collar
 
 Heliomata glarearia:
@@ -2325,6 +2715,11 @@ Heliomystis electrica:
 
 Hemistola chrysoprasaria:
   regions: [europe, north-africa-middle-east, northern-asia]
+  mark:
+    en: Blue-green wings with thin, smoothly curved white lines
+    fr: Ailes bleu-vert à fines lignes blanches en courbe douce
+    es: Alas verdiazules con finas líneas blancas de curva suave
+    de: Blaugrüne Flügel mit dünnen, glatt gebogenen weißen Linien
   look: soft blue-green moth with thin smoothly curved white lines across its rounded wings
 
 Hemithea aestivaria:
@@ -2341,6 +2736,11 @@ Hemithea aestivaria:
     fr: Ses ailes vert mat ont des franges en damier, et chaque aile arrière a une petite pointe. Elle longe les haies les soirs d'été, et sa chenille mange l'aubépine et le prunellier.
     es: Sus alas verde mate tienen flecos ajedrezados, y cada ala trasera, una puntita. Vuela junto a los setos en las tardes de verano, y la oruga come espino y endrino.
     de: Seine mattgrünen Flügel haben gescheckte Fransen, die Hinterflügel eine kleine Spitze. Er fliegt an Sommerabenden an Hecken, und die Raupe frisst Weißdorn und Schlehe.
+  mark:
+    en: Green, with chequered fringes and pointed back wings
+    fr: Vert, à franges en damier et ailes arrière pointues
+    es: Verde, con flecos a cuadros y alas traseras en punta
+    de: Grün, mit gescheckten Fransen und spitzen Hinterflügeln
   look: dull green moth with pointed hindwings, white lines and chequered fringe
 
 Hemithea tritonaria:
@@ -2368,6 +2768,11 @@ Heterophleps triguttaria:
     fr: Trois taches sombres s'alignent sur le bord avant de chaque aile pâle. En été, il s'envole du sous-bois des forêts humides.
     es: Tres manchas oscuras se alinean en el borde delantero de cada ala pálida. En verano sale revoloteando de la maleza de los bosques húmedos.
     de: Drei dunkle Flecken sitzen am Vorderrand jedes hellen Flügels. Im Sommer flattert er aus dem Unterwuchs feuchter Wälder auf.
+  mark:
+    en: Three dark spots along each wing's front edge
+    fr: Trois taches sombres au bord avant de chaque aile
+    es: Tres manchas oscuras en el borde delantero de cada ala
+    de: Drei dunkle Flecken an jedem Flügelvorderrand
   look: pale tan moth with three black spots on each front edge
 
 Heterusia:
@@ -2384,6 +2789,11 @@ Hethemia pistasciaria:
     fr: Vert pistache quand il est jeune, il vire au brun orangé avec l'âge. Sa chenille très fine mange le chêne, le bouleau et le bleuet.
     es: De joven es verde pistacho, y con la edad se vuelve anaranjada. Su finísima oruga come hojas de roble, abedul y arándano.
     de: Frisch ist er pistaziengrün, mit dem Alter wird er orangebraun. Seine sehr dünne Raupe frisst Laub von Eiche, Birke und Heidelbeere.
+  mark:
+    en: Dull green or tan, with faint lines, angled back wings
+    fr: Vert terne ou fauve, lignes discrètes, ailes arrière anguleuses
+    es: Verde apagado o canela, líneas tenues, traseras angulosas
+    de: Mattgrün oder bräunlich, blasse Linien, eckige Hinterflügel
   look: dull green or orange-tan moth with faint lines and angled hindwings
 
 Homochlodes fritillaria:
@@ -2401,6 +2811,11 @@ Horisme intestinata:
     fr: De fines lignes ondulées donnent à ses ailes brunes l'aspect du bois veiné. La chenille se nourrit de clématite.
     es: Finas líneas onduladas hacen que sus alas pardas parezcan vetas de madera. La oruga se alimenta de clemátide.
     de: Feine Wellenlinien lassen seine braunen Flügel wie gemasertes Holz aussehen. Die Raupe frisst an Waldrebe.
+  mark:
+    en: Tan wings with fine parallel lines like wood grain
+    fr: Ailes beiges à fines lignes parallèles comme du bois
+    es: Alas canela con finas líneas paralelas como de madera
+    de: Hellbraune Flügel mit feinen Linien wie Holzmaserung
   look: tan wood-grained flat moth with fine parallel lines and scalloped hindwings
 
 Horisme tersata:
@@ -2493,6 +2908,11 @@ Hypagyrtis unipunctata:
     fr: Sa couleur varie beaucoup, mais une tache pâle se voit d'habitude près du bout de l'aile. La chenille passe l'hiver à découvert sur l'écorce des chênes et d'autres arbres.
     es: Su color varía mucho, pero suele tener una mancha clara cerca de la punta del ala. La oruga pasa el invierno al aire libre sobre la corteza de robles y otros árboles.
     de: Seine Farbe wechselt stark, doch meist sitzt nahe der Flügelspitze ein heller Fleck. Die Raupe überwintert frei auf der Rinde von Eichen und anderen Bäumen.
+  mark:
+    en: One pale spot near the tip of each mottled wing
+    fr: Une tache pâle vers la pointe de chaque aile marbrée
+    es: Una mancha clara cerca de la punta de cada ala moteada
+    de: Ein heller Fleck nahe der Spitze jedes gescheckten Flügels
   look: mottled tan scalloped moth with a pale spot near each wingtip
 
 Hyperythra lutea:
@@ -2562,6 +2982,11 @@ Hypomecis punctinalis:
     fr: Le jour, elle reste plaquée sur un tronc, gris cendré avec une petite tache creuse sur chaque aile arrière. Sa chenille mange le chêne et le bouleau.
     es: De día se aplana contra un tronco, gris ceniza y con una manchita hueca en cada ala trasera. La oruga come hojas de roble y abedul.
     de: Tags liegt er flach an einem Stamm, aschgrau mit einem kleinen Ringfleck auf jedem Hinterflügel. Die Raupe frisst Eichen- und Birkenlaub.
+  mark:
+    en: A small hollow ring on each grey back wing
+    fr: Un petit anneau creux sur chaque aile arrière grise
+    es: Un pequeño aro hueco en cada ala trasera gris
+    de: Kleiner hohler Ring auf jedem grauen Hinterflügel
   look: pale grey flat moth with toothed lines and a small hindwing ring
 
 Hypomecis roboraria:
@@ -2590,6 +3015,11 @@ Hyposidra talaca:
     fr: Les jeunes chenilles sont noires, cerclées de points blancs. Elles mangent beaucoup d'arbres et d'arbustes et ravagent les plantations de thé en Inde.
     es: Las orugas jóvenes son negras con anillos de puntos blancos. Comen muchos árboles y arbustos, y son una plaga seria en las plantaciones de té de la India.
     de: Die jungen Raupen sind schwarz mit Ringen aus weißen Punkten. Sie fressen an vielen Gehölzen und richten in Indiens Teegärten großen Schaden an.
+  mark:
+    en: Long, hooked dark grey-brown wings with faint bands
+    fr: Longues ailes crochues gris-brun foncé à vagues bandes
+    es: Alas largas y ganchudas, pardo oscuro, con bandas tenues
+    de: Lange, dunkel graubraune Hakenflügel mit blassen Binden
   look: dark grey-brown moth with long hooked forewings and faint bands
 
 Hypoxystis pluviaria:
@@ -2622,6 +3052,11 @@ Idaea aversata:
     fr: 'Elle existe en deux modèles : avec un ruban sombre, ou avec de simples lignes. Tous deux viennent aux fenêtres les nuits d''été. La chenille mange pissenlit et oseille.'
     es: 'Hay dos modelos: con una cinta oscura en las alas o solo con líneas finas. Ambos visitan las ventanas en verano. La oruga come diente de león y acedera.'
     de: 'Es gibt ihn in zwei Ausführungen: mit dunklem Band oder nur mit dünnen Linien. Beide kommen in Sommernächten ans Fenster. Die Raupe frisst Löwenzahn und Ampfer.'
+  mark:
+    en: A dark ribbon, or a line kinked near the front
+    fr: Un ruban sombre, ou une ligne coudée près du bord avant
+    es: Una cinta oscura, o una línea quebrada cerca del borde
+    de: Dunkles Band oder eine am Vorderrand geknickte Linie
   look: sandy moth with thin lines or a dark ribbon and small black dots
   forms:
     plain form: sandy moth with spread wings crossed by thin dark lines and tiny black dots
@@ -2648,6 +3083,11 @@ Idaea biselata:
     fr: Le mâle de ce petit papillon crème porte des éventails de poils aux pattes arrière. Il aime les bois et les haies ombragés, et sa chenille mange des feuilles fanées.
     es: El macho de esta polillita crema lleva abanicos de pelo en las patas traseras. Le gustan los bosques y setos sombríos, y su oruga come hojas marchitas.
     de: Das Männchen dieses kleinen cremefarbenen Falters trägt Haarfächer an den Hinterbeinen. Er mag schattige Wälder und Hecken, und seine Raupe frisst welke Blätter.
+  mark:
+    en: Cream wings with black dots and a cloudy grey border
+    fr: Ailes crème à points noirs et bordure nuageuse grise
+    es: Alas crema con puntos negros y borde gris nublado
+    de: Cremeweiße Flügel mit schwarzen Punkten und wolkigem Saum
   look: small cream moth with black dots and grey-brown clouded outer band
 
 Idaea bonifata:
@@ -2695,6 +3135,11 @@ Idaea degeneraria:
     fr: 'Un ruban brun-roux traverse ses ailes pâles. Elle aime la chaleur : commune autour de la Méditerranée, elle vit depuis longtemps sur l''île de Portland, en Angleterre.'
     es: 'Una cinta rojiza cruza sus alas pálidas. Le gusta el calor: es común en torno al Mediterráneo, y en Inglaterra vive desde hace mucho en la isla de Portland.'
     de: 'Ein rotbraunes Band quert seine hellen Flügel. Er liebt Wärme: Am Mittelmeer ist er häufig, in England lebt er seit Langem auf der Insel Portland.'
+  mark:
+    en: A red-brown band and front edge on pale wings
+    fr: Bande et bord avant brun-rouge sur des ailes pâles
+    es: Banda y borde delantero rojizos en alas claras
+    de: Rotbraune Binde und Vorderrand auf hellen Flügeln
   look: pale buff moth with reddish brown inner band and front edge
 
 Idaea demissaria:
@@ -2703,6 +3148,11 @@ Idaea demissaria:
   regions: [western-north-america, eastern-north-america]
   habitats: [dry-grassland, meadows]
   danger: harmless
+  mark:
+    en: Tan wings with reddish borders
+    fr: Ailes beiges à bordure rougeâtre
+    es: Alas canela con bordes rojizos
+    de: Hellbraune Flügel mit rötlichem Saum
   look: tiny tan moth with reddish outer borders
 
 Idaea deversaria:
@@ -2727,6 +3177,11 @@ Idaea dimidiata:
     fr: Ce petit papillon pointillé aime les haies et les fossés humides. Sa chenille grignote cerfeuil sauvage et feuilles fanées, et hiverne encore toute petite.
     es: Esta polillita punteada prefiere setos y zanjas húmedas. Su oruga come perifollo silvestre y hojas marchitas, y pasa el invierno siendo aún pequeña.
     de: Dieser gepunktete Zwerg mag feuchte Hecken und Gräben. Seine Raupe knabbert Wiesenkerbel und welke Blätter und überwintert noch ganz klein.
+  mark:
+    en: A brown smudge at each front wing's back corner
+    fr: Une tache brune au coin arrière de chaque aile avant
+    es: Un borrón pardo en la esquina trasera de cada ala delantera
+    de: Brauner Wisch an der hinteren Ecke jedes Vorderflügels
   look: small straw moth with black dots and a brown smudge at the wing corner
 
 Idaea distinctaria:
@@ -2862,6 +3317,11 @@ Idaea rusticata:
     fr: Ce minuscule papillon blanc à bande brun foncé se pose souvent sur les murs en été. Sa chenille mange des feuilles fanées, dont celles du lierre et de la clématite.
     es: Esta diminuta polilla blanca con una banda marrón se posa a menudo en las paredes en verano. Su oruga come hojas marchitas, como las de hiedra y clemátide.
     de: Dieser winzige weiße Falter mit dunkelbrauner Binde sitzt im Sommer oft an Mauern. Seine Raupe frisst welke Blätter, auch von Efeu und Waldrebe.
+  mark:
+    en: A dark brown band across the middle of white wings
+    fr: Une bande brun foncé au milieu des ailes blanches
+    es: Una banda pardo oscuro en medio de las alas blancas
+    de: Dunkelbraune Binde mitten über weißen Flügeln
   look: tiny white moth with a dark brown central band
 
 Idaea scintillularia:
@@ -2882,6 +3342,11 @@ Idaea seriata:
     fr: Pareil à une trace de poussière, ce petit papillon se pose sur les murs, même en ville. Sa chenille vit de lierre et de feuilles sèches, parfois dans les jardinières.
     es: Parece una mancha de polvo y se posa en las paredes, incluso en grandes ciudades. Su oruga vive de hiedra y hojas secas, a veces en macetas.
     de: Wie ein Staubfleck sitzt dieser Winzling an Hauswänden, selbst in Großstädten. Seine Raupe lebt von Efeu und trockenem Laub, manchmal im Blumenkasten.
+  mark:
+    en: Dusty grey-white wings with dotted lines and black dots
+    fr: Ailes blanc-gris poudreuses, à pointillés et points noirs
+    es: Alas grisáceas empolvadas con líneas punteadas y puntos negros
+    de: Staubig grauweiße Flügel mit Punktlinien und schwarzen Punkten
   look: tiny dusty grey-white moth with dotted lines and black central dots
 
 Idaea sericeata:
@@ -2905,6 +3370,11 @@ Idaea tacturata:
   regions: [eastern-north-america, central-america]
   habitats: [woods]
   danger: harmless
+  mark:
+    en: Whitish wings crossed by dotted tan lines
+    fr: Ailes blanchâtres à lignes pointillées beiges
+    es: Alas blanquecinas con líneas punteadas canela
+    de: Weißliche Flügel mit gepunkteten hellbraunen Linien
   look: tiny whitish moth with dotted tan lines
 
 Idaea trigeminata:
@@ -2928,6 +3398,11 @@ Idiodes apicata:
     fr: Avec ses ailes brunes pointues et sa ligne en forme de nervure, ce papillon australien imite une feuille morte. Sa chenille mange des fougères.
     es: Con sus alas pardas y puntiagudas y una línea como un nervio, esta polilla australiana parece una hoja seca. Su oruga come helechos.
     de: Mit spitzen braunen Flügeln und einer Linie wie eine Blattrippe gleicht dieser Australier einem welken Blatt. Seine Raupe frisst Adlerfarn.
+  mark:
+    en: One straight line across pointed, leaf-like brown wings
+    fr: Une ligne droite sur des ailes pointues en feuille morte
+    es: Una línea recta en alas en punta como hojas secas
+    de: Eine gerade Linie auf spitzen, blattartigen braunen Flügeln
   look: brown leaf-like moth with pointed tips and one straight line
 
 Idiodes siculoides:
@@ -2945,6 +3420,11 @@ Ilexia intractata:
     fr: Quatre petits points noirs marquent ses ailes beige-roux. Sa chenille verte et dodue taille de profondes encoches dans les feuilles du houx d'Amérique.
     es: Cuatro puntitos negros marcan sus alas rojizas. Su oruga, verde y rechoncha, hace profundas muescas en las hojas del acebo americano.
     de: Vier kleine schwarze Punkte zieren seine rötlich beigen Flügel. Seine dicke grüne Raupe frisst tiefe Kerben in die Blätter der Amerikanischen Stechpalme.
+  mark:
+    en: A black dot on each of four reddish-tan wings
+    fr: Un point noir sur chacune des quatre ailes fauves
+    es: Un punto negro en cada una de las cuatro alas rojizas
+    de: Ein schwarzer Punkt auf jedem der vier rötlichen Flügel
   look: ruddy tan moth with faint bands and a black dot on each wing
 
 Iridopsis:
@@ -2963,6 +3443,11 @@ Iridopsis defectaria:
     fr: Ses lignes ombrées de brun lui donnent l'air d'un vieux bois. Il vole presque toute l'année là où l'hiver est doux. La chenille mange chêne, saule et cerisier.
     es: Sus líneas sombreadas de marrón la hacen parecer madera vieja. Vuela casi todo el año donde el invierno es suave. La oruga come roble, sauce y cerezo.
     de: Braune Schatten an den Wellenlinien lassen ihn wie verwittertes Holz wirken. In milden Gegenden fliegt er fast ganzjährig. Die Raupe frisst Eiche, Weide und Kirsche.
+  mark:
+    en: Thin black lines shaded by warm brown bands
+    fr: Fines lignes noires doublées de bandes brun chaud
+    es: Finas líneas negras junto a bandas de un pardo cálido
+    de: Dünne schwarze Linien, von warmbraunen Binden begleitet
   look: pale grey flat moth with thin black lines shaded by warm brown bands
 
 Iridopsis ephyraria:
@@ -2983,6 +3468,11 @@ Iridopsis larvaria:
     fr: Une fine ligne noire fait un coude sur ses ailes gris pâle. La chenille mange le bouleau, l'aulne, le saule et bien d'autres arbres.
     es: Una fina línea negra hace un codo sobre sus alas gris claro. La oruga come abedul, aliso, sauce y muchos otros árboles.
     de: Eine dünne schwarze Linie zieht mit scharfem Knick über seine hellgrauen Flügel. Die Raupe frisst an Birke, Erle, Weide und vielen anderen Bäumen.
+  mark:
+    en: A sharply bent black line on each pale grey wing
+    fr: Une ligne noire très coudée par aile gris pâle
+    es: Una línea negra muy acodada en cada ala gris claro
+    de: Scharf geknickte schwarze Linie je hellgrauem Flügel
   look: pale grey flat moth with sharply bent black lines and brown shading
 
 Iridopsis obliquaria:
@@ -3022,6 +3512,11 @@ Isturgia dislocaria:
     fr: Des nervures pâles ressortent sur ses ailes gris-brun mouchetées. Il vole surtout au printemps, et sa chenille vit sur le micocoulier.
     es: Unas venas pálidas destacan en sus alas grises y moteadas. Vuela sobre todo en primavera, y su oruga come almez.
     de: Helle Adern heben sich von seinen graubraun gesprenkelten Flügeln ab. Er fliegt vor allem im Frühling, und seine Raupe frisst am Zürgelbaum.
+  mark:
+    en: Pale veins cut through the dark lines
+    fr: Des nervures pâles coupent les lignes sombres
+    es: Venas claras cortan las líneas oscuras
+    de: Helle Adern durchschneiden die dunklen Linien
   look: grey-tan speckled moth with pale veins and dark broken lines
 
 Isturgia famula:
@@ -3081,6 +3576,11 @@ Lambdina fiscellaria:
     fr: 'Ces papillons volettent en forêt à l''automne. Leurs chenilles gaspillent : une bouchée par aiguille, et elles passent à la suivante. Certaines années, des sapinières entières brunissent.'
     es: 'Revolotean por los bosques en otoño. Sus orugas son derrochadoras: muerden una aguja y pasan a otra. Algunos años dejan pardos bosques enteros de abetos.'
     de: Diese Falter flattern im Herbst durch den Wald. Ihre Raupen beißen jede Nadel nur an und ziehen weiter. In manchen Jahren werden so ganze Tannenwälder braun.
+  mark:
+    en: Two dark lines edged with orange on angled wings
+    fr: Deux lignes sombres bordées d'orange, ailes anguleuses
+    es: Dos líneas oscuras con borde naranja en alas angulosas
+    de: Zwei dunkle, orange gesäumte Linien auf eckigen Flügeln
   look: thin tan moth with angled wings and two dark lines edged orange
 
 Lampropteryx suffumata:
@@ -3116,6 +3616,11 @@ Leptostales pannaria:
     fr: Ce minuscule papillon est rose rougeâtre à bandes jaunes. Il vit dans l'extrême sud des États-Unis et autour des Caraïbes.
     es: Esta polilla diminuta es de un rosa rojizo con bandas amarillas. Vive en el extremo sur de Estados Unidos y en torno al Caribe.
     de: Dieser winzige Falter ist rötlich rosa mit gelben Binden. Er lebt im tiefen Süden der USA und rund um die Karibik.
+  mark:
+    en: Wavy yellowish bands on red-brown wings
+    fr: Bandes ondulées jaunâtres sur des ailes brun-rouge
+    es: Bandas onduladas amarillentas en alas pardo rojizo
+    de: Wellige gelbliche Binden auf rotbraunen Flügeln
   look: tiny reddish brown moth with wavy yellowish bands
 
 Leptostales rubromarginaria:
@@ -3137,6 +3642,11 @@ Ligdia adustata:
     fr: Ses ailes crème semblent roussies à la base et près du bord. Elle ne vit que là où pousse le fusain, dont sa chenille a besoin.
     es: Sus alas de color crema parecen chamuscadas en la base y junto al borde. Solo vive donde crece el bonetero, porque la oruga necesita sus hojas.
     de: Seine cremefarbenen Flügel wirken an der Wurzel und am Rand wie angesengt. Er lebt nur, wo Pfaffenhütchen wachsen, denn die Raupe braucht ihre Blätter.
+  mark:
+    en: Cream wings with scorched-looking shoulders and outer band
+    fr: Ailes crème comme roussies aux épaules et vers le bout
+    es: Alas crema como chamuscadas en los hombros y hacia el final
+    de: Cremeweiße Flügel, an Ansatz und Außenbinde wie versengt
   look: cream moth with scorched brown and blue-black base and outer band
 
 Lobocleta ossularia:
@@ -3145,6 +3655,11 @@ Lobocleta ossularia:
   regions: [western-north-america, eastern-north-america, central-america, south-america]
   habitats: [fields, meadows]
   danger: harmless
+  mark:
+    en: Several wavy brown lines and black dots on speckled tan
+    fr: Ondes brunes et points noirs sur fond beige moucheté
+    es: Ondas pardas y puntos negros sobre canela moteado
+    de: Braune Wellen und schwarze Punkte auf gesprenkeltem Beige
   look: tiny speckled tan moth with several wavy brown lines and black dots
 
 Lobocleta peralbata:
@@ -3169,6 +3684,11 @@ Lobophora nivigerata:
     fr: Ses larges ailes avant, comme poudrées de gris, cachent des ailes arrière blanches bien plus petites. La chenille verte mange les feuilles du tremble.
     es: Sus anchas alas delanteras, como empolvadas de gris, ocultan unas traseras blancas mucho menores. La oruga verde come hojas de álamo temblón.
     de: Seine breiten, grau bepuderten Vorderflügel verdecken viel kleinere weiße Hinterflügel. Die grüne Raupe frisst Espenlaub.
+  mark:
+    en: Broad, powdery whitish wings with grey bands
+    fr: Larges ailes blanchâtres poudreuses à bandes grises
+    es: Alas anchas, blanquecinas y empolvadas, con bandas grises
+    de: Breite, pudrig weißliche Flügel mit grauen Binden
   look: powdery whitish moth with broad forewings and grey bands
 
 Lomaspilis marginata:
@@ -3185,6 +3705,11 @@ Lomaspilis marginata:
     fr: Des taches sombres bordent ses ailes blanches, un peu différemment chez chacune. Elle vit dans les lieux humides à saules et peupliers, que mange sa chenille.
     es: Manchas oscuras bordean sus alas blancas, algo distintas en cada ejemplar. Vive en lugares húmedos con sauces y álamos, que come su oruga.
     de: Dunkle Flecken säumen seine weißen Flügel, bei jedem Falter etwas anders. Er lebt an feuchten Orten mit Weiden und Pappeln, die seine Raupe frisst.
+  mark:
+    en: White wings with blotchy dark brown borders
+    fr: Ailes blanches bordées de taches brun foncé
+    es: Alas blancas con bordes manchados de pardo oscuro
+    de: Weiße Flügel mit fleckigem dunkelbraunem Rand
   look: white moth with irregular blackish brown blotched borders
 
 Lomographa:
@@ -3207,6 +3732,11 @@ Lomographa glomeraria:
     fr: Ce papillon gris poudré vole tôt au printemps, quand s'ouvrent les bourgeons. Sa chenille se nourrit sur les cerisiers sauvages.
     es: Esta polilla gris empolvada vuela al principio de la primavera, cuando se abren las yemas. Su oruga come cerezos silvestres.
     de: Dieser staubgraue Falter fliegt zeitig im Frühling, wenn die Knospen aufgehen. Seine Raupe frisst an wilden Kirschbäumen.
+  mark:
+    en: Grey-dusted wings with a faint line and small dots
+    fr: Ailes poudrées de gris, ligne discrète et petits points
+    es: Alas con polvo gris, una línea tenue y puntitos
+    de: Grau bestäubte Flügel mit blasser Linie und Pünktchen
   look: pale dusted grey moth with faint lines and small dark dots
 
 Lomographa semiclarata:
@@ -3228,6 +3758,11 @@ Lomographa vestaliata:
     fr: D'un blanc soyeux, sans la moindre ligne, il vole souvent de jour à la fin du printemps. Sa chenille mange le cerisier, l'aubépine et le pommier.
     es: De un blanco sedoso y sin una sola línea, suele volar de día a finales de la primavera. La oruga come hojas de cerezo, espino y manzano.
     de: Seidenweiß und ohne jede Linie fliegt er im späten Frühling oft am Tag. Die Raupe frisst Laub von Kirsche, Weißdorn und Apfel.
+  mark:
+    en: Rounded satin-white wings with no markings at all
+    fr: Ailes rondes blanc satiné, sans aucun dessin
+    es: Alas redondas blanco satinado, sin ningún dibujo
+    de: Runde seidenweiße Flügel ganz ohne Zeichnung
   look: plain satiny translucent white moth with rounded wings
 
 Lophophleps purpurea:
@@ -3297,6 +3832,11 @@ Lytrosis unitaria:
     fr: Ce grand papillon est veiné comme un morceau de bois fendu. Sa longue chenille, parfaite brindille, passe l'hiver sur l'aubépine, l'érable ou le chêne.
     es: Esta gran polilla está veteada como un trozo de leña. Su larga oruga, una ramita perfecta, pasa el invierno en espinos, arces o robles.
     de: Dieser große Falter ist gemasert wie ein Holzscheit. Seine lange Raupe, ein perfekter Zweig, überwintert auf Bäumen wie Weißdorn, Ahorn und Eiche.
+  mark:
+    en: Wood-grained wings with black lines and scalloped back edges
+    fr: Ailes veinées comme du bois, lignes noires, bord festonné
+    es: Alas veteadas como madera, con líneas negras y festones
+    de: Holzartig gemaserte Flügel, schwarze Linien, gezackter Rand
   look: large flat wood-grained brown moth with black lines and scalloped hindwings
 
 Macaria:
@@ -3318,6 +3858,11 @@ Macaria aemulataria:
     fr: Une marque sombre, comme une minuscule empreinte de patte, orne chaque aile avant pâle. Sa chenille mange les feuilles d'érable.
     es: Una marca oscura, como una huella diminuta, adorna cada ala delantera. Su oruga come hojas de arce.
     de: Auf jedem hellen Vorderflügel sitzt ein dunkles Zeichen wie ein winziger Pfotenabdruck. Seine Raupe frisst Ahornblätter.
+  mark:
+    en: A dark pawprint on each pale, notched wing
+    fr: Une empreinte de patte sur chaque aile pâle échancrée
+    es: Una huella oscura en cada ala clara con muesca
+    de: Dunkler Pfotenabdruck auf jedem hellen, gekerbten Flügel
   look: pale tan moth with a dark pawprint mark and notched wingtips
 
 Macaria alternata:
@@ -3334,6 +3879,11 @@ Macaria alternata:
     fr: Sous la pointe de chaque aile, une encoche bordée de sombre fait penser à une morsure. La chenille mange le saule, l'aulne et le prunellier.
     es: Bajo la punta de cada ala hay una muesca de borde oscuro, como un mordisco. La oruga come sauce, aliso y endrino.
     de: Unter jeder Flügelspitze liegt eine dunkel gesäumte Kerbe, als fehlte ein Bissen. Die Raupe frisst an Weide, Erle und Schlehe.
+  mark:
+    en: A grey band through the pawprint on each notched wing
+    fr: Une bande grise traverse l'empreinte de l'aile échancrée
+    es: Una banda gris cruza la huella de cada ala con muesca
+    de: Graue Binde durch den Pfotenabdruck der gekerbten Flügel
   look: greyish moth with a dark pawprint, grey band and notched wingtips
 
 Macaria bicolorata:
@@ -3351,6 +3901,11 @@ Macaria bisignata:
     fr: Ce papillon gris-brun a la tête rousse. Sa chenille verte rayée s'allonge sur les aiguilles du pin blanc, où elle est très dure à voir.
     es: Esta polilla gris parda tiene la cabeza rojiza. Su oruga, verde y rayada, se estira sobre las agujas del pino blanco, donde cuesta mucho verla.
     de: Dieser graubraune Falter hat einen rötlichen Kopf. Seine grün gestreifte Raupe liegt längs auf den Nadeln der Weymouth-Kiefer und ist dort kaum zu sehen.
+  mark:
+    en: An orange-red head and a brown spot near each wingtip
+    fr: Tête rousse et tache brune vers chaque bout d'aile
+    es: Cabeza rojiza y una mancha parda cerca de cada punta
+    de: Orangeroter Kopf, brauner Fleck nahe jeder Flügelspitze
   look: tan moth with an orange-red head and a brown spot near the wingtip
 
 Macaria bitactata:
@@ -3385,6 +3940,11 @@ Macaria liturata:
     fr: Une bande fauve traverse ses ailes gris violacé. Elle vit dans les bois de conifères, où sa chenille verte rayée mange les aiguilles de pin et d'épicéa.
     es: Una banda leonada cruza sus alas de color gris violáceo. Vive en bosques de coníferas, donde su oruga verde y rayada come agujas de pino y pícea.
     de: Eine rostgelbe Binde quert seine violettgrauen Flügel. Er lebt in Nadelwäldern, wo die grün gestreifte Raupe Kiefern- und Fichtennadeln frisst.
+  mark:
+    en: A tawny orange band across violet-grey wings
+    fr: Une bande fauve sur des ailes gris violacé
+    es: Una banda anaranjada en alas gris violáceo
+    de: Rostgelbe Binde auf veilchengrauen Flügeln
   look: violet-grey moth with a tawny orange band and head
 
 Macaria minorata:
@@ -3416,6 +3976,11 @@ Macaria pustularia:
     fr: Au début de l'été, ces papillons blancs tourbillonnent aux lampes comme des flocons. Leurs chenilles vertes mangent l'érable et descendent sur un fil si on les secoue.
     es: Al empezar el verano, estas polillas blancas llegan a las luces como copos de nieve. Sus orugas verdes comen arce y se descuelgan por un hilo si las sacuden.
     de: Im Frühsommer wirbeln diese weißen Falter wie Schneeflocken um Lampen. Ihre grünen Raupen fressen Ahorn und seilen sich bei Erschütterung ab.
+  mark:
+    en: White wings with golden-brown spots along the front edge
+    fr: Ailes blanches à taches brun doré le long du bord avant
+    es: Alas blancas con manchas doradas en el borde delantero
+    de: Weiße Flügel mit goldbraunen Flecken am Vorderrand
   look: white moth with thin golden-brown lines starting from spots on the front edge
 
 Macaria ribearia:
@@ -3457,6 +4022,11 @@ Melanchroia chephise:
     fr: Ses ailes noires semblent trempées dans la peinture blanche. Il butine de jour dans les pays chauds. Ses chenilles jaune et noir peuvent dépouiller une haie entière.
     es: Sus alas negras parecen mojadas en pintura blanca. Visita flores de día en zonas cálidas. Sus orugas amarillas y negras pueden pelar un seto entero.
     de: Seine schwarzen Flügel wirken wie in weiße Farbe getaucht. In warmen Ländern besucht er tagsüber Blüten. Die gelb-schwarzen Raupen können ganze Hecken kahl fressen.
+  mark:
+    en: Blue-black wings with white tips, orange behind the head
+    fr: Ailes bleu-noir à bout blanc, orange derrière la tête
+    es: Alas negro azulado de punta blanca, naranja tras la cabeza
+    de: Blauschwarze Flügel mit weißen Spitzen, oranger Nacken
   look: velvety blue-black day-flying moth with white wingtips and orange thorax
 
 Melanodes anthracitaria:
@@ -3470,6 +4040,11 @@ Melanodes anthracitaria:
     fr: Ce papillon australien est noir comme le charbon, même si certains ont des taches jaunes. Sa chenille mange des feuilles d'eucalyptus.
     es: Esta polilla australiana es negra como el carbón, aunque algunas tienen manchas amarillas. Su oruga come hojas de eucalipto.
     de: Dieser australische Falter ist kohlschwarz, manche tragen aber gelbe Flecken. Seine Raupe frisst Eukalyptuslaub.
+  mark:
+    en: Flat sooty black wings, sometimes blotched with yellow
+    fr: Ailes plates noir suie, parfois tachées de jaune
+    es: Alas planas negro hollín, a veces con manchas amarillas
+    de: Flache rußschwarze Flügel, manchmal gelb gefleckt
   look: sooty black flat moth with fine lines, sometimes blotched yellow
 
 Melanolophia canadaria:
@@ -3483,6 +4058,11 @@ Melanolophia canadaria:
     fr: C'est l'un des papillons bruns les plus communs au printemps dans les forêts de l'Est américain. Sa chenille verte rayée mange bouleau, érable, chêne et même des aiguilles de pin.
     es: Es una de las polillas pardas más comunes en primavera en los bosques del este de Norteamérica. Su oruga verde come abedul, arce, roble e incluso agujas de pino.
     de: Im Osten Nordamerikas zählt er zu den häufigsten braunen Frühlingsfaltern. Die grüne, gestreifte Raupe frisst Birke, Ahorn, Eiche und sogar Kiefernnadeln.
+  mark:
+    en: A row of dark dots near the mottled wings' edge
+    fr: Un rang de points sombres près du bord des ailes marbrées
+    es: Una fila de puntos oscuros junto al borde de las alas
+    de: Dunkle Punktreihe nahe dem Rand der gescheckten Flügel
   look: mottled grey-brown flat moth with rows of dark dots
 
 Melanolophia imitata:
@@ -3496,6 +4076,11 @@ Melanolophia imitata:
     fr: Il vole au printemps dans les forêts de conifères de la côte pacifique. Sa chenille verte rayée de blanc mange les aiguilles de la pruche et du douglas.
     es: Vuela en primavera en los bosques de coníferas de la costa del Pacífico. Su oruga, verde con rayas blancas, come agujas de tsuga y de abeto de Douglas.
     de: Er fliegt im Frühling in den Nadelwäldern der Pazifikküste. Seine grüne, weiß gestreifte Raupe frisst Nadeln von Hemlocktanne und Douglasie.
+  mark:
+    en: Dotted, scalloped lines across mottled grey-brown wings
+    fr: Lignes pointillées et festonnées sur gris-brun marbré
+    es: Líneas punteadas y festoneadas en alas pardas moteadas
+    de: Gepunktete Bogenlinien auf graubraun gescheckten Flügeln
   look: mottled grey-brown flat moth with dotted scalloped lines
 
 Melanolophia signataria:
@@ -3517,6 +4102,11 @@ Mellilla xanthometata:
     fr: Il paraît tout brun, jusqu'à ce qu'il s'envole et montre ses ailes arrière orange. La chenille se nourrit sur le févier.
     es: Parece toda parda hasta que vuela y enseña sus alas traseras naranjas. La oruga come acacia de tres espinas.
     de: Er wirkt schlicht braun, bis er auffliegt und seine orangen Hinterflügel aufblitzen. Die Raupe frisst am Lederhülsenbaum.
+  mark:
+    en: Grey-brown front wings and bright orange back wings
+    fr: Ailes avant gris-brun, ailes arrière orange vif
+    es: Alas delanteras pardo grisáceo, traseras naranja vivo
+    de: Graubraune Vorderflügel, leuchtend orange Hinterflügel
   look: small moth with grey-brown forewings and bright orange hindwings
 
 Menophra abruptaria:
@@ -3545,6 +4135,11 @@ Mesoleuca ruficillata:
     fr: Un large ruban blanc sépare la base et la pointe sombres de chaque aile avant. Sa chenille mange les feuilles du framboisier et de la ronce.
     es: Una ancha cinta blanca separa la base y la punta oscuras de cada ala delantera. Su oruga come hojas de frambueso y zarza.
     de: Ein breites weißes Band trennt die dunkle Wurzel von der dunklen Spitze jedes Vorderflügels. Die Raupe frisst Himbeer- und Brombeerblätter.
+  mark:
+    en: A wide white middle between dark shoulders and dark wingtips
+    fr: Un large milieu blanc entre épaules et pointes sombres
+    es: Un ancho centro blanco entre hombros y puntas oscuros
+    de: Breite weiße Mitte zwischen dunklen Schultern und Spitzen
   look: white moth with dark brown wing bases and dark tip patches
 
 Mesothea incertata:
@@ -3576,6 +4171,11 @@ Metanema inatomaria:
     fr: Deux lignes pâles traversent ses ailes grises et pointues, tachées de roux près du bout. Sa chenille en forme de brindille vit sur les trembles et autres peupliers.
     es: Dos líneas claras cruzan sus alas grises y puntiagudas, con una mancha rojiza cerca de la punta. La oruga, igual a una ramita, vive en los álamos.
     de: Zwei helle Linien queren seine grauen, spitzen Flügel, die nahe der Spitze rötlich gefleckt sind. Die zweigähnliche Raupe lebt auf Espen und anderen Pappeln.
+  mark:
+    en: Yellowish lines and a chestnut spot near each grey wingtip
+    fr: Lignes jaunâtres, tache marron vers le bout de l'aile grise
+    es: Líneas amarillentas y mancha castaña en la punta del ala gris
+    de: Gelbliche Linien, brauner Fleck nahe der grauen Flügelspitze
   look: pale grey angular moth with yellowish lines and a chestnut spot near the tip
 
 Metarranthis duaria:
@@ -3618,6 +4218,11 @@ Milionia zonea:
     fr: Il vole de jour, noir avec des reflets bleus et une bande orange. Ses chenilles mangent les podocarpes et peuvent dépouiller des haies entières dans le sud du Japon.
     es: Vuela de día, negra con destellos azules y una banda naranja. Las orugas comen podocarpos y pueden pelar setos enteros en el sur de Japón.
     de: Er fliegt am Tag, schwarz mit blau glänzenden Streifen und oranger Binde. Die Raupen fressen Steineiben und können in Südjapan ganze Hecken entlauben.
+  mark:
+    en: Orange bands and shiny blue streaks on black wings
+    fr: Bandes orange et stries bleu brillant sur ailes noires
+    es: Bandas naranjas y rayas azul brillante en alas negras
+    de: Orange Binden und blau glänzende Striche auf Schwarz
   look: velvety black moth with metallic blue streaks and orange bands
 
 Minoa murinata:
@@ -3643,6 +4248,11 @@ Nematocampa resistaria:
     fr: Le papillon ressemble à une feuille à demi décomposée. Sa chenille, qui vit sur de nombreux arbres, a sur le dos des tentacules qui se déroulent en cas d'alerte.
     es: La polilla parece una hoja medio podrida. Su oruga, que come en muchos árboles, tiene en el lomo unos tentáculos que se estiran cuando se alarma.
     de: Der Falter gleicht einem halb verrotteten Blatt. Seine Raupe frisst an vielen Bäumen und hat Tentakel auf dem Rücken, die sich bei Gefahr ausstrecken.
+  mark:
+    en: Brown-netted cream wings with purplish outer patches
+    fr: Ailes crème à réseau brun et taches violacées au bord
+    es: Alas crema con red parda y manchas violáceas en el borde
+    de: Cremefarbene, braun genetzte Flügel mit violetten Randflecken
   look: cream moth with brown netted veins and purplish brown outer patches
   larvaLook: brown looper with four curled white-tipped filaments on its back
 
@@ -3666,6 +4276,11 @@ Nemoria bistriaria:
     fr: Les papillons d'été sont verts, mais ceux du début du printemps sont souvent brunâtres. Sa chenille bosselée vit sur le chêne et imite un débris de feuille morte.
     es: Las de verano son verdes, pero las del inicio de la primavera suelen ser parduscas. La oruga, llena de salientes, vive en el roble y parece un trozo de hoja seca.
     de: Die Sommerfalter sind grün, die des Vorfrühlings oft bräunlich. Die höckerige Raupe lebt auf Eichen und gleicht einem welken Blattrest.
+  mark:
+    en: Two thin, fairly straight pale lines and pinkish fringes
+    fr: Deux fines lignes pâles assez droites, franges rosées
+    es: Dos finas líneas claras casi rectas y flecos rosados
+    de: Zwei dünne, recht gerade helle Linien, rosa Fransen
   look: green or tan moth with white lines, pinkish fringe and ringed abdominal spots
   forms:
     green form: green moth with two thin white lines, pink fringes and ringed spots on the abdomen
@@ -3694,6 +4309,11 @@ Nemoria lixaria:
     fr: Un liseré rouge borde ses ailes vertes, et des points blancs cerclés de rouge suivent son dos. Il vit parmi les chênes du sud-est des États-Unis.
     es: Una fina línea roja bordea sus alas verdes, y por el dorso lleva puntos blancos con aro rojo. Vive entre robles en el sureste de Estados Unidos.
     de: Eine dünne rote Linie säumt seine grünen Flügel, und rot umringte weiße Punkte laufen über den Rücken. Er lebt bei Eichen im Südosten der USA.
+  mark:
+    en: Red-edged green wings, red-ringed white spots on the body
+    fr: Ailes vertes liserées de rouge, points cerclés sur le corps
+    es: Alas verdes de borde rojo, puntos con aro rojo en el cuerpo
+    de: Grüne, rot gesäumte Flügel, rot umringte Punkte am Körper
   look: green moth with wavy white lines, red edging and ringed abdominal spots
 
 Nemoria mimosaria:
@@ -3707,6 +4327,11 @@ Nemoria mimosaria:
     fr: Ce papillon vert à lignes et franges blanches vole à la fin du printemps dans les bois du nord. Sa chenille mange le bouleau et d'autres arbres, même le sapin.
     es: Esta polilla verde con líneas y flecos blancos vuela a finales de la primavera en los bosques del norte. Su oruga come abedul y otros árboles, incluso abeto.
     de: Dieser grüne Falter mit weißen Linien und Fransen fliegt im späten Frühling in nördlichen Wäldern. Seine Raupe frisst an Birke und anderen Bäumen, sogar an Tanne.
+  mark:
+    en: Green wings with two white lines and white fringes
+    fr: Ailes vertes à deux lignes blanches et franges blanches
+    es: Alas verdes con dos líneas blancas y flecos blancos
+    de: Grüne Flügel mit zwei weißen Linien und weißen Fransen
   look: pale green moth with two white lines and white fringe
 
 Nemoria pulcherrima:
@@ -3735,6 +4360,11 @@ Neoalcis californiaria:
     fr: Ce papillon couleur d'écorce est commun sur la côte pacifique, surtout en fin d'été. Sa chenille mange les aiguilles du douglas et de la pruche, mais aussi des feuilles.
     es: Esta polilla de color corteza es común en la costa del Pacífico, sobre todo al final del verano. Su oruga come agujas de abeto de Douglas y tsuga, y también hojas anchas.
     de: Dieser rindenfarbene Falter ist an der Pazifikküste häufig, vor allem im Spätsommer. Seine Raupe frisst Nadeln von Douglasie und Hemlocktanne, aber auch Laub.
+  mark:
+    en: Wavy black lines across flat, mottled brown wings
+    fr: Lignes noires ondulées sur des ailes plates brun marbré
+    es: Líneas negras onduladas en alas planas pardas y moteadas
+    de: Schwarze Wellenlinien auf flachen, braun gescheckten Flügeln
   look: mottled brown flat moth with wavy black lines
 
 Neoterpes edwardsata:
@@ -3764,6 +4394,11 @@ Nepytia canosaria:
     fr: Deux lignes sombres en dents de scie barrent ses fines ailes blanchâtres. Elle vole en fin d'été et en automne, et sa chenille mange le sapin, l'épinette et la pruche.
     es: Dos líneas oscuras y dentadas cruzan sus finas alas blanquecinas. Vuela a finales del verano y en otoño, y su oruga come agujas de abeto, pícea y tsuga.
     de: Zwei gezackte dunkle Linien queren seine dünnen weißlichen Flügel. Er fliegt im Spätsommer und Herbst, und seine Raupe frisst Nadeln von Tanne, Fichte und Hemlocktanne.
+  mark:
+    en: Two toothed dark lines on pale grey, yellowish head
+    fr: Deux lignes sombres dentées sur gris pâle, tête jaunâtre
+    es: Dos líneas oscuras dentadas sobre gris, cabeza amarillenta
+    de: Zwei dunkle Zackenlinien auf Hellgrau, gelblicher Kopf
   look: pale grey moth with two toothed dark lines and a yellowish head
 
 Nepytia pellucidaria:
@@ -3794,6 +4429,11 @@ Obeidia tigrata:
     fr: Ses longues ailes orange et blanches sont tachetées de noir comme le pelage d'un fauve. Il vole de jour dans les collines boisées d'Asie orientale.
     es: Sus largas alas naranjas y blancas tienen manchas negras, como la piel de un felino. Vuela de día por los montes boscosos del este de Asia.
     de: Seine langen orange-weißen Flügel sind schwarz gefleckt wie das Fell einer Raubkatze. Er fliegt am Tag in den bewaldeten Hügeln Ostasiens.
+  mark:
+    en: Long orange wings spotted with black
+    fr: Longues ailes orange tachées de noir
+    es: Alas largas naranjas con manchas negras
+    de: Lange orange Flügel mit schwarzen Flecken
   look: long-winged orange moth spotted with black, with white hindwing bases
 
 Odezia atrata:
@@ -3808,6 +4448,11 @@ Odezia atrata:
     fr: Noir de suie, avec juste un peu de blanc au bout des ailes, il survole les prés au soleil. Sa chenille mange les fleurs du conopode et du cerfeuil sauvage.
     es: Negra como el hollín, con un toque blanco en la punta de las alas, vuela al sol por los prados. La oruga come flores de castañuela y perifollo.
     de: Rußschwarz mit einem Hauch Weiß an den Flügelspitzen fliegt er bei Sonne über Wiesen. Die Raupe frisst Blüten von Kälberkropf und Erdkastanie.
+  mark:
+    en: All black except for thin white wingtips
+    fr: Tout noir, sauf un fin liseré blanc au bout des ailes
+    es: Toda negra, salvo un fino borde blanco en las puntas
+    de: Ganz schwarz bis auf schmale weiße Flügelspitzen
   look: sooty black day-flying moth with tiny white wingtips
 
 Odontopera bidentata:
@@ -3843,6 +4488,11 @@ Operophtera bruceata:
     fr: Les mâles volent à la fin de l'automne, même près du gel, tandis que les femelles n'ont que des moignons d'ailes. Au printemps, les chenilles mangent l'érable, le hêtre et le tremble.
     es: Los machos vuelan a finales del otoño, incluso casi helando, y las hembras solo tienen muñones de alas. En primavera, las orugas comen arce, haya y álamo temblón.
     de: Die Männchen fliegen im Spätherbst, selbst nahe dem Gefrierpunkt, die Weibchen haben nur Flügelstummel. Im Frühling fressen die Raupen Ahorn, Buche und Espe.
+  mark:
+    en: 'Male: thin grey wings with scalloped lines and dotted veins'
+    fr: 'Mâle : fines ailes grises à festons et nervures pointillées'
+    es: 'Macho: alas grises finas con festones y venas punteadas'
+    de: 'Männchen: dünne graue Flügel, Bogenlinien, gepunktete Adern'
   look: translucent grey-brown moth with fine scalloped lines and dotted veins
   forms:
     male: thin translucent grey-brown moth with rounded wings and fine scalloped lines
@@ -3862,6 +4512,11 @@ Operophtera brumata:
     fr: Les mâles volettent dans les nuits froides du début de l'hiver, cherchant sur les troncs les femelles qui ne volent pas. Au printemps, les mésanges nourrissent leurs petits de ses chenilles vertes.
     es: Los machos vuelan en las noches frías del inicio del invierno y buscan en los troncos a las hembras, que no vuelan. En primavera, los carboneros ceban a sus pollos con sus orugas verdes.
     de: Die Männchen flattern durch kalte Frühwinternächte und suchen an Stämmen die flugunfähigen Weibchen. Im Frühling füttern Meisen ihre Jungen mit den zahllosen grünen Raupen.
+  mark:
+    en: Male dull brown with faint bands; female has wing stubs
+    fr: Mâle brun terne à vagues bandes ; femelle à moignons d'ailes
+    es: Macho pardo con bandas tenues; hembra con muñones de alas
+    de: Männchen mattbraun, blass gebändert; Weibchen mit Stummeln
   look: thin grey-brown moth with faint bands, or female with stubby wings
   forms:
     male: thin dull grey-brown moth with rounded wings and faint darker bands
@@ -3889,6 +4544,11 @@ Opisthograptis luteolata:
     fr: Jaune citron, elle volette le long des haies au crépuscule. Sa chenille mange aubépine et prunellier, et porte sur le dos une bosse qui imite une épine.
     es: Amarilla como un limón, revolotea por los setos al anochecer. Su oruga come espino y endrino, y tiene en el lomo un bulto igual que una espina.
     de: Zitronengelb flattert er in der Dämmerung an Hecken entlang. Seine Raupe frisst Weißdorn und Schlehe und hat einen Höcker, der wie ein Dorn aussieht.
+  mark:
+    en: Bright yellow with rusty marks along the front edge
+    fr: Jaune vif, à marques rousses le long du bord avant
+    es: Amarillo vivo con marcas rojizas en el borde delantero
+    de: Leuchtend gelb mit rostroten Flecken am Vorderrand
   look: bright yellow moth with chestnut marks along the front edge
 
 Orthoclydon praefectata:
@@ -3912,6 +4572,11 @@ Orthonama obstipata:
     fr: Tout petit, ce papillon traverse pourtant les mers avec le vent. La femelle, plus sombre, porte un point cerclé de blanc comme un bijou. La chenille mange des plantes basses.
     es: Aunque es pequeña, cruza mares con el viento. La hembra, más oscura, lleva un punto con aro blanco, como una joya. La oruga come muchas plantas bajas.
     de: So klein er ist, überquert er mit dem Wind Meere. Das dunklere Weibchen trägt einen weiß umringten Punkt wie ein Juwel. Die Raupe frisst niedrige Kräuter.
+  mark:
+    en: Male tan with dark band; female maroon with white-ringed dot
+    fr: Mâle beige à bande sombre ; femelle brun-rouge à point cerclé
+    es: Macho canela con banda oscura; hembra granate con aro blanco
+    de: Männchen beige, dunkle Binde; Weibchen rotbraun, weißer Ring
   look: small tan moth with dark band, or maroon with a white-ringed dot
   forms:
     male: small tan moth with a dark grey central band and slanting wingtip streak
@@ -3932,6 +4597,11 @@ Ourapteryx sambucaria:
     fr: Ce grand papillon jaune citron a une petite queue à chaque aile arrière et vole quelques semaines en plein été. Sa longue chenille en forme de brindille aime le lierre et le sureau.
     es: Esta gran polilla amarillo limón tiene una colita en cada ala trasera y vuela unas semanas en pleno verano. A su larga oruga, igual a una ramita, le gustan la hiedra y el saúco.
     de: Dieser große zitronengelbe Falter hat an jedem Hinterflügel ein Schwänzchen und fliegt wenige Wochen im Hochsommer. Seine lange, zweigähnliche Raupe mag Efeu und Holunder.
+  mark:
+    en: Pale lemon wings with short pointed tails
+    fr: Ailes citron pâle à courtes queues pointues
+    es: Alas limón claro con colitas puntiagudas
+    de: Blass zitronengelbe Flügel mit kurzen spitzen Schwänzchen
   look: large pale lemon moth with thin lines and short pointed tails
 
 Oxydia trychiata:
@@ -3960,6 +4630,11 @@ Paleacrita vernata:
     fr: Dès le dégel, les femelles sans ailes montent aux arbres pour cacher leurs œufs dans l'écorce. Les chenilles mangent les jeunes feuilles de l'orme et du pommier.
     es: En cuanto se deshiela el suelo, las hembras, sin alas, suben a los árboles a esconder sus huevos en la corteza. Las orugas comen hojas nuevas de olmo y manzano.
     de: Sobald der Boden taut, kriechen die flügellosen Weibchen auf Bäume und verstecken ihre Eier in der Rinde. Die Raupen fressen junges Laub von Ulme und Apfel.
+  mark:
+    en: 'Male: silky grey wings with dark dashes along the veins'
+    fr: 'Mâle : ailes gris soyeux à tirets sombres sur les nervures'
+    es: 'Macho: alas gris sedoso con guiones oscuros en las venas'
+    de: 'Männchen: seidig graue Flügel, dunkle Striche auf den Adern'
   look: silky grey moth with dark vein dashes, females wingless
 
 Pantherodes:
@@ -3994,6 +4669,11 @@ Pasiphila rectangulata:
     fr: Ce petit papillon peut être vert ou presque noir. Sa chenille trapue vit dans les fleurs des pommiers et des poiriers.
     es: Esta polillita puede ser verde o casi negra. Su oruga rechoncha vive dentro de las flores de manzanos y perales.
     de: Dieser kleine Falter kann grün oder fast schwarz sein. Seine gedrungene Raupe lebt in den Blüten von Apfel- und Birnbäumen.
+  mark:
+    en: Green or blackish wings, and a dark belt
+    fr: Ailes vertes ou noirâtres, ceinture sombre
+    es: Alas verdes o negruzcas y un cinturón oscuro
+    de: Grüne oder schwärzliche Flügel, dunkler Gürtel
   look: tiny green or blackish moth with wavy black lines and dark belt
   forms:
     green form: tiny green moth with wavy black lines on spread wings and a dark belt
@@ -4010,6 +4690,11 @@ Patalene olyzonaria:
     fr: Ce papillon roux aux ailes crochues vit près des genévriers et des thuyas. Sa chenille imite si bien leurs rameaux écailleux qu'elle est presque introuvable.
     es: Esta polilla rojiza de alas ganchudas vive cerca de enebros y tuyas. Su oruga imita tan bien sus ramitas escamosas que es casi imposible hallarla.
     de: Dieser rostbraune Falter mit Hakenflügeln lebt an Wacholder und Lebensbaum. Seine Raupe gleicht den schuppigen Zweigen so sehr, dass man sie kaum findet.
+  mark:
+    en: A straight line that turns sharply near the hooked wingtip
+    fr: Une ligne droite qui se plie près de la pointe crochue
+    es: Una línea recta que se dobla junto a la punta ganchuda
+    de: Gerade Linie, die vor der Hakenspitze scharf abknickt
   look: orange-brown moth with hooked wingtips and a straight line bent near the tip
 
 Pelagodes antiquadraria:
@@ -4053,6 +4738,11 @@ Peribatodes rhomboidaria:
     fr: À plat sur un tronc ou une clôture, elle disparaît presque. Elle est commune au jardin, où sa chenille en brindille mange lierre, troène et aubépine.
     es: Extendida sobre un tronco o una cerca, casi desaparece. Es común en jardines, donde su oruga con forma de ramita come hiedra, aligustre y espino.
     de: Flach an Stamm oder Zaun ist er fast unsichtbar. Er ist häufig in Gärten, wo seine Zweigraupe Efeu, Liguster und Weißdorn frisst.
+  mark:
+    en: Dark lines come together at each front wing's inner edge
+    fr: Les lignes sombres se rejoignent au bord interne de l'aile
+    es: Las líneas oscuras se juntan en el borde interior del ala
+    de: Dunkle Linien laufen am Flügelinnenrand zusammen
   look: speckled grey-brown flat moth with dark lines converging at the inner edge
 
 Peribatodes secundaria:
@@ -4089,6 +4779,11 @@ Perizoma alchemillata:
     fr: Une bande blanche ondule comme un ruisseau sur ses petites ailes brunes. La chenille mange les fleurs et les graines du galéopsis.
     es: Una banda blanca ondula como un arroyo por sus pequeñas alas pardas. La oruga come flores y semillas de galeopsis, una pariente de la menta.
     de: Eine weiße Wellenbinde läuft wie ein Bach über seine kleinen braunen Flügel. Die Raupe frisst Blüten und Samen des Hohlzahns.
+  mark:
+    en: A wavy double white band across grey-brown wings
+    fr: Une double bande blanche ondulée sur des ailes gris-brun
+    es: Una doble banda blanca ondulada en alas pardo grisáceo
+    de: Wellige weiße Doppelbinde auf graubraunen Flügeln
   look: small grey-brown moth with a wavy double white band
 
 Perizoma basaliata:
@@ -4176,6 +4871,11 @@ Phaeoura quernaria:
     fr: Ce papillon trapu est gris-brun taché de blanc, comme une écorce à lichens. Sa grosse chenille passe pour un rameau sur le chêne, le bouleau et d'autres arbres.
     es: Esta polilla robusta es parda con manchas blancas, como corteza con líquenes. Su gruesa oruga pasa por una rama en robles, abedules y otros árboles.
     de: Dieser kräftige Falter ist graubraun mit weißen Flecken, wie Rinde mit Flechten. Seine dicke Raupe gibt sich auf Eiche, Birke und anderen Bäumen als Zweig aus.
+  mark:
+    en: Dark brown wings with black lines, often patched with white
+    fr: Ailes brun foncé à lignes noires, souvent tachées de blanc
+    es: Alas pardas con líneas negras, a menudo con manchas blancas
+    de: Dunkelbraune Flügel mit schwarzen Linien, oft weiß gefleckt
   look: stout dark brown moth with black lines and irregular white patches
 
 Phaiogramma etruscaria:
@@ -4217,6 +4917,11 @@ Phigalia strigataria:
     fr: Les petits mâles gris volent par les nuits douces de la toute fin de l'hiver. Les femelles ne volent pas et attendent sur le tronc des chênes et d'autres arbres.
     es: Los pequeños machos grises vuelan en las noches templadas del final del invierno. Las hembras no vuelan y esperan en los troncos de robles y otros árboles.
     de: Die kleinen grauen Männchen fliegen in milden Nächten ganz am Ende des Winters. Die Weibchen können nicht fliegen und warten an Eichen und anderen Bäumen.
+  mark:
+    en: 'Male: speckled olive-grey wings with thin dark lines'
+    fr: 'Mâle : ailes gris olive mouchetées à fines lignes sombres'
+    es: 'Macho: alas gris oliva moteadas con finas líneas oscuras'
+    de: 'Männchen: olivgrau gesprenkelt mit dünnen dunklen Linien'
   look: speckled olive-grey moth with thin dark lines and feathery antennae
 
 Phigalia titea:
@@ -4230,6 +4935,11 @@ Phigalia titea:
     fr: La femelle a des ailes bien trop courtes pour voler. Les mâles paraissent au début du printemps, les uns pâles à lignes sombres, les autres tout charbonneux.
     es: La hembra tiene las alas demasiado cortas para volar. Los machos aparecen al inicio de la primavera, unos claros con líneas oscuras y otros de color carbón.
     de: Die Flügel des Weibchens sind zum Fliegen viel zu kurz. Die Männchen erscheinen im Vorfrühling, manche hell mit dunklen Linien, manche ganz kohlgrau.
+  mark:
+    en: 'Male: bold black lines on pale, speckled grey wings'
+    fr: 'Mâle : nettes lignes noires sur ailes gris pâle moucheté'
+    es: 'Macho: líneas negras marcadas en alas gris claro moteado'
+    de: 'Männchen: kräftige schwarze Linien auf gesprenkeltem Hellgrau'
   look: pale speckled grey moth with black lines, females with stubby wings
 
 Philereme transversata:
@@ -4251,6 +4961,11 @@ Pholodes sinistraria:
     fr: Les mâles sont brun foncé et les femelles, plus grandes, plus claires, tous couverts de lignes ondulées. Les jeunes chenilles, noires à bandes blanches, mangent bien des plantes des jardins australiens.
     es: Los machos son pardo oscuro y las hembras, mayores, más claras, todos con líneas onduladas. Las orugas jóvenes, negras con bandas blancas, comen muchas plantas de los jardines australianos.
     de: Die Männchen sind dunkelbraun, die größeren Weibchen heller, beide voller Wellenlinien. Die jungen Raupen sind schwarz mit weißen Ringen und fressen viele australische Gartenpflanzen.
+  mark:
+    en: Flat brown wings with fine ripples and scalloped edges
+    fr: Ailes brunes à plat, à fines ondes et bord festonné
+    es: Alas pardas planas con finas ondas y borde festoneado
+    de: Flache braune Flügel mit feinen Wellen und gezacktem Rand
   look: large flat brown moth with fine wavy lines and scalloped edges
 
 Phrissogonus laticostata:
@@ -4264,6 +4979,11 @@ Phrissogonus laticostata:
     fr: Le mâle porte une drôle de touffe à l'avant de chaque aile, comme une épaulette. La chenille mange des fleurs, dont le mimosa, et grignote parfois les jeunes pommes.
     es: El macho tiene un curioso mechón delante de cada ala, como una hombrera. La oruga come flores, como las de acacia, y a veces manzanas tiernas.
     de: Das Männchen hat vorn an jedem Flügel ein Büschel wie ein Schulterpolster. Die Raupe frisst Blüten, etwa von Akazien, und benagt manchmal junge Äpfel.
+  mark:
+    en: 'Male: a tuft on each wing''s front edge'
+    fr: 'Mâle : une touffe au bord avant de chaque aile'
+    es: 'Macho: un mechón en el borde delantero de cada ala'
+    de: 'Männchen: ein Büschel an jedem Flügelvorderrand'
   look: tiny grey-brown moth with spread wings, males with a tuft on the front edge
 
 Phrygionis:
@@ -4314,6 +5034,11 @@ Plagodis alcoolaria:
     fr: Ses ailes jaune pâle ont deux bandes brunes et une petite tache souvent creuse. La chenille imite les rameaux du bouleau, de l'érable et du chêne.
     es: Sus alas amarillentas tienen dos bandas marrones y una manchita a menudo hueca. La oruga imita las ramitas del abedul, el arce y el roble.
     de: Seine blassgelben Flügel haben zwei braune Binden und einen kleinen, oft hohlen Fleck. Die Raupe ahmt Zweige von Birke, Ahorn und Eiche nach.
+  mark:
+    en: Two brown bands with a spot between, on pale yellow
+    fr: Deux bandes brunes encadrant une tache, sur jaune pâle
+    es: Dos bandas pardas con una mancha en medio, sobre amarillo
+    de: Zwei braune Binden mit Fleck dazwischen auf Hellgelb
   look: pale yellow moth with two brown bands and a hollow spot
 
 Plagodis dolabraria:
@@ -4339,6 +5064,11 @@ Plagodis phlogosaria:
     fr: Le coin arrière de chaque aile semble brûlé, et les papillons du printemps n'ont pas la couleur de ceux de l'été. Sa chenille bossue mange l'aulne, le bouleau et le cerisier.
     es: La esquina trasera de cada ala parece quemada, y las de primavera y verano difieren en color. Su oruga jorobada come aliso, abedul y cerezo.
     de: Die hintere Ecke jedes Flügels wirkt versengt, und Frühlings- und Sommerfalter sind verschieden gefärbt. Die buckelige Raupe frisst Erle, Birke und Kirsche.
+  mark:
+    en: Straight dark lines and a scorched-looking notched corner
+    fr: Lignes sombres droites, coin échancré comme roussi
+    es: Líneas oscuras rectas y una esquina con muesca, como quemada
+    de: Gerade dunkle Linien, gekerbte Ecke wie versengt
   look: tan moth with straight purplish lines and a scorched notched corner
 
 Plagodis pulveraria:
@@ -4355,6 +5085,11 @@ Plagodis pulveraria:
     fr: Ses ailes semblent poudrées de rouille et portent une large bande brune. Elle vole dans les vieux bois à la fin du printemps, et sa chenille mange noisetier, bouleau et saule.
     es: Sus alas parecen espolvoreadas de óxido y llevan una ancha banda marrón. Vuela en bosques viejos a finales de la primavera, y la oruga come avellano, abedul y sauce.
     de: Seine Flügel wirken rostig gepudert und tragen eine breite braune Binde. Er fliegt im späten Frühling in alten Wäldern, und die Raupe frisst Hasel, Birke und Weide.
+  mark:
+    en: A wide darker band across finely speckled red-brown wings
+    fr: Une large bande sombre sur des ailes rousses mouchetées
+    es: Una ancha banda oscura en alas rojizas moteadas
+    de: Breite dunklere Binde auf fein gesprenkeltem Rotbraun
   look: speckled reddish tan moth with a broad darker central band
 
 Plagodis serinaria:
@@ -4368,6 +5103,11 @@ Plagodis serinaria:
     fr: Des ailes jaune citron lavées de brun rosé distinguent ce papillon de la fin du printemps. Sa chenille vit sur l'érable, le bouleau et d'autres arbres de la forêt.
     es: Unas alas amarillo limón teñidas de pardo rosado distinguen a esta polilla de finales de la primavera. Su oruga come arce, abedul y otros árboles del bosque.
     de: Zitronengelbe, rosabraun überhauchte Flügel kennzeichnen diesen Falter des späten Frühlings. Seine Raupe frisst an Ahorn, Birke und anderen Waldbäumen.
+  mark:
+    en: Blurry pinkish-brown bands on pale yellow wings
+    fr: Bandes floues brun rosé sur des ailes jaune pâle
+    es: Bandas borrosas pardo rosado en alas amarillo claro
+    de: Unscharfe rosabraune Binden auf hellgelben Flügeln
   look: pale yellow moth with blurred pinkish brown bands
 
 Plataea trilinearia:
@@ -4392,6 +5132,11 @@ Pleuroprucha insulsaria:
     fr: Ce petit papillon beige se pose souvent sur les murs éclairés en fin d'été. Sa chenille préfère les fleurs aux feuilles et grignote même les soies du maïs.
     es: Esta polillita canela suele posarse en paredes iluminadas a finales del verano. Su oruga prefiere las flores a las hojas y hasta come los pelos del maíz.
     de: Dieser kleine beige Falter sitzt im Spätsommer oft an hellen Wänden. Seine Raupe mag Blüten lieber als Blätter und knabbert sogar Maisfäden.
+  mark:
+    en: Speckled tan wings with faint waves and dotted edges
+    fr: Ailes beiges mouchetées, ondes discrètes et bord pointillé
+    es: Alas canela moteadas con ondas tenues y borde punteado
+    de: Beige gesprenkelte Flügel, blasse Wellen, gepunkteter Rand
   look: small speckled tan moth with faint wavy lines and dotted margins
 
 Plutodes costatus:
@@ -4453,6 +5198,11 @@ Prasinocyma semicrocea:
     fr: Ce papillon vert d'Australie étale ses ailes à plat et se confond avec les feuilles. Sa chenille élancée vit sur les eucalyptus.
     es: Esta polilla verde australiana extiende las alas y se confunde con las hojas. Su esbelta oruga se alimenta de eucaliptos.
     de: Dieser grüne Australier breitet die Flügel flach aus und verschwindet zwischen Blättern. Seine schlanke Raupe frisst an Eukalyptus.
+  mark:
+    en: Green wings with faint pale ripples and pale front edge
+    fr: Ailes vertes à vagues ondes pâles et bord avant pâle
+    es: Alas verdes con tenues ondas y borde delantero claros
+    de: Grüne Flügel mit zarten hellen Wellen und hellem Vorderrand
   look: green moth with faint wavy white lines and a pale front edge
 
 Problepsis clemens:
@@ -4477,6 +5227,11 @@ Probole amicaria:
     fr: Une ligne à pointe saillante sépare ses ailes pâles de leur bordure plus sombre. La chenille mange les feuilles du cornouiller, de l'érable et d'autres arbres.
     es: Una línea con un pico saliente separa sus alas claras del borde más oscuro. La oruga come hojas de cornejo, arce y otros árboles.
     de: Eine Linie mit spitzer Ausbuchtung trennt seine hellen Flügel vom dunkleren Saum. Die Raupe frisst Laub von Hartriegel, Ahorn und anderen Gehölzen.
+  mark:
+    en: A sharply pointed line borders the darker wing end
+    fr: Une ligne à pointe aiguë borde le bout plus sombre
+    es: Una línea con un pico limita el final oscuro del ala
+    de: Linie mit spitzem Zacken begrenzt das dunklere Flügelende
   look: cream moth with reddish brown outer wing bounded by a pointed line
 
 Prochoerodes forficaria:
@@ -4496,6 +5251,11 @@ Prochoerodes lineola:
     fr: Une ligne droite change ce papillon en feuille morte avec sa nervure. Sa chenille mange l'érable et bien d'autres plantes, et joue au bâton le jour.
     es: Una línea recta convierte a esta polilla en una hoja seca con su nervio. Su oruga come arce y muchas otras plantas, y de día se hace pasar por un palito.
     de: Eine gerade Linie macht diesen Falter zum welken Blatt mit Mittelrippe. Seine Raupe frisst Ahorn und vieles mehr und spielt tagsüber Stöckchen.
+  mark:
+    en: One straight line across tan wings, back pair pointed
+    fr: Une ligne droite sur ailes beiges, l'arrière en pointe
+    es: Una línea recta en alas canela, las traseras con pico
+    de: Gerade Linie über hellbraune Flügel, die hinteren mit Spitze
   look: tan leaf-like moth with pointed wings and one straight line across them
   forms:
     plain form: tan leaf-like moth with pointed wings crossed by one straight dark line
@@ -4516,6 +5276,11 @@ Protoboarmia porcelaria:
     fr: Moucheté comme une vieille porcelaine, il se pose sur les troncs en été. Sa chenille mange aiguilles et feuilles, et hiverne à mi-croissance.
     es: Moteada como porcelana antigua, descansa en los troncos en verano. Su oruga come agujas y hojas, y pasa el invierno a medio crecer.
     de: Gesprenkelt wie altes Porzellan ruht er im Sommer an Stämmen. Seine Raupe frisst Nadeln und Blätter und überwintert halb erwachsen.
+  mark:
+    en: Dotted, scalloped lines and dark spots on the front edge
+    fr: Festons pointillés et taches sombres au bord avant
+    es: Festones punteados y manchas oscuras en el borde delantero
+    de: Gepunktete Bogenlinien und dunkle Flecken am Vorderrand
   look: mottled grey flat moth with dotted scalloped lines and dark edge spots
 
 Protuliocnemis partita:
@@ -4532,6 +5297,11 @@ Psamatodes abydata:
     fr: Ce papillon américain a traversé tout le Pacifique d'île en île. Sa chenille verte mange les fines feuilles des acacias et d'arbres voisins.
     es: Esta polilla americana ha cruzado todo el Pacífico de isla en isla. Su oruga verde come las finas hojas de acacias y árboles parecidos.
     de: Dieser amerikanische Falter ist von Insel zu Insel über den ganzen Pazifik gelangt. Seine grüne Raupe frisst die Fiederblätter von Akazien und Verwandten.
+  mark:
+    en: A dotted line, then a darker band; angled back wings
+    fr: Un pointillé puis une bande sombre ; ailes arrière anguleuses
+    es: Línea punteada y banda oscura; alas traseras angulosas
+    de: Punktlinie, dann dunklere Binde; eckige Hinterflügel
   look: tan moth with darker outer band, dotted line and angled hindwings
 
 Pseudocoremia:
@@ -4563,6 +5333,11 @@ Pseudocoremia suavis:
     fr: Ce papillon de Nouvelle-Zélande se voit toute l'année. Ses chenilles mangent les arbres du pays, mais ont aussi dépouillé des plantations entières de pins.
     es: Esta polilla de Nueva Zelanda se ve todo el año. Sus orugas comen árboles nativos, pero también han pelado plantaciones enteras de pinos.
     de: Dieser Neuseeländer ist das ganze Jahr zu sehen. Seine Raupen fressen an heimischen Bäumen, haben aber auch schon ganze Kiefernpflanzungen entnadelt.
+  mark:
+    en: Mottled brown front wings over plain yellowish back wings
+    fr: Ailes avant brun marbré, ailes arrière jaunâtres
+    es: Alas delanteras pardas moteadas, traseras amarillentas
+    de: Braun gescheckte Vorderflügel, gelbliche Hinterflügel
   look: mottled brown moth with wavy dark lines and yellowish hindwings
 
 Pseudopanthera macularia:
@@ -4575,6 +5350,11 @@ Pseudopanthera macularia:
     fr: Jaune à taches sombres comme un fauve, elle vole dans les clairières ensoleillées en mai et juin. Sa chenille mange la germandrée et les lamiers.
     es: Amarilla con manchas oscuras como un leopardo, vuela en claros soleados del bosque en mayo y junio. La oruga come escorodonia y ortigas muertas.
     de: Gelb mit dunklen Flecken wie ein Leopard fliegt er im Mai und Juni auf sonnigen Lichtungen. Die Raupe frisst Salbei-Gamander und Taubnesseln.
+  mark:
+    en: Yellow wings with dark blotches like a leopard
+    fr: Ailes jaunes tachées de sombre comme une panthère
+    es: Alas amarillas con manchas oscuras de leopardo
+    de: Gelbe Flügel mit dunklen Flecken wie ein Leopard
   look: yellow day-flying moth with dark brown leopard blotches
 
 Pseudoterpna coronillaria:
@@ -4632,6 +5412,11 @@ Rhodometra sacraria:
     fr: Elle replie en tente ses ailes rayées de rose sur les tiges sèches. Les vents chauds la portent d'Afrique jusqu'au nord de l'Europe. La chenille mange la renouée.
     es: Pliega sus alas con raya rosa como una tienda sobre tallos secos. Los vientos cálidos la llevan de África al norte de Europa. La oruga come centinodia.
     de: An dürren Halmen faltet er die rosa gestreiften Flügel zum steilen Zelt. Warme Winde tragen ihn von Afrika weit nach Europa. Die Raupe frisst Vogelknöterich.
+  mark:
+    en: One slanting pink or brown stripe on tented yellow wings
+    fr: Une raie oblique rose ou brune sur des ailes jaunes en toit
+    es: Una raya oblicua rosa o parda en alas amarillas en tejado
+    de: Rosa oder brauner Schrägstreif auf gelbem Flügeldach
   look: pale yellow moth with a pink diagonal stripe, wings held in a steep tent
   forms:
     pink-striped form: lemon-yellow moth with a crimson diagonal stripe on steeply tented wings
@@ -4665,6 +5450,11 @@ Sabulodes aegrotata:
     fr: La chenille se cache entre des feuilles liées de soie et sort manger la nuit. Elle dévore toutes sortes de plantes, et les producteurs d'avocats de Californie la connaissent bien.
     es: La oruga se esconde entre hojas atadas con seda y sale a comer de noche. Come toda clase de plantas y es bien conocida en las huertas de aguacate de California.
     de: Die Raupe versteckt sich zwischen versponnenen Blättern und frisst nachts. Sie mag alle möglichen Pflanzen und ist in Kaliforniens Avocadogärten gut bekannt.
+  mark:
+    en: Pale buff, finely speckled wings with faint grey bands
+    fr: Ailes beige pâle finement mouchetées, vagues bandes grises
+    es: Alas beige finamente moteadas con tenues bandas grises
+    de: Hellbeige, fein gesprenkelte Flügel mit blassgrauen Binden
   look: pale buff speckled moth with faint grey bands
 
 Sabulodes edwardsata:
@@ -4720,6 +5510,11 @@ Scopula immorata:
     fr: Ce papillon gris-brun marbré s'envole de jour dans les prés secs. En Angleterre, il ne vivait que sur un site près de Lewes, d'où il a disparu.
     es: Esta polilla jaspeada alza el vuelo de día en los prados secos. En Inglaterra vivía en un solo lugar cerca de Lewes, donde se extinguió.
     de: Dieser graubraun marmorierte Falter fliegt tags aus trockenen Wiesen auf. In England lebte er nur an einer Stelle bei Lewes, wo er ausgestorben ist.
+  mark:
+    en: Speckled wings with wavy dark bands and chequered fringes
+    fr: Ailes mouchetées à bandes ondulées et franges à damier
+    es: Alas moteadas con bandas onduladas y flecos a cuadros
+    de: Gesprenkelte Flügel mit Wellenbinden, gescheckte Fransen
   look: speckled grey-brown moth with wavy dark bands and chequered fringe
 
 Scopula immutata:
@@ -4753,6 +5548,11 @@ Scopula limboundata:
     fr: Ses ailes semblent bordées de dentelle. L'été, il se pose à plat sur les feuilles des bois. Sa chenille, fine comme un fil, mange myrtille, trèfle et autres plantes.
     es: Sus alas parecen bordadas con encaje. En verano se posa plana en las hojas del bosque. Su oruga, fina como un hilo, come arándano, trébol y otras plantas.
     de: Seine Flügel wirken wie mit Spitze besetzt. Im Sommerwald ruht er flach auf Blättern. Die fadendünne Raupe frisst Heidelbeere, Klee und anderes.
+  mark:
+    en: Cream wings, often with dark lacy blotches near the edge
+    fr: Ailes crème, souvent à dentelle sombre près du bord
+    es: Alas crema, a menudo con encaje oscuro junto al borde
+    de: Cremeweiße Flügel, oft mit dunklem Spitzenmuster am Rand
   look: cream moth with wavy tan lines and often dark lacy border blotches
   forms:
     blotched form: cream moth with dark lacy blotches along the outer borders of its spread wings
@@ -4800,6 +5600,11 @@ Scopula rubraria:
     fr: En Australie et en Nouvelle-Zélande, ces petits papillons s'envolent en nuées des prés secs en fin d'été. Leurs fines chenilles mangent le plantain.
     es: En Australia y Nueva Zelanda, nubes de estas polillitas salen de los pastos secos a finales del verano. Sus finas orugas comen llantén.
     de: In Australien und Neuseeland fliegen im Spätsommer Wolken dieser kleinen Falter von trockenen Weiden auf. Ihre dünnen Raupen fressen Wegerich.
+  mark:
+    en: Reddish-tan wings with wavy lines and a black dot each
+    fr: Ailes fauves à lignes ondulées, un point noir chacune
+    es: Alas rojizas con ondas y un punto negro cada una
+    de: Rötlichbeige Flügel mit Wellen und je einem schwarzen Punkt
   look: small reddish tan moth with wavy grey-brown lines and black dots
 
 Scopula submutata:
@@ -4839,6 +5644,11 @@ Scotopteryx chenopodiata:
     fr: Une large bande aux tons caramel barre ses ailes. Elle s'envole des hautes herbes en plein été. La chenille mange vesce et trèfle.
     es: Una ancha franja de tonos caramelo cruza sus alas. Sale de la hierba alta en pleno verano. La oruga come veza y trébol.
     de: Ein breites Band in Karamelltönen quert seine Flügel. Im Hochsommer flattert er aus hohem Gras auf. Die Raupe frisst Wicken und Klee.
+  mark:
+    en: A wide shaded band and a dark wingtip dash
+    fr: Une large bande ombrée et un tiret sombre à la pointe
+    es: Una ancha banda sombreada y un guion oscuro en la punta
+    de: Breite schattierte Binde, dunkler Strich an der Spitze
   look: warm brown triangular moth with a broad shaded band and small tip streak
 
 Scotopteryx moeniata:
@@ -4898,6 +5708,11 @@ Sicya macularia:
     fr: Ses ailes pointues, jaune vif, ont souvent une bordure brun rosé. Cornue comme un rameau épineux, sa chenille mange le saule, le peuplier et d'autres arbustes.
     es: Sus alas puntiagudas, de un amarillo vivo, suelen tener un borde pardo rosado. La oruga tiene cuernos, como una rama espinosa, y come sauce, álamo y otros arbustos.
     de: Seine spitzen, leuchtend gelben Flügel haben oft einen rosabraunen Saum. Die Raupe trägt Hörner wie ein Dornenzweig und frisst Weide, Pappel und andere Gehölze.
+  mark:
+    en: Pointed yellow wings, often with pinkish-brown ends
+    fr: Ailes jaunes pointues, souvent brun rosé au bout
+    es: Alas amarillas en punta, a menudo con final pardo rosado
+    de: Spitze gelbe Flügel, oft mit rosabraunen Enden
   look: bright yellow moth with pointed wings and pinkish brown outer patches
 
 Sigilliclystis insigillata:
@@ -4906,6 +5721,11 @@ Sigilliclystis insigillata:
   regions: [australia]
   habitats: [woods, scrub]
   danger: harmless
+  mark:
+    en: 'Male: a hump on each brown wing''s front edge'
+    fr: 'Mâle : une bosse au bord avant de chaque aile brune'
+    es: 'Macho: una joroba en el borde delantero de cada ala parda'
+    de: 'Männchen: ein Buckel am Vorderrand jedes braunen Flügels'
   look: tiny brown moth with curved fine lines and humped front wing edges
 
 Sigilliclystis kendricki:
@@ -4927,6 +5747,11 @@ Siona lineata:
     fr: On dirait un papillon de jour blanc, aux nervures sombres surtout visibles dessous. Elle s'envole des hautes herbes au début de l'été, et sa chenille file son cocon sur une tige.
     es: Parece una mariposa blanca, con venas oscuras que se ven mejor por debajo. Sale de la hierba alta a principios del verano, y su oruga teje el capullo en un tallo.
     de: Er sieht aus wie ein Weißling, mit dunklen Adern vor allem auf der Unterseite. Im Frühsommer fliegt er aus hohem Gras auf, und seine Raupe spinnt ihren Kokon an einen Halm.
+  mark:
+    en: White wings with dark veins, boldest underneath
+    fr: Ailes blanches à nervures sombres, surtout dessous
+    es: Alas blancas con venas oscuras, sobre todo por debajo
+    de: Weiße Flügel mit dunklen Adern, unterseits am stärksten
   look: white moth with dark veins, clearest on the underside
   forms:
     upperside: plain silky white moth with faint grey veins and a long slender abdomen
@@ -4970,6 +5795,11 @@ Synchlora aerata:
     fr: Sa chenille se déguise ! Elle fixe des bouts de pétales sur son dos pour se cacher sur la fleur qu'elle mange, et les change quand ils fanent.
     es: ¡Su oruga se disfraza! Se pega trocitos de pétalo en el lomo para ocultarse en la flor que come, y los cambia cuando se marchitan.
     de: Seine Raupe verkleidet sich! Sie heftet sich Blütenstückchen auf den Rücken, um auf ihrer Futterblume nicht aufzufallen, und wechselt sie, wenn sie welken.
+  mark:
+    en: Wavy white lines on green, white stripe down the body
+    fr: Ondes blanches sur vert, raie blanche le long du corps
+    es: Ondas blancas sobre verde, raya blanca por el cuerpo
+    de: Weiße Wellen auf Grün, weißer Streif längs des Körpers
   look: small green moth with wavy white lines and a white abdominal stripe
   larvaLook: small looper covered in attached petal fragments on a flower head
 
@@ -4984,6 +5814,11 @@ Synchlora frondaria:
     fr: Cette petite émeraude des pays chauds a des zigzags blancs sur les ailes. Sa chenille mange des fleurs, cachée sous un costume de pétales découpés.
     es: Esta pequeña esmeralda de tierras cálidas tiene zigzags blancos en las alas. Su oruga come margaritas, oculta bajo un traje de pétalos recortados.
     de: Dieser kleine Smaragd warmer Länder hat weiße Zacken auf den Flügeln. Seine Raupe frisst Korbblüten, versteckt unter einem Kostüm aus Blütenschnipseln.
+  mark:
+    en: Jagged white lines on green, white stripe down the body
+    fr: Lignes blanches dentées sur vert, raie blanche sur le corps
+    es: Líneas blancas dentadas sobre verde, raya blanca por el cuerpo
+    de: Weiße Zacken auf Grün, weißer Streif längs des Körpers
   look: small green moth with jagged white lines and a white abdominal stripe
 
 Synchlora gerularia:
@@ -5042,6 +5877,11 @@ Tetracis cachexiata:
     fr: Une seule ligne oblique brun orangé barre chaque aile avant blanc crème. Il vole à la fin du printemps, et sa chenille mange cerisier, bouleau, érable et bien d'autres arbres.
     es: Una sola línea oblicua anaranjada cruza cada ala delantera, de color blanco crema. Vuela a finales de la primavera, y su oruga come cerezo, abedul, arce y muchos otros árboles.
     de: Eine einzige orangebraune Schräglinie quert jeden cremeweißen Vorderflügel. Er fliegt im späten Frühling, und seine Raupe frisst Kirsche, Birke, Ahorn und viele andere Bäume.
+  mark:
+    en: One straight orange-brown line across creamy white wings
+    fr: Une ligne droite brun orangé sur des ailes blanc crème
+    es: Una línea recta anaranjada en alas blanco crema
+    de: Eine gerade orangebraune Linie auf cremeweißen Flügeln
   look: creamy white moth with one straight slanted orange-brown line
 
 Tetracis cervinaria:
@@ -5059,6 +5899,11 @@ Tetracis crocallata:
     fr: Avec sa ligne brune en travers de ses ailes jaunes, il ressemble à une feuille tombée. La chenille mange l'aulne, le saule et le sumac.
     es: Con una línea marrón atravesada en sus alas amarillas, parece una hoja caída. La oruga come aliso, sauce y zumaque.
     de: Mit der braunen Schräglinie auf gelben Flügeln gleicht er einem gefallenen Blatt. Die Raupe frisst Erle, Weide und Sumach.
+  mark:
+    en: A slanting brown line and a dot on yellow wings
+    fr: Une ligne brune oblique et un point sur des ailes jaunes
+    es: Una línea parda oblicua y un punto en alas amarillas
+    de: Braune Schräglinie und ein Punkt auf gelben Flügeln
   look: yellow angular moth with a slanted brown line and small dot
 
 Tetracis jubararia:
@@ -5148,6 +5993,11 @@ Timandra amaturaria:
     fr: Une ligne rousse traverse tout droit ses quatre ailes, d'une pointe à l'autre. La chenille a le cou renflé comme un petit cobra et mange patiences et renouées.
     es: Una línea rojiza cruza recta sus cuatro alas, de punta a punta. La oruga tiene el cuello hinchado como una pequeña cobra y come acederas y polígonos.
     de: Eine rötliche Linie läuft von Spitze zu Spitze gerade über alle vier Flügel. Die Raupe hat einen verdickten Hals wie eine kleine Kobra und frisst Ampfer und Knöterich.
+  mark:
+    en: A straight red-brown line across speckled, pointed tan wings
+    fr: Une ligne droite brun-rouge sur des ailes beiges pointues
+    es: Una línea recta rojiza en alas canela puntiagudas
+    de: Gerade rotbraune Linie auf spitzen hellbraunen Flügeln
   look: tan pointed-winged moth with a straight red-brown line from tip to tip
 
 Timandra comae:
@@ -5160,6 +6010,11 @@ Timandra comae:
     fr: Une ligne rouge court d'un bout à l'autre de ses ailes, comme une veine. Cherche-la dans les friches humides. Sa chenille mange patience et oseille.
     es: Una línea roja va de punta a punta de sus alas, como una vena. Búscala en herbazales húmedos. Su oruga come acederas.
     de: Eine rote Linie läuft wie eine Ader von Flügelspitze zu Flügelspitze. Suche ihn an feuchten, krautigen Stellen. Seine Raupe frisst Ampfer.
+  mark:
+    en: One straight red line from wingtip to wingtip
+    fr: Une ligne rouge droite d'une pointe d'aile à l'autre
+    es: Una línea roja recta de punta a punta de las alas
+    de: Eine gerade rote Linie von Flügelspitze zu Flügelspitze
   look: cream pointed-winged moth with a red diagonal line and pink fringes
 
 Timandra convectaria:
@@ -5175,6 +6030,11 @@ Traminda aventiaria:
   regions: [southern-asia, australia]
   habitats: [tropical-forests]
   danger: harmless
+  mark:
+    en: Hooked green or tan wings with a straight line
+    fr: Ailes crochues vertes ou beiges à ligne droite
+    es: Alas ganchudas verdes o canela con una línea recta
+    de: Grüne oder beige Hakenflügel mit gerader Linie
   look: green or tan moth with hooked wingtips, a straight line and ringed spot
 
 Traminda mundissima:
@@ -5192,6 +6052,11 @@ Trichodezia albovittata:
     fr: Ses bandes blanches clignotent quand il vole de jour dans les bois humides. On le prend souvent pour un papillon de jour. La chenille mange l'impatiente.
     es: Sus franjas blancas parpadean cuando vuela de día por bosques húmedos. Suele confundirse con una mariposa. La oruga come balsaminas silvestres.
     de: Seine weißen Streifen flackern, wenn er tagsüber durch feuchte Wälder fliegt. Oft hält man ihn für einen Tagfalter. Die Raupe frisst Springkraut.
+  mark:
+    en: One white bar across each black front wing
+    fr: Une barre blanche sur chaque aile avant noire
+    es: Una barra blanca en cada ala delantera negra
+    de: Ein weißer Querbalken auf jedem schwarzen Vorderflügel
   look: small black day-flying moth with one white bar across each forewing
 
 Trichodezia californiata:
@@ -5221,6 +6086,11 @@ Triphosa haesitata:
     fr: Ce papillon gris-brun ondé passe l'hiver à l'état adulte, souvent dans les grottes et les vieilles mines. Sa chenille mange les nerpruns.
     es: Esta polilla parda de líneas onduladas pasa el invierno como adulta, a menudo en cuevas y minas viejas. Su oruga come espino cerval y cáscara sagrada.
     de: Dieser graubraun gewellte Spanner überwintert als Falter, oft in Höhlen und alten Stollen. Seine Raupe frisst Kreuzdorn und Faulbaum.
+  mark:
+    en: Glossy, finely rippled wings, the back pair deeply scalloped
+    fr: Ailes luisantes et ondées, l'arrière très festonné
+    es: Alas brillantes con finas ondas, las traseras muy festoneadas
+    de: Glänzende, fein gewellte Flügel, die hinteren tief gezackt
   look: glossy grey-brown moth with many wavy lines and scalloped hindwings
 
 Tympanota perophora:
@@ -5278,6 +6148,11 @@ Xanthorhoe ferrugata:
     fr: Cherche une bande sombre sur chaque aile avant et deux points noirs près du bord. Elle vole au printemps puis en été, et sa chenille mange le gaillet et le lierre terrestre.
     es: Busca una banda oscura en cada ala delantera y dos puntos negros junto al borde. Vuela en primavera y otra vez en verano, y la oruga come galio y hiedra terrestre.
     de: Achte auf eine dunkle Binde auf jedem Vorderflügel und zwei schwarze Punkte am Rand. Er fliegt im Frühling und wieder im Sommer, und die Raupe frisst Labkraut und Gundermann.
+  mark:
+    en: A wide dark band and twin spots near the wingtip
+    fr: Une large bande sombre, deux points jumeaux vers la pointe
+    es: Una ancha banda oscura y dos puntos juntos cerca de la punta
+    de: Breite dunkle Binde und Doppelfleck nahe der Flügelspitze
   look: small moth with dark or reddish central band and twin outer spots
   forms:
     red form: small triangular buff moth with a broad reddish central band and twin dark spots
@@ -5297,6 +6172,11 @@ Xanthorhoe fluctuata:
     fr: Sur le mur d'une cabane, elle passe pour une fiente d'oiseau. Elle aime les jardins, où sa chenille mange choux, giroflées et plantes voisines.
     es: En una pared podría pasar por caca de pájaro. Le gustan los huertos, donde su oruga come coles, alhelíes y plantas parecidas.
     de: An der Schuppenwand könnte er ein Vogelklecks sein. Er mag Gärten, wo seine Raupe Kohl, Goldlack und verwandte Pflanzen frisst.
+  mark:
+    en: Three dark blotches along each pale wing's front edge
+    fr: Trois taches sombres au bord avant de chaque aile pâle
+    es: Tres manchas oscuras en el borde delantero del ala clara
+    de: Drei dunkle Flecken am Vorderrand jedes hellen Flügels
   look: greyish white triangular moth with three dark blotches along the front edge
 
 Xanthorhoe labradorensis:
@@ -5314,6 +6194,11 @@ Xanthorhoe lacustrata:
     fr: La large bande brune de son aile avant s'avance en une dent arrondie. Il vole du printemps à la fin de l'été dans les bois humides d'Amérique du Nord.
     es: La ancha banda marrón de su ala delantera sobresale en un diente romo. Vuela de la primavera al final del verano en bosques húmedos de Norteamérica.
     de: Die breite braune Binde des Vorderflügels springt in einem stumpfen Zahn vor. Er fliegt vom Frühling bis zum Spätsommer in feuchten Wäldern Nordamerikas.
+  mark:
+    en: A toothed brown band across the middle of pale wings
+    fr: Une bande brune dentée au milieu des ailes pâles
+    es: Una banda parda dentada en medio de las alas claras
+    de: Gezähnte braune Binde mitten über hellen Flügeln
   look: pale triangular moth with a toothed brown central band
 
 Xanthorhoe montanata:
@@ -5330,6 +6215,11 @@ Xanthorhoe montanata:
     fr: Blanc argenté à bande brune, elle s'envole des haies humides et des chemins forestiers au début de l'été. Sa chenille mange le gaillet et la primevère.
     es: Blanca plateada con una banda marrón, sale de setos húmedos y senderos del bosque a principios del verano. La oruga come galio y primavera.
     de: Silberweiß mit brauner Binde flattert er im Frühsommer aus feuchten Hecken und von Waldwegen auf. Die Raupe frisst Labkraut und Schlüsselblume.
+  mark:
+    en: One uneven grey-brown band across white wings
+    fr: Une bande gris-brun irrégulière sur des ailes blanches
+    es: Una banda parda irregular en alas blancas
+    de: Eine unregelmäßige graubraune Binde auf weißen Flügeln
   look: white triangular moth with an irregular grey-brown central band
 
 Xanthorhoe packardata:

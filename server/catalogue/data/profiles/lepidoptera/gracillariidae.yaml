@@ -108,6 +108,11 @@ Cameraria ohridella:
     fr: Si les marronniers brunissent en plein été, c'est souvent à cause de ce minuscule papillon. Regarde une feuille à contre-jour pour voir les chenilles dedans.
     es: Si los castaños de Indias se ponen pardos en pleno verano, suele ser por esta polillita. Mira una hoja al trasluz y verás las orugas dentro.
     de: Werden Rosskastanien schon im Hochsommer braun, steckt oft diese winzige Motte dahinter. Halte ein Blatt gegen das Licht, dann siehst du die Raupen darin.
+  mark:
+    en: Black-edged white bands across narrow coppery wings
+    fr: Bandes blanches bordées de noir sur de fines ailes cuivrées
+    es: Bandas blancas de borde negro en alas cobrizas estrechas
+    de: Schwarz gerandete weiße Binden auf schmalen Kupferflügeln
   look: minute coppery moth with black-edged white bands
   larvaLook: brown and pale blotches between the veins of horse chestnut leaves
 
@@ -217,6 +222,11 @@ Phyllocnistis populiella:
     fr: La minuscule chenille vit dans la peau d'une feuille de tremble et y trace un chemin argenté en lacets. Certains étés, des forêts entières d'Alaska et du Canada en deviennent argentées.
     es: La diminuta oruga vive dentro de la piel de una hoja de álamo temblón y deja un sinuoso rastro plateado. Algunos veranos, bosques enteros de Alaska y Canadá se ven de plata.
     de: Die winzige Raupe lebt in der Haut eines Espenblatts und hinterlässt eine silberne Schlängelspur. In manchen Sommern schimmern ganze Wälder in Alaska und Kanada silbrig.
+  mark:
+    en: Narrow shiny white wings with faint lines near the tips
+    fr: Fines ailes blanc brillant, vagues lignes vers le bout
+    es: Alas finas blanco brillante con líneas tenues en la punta
+    de: Schmale, glänzend weiße Flügel, zarte Linien an der Spitze
   look: minute shining white moth with faint dark lines near the fringed tips
   larvaLook: silvery maze-like winding trail covering an aspen leaf
 

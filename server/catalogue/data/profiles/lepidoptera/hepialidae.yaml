@@ -75,6 +75,11 @@ Aenetus virescens:
     fr: Le plus grand papillon de nuit de Nouvelle-Zélande est vert vif et ne vit que quelques jours. Avant cela, sa chenille passe environ cinq ans dans un tronc, dans un tunnel en forme de 7.
     es: La mayor polilla nativa de Nueva Zelanda es verde brillante y vive pocos días. Antes, su oruga pasa unos cinco años dentro de un tronco, en un túnel con forma de 7.
     de: Neuseelands größter heimischer Nachtfalter ist leuchtend grün und lebt nur wenige Tage. Davor verbringt seine Raupe etwa fünf Jahre in einem Stamm, in einem Gang in Form einer 7.
+  mark:
+    en: Long bright green wings with a mossy pattern
+    fr: Longues ailes vert vif à motif de mousse
+    es: Largas alas verde vivo con dibujo de musgo
+    de: Lange leuchtend grüne Flügel mit Moosmuster
   look: huge bright green moth with mossy white or brown patterns
 
 Elhamma australasiae:
@@ -116,6 +121,11 @@ Korscheltellus lupulina:
     fr: En mai et juin, au crépuscule, les mâles filent au ras de l'herbe. Les jardiniers déterrent souvent sa chenille blanche, qui ronge des racines tout l'hiver.
     es: En mayo y junio, al anochecer, los machos pasan veloces a ras de la hierba. Al cavar el huerto suele aparecer su oruga blanca, que come raíces todo el invierno.
     de: Im Mai und Juni sausen die Männchen in der Dämmerung dicht übers Gras. Gärtner graben oft die weiße Raupe aus, die den Winter über Wurzeln frisst.
+  mark:
+    en: 'Male: bent, broken white streaks on brown tented wings'
+    fr: 'Mâle : traits blancs coudés et brisés sur ailes brunes'
+    es: 'Macho: rayas blancas dobladas y cortadas en alas pardas'
+    de: 'Männchen: geknickte, lückige weiße Streifen auf Braun'
   look: brown tent-winged moth with broken white streaks and tiny antennae
   forms:
     male: small brown moth with tented wings marked by bent white streaks and a furry head
@@ -179,6 +189,11 @@ Triodia sylvina:
     fr: Ce papillon orange vole au crépuscule en fin d'été et ne mange jamais. Sa chenille pâle peut passer deux ans sous terre à ronger des racines d'oseille, de pissenlit et de fougère.
     es: Esta polilla naranja vuela al anochecer a finales del verano y nunca come. Su pálida oruga puede pasar dos años bajo tierra royendo raíces.
     de: Dieser orange Falter fliegt an Spätsommerabenden und frisst nie. Seine bleiche Raupe nagt bis zu zwei Jahre im Boden an Wurzeln von Ampfer, Löwenzahn und Farn.
+  mark:
+    en: Two thin pale lines form a V on each wing
+    fr: Deux fines lignes pâles en V sur chaque aile
+    es: Dos finas líneas claras forman una V en cada ala
+    de: Zwei dünne helle Linien bilden ein V auf jedem Flügel
   look: orange or brown moth with tented wings and white lines forming a V
   forms:
     male: bright orange moth with tented wings crossed by two thin white lines forming a V

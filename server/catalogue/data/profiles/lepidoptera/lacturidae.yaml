@@ -46,4 +46,9 @@ Lactura subfervens:
     fr: Ses ailes avant blanches sont saupoudrées de roux, et ses ailes arrière sont rouge corail. Il vole au printemps, et sa chenille mange les feuilles d'un arbuste épineux, le bumélia.
     es: Sus alas delanteras blancas están salpicadas de rojizo, y las traseras son de color coral. Vuela en primavera, y su oruga come hojas de bumelia, un arbolito espinoso.
     de: Rötliche Sprenkel bestäuben die weißen Vorderflügel, die Hinterflügel sind korallenrot. Er fliegt im Frühling, und seine Raupe frisst am dornigen Bumelia-Strauch.
+  mark:
+    en: White wings speckled and streaked with red-brown
+    fr: Ailes blanches mouchetées et striées de brun-rouge
+    es: Alas blancas con motas y rayas rojizas
+    de: Weiße Flügel, rotbraun gesprenkelt und gestrichelt
   look: white moth speckled and streaked red-brown, with pinkish red hindwings

@@ -44,6 +44,11 @@ Artace cribrarius:
     fr: Des rangées de points noirs traversent les ailes de ce papillon blanc et duveteux. Sa chenille grise et plate se colle aux rameaux de chêne et de cerisier, pareille à l'écorce.
     es: Hileras de puntos negros cruzan las alas de esta polilla blanca y esponjosa. Su oruga, gris y plana, se pega a ramitas de roble y cerezo como si fuera corteza.
     de: Reihen schwarzer Punkte queren die Flügel des flauschigen weißen Falters. Seine flache graue Raupe liegt wie Rinde an Eichen- und Kirschzweigen.
+  mark:
+    en: Very fluffy and white, with rows of black dots
+    fr: Blanc et très duveteux, à rangs de points noirs
+    es: Blanca y muy peluda, con filas de puntos negros
+    de: Sehr flauschig und weiß, mit schwarzen Punktreihen
   look: fluffy white moth with rows of black dots
 
 Chondrostega:
@@ -140,6 +145,11 @@ Euthrix potatoria:
     fr: La buveuse doit son nom à sa chenille, qui boit les gouttes de rosée. Elle mange hautes herbes et roseaux des lieux humides, puis file un long cocon sur une tige.
     es: Su oruga es famosa por beber gotas de rocío. Come hierbas altas y carrizos en sitios húmedos, y luego teje un largo capullo en un tallo.
     de: Ihre Raupe ist dafür bekannt, dass sie Tautropfen trinkt. Sie frisst hohe Gräser und Schilf an feuchten Orten und spinnt dann einen langen Kokon an einen Halm.
+  mark:
+    en: A line slanting to the wingtip, and two white spots
+    fr: Une ligne oblique jusqu'à la pointe et deux taches blanches
+    es: Una línea oblicua hasta la punta y dos manchas blancas
+    de: Schräglinie bis zur Flügelspitze und zwei weiße Flecken
   look: furry ochre or rusty moth with a snout, diagonal line and two white spots
   forms:
     male: furry reddish-brown moth with feathery antennae, a diagonal line and two white spots
@@ -207,6 +217,11 @@ Lasiocampa quercus:
     fr: Les mâles zigzaguent follement au soleil, à la recherche de l'odeur des femelles. La chenille mange plutôt ronce et bruyère que chêne. C'est son cocon qui ressemble à un gland.
     es: Los machos zigzaguean al sol tras el olor de las hembras. La oruga come zarza y brezo más que roble. Su capullo parece una bellota.
     de: Die Männchen sausen bei Sonne im Zickzack dem Duft der Weibchen nach. Die Raupe frisst eher Brombeere und Heide als Eiche. Ihr Kokon aber gleicht einer Eichel.
+  mark:
+    en: One white spot and a wide pale band per wing
+    fr: Un point blanc et une large bande claire par aile
+    es: Un punto blanco y una ancha banda clara en cada ala
+    de: Ein weißer Punkt und eine breite helle Binde je Flügel
   look: furry chestnut or buff moth with a yellow band and white spot
   forms:
     male: furry chocolate moth with a broad yellow band, white spot and feathery antennae
@@ -242,6 +257,11 @@ Macrothylacia rubi:
     fr: Les mâles roux filent sur les landes les après-midi de soleil. La grosse chenille velue mange bruyère et ronce. Elle dort tout l'hiver, puis se chauffe au printemps sans plus manger.
     es: Los machos, rojizos como zorros, recorren los brezales en tardes de sol. La gran oruga peluda come brezo y zarza. Duerme todo el invierno y en primavera toma el sol sin volver a comer.
     de: Fuchsrote Männchen rasen an sonnigen Nachmittagen über die Heide. Die große Pelzraupe frisst Heidekraut und Brombeere. Sie verschläft den Winter und sonnt sich im Frühling, ohne noch zu fressen.
+  mark:
+    en: Two thin pale lines and no white spot
+    fr: Deux fines lignes pâles, pas de point blanc
+    es: Dos finas líneas claras, sin punto blanco
+    de: Zwei dünne helle Linien, kein weißer Punkt
   look: furry fox-red or grey-brown moth with two thin pale lines
   forms:
     male: furry fox-red moth with two thin cream lines and feathery antennae
@@ -280,6 +300,11 @@ Malacosoma americana:
     fr: Au printemps, les chenilles tissent une tente dans la fourche d'un cerisier ou d'un pommier. Elle les chauffe comme une serre. Des pistes odorantes les guident vers les meilleures feuilles.
     es: En primavera, las orugas tejen una tienda entre las ramas de un cerezo o un manzano. Las calienta como un invernadero. Dejan rastros de olor hacia las mejores hojas.
     de: Im Frühling weben die Raupen ein Zelt in eine Astgabel von Kirsche oder Apfel. Es wärmt wie ein Gewächshaus. Mit Duftspuren führen sie einander zu den besten Blättern.
+  mark:
+    en: Two straight cream lines across reddish-tan wings
+    fr: Deux lignes crème droites sur des ailes fauves
+    es: Dos líneas crema rectas en alas canela rojizo
+    de: Zwei gerade cremeweiße Linien auf rötlichbraunen Flügeln
   look: stout furry reddish tan moth with two parallel cream lines
   larvaLook: hairy black caterpillar with a solid white back stripe and blue side spots
 
@@ -298,6 +323,11 @@ Malacosoma californica:
     fr: Au printemps, ses chenilles prennent le soleil ensemble sur des tentes de soie, dans les arbustes et les trembles de l'Ouest. Elles secouent la tête quand une mouche approche.
     es: En primavera sus orugas toman el sol juntas sobre tiendas de seda en arbustos y álamos del oeste. Sacuden la cabeza cuando se acerca una mosca.
     de: Im Frühling sonnen sich die Raupen gemeinsam auf Seidenzelten in Sträuchern und Espen des Westens. Naht eine Fliege, schlagen sie mit dem Kopf hin und her.
+  mark:
+    en: 'Two lines: pale on rusty wings, dark on straw-coloured ones'
+    fr: Deux lignes, pâles sur ailes rousses ou sombres sur paille
+    es: 'Dos líneas: claras en alas rojizas, oscuras en las pajizas'
+    de: 'Zwei Linien: hell auf Rostbraun oder dunkel auf Strohgelb'
   look: stout furry rusty or straw moth with two cross lines
 
 Malacosoma castrense:
@@ -324,6 +354,11 @@ Malacosoma disstria:
     fr: 'Ces chenilles ne font pas de tente : elles se serrent sur des tapis de soie, sur les troncs. Elles mangent tremble, chêne et érable. Chacune porte sur le dos une file d''empreintes blanches.'
     es: 'Estas orugas no hacen tienda: se apiñan en alfombras de seda sobre los troncos. Comen álamo, roble y arce. Cada una lleva una fila de huellas blancas en el lomo.'
     de: Diese Raupen bauen kein Zelt, sondern kuscheln auf Seidenmatten am Stamm. Sie fressen Espe, Eiche und Ahorn. Jede trägt eine Reihe weißer Fußspuren auf dem Rücken.
+  mark:
+    en: Two dark lines or a dark band across tan wings
+    fr: Deux lignes ou une bande sombres sur des ailes beiges
+    es: Dos líneas o una banda oscuras en alas canela
+    de: Zwei dunkle Linien oder eine Binde auf hellbraunen Flügeln
   look: stout furry tan moth with two darker lines or a dark band
   larvaLook: hairy blue-sided caterpillar with white keyhole spots along the back
 
@@ -346,6 +381,11 @@ Malacosoma neustria:
     fr: La femelle colle ses œufs en bracelet autour d'un rameau. Au printemps, les chenilles rayées de bleu, d'orange et de blanc partagent une tente sur un prunellier ou un arbre fruitier.
     es: La hembra pega sus huevos en una ramita como una pulsera. En primavera las orugas, de rayas azules, naranjas y blancas, comparten una tienda en endrinos o frutales.
     de: Das Weibchen klebt seine Eier wie ein Armband um einen Zweig. Im Frühling teilen sich die blau, orange und weiß gestreiften Raupen ein Zelt an Schlehen oder Obstbäumen.
+  mark:
+    en: Two nearly parallel lines, and a patchy fringe
+    fr: Deux lignes presque parallèles, frange tachetée
+    es: Dos líneas casi paralelas y fleco manchado
+    de: Zwei fast parallele Linien, gescheckte Fransen
   look: stout ochre or red-brown moth with two cross lines
 
 Malacosoma tigris:
@@ -416,6 +456,11 @@ Phyllodesma americana:
     fr: Au repos, ce papillon imite un petit tas de feuilles mortes. Sa chenille plate a une frange qui efface son ombre sur les rameaux. Elle mange peuplier, bouleau et chêne.
     es: Posada, parece un montoncito de hojas secas. Su oruga plana tiene un fleco que borra su sombra en las ramas. Come álamo, abedul y roble.
     de: In Ruhe gleicht er einem Häufchen Laub. Seine flache Raupe hat Fransen, die ihren Schatten am Zweig verbergen. Sie frisst Pappel, Birke und Eiche.
+  mark:
+    en: Scalloped back wings jut out below, like dead leaves
+    fr: Ailes arrière festonnées qui dépassent, en feuilles mortes
+    es: Alas traseras festoneadas que asoman como hojas secas
+    de: Gezackte Hinterflügel ragen hervor wie welkes Laub
   look: rusty scalloped moth with hindwings jutting out below, like dead leaves
   larvaLook: flat grey fringed caterpillar with orange bands behind the head
 
@@ -482,6 +527,11 @@ Tolype laricis:
     fr: Sa chenille plate et marbrée se cache sur les rameaux de mélèze, de pin et de sapin. Les mâles sont bien plus sombres que les femelles, blanches et grises.
     es: Su oruga, plana y jaspeada, se oculta en ramitas de alerce, pino y abeto. Los machos son mucho más oscuros que las hembras, blancas y grises.
     de: Die flache, gescheckte Raupe versteckt sich an Zweigen von Lärche, Kiefer und Tanne. Die Männchen sind viel dunkler als die weißgrauen Weibchen.
+  mark:
+    en: Fluffy; male mostly charcoal, female white and grey
+    fr: Duveteux ; mâle surtout anthracite, femelle blanc et gris
+    es: Peluda; macho casi gris carbón, hembra blanca y gris
+    de: Flauschig; Männchen meist dunkelgrau, Weibchen weiß-grau
   look: fluffy charcoal or white and grey moth with pale wavy lines
 
 Tolype velleda:
@@ -496,6 +546,11 @@ Tolype velleda:
     fr: Ce papillon laineux, blanc et gris, vient aux lampes au début de l'automne. Sa chenille vit sur les pommiers, les chênes et d'autres arbres, et sa frange de poils efface son ombre.
     es: Esta polilla lanuda, blanca y gris, acude a las luces a comienzos del otoño. Su oruga vive en manzanos, robles y otros árboles, y un fleco de pelos borra su sombra.
     de: Der wollige weißgraue Falter kommt im Frühherbst ans Licht. Seine Raupe lebt auf Apfel, Eiche und anderen Bäumen, ein Haarsaum verbirgt ihren Schatten.
+  mark:
+    en: A dark curly stripe down the fluffy white back
+    fr: Une raie sombre frisée sur le dos blanc duveteux
+    es: Una franja oscura rizada en el dorso blanco y peludo
+    de: Dunkler krauser Streif auf flauschig weißem Rücken
   look: very fluffy white and grey moth with a dark curly stripe on the thorax
 
 Trabala:
@@ -516,6 +571,11 @@ Trabala vishnou:
     fr: Le mâle est vert pâle, la femelle plus grande et souvent jaune, et tous deux imitent une feuille. La chenille mange le ricin et le goyavier, puis file un cocon à deux bosses.
     es: El macho es verde claro y la hembra, mayor, suele ser amarilla; ambos parecen hojas. La oruga come ricino y guayabo, y teje un capullo con dos jorobas.
     de: Das Männchen ist hellgrün, das größere Weibchen meist gelb, und beide ruhen wie Blätter. Die Raupe frisst Rizinus und Guave und spinnt einen Kokon mit zwei Höckern.
+  mark:
+    en: Furry green or yellow, with back wings jutting out
+    fr: Velu, vert ou jaune, ailes arrière qui dépassent
+    es: Peluda, verde o amarilla, con alas traseras que asoman
+    de: Pelzig grün oder gelb, mit vorstehenden Hinterflügeln
   look: furry pale green or yellow moth with thin lines and jutting hindwings
 
 Trichiura:

@@ -51,6 +51,11 @@ Acharia stimulea:
     fr: La chenille semble porter une couverture verte et une selle brune. En fin d'été, elle mange sous les feuilles de nombreux arbres et plantes de jardin. Ce costume prévient qu'il faut rester à distance.
     es: La oruga parece llevar una manta verde con una silla de montar. A finales del verano come bajo las hojas de muchos árboles y plantas. Su traje avisa de que no hay que acercarse.
     de: 'Die Raupe scheint eine grüne Decke mit braunem Sattel zu tragen. Im Spätsommer frisst sie unter Blättern vieler Bäume und Gartenpflanzen. Ihre Tracht warnt: Abstand halten!'
+  mark:
+    en: Glossy dark chocolate wings with tiny white dots
+    fr: Ailes chocolat luisant à minuscules points blancs
+    es: Alas chocolate brillante con diminutos puntos blancos
+    de: Glänzend schokobraune Flügel mit winzigen weißen Punkten
   look: stout glossy dark chocolate moth with tiny white dots and furry legs
   larvaLook: brown spiny-horned slug caterpillar with a green blanket and white-ringed brown saddle
 
@@ -73,6 +78,11 @@ Apoda biguttata:
     fr: Sa chenille vert pâle, à deux raies claires, glisse sous les feuilles de chêne comme une petite limace. Le papillon a deux taches rousses sur chaque aile avant.
     es: Su oruga verde pálida, con dos rayas claras, se desliza bajo las hojas de roble como una babosa. El adulto tiene dos manchas rojizas en cada ala delantera.
     de: Die blassgrüne Raupe mit zwei hellen Streifen gleitet wie eine Schnecke unter Eichenblättern. Der Falter hat zwei rötliche Flecken auf jedem Vorderflügel.
+  mark:
+    en: Two rusty spots beside a cream line on each wing
+    fr: Deux taches rousses contre une ligne crème par aile
+    es: Dos manchas rojizas junto a una línea crema en cada ala
+    de: Zwei Rostflecken neben einer hellen Linie je Flügel
   look: grey-brown moth with a cream line and rusty spots near the wing edge
   larvaLook: smooth oval blue-green slug caterpillar with two pale stripes
 
@@ -98,6 +108,11 @@ Apoda y-inversum:
     fr: Les lignes de ses ailes fauves dessinent un Y à l'envers. Sa chenille verte porte un collier jaune et mange sous les feuilles de caryer.
     es: Las líneas de sus alas ocres forman una Y al revés. Su oruga verde lleva un collar amarillo y come bajo las hojas del nogal americano.
     de: Die Linien auf den hellbraunen Flügeln bilden ein umgedrehtes Y. Die grüne Raupe trägt einen gelben Kragen und frisst unter Hickoryblättern.
+  mark:
+    en: Thin brown lines form an upside-down Y
+    fr: De fines lignes brunes dessinent un Y à l'envers
+    es: Finas líneas pardas forman una Y al revés
+    de: Dünne braune Linien bilden ein umgedrehtes Y
   look: pale orange-tan moth with thin brown lines forming an upside-down Y
   larvaLook: smooth oval pale green slug caterpillar with yellow stripes and collar
 
@@ -169,6 +184,11 @@ Euclea delphinii:
     fr: Ce papillon dodu porte des taches vert menthe. Sa chenille plate glisse sur les feuilles de chêne comme un petit char de carnaval épineux, vert, orange ou rouge.
     es: Esta polilla rechoncha luce manchas verde menta. Su oruga plana se desliza por las hojas de roble como una carroza con espinas, verde, naranja o roja.
     de: Dieser pummelige Falter trägt mintgrüne Flecken. Seine flache Raupe gleitet wie ein stacheliger kleiner Festwagen über Eichenblätter, in Grün, Orange oder Rot.
+  mark:
+    en: Green patches on brown wings, brown behind the head
+    fr: Taches vertes sur ailes brunes, brun derrière la tête
+    es: Manchas verdes en alas pardas, pardo tras la cabeza
+    de: Grüne Flecken auf braunen Flügeln, brauner Nacken
   look: stout brown moth with mint green patches edged white
   larvaLook: flattened green or orange slug caterpillar with rows of spiny lobes
 
@@ -184,6 +204,11 @@ Euclea incisa:
     fr: Une large tache verte couvre une bonne part de chaque aile avant brune. Il vit au Texas et dans les États voisins, et sa chenille épineuse mange arbres et arbustes.
     es: Una gran mancha verde ocupa buena parte de cada ala delantera parda. Vive en Texas y estados vecinos, y su oruga espinosa come en árboles y arbustos.
     de: Ein breiter grüner Fleck füllt einen großen Teil jedes braunen Vorderflügels. Er lebt in Texas und den Nachbarstaaten, seine Stachelraupe frisst an Bäumen und Sträuchern.
+  mark:
+    en: Mostly bright green wings, edged with brown
+    fr: Ailes surtout vert vif, bordées de brun
+    es: Alas casi todas verde vivo, con borde pardo
+    de: Überwiegend leuchtend grüne Flügel mit braunem Rand
   look: stout moth with mostly bright green wings edged brown
 
 Euclea nanina:
@@ -213,6 +238,11 @@ Isa textula:
     fr: Sa chenille verte et plate est entourée de plumets urticants, comme une couronne. Elle mange sous les feuilles de chêne jusque tard en automne.
     es: Su oruga verde y plana está rodeada de penachos urticantes, como una corona. Come bajo las hojas de roble hasta bien entrado el otoño.
     de: Die flache grüne Raupe ist wie eine Krone von Brennfiedern umringt. Sie frisst bis spät in den Herbst unter Eichenblättern.
+  mark:
+    en: Fuzzy orange-brown wings with frosty grey ripples
+    fr: Ailes velues brun orangé à ondes gris givré
+    es: Alas peludas anaranjadas con ondas gris escarcha
+    de: Flaumige orangebraune Flügel mit frostgrauen Wellen
   look: small fuzzy pale orange-brown moth with silvery grey wavy sheen
   larvaLook: flat pale green oval caterpillar fringed with feathery spiny lobes
 
@@ -228,6 +258,11 @@ Isochaetes beutenmuelleri:
     fr: Sa chenille translucide semble faite de verre filé. Elle vit sous les feuilles de chêne et de hêtre, et perd ses bras hérissés avant de faire son cocon.
     es: Su oruga translúcida parece de vidrio hilado. Vive bajo hojas de roble y haya, y suelta sus brazos erizados antes de hacer el capullo.
     de: Die durchscheinende Raupe sieht aus wie gesponnenes Glas. Sie lebt unter Eichen- und Buchenblättern und wirft vor dem Einspinnen ihre borstigen Arme ab.
+  mark:
+    en: Yellowish wings with orange-brown blotches, tufted legs
+    fr: Ailes jaunâtres tachées de fauve, pattes à touffes
+    es: Alas amarillentas con manchas ocres, patas con mechones
+    de: Gelbliche Flügel mit orangebraunen Flecken, buschige Beine
   look: fuzzy yellowish moth with orange-brown blotches and tufted legs
   larvaLook: translucent pale green caterpillar covered in glassy spiny arms
 
@@ -253,6 +288,11 @@ Lithacodes fasciola:
     fr: Le papillon se pose souvent le ventre en l'air, une bande blanche ondulée sur chaque aile. Sa petite chenille verte, criblée de fossettes, mange les feuilles de nombreux arbres.
     es: El adulto suele posarse con la cola en alto y tiene una banda blanca ondulada en cada ala. Su pequeña oruga verde, llena de hoyuelos, come hojas de muchos árboles.
     de: Der Falter ruht oft mit erhobenem Hinterleib und hat ein weißes Wellenband auf jedem Flügel. Seine kleine grüne Raupe ist voller Grübchen und frisst vielerlei Laub.
+  mark:
+    en: A jagged white band across orange-brown wings
+    fr: Une bande blanche dentée sur des ailes brun orangé
+    es: Una banda blanca dentada en alas pardo anaranjado
+    de: Gezackte weiße Binde auf orangebraunen Flügeln
   look: small orange-brown moth with a jagged white band and raised abdomen
   larvaLook: smooth oval yellow-green slug caterpillar with pitted back
 
@@ -308,6 +348,11 @@ Parasa chloris:
     fr: Ce petit papillon brun porte une cape vert vif. Sa chenille bossue vit sur le chêne et l'orme, et sort ses épines urticantes en cas d'alerte.
     es: Esta pequeña polilla parda lleva una capa verde brillante. Su oruga jorobada vive en robles y olmos, y saca sus espinas urticantes si se asusta.
     de: Der kleine braune Falter trägt einen leuchtend grünen Umhang. Seine bucklige Raupe lebt an Eichen und Ulmen und fährt bei Gefahr Brennstacheln aus.
+  mark:
+    en: Green back and a wide green band on brown wings
+    fr: Dos vert et large bande verte sur des ailes brunes
+    es: Dorso verde y ancha banda verde en alas pardas
+    de: Grüner Rücken, breite grüne Binde auf braunen Flügeln
   look: stout brown moth with green thorax and broad green band
   larvaLook: humped tan or pinkish slug caterpillar with spine clusters and a pointed tail
 
@@ -351,6 +396,11 @@ Phobetron pithecium:
     fr: Sa chenille a des bras bruns et tordus, et ressemble à la mue d'une araignée velue. Le mâle a des fenêtres claires sur les ailes et fait penser à une guêpe.
     es: Su oruga tiene brazos pardos y retorcidos, y parece la muda de una araña peluda. El macho tiene ventanas claras en las alas y recuerda a una avispa.
     de: Die Raupe hat krumme braune Arme und gleicht der abgestreiften Haut einer haarigen Spinne. Das Männchen hat glasige Flügelflecken und ähnelt einer Wespe.
+  mark:
+    en: Dark wings and pale tufts on the legs
+    fr: Ailes sombres et touffes pâles aux pattes
+    es: Alas oscuras y mechones claros en las patas
+    de: Dunkle Flügel und helle Büschel an den Beinen
   look: dark purplish brown moth with pale leg tufts, males with translucent wings
   larvaLook: brown furry caterpillar with curling arms, like a dead leaf or spider
 
@@ -379,6 +429,11 @@ Prolimacodes badia:
     fr: Sa chenille verte et lisse a la forme d'une petite barque, avec des marques brunes qui imitent les taches d'une feuille. Le papillon a une demi-lune sombre sur chaque aile.
     es: Su oruga verde y lisa tiene forma de barquita, con marcas pardas que imitan las manchas de una hoja. El adulto lleva una media luna oscura en cada ala.
     de: Die glatte grüne Raupe ist geformt wie ein kleines Boot, braune Male ahmen welke Blattstellen nach. Der Falter hat auf jedem Flügel einen dunklen Halbmond.
+  mark:
+    en: A big white-edged dark half-circle on each wing
+    fr: Un grand demi-cercle sombre bordé de blanc par aile
+    es: Un gran semicírculo oscuro de borde blanco en cada ala
+    de: Großer dunkler, weiß gerandeter Halbkreis je Flügel
   look: pale brown moth with a large dark semicircle edged white on each wing
   larvaLook: smooth green boat-shaped slug caterpillar with brown marks and a pointed tail
 
@@ -416,5 +471,10 @@ Tortricidia testacea:
     fr: Ce papillon orange pâle vole plus tôt dans l'année que la plupart de ses cousins. Sa chenille est un bouton vert taché de rouge, collé sous une feuille de hêtre, de bouleau ou de chêne.
     es: Esta polilla naranja pálida vuela antes en el año que casi toda su familia. Su oruga es un botón verde con una mancha roja, pegado bajo una hoja de haya, abedul o roble.
     de: Der blassorange Falter fliegt früher im Jahr als die meisten Verwandten. Seine Raupe klebt wie ein grüner Knopf mit rotem Fleck unter Buchen-, Birken- oder Eichenblättern.
+  mark:
+    en: Pale orange wings with a blurry, slanting rusty shade
+    fr: Ailes orange pâle à ombre rousse oblique et floue
+    es: Alas naranja claro con una sombra rojiza oblicua
+    de: Blassorange Flügel mit unscharfem rostigem Schrägschatten
   look: small pale orange moth with a diffuse rusty diagonal shade
   larvaLook: smooth oval green slug caterpillar with a red patch on its back

@@ -41,6 +41,11 @@ Megalopyge albicollis:
     fr: Ce papillon laineux d'Amérique tropicale doit son nom à son col blanc. Comme chez ses cousins, les poils de la chenille cachent des épines venimeuses.
     es: Esta polilla lanuda de la América tropical debe su nombre a su cuello blanco. Como en sus parientes, el pelo de la oruga oculta espinas venenosas.
     de: Der wollige Falter aus den Tropen Amerikas ist nach seinem weißen Kragen benannt. Wie bei seinen Verwandten verbirgt das Haar der Raupe Giftstacheln.
+  mark:
+    en: Woolly brown wings with white streaks, white collar
+    fr: Ailes brunes laineuses striées de blanc, col blanc
+    es: Alas pardas lanudas con rayas blancas, collar blanco
+    de: Wollig braune Flügel mit weißen Streifen, weißer Kragen
   look: stout woolly brown moth with white streaks and a white collar
   larvaLook: plump caterpillar wholly hidden under a shaggy coat of long silky fur
 
@@ -56,11 +61,21 @@ Megalopyge crispata:
     fr: La jeune chenille ressemble à un flocon de coton, puis un pelage brun bien lisse cache ses épines venimeuses. Le papillon porte des poils noirs frisés sur ses ailes crème.
     es: La oruga joven parece un copo de algodón, y luego un pelaje pardo y liso cubre sus espinas venenosas. El adulto tiene pelos negros rizados en sus alas color crema.
     de: Die junge Raupe gleicht einem Wattebausch, später deckt ein glatter brauner Pelz ihre Giftstacheln. Der Falter trägt gekräuselte schwarze Haare auf cremefarbenen Flügeln.
+  mark:
+    en: Crinkled black and brown waves on woolly cream wings
+    fr: Ondes frisées noires et brunes sur ailes crème laineuses
+    es: Ondas rizadas negras y pardas en alas crema lanudas
+    de: Krause schwarze und braune Wellen auf wolligem Cremeweiß
   look: woolly cream moth with crinkled black and brown waves
   larvaLook: oval caterpillar under wispy white or dense tan fur
 
 Megalopyge lacyi:
   habitats: [scrub]
+  mark:
+    en: A stout woolly body and furry tented wings
+    fr: Corps trapu et laineux, ailes velues en toit
+    es: Cuerpo robusto y lanudo, alas peludas en tejado
+    de: Dicker wolliger Körper, pelziges Flügeldach
   larvaLook: small oval caterpillar covered in dense soft tan or greyish fur, on a twig
 
 Megalopyge lanata:
@@ -72,6 +87,11 @@ Megalopyge lanata:
     fr: Sa grosse chenille blanche, annelée de sombre et garnie de touffes, pique très fort. Elle vit sur l'anacardier, le manguier et bien d'autres arbres tropicaux.
     es: Su gran oruga blanca, con anillos oscuros y mechones, pica con mucha fuerza. Come en el marañón, el mango y muchos otros árboles tropicales.
     de: Die große weiße Raupe mit dunklen Ringen und Haarbüscheln sticht heftig. Sie frisst an Cashew, Mango und vielen anderen Tropenbäumen.
+  mark:
+    en: Grey-streaked wings and a body banded pink and black
+    fr: Ailes striées de gris, corps annelé de rose et de noir
+    es: Alas con rayas grises, cuerpo con bandas rosas y negras
+    de: Grau gestreifte Flügel, rosa-schwarz geringelter Körper
   look: large woolly moth with grey-streaked wings and a pink and black banded body
   larvaLook: fat white caterpillar with dark rings, red warts and sparse tufts of long dark hair
 
@@ -99,6 +119,11 @@ Megalopyge opercularis:
     fr: Sa chenille ressemble à une perruque miniature posée sur une feuille de chêne ou d'orme. C'est l'une des plus venimeuses d'Amérique du Nord. Son solide cocon a une petite trappe de sortie.
     es: Su oruga parece una peluca diminuta sobre una hoja de roble u olmo. Es de las más venenosas de Norteamérica. Su duro capullo tiene una puertecita para la polilla.
     de: Die Raupe sieht aus wie eine winzige Perücke auf einem Eichen- oder Ulmenblatt. Sie gehört zu den giftigsten Nordamerikas. Ihr fester Kokon hat eine kleine Falltür für den Falter.
+  mark:
+    en: Woolly orange and cream, with fluffy black feet
+    fr: Laineux, orange et crème, aux pieds noirs duveteux
+    es: Lanuda, naranja y crema, con pies negros peludos
+    de: Wollig orange und cremefarben, mit schwarzen Pelzfüßen
   look: very woolly orange and cream moth with wavy fur and black fluffy feet
   larvaLook: teardrop-shaped caterpillar hidden under combed grey or tan fur with a tail
 
@@ -109,6 +134,11 @@ Norape:
 
 Norape cretata:
   habitats: [woods]
+  mark:
+    en: Plain white wings and a woolly white body
+    fr: Ailes blanc uni et corps blanc laineux
+    es: Alas blancas lisas y cuerpo blanco lanudo
+    de: Schlicht weiße Flügel, wolliger weißer Körper
   larvaLook: stubby dark-backed caterpillar with rows of yellow warts bearing short bristles and long hairs
 
 Norape ovina:
@@ -123,6 +153,11 @@ Norape ovina:
     fr: Le papillon est blanc comme un agneau. Ses chenilles tachetées et urticantes se nourrissent en fin d'été, le plus souvent sur le gainier.
     es: El adulto es blanco como un cordero. Sus orugas, moteadas y urticantes, comen a finales del verano, casi siempre en el árbol del amor americano.
     de: Der Falter ist weiß wie ein Lamm. Seine gefleckten, brennenden Raupen fressen im Spätsommer, meist am Kanadischen Judasbaum.
+  mark:
+    en: Pure white and fluffy, with orange feelers
+    fr: Blanc pur et duveteux, aux antennes orange
+    es: Blanco puro y peluda, con antenas naranjas
+    de: Reinweiß und flauschig, mit orangen Fühlern
   look: pure white fluffy moth with orange feathery antennae
   larvaLook: black and orange caterpillar with rows of yellow bristly spots
 
@@ -136,11 +171,21 @@ Norape tener:
     fr: Ce petit papillon pâle vit dans les régions sèches d'Arizona et du Mexique. Sa chenille urticante mange le mesquite et l'acacia.
     es: Esta pequeña polilla pálida vive en las tierras secas de Arizona y México. Su oruga urticante come mezquite y acacia.
     de: Der kleine helle Falter lebt in den Trockengebieten Arizonas und Mexikos. Seine brennende Raupe frisst an Mesquite und Akazien.
+  mark:
+    en: Pale tented wings and a furry body
+    fr: Ailes pâles en toit et corps velu
+    es: Alas claras en tejado y cuerpo peludo
+    de: Helles Flügeldach und pelziger Körper
   look: furry white moth with a yellow-tinged abdomen and feathery antennae
   larvaLook: stubby yellowish caterpillar with reddish markings and tufts of pale bristles, on mesquite
 
 Norape virgo:
   habitats: [woods, scrub]
+  mark:
+    en: Unmarked white wings and a fluffy white back
+    fr: Ailes blanches sans dessin, dos blanc duveteux
+    es: Alas blancas sin dibujos y dorso blanco peludo
+    de: Weiße Flügel ohne Zeichnung, flauschig weißer Rücken
   larvaLook: short black and yellow caterpillar with orange ends and small tufts of bristles
 
 Podalia orsilochus:
@@ -151,4 +196,9 @@ Podalia orsilochus:
     fr: Sa chenille hirsute ressemble à une minuscule peluche, mais sa fourrure cache des épines venimeuses. Elle cause beaucoup de piqûres douloureuses dans le nord de l'Argentine et le sud du Brésil.
     es: Su oruga melenuda parece un peluche diminuto, pero el pelo oculta espinas venenosas. Causa muchas picaduras dolorosas en el norte de Argentina y el sur de Brasil.
     de: Die zottelige Raupe sieht aus wie ein winziges Kuscheltier, doch im Pelz stecken Giftstacheln. In Nordargentinien und Südbrasilien verursacht sie viele schmerzhafte Stiche.
+  mark:
+    en: A stout, very woolly body and brownish wings
+    fr: Corps trapu très laineux, ailes brunâtres
+    es: Cuerpo robusto muy lanudo y alas parduscas
+    de: Dicker, sehr wolliger Körper und bräunliche Flügel
   larvaLook: plump caterpillar like a little wig of long wavy brown, ginger or grey hair

@@ -63,6 +63,11 @@ Achatia distincta:
     fr: Ce papillon gris aux dessins nets vole au début du printemps. Sa chenille verte mange les jeunes feuilles des chênes, des érables et d'autres arbres.
     es: Esta polilla gris de dibujo nítido vuela al empezar la primavera. Su oruga verde come hojas nuevas de roble, arce y otros árboles.
     de: Der klar gezeichnete graue Falter fliegt im Vorfrühling. Seine grüne Raupe frisst junges Laub von Eiche, Ahorn und anderen Bäumen.
+  mark:
+    en: A black dash joins crisp lines on pale grey wings
+    fr: Un tiret noir relie des lignes nettes sur gris pâle
+    es: Un guion negro une líneas nítidas en alas gris claro
+    de: Schwarzer Strich verbindet scharfe Linien auf Hellgrau
   look: pale grey moth with crisp black lines, outlined spots and a black dash
 
 Achatodes zeae:
@@ -90,6 +95,11 @@ Acontia lucida:
     fr: Taché de noir et de blanc, il imite une fiente d'oiseau et vole en plein soleil. Sa chenille mange la mauve et le liseron.
     es: Manchada de blanco y negro, imita un excremento de pájaro y vuela a pleno sol. Su oruga come malva y correhuela.
     de: Schwarz-weiß gefleckt sitzt sie da wie Vogelkot und fliegt in heißer Sonne. Die Raupe frisst Malven und Winden.
+  mark:
+    en: White shoulders, then dark marbled wings with white patches
+    fr: Épaules blanches, puis ailes sombres tachées de blanc
+    es: Hombros blancos y alas oscuras con manchas blancas
+    de: Weiße Schultern, dahinter dunkel marmoriert mit Weiß
   look: moth with white thorax and wing bases and a dark marbled outer half
 
 Acontia nivipicta:
@@ -110,6 +120,11 @@ Acontia trabealis:
     fr: Ce petit papillon est jaune soufre, rayé et taché de noir. Il vole sur les champs secs et ensoleillés, où sa chenille mange le liseron.
     es: Esta pequeña polilla es amarilla azufre, con rayas y puntos negros. Vuela en campos secos y soleados, donde su oruga come correhuela.
     de: Der kleine Falter ist schwefelgelb mit schwarzen Streifen und Flecken. Er fliegt über trockene, sonnige Felder, wo die Raupe Ackerwinde frisst.
+  mark:
+    en: Black stripes and spots on pale yellow wings
+    fr: Rayures et points noirs sur des ailes jaune pâle
+    es: Rayas y puntos negros en alas amarillo claro
+    de: Schwarze Streifen und Punkte auf hellgelben Flügeln
   look: small pale yellow moth with black stripes and spots
 
 Acronicta:
@@ -146,6 +161,11 @@ Acronicta aceris:
     fr: Le papillon est gris, mais sa chenille porte de longues touffes jaunes et orange séparées par des losanges blancs. Elle vit sur le marronnier et l'érable, souvent en ville.
     es: El adulto es gris, pero su oruga luce largos mechones amarillos y naranjas con rombos blancos en medio. Vive en castaños de Indias y arces, a menudo en la ciudad.
     de: Der Falter ist schlicht grau, doch die Raupe trägt lange gelbe und orange Büschel mit weißen Rauten dazwischen. Sie lebt an Rosskastanie und Ahorn, oft in der Stadt.
+  mark:
+    en: Pale peppery grey wings with fine dark zigzags
+    fr: Ailes gris pâle poivré à fins zigzags sombres
+    es: Alas gris claro moteado con finos zigzags oscuros
+    de: Hellgrau gepfefferte Flügel mit feinen dunklen Zacken
   look: pale peppery grey moth with fine dark lines and white hindwings
   larvaLook: caterpillar with long yellow and orange tufts and black-edged white diamonds
 
@@ -178,6 +198,11 @@ Acronicta americana:
     fr: Ce papillon gris porte de petits poignards dessinés sur les ailes. Sa chenille jaune hirsute mange l'érable et d'autres arbres, et traverse souvent les sentiers en automne.
     es: Esta polilla gris lleva pequeñas dagas dibujadas en las alas. Su oruga amarilla y melenuda come arce y otras hojas, y suele cruzar senderos en otoño.
     de: Der graue Falter trägt kleine Dolchzeichen auf den Flügeln. Seine zottige gelbe Raupe frisst Ahorn und anderes Laub und kreuzt im Herbst oft Wege.
+  mark:
+    en: A white-filled double zigzag crossed by a small dagger
+    fr: Un double zigzag rempli de blanc, barré d'une petite dague
+    es: Un doble zigzag relleno de blanco, cruzado por una daga
+    de: Weiß gefüllte Doppelzacken, von kleinem Dolch gekreuzt
   look: large grey moth with doubled jagged lines and a small dagger mark
   larvaLook: shaggy yellow or white caterpillar with five long black hair pencils
 
@@ -218,6 +243,11 @@ Acronicta fallax:
     fr: Contrairement à ses cousins gris, ce papillon est vert pâle marqué de noir, comme un lichen. Sa chenille verte et lisse mange la viorne.
     es: A diferencia de sus parientes grises, es verde clara con marcas negras, como un liquen. Su oruga verde y lisa come viburno.
     de: Anders als ihre grauen Verwandten ist diese Rindeneule blassgrün mit schwarzen Zeichen, wie eine Flechte. Die glatte grüne Raupe frisst Schneeball.
+  mark:
+    en: Pale green wings with scattered bold black marks
+    fr: Ailes vert pâle semées de nettes marques noires
+    es: Alas verde claro con marcas negras dispersas
+    de: Blassgrüne Flügel mit verstreuten schwarzen Zeichen
   look: pale green moth with scattered bold black marks
 
 Acronicta fragilis:
@@ -249,6 +279,11 @@ Acronicta impleta:
     fr: Sa chenille a une rangée de courtes touffes sur le dos et des poils plus longs aux deux bouts. Elle mange bien des arbres, surtout noyers et caryers.
     es: Su oruga tiene una fila de mechones cortos en el lomo y pelos más largos en los extremos. Come de muchos árboles, sobre todo nogales.
     de: Die Raupe hat eine Reihe kurzer Rückenbüschel und längere Haare an beiden Enden. Sie frisst an vielen Bäumen, gern an Walnuss und Hickory.
+  mark:
+    en: Grey wings crowded with black zigzags, one ringed spot
+    fr: Ailes grises chargées de zigzags noirs, une tache cerclée
+    es: Alas grises llenas de zigzags negros, una mancha con aro
+    de: Graue Flügel voller schwarzer Zacken, ein Ringfleck
   look: grey moth heavily mottled with black zigzag lines and a ringed spot
 
 Acronicta impressa:
@@ -271,6 +306,11 @@ Acronicta innotata:
     fr: Ce papillon blanchâtre n'a pas les marques noires en poignard de la plupart de ses cousins. Sa chenille vit sur les bouleaux.
     es: A esta polilla blanquecina le faltan las marcas negras en forma de daga de casi todas sus parientes. Su oruga vive en los abedules.
     de: Dem weißlichen Falter fehlen die schwarzen Dolchzeichen der meisten Verwandten. Seine Raupe lebt auf Birken.
+  mark:
+    en: Whitish wings with few black marks and no daggers
+    fr: Ailes blanchâtres à rares marques noires, sans dagues
+    es: Alas blanquecinas con pocas marcas negras, sin dagas
+    de: Weißliche Flügel mit wenig Schwarz und ohne Dolche
   look: whitish grey moth with sparse black marks and no dagger dashes
 
 Acronicta insita:
@@ -285,6 +325,11 @@ Acronicta insita:
     fr: Ce papillon gris poudré se repose sur les troncs des forêts du Nord. Sa chenille porte un manteau orange à mèches noires et mange aulne et bouleau.
     es: Esta polilla gris polvorienta descansa en troncos de los bosques del norte. Su oruga lleva un abrigo naranja con mechones negros y come aliso y abedul.
     de: Dieser pudergraue Falter ruht an Stämmen nördlicher Wälder. Seine Raupe trägt einen orangen Pelz mit schwarzen Pinseln und frisst Erle und Birke.
+  mark:
+    en: Powdery pale grey wings with one faint jagged line
+    fr: Ailes gris pâle poudreux à vague ligne dentée
+    es: Alas gris claro empolvado con una tenue línea dentada
+    de: Pudrig hellgraue Flügel mit einer blassen Zackenlinie
   look: large powdery pale grey moth with faint jagged line and small dark marks
   larvaLook: black caterpillar with dense orange hair above, pale sides and black tufts
 
@@ -302,6 +347,11 @@ Acronicta insularis:
     fr: Sa chenille poilue à verrues orange mange bien en vue sur les quenouilles des marais. Le papillon est strié comme un roseau sec.
     es: Su oruga cerdosa, de verrugas naranjas, come a la vista en las espadañas de los pantanos. El adulto está veteado como una caña seca.
     de: Die borstige Raupe mit orangen Warzen frisst gut sichtbar an Rohrkolben im Sumpf. Der Falter ist gestreift wie trockenes Schilf.
+  mark:
+    en: Pointed straw-coloured wings with fine brown streaks
+    fr: Ailes paille pointues à fines stries brunes
+    es: Alas pajizas en punta con finas rayas pardas
+    de: Spitze strohfarbene Flügel mit feinen braunen Streifen
   look: whitish straw moth with pointed wings and fine brown lengthwise streaks
   larvaLook: black and cream caterpillar with orange bristly warts on cattails
 
@@ -364,6 +414,11 @@ Acronicta oblinita:
     fr: Ses dessins gris semblent étalés avec le pouce. Sa chenille noir et jaune mange à découvert dans les marais, sur la renouée, le saule et les massettes.
     es: Sus dibujos grises parecen emborronados con el dedo. Su oruga negra y amarilla come a la vista en los pantanos, sobre sauces y espadañas.
     de: Seine graue Zeichnung wirkt wie mit dem Daumen verwischt. Die schwarz-gelbe Raupe frisst offen im Sumpf an Knöterich, Weide und Rohrkolben.
+  mark:
+    en: Narrow, pointed grey wings with smeared dark streaks
+    fr: Ailes grises étroites et pointues à traînées sombres
+    es: Alas grises estrechas y en punta con rayas emborronadas
+    de: Schmale, spitze graue Flügel mit verwischten Streifen
   look: narrow pointed grey moth with smeared dark streaks and white hindwings
   larvaLook: black bristly caterpillar with a bright yellow notched side stripe
 
@@ -399,6 +454,11 @@ Acronicta rubricoma:
     fr: Sa chenille poilue ne vit que sur les micocouliers. Le papillon gris vole là où ils poussent, dans l'est des États-Unis.
     es: Su oruga peluda solo come en los almeces. El adulto, gris, vuela donde crecen, en el este de Estados Unidos.
     de: Die haarige Raupe frisst nur an Zürgelbäumen. Der graue Falter fliegt dort, wo sie im Osten der USA wachsen.
+  mark:
+    en: Double scalloped lines and a dark-centred bean-shaped spot
+    fr: Doubles festons et tache en haricot à cœur sombre
+    es: Festones dobles y mancha de riñón con centro oscuro
+    de: Doppelte Bogenlinien und Bohnenfleck mit dunklem Kern
   look: grey moth with doubled scalloped lines and a dark-centred kidney spot
 
 Acronicta rumicis:
@@ -415,6 +475,11 @@ Acronicta rumicis:
     fr: Le papillon est gris comme une vieille clôture, mais sa chenille s'affiche en rouge et blanc. Elle mange à découvert oseille, ronce et plantes du jardin.
     es: La polilla es gris como una cerca vieja, pero su oruga luce manchas rojas y blancas. Come a la vista acederas, zarzas y plantas de jardín.
     de: Der Falter ist grau wie ein alter Zaun, doch seine Raupe prunkt mit roten und weißen Flecken. Sie frisst ganz offen an Ampfer, Brombeere und Gartenpflanzen.
+  mark:
+    en: A small white mark on each dark wing's inner edge
+    fr: Une petite marque blanche au bord interne de l'aile sombre
+    es: Una marquita blanca en el borde interior del ala oscura
+    de: Kleiner weißer Fleck am Innenrand jedes dunklen Flügels
   look: mottled dark grey moth with a small white mark on the inner edge
   larvaLook: dark tufted caterpillar with red back spots, white patches and red-white side stripe
 
@@ -434,6 +499,11 @@ Acronicta superans:
     fr: De grandes taches noires et un petit point orange à l'épaule le distinguent. Sa chenille mange les feuilles de cerisier, de pommier et de prunier.
     es: La distinguen unas grandes manchas negras y un puntito naranja en el hombro. Su oruga come hojas de cerezo, manzano y ciruelo.
     de: Kräftige schwarze Flecken und ein kleiner oranger Schulterfleck zeichnen sie aus. Die Raupe frisst Kirsch-, Apfel- und Pflaumenlaub.
+  mark:
+    en: An orange shoulder patch on marbled charcoal and white wings
+    fr: Une tache orange à l'épaule, ailes marbrées noir et blanc
+    es: Una mancha naranja en el hombro, alas jaspeadas de gris
+    de: Oranger Schulterfleck auf grau-weiß marmorierten Flügeln
   look: marbled whitish and charcoal moth with an orange patch at the base
 
 Acronicta tridens:
@@ -459,6 +529,11 @@ Acronicta vinnula:
     fr: Ce petit papillon a souvent un voile vert olive sur ses ailes blanches. Sa chenille verte se nourrit sur l'orme.
     es: Esta pequeña polilla suele tener un tinte verde oliva en sus alas blancas. Su oruga verde come olmo.
     de: Die kleine Rindeneule hat oft einen olivgrünen Hauch auf den weißen Flügeln. Ihre grüne Raupe frisst Ulme.
+  mark:
+    en: Black dashes and olive-grey shading on whitish wings
+    fr: Tirets noirs et ombres gris olive sur ailes blanchâtres
+    es: Guiones negros y sombras oliva en alas blanquecinas
+    de: Schwarze Striche und olivgraue Schatten auf Weißlich
   look: small whitish moth with olive-grey shading and black dashes
 
 Acronicta vulpina:
@@ -506,6 +581,11 @@ Agnorisma badinodis:
     fr: Ce papillon brun et lisse à col sombre vole en automne. Ses chenilles passent l'hiver toutes petites, puis mangent mouron, oseille et autres plantes basses.
     es: Esta polilla parda de cuello oscuro vuela en otoño. Sus orugas pasan el invierno pequeñas y luego comen pamplina, acedera y otras plantas bajas.
     de: Der glatte braune Falter mit dunklem Kragen fliegt im Herbst. Die Raupen überwintern klein und fressen dann Vogelmiere, Ampfer und andere Kräuter.
+  mark:
+    en: Smooth brown wings with black spots and a dark collar
+    fr: Ailes brun lisse à taches noires, col sombre
+    es: Alas pardas lisas con manchas negras y collar oscuro
+    de: Glatt braune Flügel mit schwarzen Flecken, dunkler Kragen
   look: smooth brown moth with straight lines, black spots and dark collar
 
 Agrochola:
@@ -577,6 +657,11 @@ Agrotis exclamationis:
     fr: Chaque aile porte un trait et une tache, comme un point d'exclamation. Il vient très souvent aux lampes au début de l'été. La chenille mange des plantes basses la nuit.
     es: Cada ala lleva una raya y una mancha, como un signo de exclamación. Es muy común en las luces al empezar el verano. La oruga come plantas bajas de noche.
     de: Jeder Flügel trägt Strich und Fleck, wie ein Ausrufezeichen. Im Frühsommer kommt der Falter sehr oft an Lampen. Die Raupe frisst nachts niedrige Pflanzen.
+  mark:
+    en: A black dart, dark heart and black collar bar
+    fr: Un dard noir, un cœur sombre et une barre noire au col
+    es: Un dardo negro, un corazón oscuro y barra negra en el cuello
+    de: Schwarzer Pfeil, dunkles Herz und schwarzer Kragenstrich
   look: grey-brown moth with black dart, heart-shaped spot and black collar bar
 
 Agrotis gladiaria:
@@ -598,6 +683,11 @@ Agrotis infusa:
     fr: Chaque printemps, ces papillons traversent le sud-est de l'Australie vers de fraîches grottes de montagne. Ils y dorment tout l'été, serrés comme des tuiles. Ils se guident grâce aux étoiles.
     es: Cada primavera cruzan el sureste de Australia hasta frescas cuevas de montaña. Allí duermen todo el verano, apretadas como tejas. Se guían por las estrellas.
     de: Jeden Frühling fliegen diese Falter durch Südostaustralien zu kühlen Berghöhlen. Dort verschlafen sie den Sommer, dicht wie Dachziegel. Den Weg weisen ihnen die Sterne.
+  mark:
+    en: A black streak joins two pale spots on dark wings
+    fr: Un trait noir relie deux taches pâles sur l'aile sombre
+    es: Una raya negra une dos manchas claras en el ala oscura
+    de: Schwarzer Strich verbindet zwei helle Flecken auf Dunkelbraun
   look: dark brown moth with a black streak joining two pale spots
 
 Agrotis ipsilon:
@@ -615,6 +705,11 @@ Agrotis ipsilon:
     fr: Cette voyageuse vit presque partout dans le monde. Sa chenille luisante se cache le jour dans la terre. La nuit, elle abat les jeunes plants comme un petit bûcheron.
     es: Esta viajera vive en casi todo el mundo. Su oruga de aspecto grasiento se oculta de día en la tierra. De noche tala plantitas como un leñador diminuto.
     de: Diese Wanderin lebt fast auf der ganzen Welt. Ihre speckige Raupe steckt tagsüber im Boden. Nachts fällt sie Keimlinge wie ein winziger Holzfäller.
+  mark:
+    en: A black dagger points outwards from the bean-shaped spot
+    fr: Une dague noire part de la tache en haricot
+    es: Una daga negra sale de la mancha de riñón
+    de: Schwarzer Dolch zeigt vom Bohnenfleck nach außen
   look: long brown moth with a pale outer band and small black dagger marks
 
 Agrotis lata:
@@ -638,6 +733,11 @@ Agrotis munda:
     fr: Sa chenille se cache dans la terre le jour et coupe les jeunes plants la nuit. Les fermiers australiens l'appellent aussi le ver gris rose.
     es: Su oruga se esconde en la tierra de día y corta plántulas de noche. Los agricultores australianos la llaman también gusano cortador rosado.
     de: Die Raupe steckt tags im Boden und fällt nachts Keimlinge. Australische Bauern nennen sie auch die rosa Erdraupe.
+  mark:
+    en: Dark dart and bean-shaped marks, white back wings
+    fr: Dard et tache en haricot sombres, ailes arrière blanches
+    es: Dardo y mancha de riñón oscuros, alas traseras blancas
+    de: Dunkler Pfeil und Bohnenfleck, weiße Hinterflügel
   look: grey-brown moth with dark dart and kidney marks and white hindwings
 
 Agrotis porphyricollis:
@@ -653,6 +753,11 @@ Agrotis porphyricollis:
     fr: Ce papillon du sud de l'Australie va du gris pâle au brun-rouge foncé. Ses chenilles vivent dans la terre et grignotent les plantes basses la nuit.
     es: Esta polilla del sur de Australia varía del gris claro al pardo rojizo. Sus orugas viven en la tierra y roen plantas bajas de noche.
     de: Der südaustralische Falter variiert von Hellgrau bis Rotbraun. Seine Raupen leben im Boden und benagen nachts niedrige Pflanzen.
+  mark:
+    en: A dark streak links pale spots on grey or red-brown
+    fr: Un trait sombre relie des taches pâles sur gris ou roux
+    es: Una raya oscura une manchas claras sobre gris o rojizo
+    de: Dunkler Strich verbindet helle Flecken auf Grau oder Rotbraun
   look: grey or reddish brown moth with a dark streak linking pale spots
 
 Agrotis puta:
@@ -669,6 +774,11 @@ Agrotis puta:
     fr: Une petite marque claire sur chaque aile a la forme d'une navette de tisserand. Les mâles sont clairs, les femelles sombres, et ils visitent les jardins du printemps à l'automne.
     es: Una pequeña marca clara en cada ala tiene forma de lanzadera de telar. Los machos son claros y las hembras oscuras, y visitan jardines de primavera a otoño.
     de: Ein kleines helles Mal auf jedem Flügel hat die Form eines Weberschiffchens. Männchen sind hell, Weibchen dunkel, beide fliegen von Frühling bis Herbst in Gärten.
+  mark:
+    en: A small, narrow pale spot pointed at both ends
+    fr: Une petite tache pâle étroite, pointue aux deux bouts
+    es: Una manchita clara estrecha, con punta en los dos extremos
+    de: Kleiner schmaler heller Fleck, an beiden Enden spitz
   look: pale or dark brown moth with a narrow shuttle-shaped spot
   forms:
     male: pale straw-grey moth with dark side patches and a small shuttle-shaped mark
@@ -689,6 +799,11 @@ Agrotis segetum:
     fr: Sa chenille grise et luisante ronge navets et carottes sous terre et coupe les jeunes tiges. Le papillon a des ailes arrière blanc nacré.
     es: Su oruga gris y lustrosa roe nabos y zanahorias bajo tierra y corta los tallos jóvenes. El adulto tiene las alas traseras de un blanco nacarado.
     de: Die fettig graue Raupe benagt Rüben und Möhren im Boden und beißt junge Stängel durch. Der Falter hat perlweiße Hinterflügel.
+  mark:
+    en: Three dark-outlined spots, and pearly white back wings
+    fr: Trois taches cernées de sombre, ailes arrière blanc nacré
+    es: Tres manchas perfiladas y alas traseras blanco perla
+    de: Drei dunkel umrandete Flecken, perlweiße Hinterflügel
   look: grey-brown moth with dark-outlined spots and pearly white hindwings
 
 Agrotis simplonia:
@@ -717,6 +832,11 @@ Agrotis venerabilis:
     fr: Il vole au début de l'automne, un trait sombre à l'avant de chaque aile. Sa chenille, un ver gris, mange le trèfle et d'autres plantes basses.
     es: Vuela a comienzos del otoño y tiene una raya oscura en el frente de cada ala. Su oruga, un gusano cortador, come trébol y otras plantas bajas.
     de: Er fliegt im Frühherbst und hat vorn auf jedem Flügel einen dunklen Streif. Seine Erdraupe frisst Klee und andere niedrige Pflanzen.
+  mark:
+    en: A dark front edge and a long black dart
+    fr: Un bord avant sombre et un long dard noir
+    es: Un borde delantero oscuro y un largo dardo negro
+    de: Dunkler Vorderrand und langer schwarzer Pfeil
   look: grey-brown moth with dark front edge and long black dart
 
 Agrotis vestigialis:
@@ -745,6 +865,11 @@ Allagrapha aerea:
     fr: Ses ailes ont un reflet cuivré, mais pas la tache d'argent de la plupart de ses cousins. La chenille verte mange orties et asters.
     es: Sus alas tienen un brillo cobrizo, pero no la mancha plateada de casi todas sus parientes. La oruga verde come ortigas y ásteres.
     de: Die Flügel schimmern kupfern, doch der Silberfleck der meisten Goldeulen fehlt. Die grüne Raupe frisst Nesseln und Astern.
+  mark:
+    en: Tufted coppery wings with wavy lines and no silver mark
+    fr: Touffes et ailes cuivrées ondées, sans marque d'argent
+    es: Mechones y alas cobrizas con ondas, sin marca plateada
+    de: Schopf und kupferne Flügel mit Wellen, ohne Silberzeichen
   look: coppery brown tufted moth with wavy dark lines and no silver mark
 
 Allophyes alfaroi:
@@ -779,6 +904,11 @@ Alypia octomaculata:
     fr: Compte ses huit taches claires, puis cherche ses jambières orange. Il butine en plein jour. Sa chenille mange vigne et vigne vierge.
     es: Cuenta sus ocho manchas claras y busca sus calentadores naranjas. Visita flores de día, como una mariposa. Su oruga come vid y parra virgen.
     de: Zähl die acht hellen Flecken und such dann die orangen Stulpen. Er besucht Blüten am Tag. Seine Raupe frisst Reben und Wilden Wein.
+  mark:
+    en: Black wings with big cream spots, orange leg tufts
+    fr: Ailes noires à grosses taches crème, pattes à touffes orange
+    es: Alas negras con manchas crema, mechones naranjas en las patas
+    de: Schwarz mit großen Cremeflecken, orange Beinbüschel
   look: black moth with eight cream and white spots and orange leg tufts
   larvaLook: caterpillar with orange bands, thin black and white rings and black dots
 
@@ -837,6 +967,11 @@ Amphipyra pyramidoides:
     fr: En été, ces papillons plats se serrent sous l'écorce, cachant leurs ailes arrière cuivrées. La chenille verte mange les feuilles des arbres et porte une pyramide sur l'arrière.
     es: En verano, estas polillas planas se apretujan bajo la corteza y esconden sus alas cobrizas. La oruga verde come hojas de árboles y lleva una pirámide en la cola.
     de: Im Sommer drängen sich diese flachen Falter unter loser Rinde und verbergen ihre Kupferflügel. Die grüne Raupe frisst Laub und trägt hinten eine Pyramide.
+  mark:
+    en: A small eye mark on dark wings with paler ends
+    fr: Un petit œil sur des ailes sombres au bout plus clair
+    es: Un ojito en alas oscuras con el final más claro
+    de: Kleines Auge auf dunklen Flügeln mit hellerem Ende
   look: dark brown moth with paler outer third, small eye mark and copper hindwings
   forms:
     wings folded: flat dark brown moth with a paler outer band and small eye marks
@@ -873,6 +1008,11 @@ Amyna stricta:
     fr: Beaucoup de ces petits papillons bruns portent une marque blanche en forme de 8. Ils se reproduisent dans le Sud et remontent vers le nord en automne.
     es: Muchas de estas pequeñas polillas pardas llevan una marca blanca como un 8. Crían en el cálido sur y se desplazan al norte en otoño.
     de: Viele dieser kleinen braunen Falter tragen ein weißes Zeichen wie eine 8. Sie vermehren sich im warmen Süden und ziehen im Herbst nach Norden.
+  mark:
+    en: A small pale figure of eight on dull brown wings
+    fr: Un petit 8 pâle sur des ailes brun terne
+    es: Un pequeño 8 claro en alas pardo apagado
+    de: Kleine helle Acht auf mattbraunen Flügeln
   look: small dull brown moth with a pale figure-eight spot
 
 Anagrapha falcifera:
@@ -888,6 +1028,11 @@ Anagrapha falcifera:
     fr: Une marque d'argent se courbe en faucille sur chaque aile. Il butine de jour comme de nuit, et sa chenille arpenteuse mange céleri, laitue et herbes sauvages.
     es: Una marca plateada se curva como una hoz en cada ala. Visita flores de día y de noche, y su oruga medidora come apio, lechuga y malas hierbas.
     de: Ein Silberzeichen krümmt sich wie eine Sichel auf jedem Flügel. Er besucht tags wie nachts Blüten, die Raupe frisst Sellerie, Salat und Wildkräuter.
+  mark:
+    en: A thin silver curve running in from the inner edge
+    fr: Une fine courbe argentée qui part du bord interne
+    es: Una fina curva plateada que sale del borde interior
+    de: Dünner Silberbogen, der vom Innenrand ausgeht
   look: grey-brown tufted moth with a thin curved silver line and brown patch
 
 Anaplectoides prasina:
@@ -904,6 +1049,11 @@ Anaplectoides prasina:
     fr: Tout neuf, le papillon est vert comme la mousse, mais sa couleur passe vite. La chenille mange myrtille, ronce et autres plantes des bois.
     es: Recién salida es verde como el musgo, pero el color se apaga pronto. La oruga come arándano, zarza y otras plantas del bosque.
     de: Frische Falter sind grün wie Moos, doch die Farbe verblasst bald. Die Raupe frisst Heidelbeere, Brombeere und andere Waldpflanzen.
+  mark:
+    en: Mossy green wings with a whitish patch beyond the middle
+    fr: Ailes vert mousse à tache blanchâtre après le milieu
+    es: Alas verde musgo con una mancha blanquecina tras el centro
+    de: Moosgrüne Flügel mit weißlichem Fleck hinter der Mitte
   look: mossy green mottled moth with a whitish patch beyond the kidney spot
 
 Anaplectoides pressus:
@@ -913,6 +1063,11 @@ Anaplectoides pressus:
 Anarta myrtilli:
   regions: [europe]
   habitats: [heaths]
+  mark:
+    en: Dark red wings marbled with white
+    fr: Ailes rouge sombre marbrées de blanc
+    es: Alas rojo oscuro jaspeadas de blanco
+    de: Dunkelrote, weiß marmorierte Flügel
   look: small crimson moth marbled white, with black-bordered yellow hindwings
 
 Anarta sodae:
@@ -932,6 +1087,11 @@ Anarta trifolii:
     fr: Un W pâle est dessiné près du bord de chaque aile couleur sable. Ses chenilles mangent chénopodes et arroches dans les friches, parfois la betterave.
     es: Tiene una W clara junto al borde de cada ala color arena. Sus orugas comen cenizo y armuelle en baldíos, y a veces remolacha.
     de: Nahe dem Rand jedes sandfarbenen Flügels steht ein helles W. Die Raupen fressen Gänsefuß und Melde auf Brachen, manchmal auch Rüben.
+  mark:
+    en: A pale W and a half-dark bean-shaped spot
+    fr: Un W pâle et une tache en haricot à moitié sombre
+    es: Una W clara y una mancha de riñón medio oscura
+    de: Helles W und ein halb dunkler Bohnenfleck
   look: grey-brown moth with a dark kidney spot and pale W mark
 
 Anathix puta:
@@ -960,6 +1120,11 @@ Anicla infecta:
     fr: Un col noir bien net distingue ce papillon gris. Sa chenille verte ou brune mange le gazon la nuit et s'enroule quand on la découvre.
     es: Un collar negro distingue a esta polilla gris. Su oruga verde o parda come césped de noche y se enrosca cuando la descubren.
     de: Ein schwarzer Kragen kennzeichnet diesen grauen Falter. Seine grüne oder braune Raupe frisst nachts Rasengras und ringelt sich ein, wenn man sie entdeckt.
+  mark:
+    en: Pale grey wings with reddish ends, and a black collar
+    fr: Ailes gris pâle au bout rougeâtre, col noir
+    es: Alas gris claro con final rojizo y collar negro
+    de: Hellgraue Flügel mit rötlichem Ende, schwarzer Kragen
   look: pale grey moth with a black collar and reddish brown outer edge
 
 Annaphila decia:
@@ -1000,6 +1165,11 @@ Apamea amputatrix:
     fr: Ce papillon d'été est orné de brun-rouge profond et de gris. Sa chenille à tête jaune vit au pied des herbes et en coupe les tiges.
     es: Esta polilla de verano tiene un dibujo pardo rojizo y gris. Su oruga, de cabeza amarilla, vive al pie de las hierbas y corta sus tallos.
     de: Der Sommerfalter ist tief rotbraun und grau gemustert. Seine gelbköpfige Raupe lebt am Fuß von Gräsern und beißt die Halme ab.
+  mark:
+    en: A red-brown middle band followed by a grey one
+    fr: Une bande brun-rouge au milieu, suivie d'une grise
+    es: Una banda central rojiza seguida de otra gris
+    de: Rotbraune Mittelbinde, dahinter eine graue
   look: moth with red-brown middle band, grey outer band and pale kidney spot
 
 Apamea anceps:
@@ -1063,6 +1233,11 @@ Apamea monoglypha:
     fr: Cherche un W près du bord de chaque aile. Ce gros papillon afflue aux lampes et aux fleurs en plein été. Sa chenille vit dans une loge parmi les racines des herbes.
     es: Busca una W junto al borde de cada ala. En pleno verano acude en masa a luces y flores. Su oruga vive en una cuevita entre raíces de hierba.
     de: Such das W am Rand jedes Flügels. Im Hochsommer kommt dieser große Falter zahlreich an Lampen und Blüten. Seine Raupe wohnt in einer Höhle zwischen Graswurzeln.
+  mark:
+    en: A pale W near the end of long marbled wings
+    fr: Un W pâle près du bout de longues ailes marbrées
+    es: Una W clara cerca del final de largas alas jaspeadas
+    de: Helles W nahe dem Ende langer marmorierter Flügel
   look: large marbled grey-brown moth with a pale W near the wing edge
 
 Apamea remissa:
@@ -1092,6 +1267,11 @@ Apamea sordens:
     fr: Un court trait noir marque chaque épaule. La jeune chenille mange les grains qui mûrissent dans les épis des herbes et du blé.
     es: Una corta raya negra le marca cada hombro. La oruga joven come los granos que maduran en las espigas de hierbas y de trigo.
     de: Ein kurzer schwarzer Strich zeichnet jede Schulter. Die junge Raupe frisst reifende Körner in den Ähren von Gräsern und Weizen.
+  mark:
+    en: A branched black streak at each shoulder
+    fr: Un trait noir ramifié à chaque épaule
+    es: Una raya negra ramificada en cada hombro
+    de: Verzweigter schwarzer Strich an jeder Schulter
   look: grey-brown moth with a black shoulder streak and pale-edged kidney spot
 
 Apamea sublustris:
@@ -1203,6 +1383,11 @@ Athetis tarda:
     fr: Ce papillon brun terne est commun dans les bois au printemps, puis en fin d'été. Sa chenille très lente mange les feuilles mortes de chêne.
     es: Esta polilla parda es común en los bosques en primavera y de nuevo a finales del verano. Su lenta oruga come hojas secas de roble.
     de: Der mattbraune Falter ist im Frühling und wieder im Spätsommer in Wäldern häufig. Seine träge Raupe frisst totes Eichenlaub.
+  mark:
+    en: Dull grey-brown wings with fine lines and tiny pale dots
+    fr: Ailes gris-brun terne à fines lignes et petits points pâles
+    es: Alas pardo apagado con líneas finas y puntitos claros
+    de: Matt graubraune Flügel mit feinen Linien und hellen Pünktchen
   look: dull grey-brown moth with fine lines and tiny pale dots
 
 Athetis tenuis:
@@ -1248,6 +1433,11 @@ Autographa californica:
     fr: Ce papillon de l'Ouest, un crochet d'argent sur chaque aile, butine même en plein jour. Ses chenilles arpenteuses mangent luzerne, laitue et bien d'autres plantes.
     es: Esta polilla del oeste, con un gancho plateado en cada ala, liba incluso de día. Sus orugas medidoras comen alfalfa, lechuga y muchas otras plantas.
     de: Der Falter des Westens mit einem Silberhaken auf jedem Flügel saugt auch am Tag an Blüten. Die Raupen fressen Luzerne, Salat und vieles mehr.
+  mark:
+    en: A silver hook on marbled grey wings
+    fr: Un crochet argenté sur des ailes grises marbrées
+    es: Un gancho plateado en alas grises jaspeadas
+    de: Silberner Haken auf grau marmorierten Flügeln
   look: marbled grey tufted moth with a silver hook mark
 
 Autographa corusca:
@@ -1276,6 +1466,11 @@ Autographa gamma:
     fr: Cherche le Y argenté sur chaque aile quand il butine, de jour comme de nuit. Des millions migrent à travers l'Europe en choisissant les vents rapides, haut dans le ciel.
     es: Busca una Y plateada en cada ala mientras revolotea entre flores, de día o de noche. Millones migran por Europa eligiendo vientos rápidos a gran altura.
     de: Achte auf das silberne Y auf jedem Flügel, wenn sie Tag und Nacht um Blüten schwirrt. Millionen wandern durch Europa und wählen dafür schnelle Höhenwinde.
+  mark:
+    en: An unbroken silver Y on grey-brown wings
+    fr: Un Y argenté d'un seul tenant sur des ailes gris-brun
+    es: Una Y plateada entera en alas pardo grisáceo
+    de: Durchgehendes silbernes Y auf graubraunen Flügeln
   look: marbled grey-brown moth with a silver Y and tufted humped thorax
 
 Autographa jota:
@@ -1300,6 +1495,11 @@ Autographa precationis:
     fr: Des crêtes de poils le rendent bossu, et un gribouillis d'argent marque chaque aile. Il butine au crépuscule. Sa chenille arpente plantain et pissenlit.
     es: Unas crestas peludas la hacen parecer jorobada, y lleva un garabato de plata en cada ala. Visita flores al anochecer. Su oruga come llantén y diente de león.
     de: Pelzkämme machen ihn bucklig, und ein Silberkringel ziert jeden Flügel. Er besucht abends Blüten. Seine Raupe frisst Wegerich und Löwenzahn.
+  mark:
+    en: A silver loop and dot on bronze-brown wings
+    fr: Une boucle et un point d'argent sur des ailes bronze
+    es: Un lazo y un punto plateados en alas bronce
+    de: Silberschlinge und Silberpunkt auf bronzebraunen Flügeln
   look: bronzy purplish brown tufted moth with a silver loop and dot
 
 Autographa pulchrina:
@@ -1323,6 +1523,11 @@ Axylia putris:
     fr: Elle serre tant ses ailes qu'elle ressemble à une écharde de bois pourri. La chenille mange la nuit orties, oseilles et gaillets.
     es: Pliega tanto las alas que parece una astilla de madera podrida. La oruga come de noche ortigas, acederas y galio.
     de: Sie legt die Flügel so eng an, dass sie wie ein morscher Holzsplitter aussieht. Die Raupe frisst nachts Nesseln, Ampfer und Labkraut.
+  mark:
+    en: Rolled straw-coloured wings with dark edges, like a broken stalk
+    fr: Ailes paille roulées à bord sombre, comme une tige cassée
+    es: Alas pajizas enrolladas de borde oscuro, como un tallo roto
+    de: Gerollte Strohflügel mit dunklem Rand, wie ein Halmstück
   look: rolled straw moth with dark front edge, like a broken stalk
 
 Azenia obtusa:
@@ -1362,6 +1567,11 @@ Balsa tristrigella:
     fr: De fins traits sombres courent le long des ailes de ce petit papillon gris. Sa chenille vit sur l'aubépine.
     es: Finas rayas oscuras recorren las alas de esta pequeña polilla gris. Su oruga se alimenta de espino.
     de: Feine dunkle Striche ziehen über die Flügel des kleinen grauen Falters. Seine Raupe frisst an Weißdorn.
+  mark:
+    en: Fine black streaks along broad-shouldered pale grey wings
+    fr: Fines stries noires sur des ailes gris pâle à épaules larges
+    es: Finas rayas negras en alas gris claro de hombros anchos
+    de: Feine schwarze Striche auf breitschultrigen hellgrauen Flügeln
   look: pale grey broad-shouldered moth with fine black streaks
 
 Basilodes chrysopis:
@@ -1448,6 +1658,11 @@ Callopistria cordata:
     fr: Des taches d'argent brillent sur ses ailes brun-rouge. Sa chenille est l'une des rares à manger des fougères.
     es: En sus alas rojizas brillan manchas de plata. Su oruga es de las pocas que comen helechos.
     de: Silberflecken glänzen auf den rotbraunen Flügeln. Die Raupe gehört zu den wenigen, die Farne fressen.
+  mark:
+    en: Bright silver spots on rusty brown wings
+    fr: Taches d'argent brillant sur des ailes rousses
+    es: Manchas de plata brillante en alas color óxido
+    de: Glänzende Silberflecken auf rostbraunen Flügeln
   look: rusty brown moth with bright silver spots and lines
 
 Callopistria floridensis:
@@ -1461,6 +1676,11 @@ Callopistria floridensis:
     fr: Ses chenilles, vertes ou presque noires, rongent les fougères des jardins et des serres. Elles ont voyagé loin vers le nord, cachées dans des plantes en pot.
     es: Sus orugas, verdes o casi negras, roen helechos en jardines e invernaderos. Han viajado muy al norte escondidas en macetas.
     de: Die grünen oder fast schwarzen Raupen benagen Farne in Gärten und Gewächshäusern. In Topfpflanzen sind sie weit nach Norden gereist.
+  mark:
+    en: A dark triangle on each front edge, tufted legs
+    fr: Un triangle sombre au bord avant, pattes à touffes
+    es: Un triángulo oscuro en el borde delantero, patas con mechones
+    de: Dunkles Dreieck am Vorderrand, buschige Beine
   look: brown moth with a dark triangle on the front edge and tufted legs
 
 Callopistria juventina:
@@ -1486,6 +1706,11 @@ Callopistria mollissima:
     fr: Des traits rose tendre et des lignes argentées barrent ses ailes brunes. Il vit dans les bois ombragés, où la chenille se tient sur les fougères qu'elle mange.
     es: Trazos rosados y líneas plateadas cruzan sus alas pardas. Vive en bosques umbríos, donde la oruga descansa en los helechos que come.
     de: Zartrosa Streifen und silbrige Linien queren die braunen Flügel. Er lebt in schattigen Wäldern, wo die Raupe auf den Farnwedeln sitzt, die sie frisst.
+  mark:
+    en: Pink bands and silvery streaks on red-brown wings
+    fr: Bandes roses et stries argentées sur ailes brun-rouge
+    es: Bandas rosas y rayas plateadas en alas pardo rojizo
+    de: Rosa Binden und silbrige Striche auf rotbraunen Flügeln
   look: red-brown moth with pink bands and silvery streaks
 
 Calophasia lunula:
@@ -1502,6 +1727,11 @@ Calophasia lunula:
     fr: Ses chenilles jaune et noir mangent à découvert sur les linaires. On l'a emmenée d'Europe en Amérique du Nord pour freiner ces plantes envahissantes.
     es: Sus orugas amarillas y negras comen a la vista en las linarias. Se llevó de Europa a Norteamérica para frenar esas malas hierbas.
     de: Die gelb-schwarzen Raupen fressen offen am Leinkraut. Man brachte sie von Europa nach Nordamerika, um dieses Unkraut einzudämmen.
+  mark:
+    en: A small white half-moon on each streaky grey-brown wing
+    fr: Un petit croissant blanc par aile gris-brun striée
+    es: Una pequeña media luna blanca en cada ala rayada
+    de: Kleiner weißer Halbmond je graubraun gestreiftem Flügel
   look: streaked grey-brown moth with a small white crescent
   larvaLook: yellow and blue-grey striped caterpillar with black spots on toadflax
 
@@ -1609,6 +1839,11 @@ Cerma cerintha:
     fr: Blanc, brun et vert mousse, le dos garni de touffes, il passe pour une fiente d'oiseau. La chenille mange les feuilles de cerisier, d'aubépine et de pommier.
     es: Blanca, parda y verde musgo, con mechones en el lomo, pasa por un excremento de pájaro. La oruga come hojas de cerezo, espino y manzano.
     de: Weiß, braun und moosgrün, mit Büscheln auf dem Rücken, geht er als Vogelkot durch. Die Raupe frisst Kirsch-, Weißdorn- und Apfellaub.
+  mark:
+    en: White wings with red-brown and mossy patches at both ends
+    fr: Ailes blanches tachées de roux et de vert aux deux bouts
+    es: Alas blancas con manchas rojizas y verdes en los extremos
+    de: Weiße Flügel, an beiden Enden rotbraun und moosgrün
   look: white moth with dark red-brown and mossy patches at base and tip
 
 Cerma cora:
@@ -1650,6 +1885,11 @@ Charadra deridens:
     fr: Certains voient un visage rieur dans les dessins de ses ailes grises. Sa chenille à soies blanches vit dans un abri de feuilles, sur le hêtre ou le chêne.
     es: Hay quien ve una cara risueña en el dibujo de sus alas grises. Su oruga, de sedosos pelos blancos, vive en un refugio de hojas en hayas o robles.
     de: Manche sehen im Muster der grauen Flügel ein lachendes Gesicht. Die seidig weiße Raupe lebt in einem Blattversteck auf Buche oder Eiche.
+  mark:
+    en: Black marks like a laughing face on closed grey wings
+    fr: Un visage rieur tracé en noir sur les ailes grises fermées
+    es: Una cara risueña en negro sobre las alas grises cerradas
+    de: Schwarzes Lachgesicht auf geschlossenen grauen Flügeln
   look: furry grey moth with black lines and spots like a laughing face
 
 Charadra dispulsa:
@@ -1659,6 +1899,11 @@ Charadra dispulsa:
   habitats: [oak-woods]
   danger: mild
   adultDanger: harmless
+  mark:
+    en: Thin black lines and a whitish spot on furry grey
+    fr: Fines lignes noires et tache blanchâtre sur gris velu
+    es: Finas líneas negras y mancha blanquecina sobre gris peludo
+    de: Dünne schwarze Linien und weißlicher Fleck auf Pelzgrau
   look: furry pale grey moth with thin black lines and a whitish spot
 
 Charanyca trigrammica:
@@ -1698,6 +1943,11 @@ Choephora fungorum:
     fr: Ce papillon brun orangé vole au début de l'automne. Sa chenille mange pendant la saison froide pissenlit, trèfle et autres plantes basses.
     es: Esta polilla parda anaranjada vuela a comienzos del otoño. Su oruga come en los meses fríos diente de león, trébol y otras plantas bajas.
     de: Der orangebraune Falter fliegt im Frühherbst. Seine Raupe frisst in der kalten Jahreszeit Löwenzahn, Klee und andere Kräuter.
+  mark:
+    en: A dark, bent shadow across orange-brown wings
+    fr: Une ombre sombre coudée sur des ailes brun orangé
+    es: Una sombra oscura acodada en alas pardo anaranjado
+    de: Dunkler geknickter Schatten auf orangebraunen Flügeln
   look: orange-brown moth with thin lines and a dark bent central shade
 
 Chrysanympha formosa:
@@ -1731,6 +1981,11 @@ Chrysodeixis eriosoma:
     fr: Deux gouttes d'argent luisent sur chaque aile bronze. Sa chenille arpenteuse verte troue les feuilles de tomate, de haricot et de basilic.
     es: Dos gotas de plata relucen en cada ala de color bronce. Su oruga medidora verde agujerea hojas de tomate, frijol y albahaca.
     de: Zwei Silbertropfen glänzen auf jedem bronzenen Flügel. Die grüne Raupe frisst Löcher in Tomaten-, Bohnen- und Basilikumblätter.
+  mark:
+    en: Two silver spots on each shiny golden-bronze wing
+    fr: Deux taches d'argent par aile bronze doré
+    es: Dos manchas plateadas en cada ala bronce dorado
+    de: Zwei Silberflecken auf jedem goldbronzenen Flügel
   look: golden-bronze tufted moth with two silver spots
 
 Chrysodeixis includens:
@@ -1747,6 +2002,11 @@ Chrysodeixis includens:
     fr: Deux gouttes d'argent brillent sur chaque aile bronze. Sa chenille verte avance en boucles et change les feuilles de soja en dentelle. Les vents d'été portent les papillons vers le nord.
     es: Dos gotas de plata brillan en cada ala. Su oruga verde camina arqueándose y deja las hojas de soja como encaje. Las polillas viajan con los vientos del verano.
     de: Zwei Silbertropfen glänzen auf jedem Bronzeflügel. Die grüne Raupe buckelt über Sojablätter und frisst sie zu Spitze. Sommerwinde tragen die Falter nach Norden.
+  mark:
+    en: A silver loop and separate spot on bronzy wings
+    fr: Une boucle et un point d'argent séparés sur ailes bronze
+    es: Un lazo y un punto plateados separados en alas bronce
+    de: Silberschlinge und getrennter Punkt auf Bronzeflügeln
   look: bronzy brown tufted moth with two small silver spots
 
 Chrysodeixis subsidens:
@@ -1770,6 +2030,11 @@ Chytonix palliatricula:
     fr: Certains de ces papillons portent une large tache blanche comme une cape, d'autres un simple point. Ils volent dans les bois de feuillus au début de l'été.
     es: Algunas de estas polillas llevan una gran mancha blanca como una capa, y otras solo un punto. Vuelan en bosques frondosos a comienzos del verano.
     de: Manche dieser Falter tragen einen breiten weißen Fleck wie einen Umhang, andere nur einen Punkt. Sie fliegen im Frühsommer in Laubwäldern.
+  mark:
+    en: A black dash touching a white dot or patch
+    fr: Un tiret noir contre un point ou une plage de blanc
+    es: Un guion negro junto a un punto o una mancha blancos
+    de: Schwarzer Strich an weißem Punkt oder Feld
   look: grey-brown moth with black dash and white dot, often a large white patch
   forms:
     white-patched form: grey-brown moth with a large white patch across the middle of its wings
@@ -1829,6 +2094,11 @@ Colocasia coryli:
     fr: Ce papillon velu est moitié brun, moitié gris. Sa chenille à touffes se cache entre des feuilles de noisetier, de bouleau ou de hêtre liées de soie.
     es: Esta polilla peluda es mitad parda y mitad gris. Su oruga, con mechones, se oculta entre hojas de avellano, abedul o haya unidas con seda.
     de: Der pelzige Falter ist halb braun, halb grau. Seine Raupe mit Haarbüscheln versteckt sich zwischen versponnenen Hasel-, Birken- oder Buchenblättern.
+  mark:
+    en: Furry wings, brown near the body and grey beyond
+    fr: Ailes velues, brunes près du corps et grises ensuite
+    es: Alas peludas, pardas junto al cuerpo y luego grises
+    de: Pelzige Flügel, innen braun und außen grau
   look: furry moth with brown inner half, grey outer half and a ringed spot
 
 Colocasia flavicornis:
@@ -1847,6 +2117,11 @@ Colocasia propinquilinea:
     fr: Le mâle de ce papillon gris a des antennes jaunâtres et plumeuses. Sa chenille à poils blancs mange le bouleau, le hêtre et l'érable.
     es: El macho de esta polilla gris tiene antenas amarillentas y plumosas. Su oruga, de pelo blanco, come abedul, haya y arce.
     de: Das Männchen dieses grauen Falters hat gelbliche, gefiederte Fühler. Die weiß behaarte Raupe frisst Birke, Buche und Ahorn.
+  mark:
+    en: Two dark lines close together on furry pale grey wings
+    fr: Deux lignes sombres rapprochées sur ailes gris pâle velues
+    es: Dos líneas oscuras muy juntas en alas grises peludas
+    de: Zwei dunkle Linien dicht beisammen auf pelzigem Hellgrau
   look: furry pale grey moth with close black lines and yellowish antennae
 
 Comocrus behri:
@@ -1895,6 +2170,11 @@ Condica vecors:
     fr: Ce papillon sombre et luisant montre en général un point blanc sur chaque aile. Il vole du printemps à l'automne dans les bois humides et les clairières.
     es: Esta polilla oscura y lustrosa suele mostrar un punto blanco en cada ala. Vuela de primavera a otoño en bosques húmedos y claros.
     de: Der dunkel glänzende Falter zeigt meist einen weißen Fleck auf jedem Flügel. Er fliegt von Frühling bis Herbst in feuchten Wäldern und auf Lichtungen.
+  mark:
+    en: Dusky brown wings with white speckles and a small spot
+    fr: Ailes brun sombre piquetées de blanc, une petite tache
+    es: Alas pardo oscuro con motas blancas y una manchita
+    de: Düsterbraune Flügel mit weißen Sprenkeln und kleinem Fleck
   look: dusky brown moth with white speckles and a small white spot
 
 Condica videns:
@@ -1908,6 +2188,11 @@ Condica videns:
     fr: Un point blanc est posé sur un trait sombre le long de chaque aile fauve. La chenille mange les fleurs de verge d'or et d'aster.
     es: Un punto blanco destaca sobre una raya oscura en cada ala ocre. La oruga come flores de vara de oro y de áster.
     de: Ein weißer Punkt sitzt auf einem dunklen Strich jedes hellbraunen Flügels. Die Raupe frisst Blüten von Goldrute und Aster.
+  mark:
+    en: A white dot in a dark streak on tan wings
+    fr: Un point blanc dans un trait sombre sur des ailes beiges
+    es: Un punto blanco en una raya oscura sobre alas canela
+    de: Weißer Punkt in dunklem Streif auf hellbraunen Flügeln
   look: tan moth with a dark central streak holding a white dot
 
 Condica viscosa:
@@ -1968,6 +2253,11 @@ Copivaleria grotei:
     fr: Sombre, taché de vert mousse et de blanc, il vole au début du printemps. Ses chenilles dépendent des frênes, qu'un coléoptère envahissant fait mourir.
     es: Oscura, con manchas verde musgo y blancas, vuela al empezar la primavera. Sus orugas dependen de los fresnos, que un escarabajo invasor está matando.
     de: Dunkel mit moosgrünen und weißen Flecken fliegt er im Vorfrühling. Die Raupen brauchen Eschen, die ein eingeschleppter Käfer absterben lässt.
+  mark:
+    en: Dark grey wings with mossy speckles and whitish ends
+    fr: Ailes gris foncé piquetées de vert, au bout blanchâtre
+    es: Alas gris oscuro con motas verdes y final blanquecino
+    de: Dunkelgraue Flügel, moosgrün gesprenkelt, weißliche Enden
   look: dark grey moth with mossy speckles and whitish patches
 
 Cornutiplusia circumflexa:
@@ -1989,6 +2279,11 @@ Cosmia calami:
     fr: Sa chenille verte vit sur les chênes, où elle chasse et dévore d'autres chenilles. Le papillon, pâle, vole au début de l'été.
     es: Su oruga verde vive en los robles, donde caza y devora a otras orugas. El adulto, pálido, vuela a comienzos del verano.
     de: Die grüne Raupe lebt auf Eichen, wo sie andere Raupen jagt und frisst. Der blasse Falter fliegt im Frühsommer.
+  mark:
+    en: Two thin lines leaning together on yellowish wings
+    fr: Deux fines lignes qui se rapprochent sur ailes jaunâtres
+    es: Dos finas líneas que se acercan en alas amarillentas
+    de: Zwei dünne, aufeinander zulaufende Linien auf Gelblich
   look: pale yellowish or orange moth with two thin converging lines
 
 Cosmia pyralina:
@@ -2009,6 +2304,11 @@ Cosmia trapezina:
     fr: La bande qui barre ses ailes a la forme d'un trapèze. Sa chenille mange des feuilles d'arbres, mais aussi d'autres chenilles, même de son espèce.
     es: La banda que cruza sus alas tiene forma de trapecio. Su oruga come hojas de árboles, pero también otras orugas, incluso de su especie.
     de: Das Band auf den Flügeln hat die Form eines Trapezes. Die Raupe frisst Laub, aber auch andere Raupen, sogar die eigenen Artgenossen.
+  mark:
+    en: A black dot in a band that narrows inwards
+    fr: Un point noir dans une bande qui rétrécit vers le dos
+    es: Un punto negro en una banda que se estrecha hacia el dorso
+    de: Schwarzer Punkt in einer nach innen schmaleren Binde
   look: buff or reddish moth with a trapezoid central band and black dot
 
 Cosmodes elegans:
@@ -2022,6 +2322,11 @@ Cosmodes elegans:
     fr: Des taches vert vif bordées d'argent ornent ses ailes châtaines comme des bijoux. La chenille mange lobélies et verveines.
     es: Unas manchas verdes con borde de plata adornan sus alas castañas como joyas. La oruga come lobelia y verbena.
     de: Leuchtend grüne, silbern gefasste Flecken liegen wie Edelsteine auf den braunen Flügeln. Die Raupe frisst Lobelien und Eisenkraut.
+  mark:
+    en: Bright green patches edged in white on brown wings
+    fr: Taches vert vif bordées de blanc sur des ailes brunes
+    es: Manchas verde vivo de borde blanco en alas pardas
+    de: Leuchtend grüne, weiß gerandete Flecken auf Braun
   look: chestnut moth with bright green white-edged blotches
 
 Crambodes talidiformis:
@@ -2041,6 +2346,11 @@ Craniophora ligustri:
     fr: Une marque blanchâtre en forme de petite couronne orne chaque aile olive sombre. Sa chenille verte mange le frêne et le troène.
     es: Una marca blanquecina como una coronita adorna cada ala oliva oscura. Su oruga verde come fresno y aligustre.
     de: Ein weißliches Zeichen wie ein Krönchen sitzt auf jedem dunkel olivfarbenen Flügel. Die grüne Raupe frisst Esche und Liguster.
+  mark:
+    en: A whitish crown-shaped patch on each dark olive wing
+    fr: Une couronne blanchâtre sur chaque aile olive foncé
+    es: Una corona blanquecina en cada ala oliva oscuro
+    de: Weißlicher Kronenfleck auf jedem dunkeloliven Flügel
   look: dark olive moth with a whitish crown-shaped patch
 
 Crocigrapha normani:
@@ -2069,6 +2379,11 @@ Cryphia algae:
     fr: Ce petit papillon vert et brun est presque invisible sur un tronc moussu. Sa chenille mange les lichens qui poussent sur les arbres.
     es: Esta pequeña polilla verde y parda es casi invisible en un tronco con musgo. Su oruga come los líquenes que crecen en los árboles.
     de: Der kleine grün-braune Falter ist auf einem bemoosten Stamm fast unsichtbar. Seine Raupe frisst Flechten, die an Bäumen wachsen.
+  mark:
+    en: Mossy green shoulders, then a dark brown band
+    fr: Épaules vert mousse, puis une bande brun foncé
+    es: Hombros verde musgo y luego una banda pardo oscuro
+    de: Moosgrüne Schultern, dahinter eine dunkelbraune Binde
   look: small moth with mossy green base and a dark brown middle band
 
 Cryphia fraudatricula:
@@ -2105,6 +2420,11 @@ Ctenoplusia oxygramma:
     fr: Une longue marque pâle et pointue court en biais sur chaque aile grise. Sa chenille arpenteuse mange asters, verges d'or et vergerettes.
     es: Una marca clara, larga y afilada recorre en diagonal cada ala gris. Su oruga medidora come ásteres, vara de oro y plantas afines.
     de: Ein langes, spitzes, helles Zeichen liegt schräg auf jedem grauen Flügel. Die Raupe frisst Astern, Goldrute und Berufkraut.
+  mark:
+    en: A long, slanting pale mark on each dark grey wing
+    fr: Une longue marque pâle oblique par aile gris foncé
+    es: Una larga marca clara oblicua en cada ala gris oscuro
+    de: Langes helles Schrägzeichen je dunkelgrauem Flügel
   look: dark grey tufted moth with a long slanted pale mark
 
 Cucullia:
@@ -2130,6 +2450,11 @@ Cucullia asteroides:
     fr: Le papillon a un capuchon de poils pointu qu'il rabat sur sa tête. Sa chenille rayée se tient dans les fleurs de verge d'or et d'aster, qu'elle mange.
     es: El adulto tiene una capucha puntiaguda de pelo que echa sobre la cabeza. Su oruga rayada vive entre flores de vara de oro y áster, y se las come.
     de: Der Falter hat eine spitze Haarkapuze, die er über den Kopf klappt. Die gestreifte Raupe liegt in Goldruten- und Asternblüten und frisst sie.
+  mark:
+    en: A pointed hood and grey wings with rusty edges
+    fr: Capuchon pointu et ailes grises à bords roux
+    es: Capucha en punta y alas grises de bordes rojizos
+    de: Spitze Kapuze und graue Flügel mit rostigen Rändern
   look: narrow pale grey moth with rusty edges and a pointed hood
 
 Cucullia calendulae:
@@ -2151,6 +2476,11 @@ Cucullia convexipennis:
     fr: Avec son capuchon pointu, ce papillon ressemble à une écharde. Sa chenille vernie, rouge, jaune et noire, mange les fleurs d'aster et de verge d'or.
     es: Con su capucha puntiaguda parece una astilla. Su brillante oruga roja, amarilla y negra come flores de áster y vara de oro.
     de: Mit seiner spitzen Kapuze gleicht der Falter einem Holzsplitter. Seine glänzende rot-gelb-schwarze Raupe frisst Blüten von Astern und Goldruten.
+  mark:
+    en: A pointed hood and streaky tan wings with dark edges
+    fr: Capuchon pointu et ailes beiges striées à bords sombres
+    es: Capucha en punta y alas canela rayadas de bordes oscuros
+    de: Spitze Kapuze, streifig beige Flügel mit dunklen Rändern
   look: narrow streaked tan moth with dark edges and a pointed hood
   larvaLook: glossy caterpillar with orange back stripe, black and white bars and red side stripe
 
@@ -2266,6 +2596,11 @@ Deltote pygarga:
     fr: Ce petit papillon sombre a une tache blanche au coin de chaque aile. Il passe le jour sur les troncs, et sa chenille mange la molinie et d'autres graminées.
     es: Esta pequeña polilla oscura tiene una mancha blanca en la esquina de cada ala. Pasa el día en los troncos, y su oruga come gramíneas.
     de: Der kleine dunkle Falter hat einen weißen Fleck in jeder Flügelecke. Tags ruht er an Stämmen, die Raupe frisst Pfeifengras und andere Gräser.
+  mark:
+    en: A white patch at each dark wing's back corner
+    fr: Une tache blanche au coin arrière de chaque aile sombre
+    es: Una mancha blanca en la esquina trasera de cada ala oscura
+    de: Weißer Fleck an der hinteren Ecke jedes dunklen Flügels
   look: small marbled dark brown moth with a white outer corner patch
 
 Deltote uncula:
@@ -2291,6 +2626,11 @@ Diachrysia aereoides:
     fr: Des lignes droites et une légère bande cuivrée barrent ses ailes brun rosé. Sa chenille arpenteuse mange asters et autres plantes des prés.
     es: Líneas rectas y una tenue banda cobriza cruzan sus alas pardo rosadas. Su oruga medidora come ásteres y otras plantas de prado.
     de: Gerade Linien und ein zartes Messingband queren die rosabraunen Flügel. Die Raupe frisst Astern und andere Wiesenpflanzen.
+  mark:
+    en: Straight lines and a brassy band on pinkish-tan wings
+    fr: Lignes droites et bande laiton sur ailes beige rosé
+    es: Líneas rectas y una banda de latón en alas rosadas
+    de: Gerade Linien und Messingbinde auf rosabeigen Flügeln
   look: pinkish tan tufted moth with straight lines and a brassy band
 
 Diachrysia balluca:
@@ -2304,6 +2644,11 @@ Diachrysia balluca:
     fr: Ses ailes crochues lancent des reflets vert métallique selon la lumière. La chenille mange les feuilles de houblon, de framboisier et de tremble.
     es: Sus alas ganchudas lanzan destellos verdes metálicos según la luz. La oruga come hojas de lúpulo, frambueso y álamo.
     de: Die hakigen Flügel blitzen je nach Licht metallisch grün. Die Raupe frisst Hopfen-, Himbeer- und Espenlaub.
+  mark:
+    en: Shiny metallic green wings with hooked tips
+    fr: Ailes vert métallique à pointe crochue
+    es: Alas verde metálico con puntas ganchudas
+    de: Metallisch grüne Flügel mit Hakenspitzen
   look: large tufted moth with metallic green sheen and hooked wingtips
 
 Diachrysia chrysitis:
@@ -2382,6 +2727,11 @@ Diastema tigris:
     fr: Ses chenilles mangent les feuilles du lantana. On a relâché ce papillon dans plusieurs pays où cet arbuste est devenu envahissant.
     es: Sus orugas comen hojas de lantana. Esta polilla se ha soltado en varios países donde ese arbusto se ha vuelto invasor.
     de: Die Raupen fressen Wandelröschen. Man hat den Falter in mehreren Ländern ausgesetzt, in denen dieser Strauch zur Plage wurde.
+  mark:
+    en: Dark-outlined orange-brown blocks on cream wings
+    fr: Pavés brun orangé cernés de sombre sur ailes crème
+    es: Bloques anaranjados de borde oscuro en alas crema
+    de: Dunkel umrandete orangebraune Felder auf Cremeweiß
   look: cream moth with blocks of orange-brown outlined in dark
 
 Dichagyris musiva:
@@ -2507,6 +2857,11 @@ Elaphria chalcedonia:
     fr: Ce petit papillon est strié de crème, de rouille et de gris foncé. En Floride et sous les tropiques, il vole toute l'année.
     es: Esta polillita tiene vetas crema, óxido y gris oscuro. En Florida y en los trópicos vuela todo el año.
     de: Der kleine Falter ist cremefarben, rostrot und dunkelgrau gestreift. In Florida und den Tropen fliegt er das ganze Jahr.
+  mark:
+    en: Tan, violet-grey and dark brown wings with pale tips
+    fr: Ailes beige, gris violet et brun foncé, à pointe pâle
+    es: Alas canela, gris violeta y pardas con puntas claras
+    de: Flügel in Beige, Violettgrau und Braun, Spitzen hell
   look: small moth patterned in tan, violet-grey and dark brown with pale tips
 
 Elaphria deltoides:
@@ -2518,6 +2873,11 @@ Elaphria festivoides:
   regions: [eastern-north-america]
   habitats: [woods]
   danger: harmless
+  mark:
+    en: Pale spots and wingtip patch on grey and red-brown
+    fr: Taches et pointe pâles sur fond gris et brun-rouge
+    es: Manchas y punta claras sobre gris y pardo rojizo
+    de: Helle Flecken und Spitzen auf Grau und Rotbraun
   look: small grey and red-brown moth with pale spots and wingtip patch
 
 Elaphria fuscimacula:
@@ -2537,6 +2897,11 @@ Elaphria grata:
     fr: Ce petit papillon rougeâtre a deux points sombres sur chaque aile. Sa chenille mange trèfle, violettes et feuilles mortes au ras du sol.
     es: Esta pequeña polilla rojiza tiene dos puntos oscuros en cada ala. Su oruga come trébol, violetas y hojas secas a ras de suelo.
     de: Der kleine rötliche Falter hat zwei dunkle Punkte auf jedem Flügel. Seine Raupe frisst am Boden Klee, Veilchen und totes Laub.
+  mark:
+    en: Red-brown wings with thin pale lines and dark dots
+    fr: Ailes brun-rouge à fines lignes pâles et points sombres
+    es: Alas rojizas con finas líneas claras y puntos oscuros
+    de: Rotbraune Flügel mit dünnen hellen Linien und dunklen Punkten
   look: small reddish brown moth with thin pale lines and dark dots
 
 Elaphria nucicolora:
@@ -2558,6 +2923,11 @@ Elaphria versicolor:
     fr: Ses ailes sont une mosaïque de brun, de gris et de blanc. La petite chenille bossue broute sur les rameaux des sapins, des épinettes et d'autres arbres.
     es: Sus alas son un mosaico pardo, gris y blanco. La pequeña oruga jorobada pace en ramitas de abetos, píceas y otros árboles.
     de: Die Flügel sind ein Flickwerk aus Braun, Grau und Weiß. Die kleine bucklige Raupe weidet an Zweigen von Tannen, Fichten und anderen Bäumen.
+  mark:
+    en: Patchy brown wings with a black spot and whitish band
+    fr: Ailes brunes bigarrées, tache noire et bande blanchâtre
+    es: Alas pardas abigarradas, mancha negra y banda blanquecina
+    de: Braunbunte Flügel mit schwarzem Fleck und weißlicher Binde
   look: small variegated brown moth with a black spot and whitish patch
 
 Emarginea percara:
@@ -2571,6 +2941,11 @@ Emarginea percara:
     fr: Vert pâle marqué de noir, ce petit papillon ressemble à un éclat de lichen. Sa chenille se nourrit de gui.
     es: Verde clara con marcas negras, esta polillita parece un trozo de liquen. Su oruga come muérdago.
     de: Blassgrün mit schwarzen Zeichen sieht der kleine Falter aus wie ein Stück Flechte. Seine Raupe frisst Misteln.
+  mark:
+    en: Black patches on pale green and white wings
+    fr: Taches noires sur des ailes vert pâle et blanches
+    es: Manchas negras en alas verde claro y blancas
+    de: Schwarze Flecken auf blassgrün-weißen Flügeln
   look: small pale green and white moth with black patches
 
 Enargia decolor:
@@ -2646,6 +3021,11 @@ Eudryas grata:
     fr: Ce beau papillon survit en imitant une fiente fraîche. Il s'installe bien en vue sur les feuilles, ses pattes velues étendues. La chenille mange la vigne.
     es: Esta bella polilla sobrevive pareciendo caca fresca de pájaro. Se posa a la vista sobre las hojas con las patas peludas estiradas. La oruga come vid.
     de: Dieser schöne Falter überlebt, weil er wie frischer Vogelkot aussieht. Er sitzt offen auf Blättern und streckt die Flauschbeine aus. Die Raupe frisst Weinlaub.
+  mark:
+    en: White wings with a smooth-edged maroon end border
+    fr: Ailes blanches à bordure bordeaux au contour lisse
+    es: Alas blancas con borde granate de contorno liso
+    de: Weiße Flügel mit glatt begrenztem weinrotem Saum
   look: white moth with smooth maroon and olive borders and furry outstretched forelegs
 
 Eudryas unio:
@@ -2659,6 +3039,11 @@ Eudryas unio:
     fr: Blanc nacré bordé de sombre, il passe pour une fiente aux yeux des oiseaux. Sa chenille à bandes orange mange onagre et épilobe dans les prés humides.
     es: Blanca como una perla y con bordes oscuros, las aves la toman por un excremento. Su oruga de bandas naranjas come onagra y epilobio en prados húmedos.
     de: Perlweiß mit dunklem Rand halten ihn Vögel für einen Klecks Kot. Seine orange gebänderte Raupe frisst Nachtkerzen und Weidenröschen auf nassen Wiesen.
+  mark:
+    en: White wings with a scalloped maroon end border
+    fr: Ailes blanches à bordure bordeaux festonnée
+    es: Alas blancas con borde granate festoneado
+    de: Weiße Flügel mit wellig begrenztem weinrotem Saum
   look: white moth with scalloped maroon and olive borders and furry forelegs
 
 Eueretagrotis attentus:
@@ -2675,6 +3060,11 @@ Eueretagrotis perattentus:
     fr: Deux marques sombres ressortent sur chaque aile brun-roux. Il vole en plein été dans les bois du Nord, où sa chenille mange le bleuet et d'autres plantes.
     es: Dos marcas oscuras destacan en cada ala pardo rojiza. Vuela en pleno verano en bosques del norte, donde su oruga come arándano y otras plantas.
     de: Zwei dunkle Male fallen auf jedem rotbraunen Flügel auf. Er fliegt im Hochsommer in nördlichen Wäldern, wo die Raupe Heidelbeere und anderes frisst.
+  mark:
+    en: Black patches beside two pale spots on red-brown wings
+    fr: Du noir contre deux taches pâles sur ailes brun-rouge
+    es: Parches negros junto a dos manchas claras en alas rojizas
+    de: Schwarz neben zwei hellen Flecken auf rotbraunen Flügeln
   look: reddish brown moth with black patches between two pale spots
 
 Eueretagrotis sigmoides:
@@ -2700,6 +3090,11 @@ Euplexia benesimilis:
     fr: Au repos, il plisse ses ailes comme une feuille morte froissée, marquée d'une tache pâle. Sa chenille mange des fougères et bien d'autres plantes.
     es: En reposo arruga las alas como una hoja seca con una mancha clara. Su oruga come helechos y muchas otras plantas.
     de: In Ruhe knittert er die Flügel wie ein welkes Blatt mit einem hellen Fleck. Seine Raupe frisst Farne und viele andere Pflanzen.
+  mark:
+    en: Creased dark wings with a pale bean-shaped spot
+    fr: Ailes sombres plissées à tache pâle en haricot
+    es: Alas oscuras plegadas con una mancha clara de riñón
+    de: Gefaltete dunkle Flügel mit hellem Bohnenfleck
   look: creased dark brown moth with blackish band and pale kidney spot
 
 Euplexia lucipara:
@@ -2756,6 +3151,11 @@ Eurois occulta:
     fr: Ce grand papillon gris vit dans les tourbières et les forêts du Nord. Au Groenland, ses chenilles sont parfois si nombreuses qu'elles dépouillent la toundra.
     es: Esta gran polilla gris vive en turberas y bosques del norte. En Groenlandia sus orugas son a veces tantas que pelan los arbustos de la tundra.
     de: Der große graue Falter lebt in Mooren und Wäldern des Nordens. In Grönland fressen seine Raupen manchmal die Sträucher der Tundra kahl.
+  mark:
+    en: Long marbled grey wings with a pale round spot
+    fr: Longues ailes grises marbrées à tache ronde pâle
+    es: Largas alas grises jaspeadas con una mancha redonda clara
+    de: Lange grau marmorierte Flügel mit hellem Rundfleck
   look: large marbled grey moth with pale spots and white-fringed hindwings
 
 Euscirrhopterus cosyra:
@@ -2855,6 +3255,11 @@ Feltia herilis:
     fr: Des raies claires et des coins noirs marquent ses ailes sombres. En fin d'été, il butine souvent verges d'or et tournesols en plein jour.
     es: Rayas claras y cuñas negras marcan sus alas oscuras. A finales del verano suele libar en varas de oro y girasoles a pleno día.
     de: Helle Streifen und schwarze Keile zeichnen die dunklen Flügel. Im Spätsommer saugt er oft am helllichten Tag an Goldruten und Sonnenblumen.
+  mark:
+    en: Black wedges and an orange bean-shaped spot on dark grey
+    fr: Coins noirs et tache orange en haricot sur gris foncé
+    es: Cuñas negras y mancha naranja de riñón sobre gris oscuro
+    de: Schwarze Keile und oranger Bohnenfleck auf Dunkelgrau
   look: dark grey-brown moth with pale streaks, black wedges and orange kidney spot
 
 Feltia jaculifera:
@@ -2870,6 +3275,11 @@ Feltia jaculifera:
     fr: Il pond dans les fleurs au début de l'automne. Les chenilles gris terne hivernent à mi-croissance, puis coupent les jeunes plants au printemps.
     es: Pone los huevos en las flores a comienzos del otoño. Las orugas, grisáceas, invernan a medio crecer y en primavera cortan plántulas.
     de: Er legt seine Eier im Frühherbst in Blütenköpfe. Die mattgrauen Raupen überwintern halb erwachsen und beißen im Frühling Keimlinge ab.
+  mark:
+    en: Pale forked streaks run almost to the wing end
+    fr: Des traits pâles fourchus filent presque jusqu'au bout
+    es: Rayas claras bifurcadas llegan casi al final del ala
+    de: Helle Gabelstreifen reichen fast bis zum Flügelende
   look: grey-brown moth with pale forked streaks and black wedges
 
 Feltia subgothica:
@@ -2891,6 +3301,11 @@ Feltia subterranea:
     fr: Sa chenille à la peau granuleuse passe la journée sous terre. La nuit, elle coupe les jeunes plants d'arachide, de haricot et de tomate.
     es: Su oruga, de piel granulosa, pasa el día bajo tierra. De noche corta plantas jóvenes de cacahuete, frijol y tomate.
     de: Die Raupe mit körniger Haut verbringt den Tag im Boden. Nachts fällt sie junge Erdnuss-, Bohnen- und Tomatenpflanzen.
+  mark:
+    en: A thin black bar joins two spots on each wing
+    fr: Une fine barre noire relie deux taches sur chaque aile
+    es: Una fina barra negra une dos manchas en cada ala
+    de: Dünner schwarzer Balken verbindet zwei Flecken je Flügel
   look: brown moth with a black bar joining two spots and white hindwings
 
 Feltia tricosa:
@@ -2914,6 +3329,11 @@ Feralia comstocki:
     fr: Ce papillon vert et velu vole au printemps et ressemble à du lichen. Sa chenille rayée de vert, de blanc et de rouge se cache parmi les aiguilles de pruche et d'épinette.
     es: Esta polilla verde y peluda vuela en primavera y parece un liquen. Su oruga, de rayas verdes, blancas y rojas, se oculta entre agujas de tsuga y pícea.
     de: Der pelzige grüne Falter fliegt im Frühling und gleicht einer Flechte. Die grün, weiß und rot gestreifte Raupe verbirgt sich zwischen Hemlock- und Fichtennadeln.
+  mark:
+    en: Furry and bright green, with black blotches and white lines
+    fr: Velu et vert vif, à taches noires et lignes blanches
+    es: Peluda y verde vivo, con manchas negras y líneas blancas
+    de: Pelzig und leuchtend grün, schwarze Flecken, weiße Linien
   look: furry bright green moth with black blotches and white lines
 
 Feralia deceptiva:
@@ -2946,6 +3366,11 @@ Galgula partita:
     fr: Ce petit triangle luisant est beige chez le mâle et lie-de-vin chez la femelle. Il est commun sur les pelouses, où sa chenille mange l'oxalis.
     es: Esta cuñita brillante es canela si es macho y color vino si es hembra. Abunda en el césped, donde su oruga come acederilla.
     de: Dieser glänzende kleine Keil ist als Männchen hellbraun, als Weibchen weinrot. Er ist häufig auf Rasen, wo seine Raupe Sauerklee frisst.
+  mark:
+    en: Glossy tan or maroon wings with a dark edge spot
+    fr: Ailes luisantes beiges ou bordeaux, tache sombre au bord
+    es: Alas brillantes canela o granate, mancha oscura en el borde
+    de: Glänzend beige oder weinrote Flügel mit dunklem Randfleck
   look: small glossy wedge-shaped tan or maroon moth with a dark edge spot
   forms:
     male: small glossy tan wedge-shaped moth with fine lines and a dark edge spot
@@ -2978,6 +3403,11 @@ Griposia aprilina:
     en: Merveille du Jour
     de: Grüne Eicheneule
   regions: [europe, north-africa-middle-east]
+  mark:
+    en: Mint-green wings with bold black marks edged in white
+    fr: Ailes vert menthe à marques noires bordées de blanc
+    es: Alas verde menta con marcas negras de borde blanco
+    de: Mintgrüne Flügel mit schwarzen, weiß gerandeten Zeichen
   look: lichen-green moth boldly patterned with black marks edged in white
 
 Hada plebeja:
@@ -3028,6 +3458,11 @@ Harrisimemna trisignata:
     fr: Son étrange chenille garde ses anciennes têtes collées à ses poils et les agite contre ses ennemis. Elle creuse le bois pour s'y transformer et roule les copeaux en boulettes.
     es: Su extraña oruga guarda sus viejas cabezas pegadas a los pelos y las agita contra los atacantes. Perfora la madera para pupar y hace bolitas con las virutas.
     de: Die seltsame Raupe behält alte Kopfkapseln an ihren Haaren und schlägt damit nach Angreifern. Zum Verpuppen bohrt sie sich in Holz und rollt die Späne zu Kügelchen.
+  mark:
+    en: Three round red-brown spots on each black and white wing
+    fr: Trois ronds brun-rouge par aile noire et blanche
+    es: Tres manchas rojizas redondas en cada ala blanca y negra
+    de: Drei runde rotbraune Flecken je schwarz-weißem Flügel
   look: white and black moth with three round red-brown spots per wing
 
 Hecatera bicolorata:
@@ -3055,6 +3490,11 @@ Helicoverpa armigera:
     fr: Les paysans de plusieurs continents connaissent sa chenille, qui perce tomates, coton et maïs. Elle mange souvent la tête dedans et l'arrière dehors. Le papillon migre loin.
     es: Agricultores de varios continentes conocen su oruga, que perfora tomates, algodón y maíz. Suele comer con la cabeza dentro y la cola fuera. La polilla migra lejos.
     de: Bauern vieler Länder kennen ihre Raupe, die sich in Tomaten, Baumwolle und Mais bohrt. Oft steckt der Kopf drin, und das Hinterteil schaut heraus. Der Falter wandert weit.
+  mark:
+    en: Buff or olive wings; wide dark border on back wings
+    fr: Ailes beiges ou olive ; large bord sombre à l'arrière
+    es: Alas beige u oliva; ancho borde oscuro en las traseras
+    de: Beige oder olive Flügel; hintere mit breitem dunklem Saum
   look: buff or olive moth with a dark dot and broadly dark-bordered hindwings
 
 Helicoverpa punctigera:
@@ -3077,6 +3517,11 @@ Helicoverpa zea:
     fr: Si tu trouves une chenille au bout d'un épi de maïs, c'est sans doute elle. Les papillons migrent haut dans la nuit, où des nuées de chauves-souris les chassent.
     es: Si encuentras una oruga en la punta de una mazorca, seguramente es esta. Las polillas migran de noche a gran altura, donde las cazan nubes de murciélagos.
     de: Steckt in Amerika eine Raupe in der Spitze eines Maiskolbens, ist es meist diese. Die Falter wandern hoch am Nachthimmel, wo Fledermausschwärme sie jagen.
+  mark:
+    en: One dark spot on each yellowish-tan wing, green eyes
+    fr: Un point sombre par aile beige jaunâtre, yeux verts
+    es: Un punto oscuro en cada ala amarillenta, ojos verdes
+    de: Ein dunkler Fleck je gelbbraunem Flügel, grüne Augen
   look: yellowish tan green-eyed moth with a dark spot and dark-bordered hindwings
 
 Heliocheilus julia:
@@ -3127,6 +3572,11 @@ Hemieuxoa rudens:
   regions: [western-north-america, central-america]
   habitats: [scrub, mountains]
   danger: harmless
+  mark:
+    en: A black streak around pale spots on narrow tan wings
+    fr: Un trait noir autour de taches pâles, ailes beiges étroites
+    es: Una raya negra rodea manchas claras en alas canela estrechas
+    de: Schwarzer Streif um helle Flecken auf schmalen beigen Flügeln
   look: narrow tan moth with a black streak around pale spots
 
 Hillia iris:
@@ -3147,6 +3597,11 @@ Homophoberia apicosa:
     fr: Ce petit papillon luisant a un coin sombre près du bout de chaque aile. Il vit dans les lieux humides, où sa chenille mange les renouées.
     es: Esta pequeña polilla lustrosa tiene una cuña oscura cerca de la punta de cada ala. Vive en sitios húmedos, donde su oruga come persicaria.
     de: Der kleine glänzende Falter hat nahe jeder Flügelspitze einen dunklen Keil. Er lebt an nassen Orten, wo die Raupe Knöterich frisst.
+  mark:
+    en: Glossy dark wings with a black wedge and paler ends
+    fr: Ailes sombres luisantes à coin noir et bout plus clair
+    es: Alas oscuras brillantes con cuña negra y final más claro
+    de: Glänzend dunkle Flügel mit schwarzem Keil und hellerem Ende
   look: glossy dark brown moth with a black wedge and paler outer part
 
 Hoplodrina:
@@ -3168,6 +3623,11 @@ Hoplodrina ambigua:
     fr: Ce papillon gris pâle aux ailes arrière blanches a gagné le nord de l'Europe. Il a deux générations par an, et sa chenille mange pissenlit et oseille.
     es: Esta polilla gris clara, de alas traseras blancas, se ha extendido hacia el norte de Europa. Tiene dos generaciones al año, y la oruga come diente de león y acedera.
     de: Der hellgraue Falter mit weißen Hinterflügeln hat sich in Europa nach Norden ausgebreitet. Er hat zwei Bruten im Jahr, die Raupe frisst Löwenzahn und Ampfer.
+  mark:
+    en: Two big pale-ringed spots on plain grey-brown wings
+    fr: Deux grosses taches cerclées de clair sur gris-brun uni
+    es: Dos manchas grandes con aro claro en alas grisáceas lisas
+    de: Zwei große, hell umringte Flecken auf schlichtem Graubraun
   look: pale grey-brown moth with two large pale-ringed spots
 
 Hoplodrina blanda:
@@ -3205,6 +3665,11 @@ Hyppa xylinoides:
     fr: Gris, strié de traits noirs dentelés, il ressemble à du vieux bois. Sa chenille sombre mange beaucoup de plantes basses et d'arbustes.
     es: Gris y con rayas negras dentadas, parece madera vieja. Su oruga oscura come muchas plantas bajas y arbustos.
     de: Grau mit zackigen schwarzen Strichen sieht er aus wie verwittertes Holz. Die dunkle Raupe frisst viele Kräuter und Sträucher.
+  mark:
+    en: Streaky grey wings with black dashes and a brown middle
+    fr: Ailes grises striées à tirets noirs et milieu brun
+    es: Alas grises rayadas con guiones negros y centro pardo
+    de: Streifig graue Flügel mit schwarzen Strichen, Mitte braun
   look: streaked grey and brown moth with black dashes and jagged lines
 
 Ichneutica:
@@ -3246,6 +3711,11 @@ Ichneutica mutans:
     fr: C'est l'un des papillons les plus communs de Nouvelle-Zélande, attiré par les lampes toute l'année. Ses chenilles mangent les plantes des prés et grignotent parfois les jeunes pommes.
     es: Es de las polillas más comunes de Nueva Zelanda y acude a las luces todo el año. Sus orugas comen plantas de los pastos y a veces roen manzanas jóvenes.
     de: Als einer der häufigsten Falter Neuseelands kommt er in jedem Monat ans Licht. Die Raupen fressen Weidepflanzen und benagen manchmal junge Äpfel.
+  mark:
+    en: A black shoulder streak and outlined spots
+    fr: Un trait noir à l'épaule et des taches cernées
+    es: Una raya negra en el hombro y manchas perfiladas
+    de: Schwarzer Schulterstrich und umrandete Flecken
   look: grey or reddish brown moth with a black basal streak and outlined spots
 
 Ichneutica omoplaca:
@@ -3327,6 +3797,11 @@ Lacanobia oleracea:
     fr: Chaque aile brun-rouge a une tache orange et une ligne blanche qui dessine un W. Sa chenille mange orties et chénopodes, et aussi les tomates des serres.
     es: Cada ala rojiza tiene una mancha naranja y una línea blanca con una W. Su oruga come ortigas y cenizo, y también tomates en los invernaderos.
     de: Jeder rotbraune Flügel hat einen orangen Fleck und eine weiße Linie mit einem W. Die Raupe frisst Nesseln und Gänsefuß, im Gewächshaus auch Tomaten.
+  mark:
+    en: An orange spot and a white line with a W
+    fr: Une tache orange et une ligne blanche avec un W
+    es: Una mancha naranja y una línea blanca con una W
+    de: Oranger Fleck und weiße Linie mit einem W
   look: red-brown moth with an orange kidney spot and white W-marked outer line
 
 Lacanobia suasa:
@@ -3375,6 +3850,11 @@ Lacinipolia laudabilis:
     fr: Ce petit papillon du Sud est vert menthe, avec une bande sombre ou rougeâtre au milieu. Sa chenille mange le pissenlit et d'autres plantes basses.
     es: Esta pequeña polilla del sur es verde menta, con una banda central oscura o rojiza. Su oruga come diente de león y otras plantas bajas.
     de: Der kleine Falter des Südens ist mintgrün mit dunklem oder rötlichem Mittelband. Seine Raupe frisst Löwenzahn und andere Kräuter.
+  mark:
+    en: Pale green wings with a dark or reddish middle band
+    fr: Ailes vert pâle à bande médiane sombre ou rougeâtre
+    es: Alas verde claro con banda central oscura o rojiza
+    de: Blassgrüne Flügel mit dunkler oder rötlicher Mittelbinde
   look: pale green and white moth with a dark or reddish middle band
 
 Lacinipolia lorea:
@@ -3396,6 +3876,11 @@ Lacinipolia olivacea:
     fr: Ses ailes grises sont plus sombres au milieu, souvent avec des touches olive. Il vole en fin d'été, et la chenille mange plantain et pissenlit.
     es: Sus alas grises son más oscuras en el centro y suelen tener toques oliva. Vuela a finales del verano, y la oruga come llantén y diente de león.
     de: Die grauen Flügel sind in der Mitte dunkler und oft oliv getönt. Er fliegt im Spätsommer, die Raupe frisst Wegerich und Löwenzahn.
+  mark:
+    en: A dark middle band and a pale back-corner patch
+    fr: Une bande médiane sombre et une tache pâle au coin arrière
+    es: Una banda central oscura y mancha clara en la esquina trasera
+    de: Dunkle Mittelbinde und heller Fleck an der hinteren Ecke
   look: small grey moth with dark middle band and whitish or greenish patches
 
 Lacinipolia patalis:
@@ -3419,6 +3904,11 @@ Lacinipolia renigera:
     fr: De près, tu verras des taches vert mousse sur ce petit papillon brun. Sa chenille à soies raides vit au ras du sol et mange trèfle et pissenlit.
     es: De cerca verás manchas verde musgo en esta polillita parda. Su oruga con cerdas vive a ras de suelo y come trébol y diente de león.
     de: Aus der Nähe siehst du moosgrüne Flecken auf diesem kleinen braunen Falter. Seine borstige Raupe lebt am Boden und frisst Klee und Löwenzahn.
+  mark:
+    en: Small green patches and a white-edged bean-shaped spot
+    fr: Petites taches vertes et un haricot bordé de blanc
+    es: Manchitas verdes y un riñón de borde blanco
+    de: Kleine grüne Flecken und weiß gerandeter Bohnenfleck
   look: small dark brown moth with green patches and a white-edged kidney spot
 
 Lacinipolia strigicollis:
@@ -3442,6 +3932,11 @@ Lateroligia ophiogramma:
     fr: Une tache sombre à deux lobes longe l'avant de chaque aile. Sa chenille vit dans les tiges de la baldingère, au bord de l'eau.
     es: Una mancha oscura de dos lóbulos ocupa el frente de cada ala. Su oruga vive dentro de los tallos de la hierba cinta, junto al agua.
     de: Ein dunkler Fleck mit zwei Lappen liegt vorn auf jedem Flügel. Die Raupe lebt am Wasser in den Halmen von Rohrglanzgras.
+  mark:
+    en: A big dark, lobed patch along each front edge
+    fr: Une grande tache sombre lobée le long du bord avant
+    es: Una gran mancha oscura lobulada en el borde delantero
+    de: Großer dunkler, gelappter Fleck am Vorderrand
   look: pale grey-brown moth with a large dark lobed front patch
 
 Lemmeria digitalis:
@@ -3461,6 +3956,11 @@ Leucania adjuta:
   regions: [eastern-north-america]
   habitats: [meadows, fields]
   danger: harmless
+  mark:
+    en: Finely streaked straw-coloured wings with a small dark smudge
+    fr: Ailes paille finement striées à petite ombre sombre
+    es: Alas pajizas con rayas finas y un pequeño borrón oscuro
+    de: Fein gestreifte strohgelbe Flügel mit kleinem dunklem Wisch
   look: pale straw moth with fine streaks and a small dark central smudge
 
 Leucania comma:
@@ -3483,6 +3983,11 @@ Leucania diatrecta:
   regions: [australia]
   habitats: [pastures, meadows]
   danger: harmless
+  mark:
+    en: One dark streak along each straw-coloured wing
+    fr: Un trait sombre le long de chaque aile paille
+    es: Una raya oscura a lo largo de cada ala pajiza
+    de: Ein dunkler Längsstreif auf jedem strohgelben Flügel
   look: straw moth with a dark lengthwise streak
 
 Leucania incognita:
@@ -3491,6 +3996,11 @@ Leucania incognita:
   regions: [eastern-north-america, central-america]
   habitats: [meadows, fields]
   danger: harmless
+  mark:
+    en: Finely streaked tan wings with a small white dot
+    fr: Ailes beiges finement striées à petit point blanc
+    es: Alas canela con rayas finas y un puntito blanco
+    de: Fein gestreifte hellbraune Flügel mit weißem Pünktchen
   look: tan moth with fine lengthwise streaks and a small white dot
 
 Leucania loreyi:
@@ -3539,6 +4049,11 @@ Leuconycta diphteroides:
     fr: Vert menthe et noir, il disparaît sur l'écorce couverte de lichen. Il vient aux lampes près des friches, où sa chenille mange verge d'or et asters.
     es: Verde menta y negra, desaparece sobre la corteza con líquenes. Acude a las luces cerca de herbazales, donde su oruga come vara de oro y ásteres.
     de: Mintgrün und schwarz verschwindet er auf Flechtenrinde. Er kommt nahe Brachen ans Licht, wo seine Raupe Goldrute und Astern frisst.
+  mark:
+    en: Pale mint wings with a black patch at the edge
+    fr: Ailes menthe pâle à tache noire sur le bord
+    es: Alas menta claro con una mancha negra en el borde
+    de: Blass mintgrüne Flügel mit schwarzem Randfleck
   look: pale mint or whitish moth with fine black lines and a black edge patch
 
 Leuconycta lepidula:
@@ -3552,6 +4067,11 @@ Leuconycta lepidula:
     fr: Marbré de vert pâle et de noir, il se cache bien sur le lichen. On a trouvé sa chenille sur le pissenlit.
     es: Jaspeada de verde claro y negro, se camufla bien en los líquenes. Su oruga se ha encontrado comiendo diente de león.
     de: Blassgrün und schwarz marmoriert ist er auf Flechten gut getarnt. Seine Raupe wurde an Löwenzahn gefunden.
+  mark:
+    en: Marbled green wings with a dark patch across the middle
+    fr: Ailes vertes marbrées à tache sombre au milieu
+    es: Alas verdes jaspeadas con una mancha oscura en el centro
+    de: Grün marmorierte Flügel mit dunklem Fleck in der Mitte
   look: marbled green, grey and black moth with a dark central band
 
 Lichnoptera:
@@ -3584,6 +4104,11 @@ Lithacodia musta:
     fr: Des taches vert mousse parsèment les ailes rouille de ce tout petit papillon. Il vient aux lampes en été, près des bois de l'Est.
     es: Unas manchas verde musgo salpican las alas rojizas de esta polilla tan pequeña. Acude en verano a las luces cercanas a los bosques del este.
     de: Moosgrüne Flecken sprenkeln die rostigen Flügel des sehr kleinen Falters. Im Sommer kommt er an Wäldern des Ostens ans Licht.
+  mark:
+    en: Bright mossy green patches on red-brown wings
+    fr: Taches vert mousse vif sur des ailes brun-rouge
+    es: Manchas verde musgo vivo en alas pardo rojizo
+    de: Leuchtend moosgrüne Flecken auf rotbraunen Flügeln
   look: tiny red-brown moth with bright mossy green patches
 
 Litholomia napaea:
@@ -3716,6 +4241,11 @@ Magusa divaricata:
     fr: Ses ailes longues et étroites ont toutes sortes de dessins. Il se reproduit dans le Sud sur des arbustes de la famille du nerprun, et s'égare jusqu'au Canada.
     es: Sus alas largas y estrechas tienen dibujos muy variados. Cría en el sur, en arbustos de la familia del aladierno, y vaga hasta Canadá.
     de: Die langen, schmalen Flügel gibt es in sehr vielen Mustern. Er vermehrt sich im Süden an Kreuzdorngewächsen und wandert bis nach Kanada.
+  mark:
+    en: Very narrow brown wings, often with a pale tip spot
+    fr: Ailes brunes très étroites, souvent à tache pâle au bout
+    es: Alas pardas muy estrechas, a menudo con la punta clara
+    de: Sehr schmale braune Flügel, oft mit hellem Spitzenfleck
   look: very narrow-winged variable brown moth with a pale wingtip spot
 
 Maliattha amorpha:
@@ -3724,6 +4254,11 @@ Maliattha amorpha:
   regions: [australia]
   habitats: [meadows, woods]
   danger: harmless
+  mark:
+    en: Cream in front, with brown bands across the rear
+    fr: Crème devant, à bandes brunes derrière
+    es: Crema por delante, con bandas pardas detrás
+    de: Vorn cremefarben, hinten mit braunen Binden
   look: tiny cream moth with brown bands across the outer wing
 
 Maliattha concinnimacula:
@@ -3737,6 +4272,11 @@ Maliattha concinnimacula:
     fr: Des taches rouge orangé ressortent sur ses ailes vert pâle. Ce petit papillon vole dans les bois humides à la fin du printemps.
     es: En sus alas verde claro destacan manchas rojo anaranjadas. Esta pequeña polilla vuela en bosques húmedos a finales de la primavera.
     de: Orangerote Flecken leuchten auf den blassgrünen Flügeln. Der kleine Falter fliegt im Spätfrühling in feuchten Wäldern.
+  mark:
+    en: Orange-red spots on pale green wings
+    fr: Taches rouge orangé sur des ailes vert pâle
+    es: Manchas rojo anaranjado en alas verde claro
+    de: Orangerote Flecken auf blassgrünen Flügeln
   look: small pale green moth with white lines and orange-red spots
 
 Maliattha signifera:
@@ -3754,6 +4294,11 @@ Maliattha synochitis:
     fr: Avec sa tache verte sur fond blanc, ce petit papillon passe pour une fiente ou un bout de lichen. Il vole au début de l'été dans les lieux herbeux et humides.
     es: Con su mancha verde sobre blanco, pasa por caca de pájaro o un trocito de liquen. Vuela al empezar el verano en herbazales húmedos.
     de: Mit grünem Fleck auf Weiß könnte dieser Winzling Vogelkot oder ein Stück Flechte sein. Er fliegt im Frühsommer an feuchten, grasigen Stellen.
+  mark:
+    en: An olive-green saddle and black dots on white wings
+    fr: Une selle vert olive et des points noirs sur ailes blanches
+    es: Una mancha dorsal oliva y puntos negros en alas blancas
+    de: Olivgrüner Sattel und schwarze Punkte auf weißen Flügeln
   look: small white moth with an olive-green saddle and a black dot
 
 Mamestra brassicae:
@@ -3783,6 +4328,11 @@ Marimatha nigrofimbria:
     fr: On dirait un quartier de citron au bord trempé dans l'encre. Il vit dans les pelouses et les champs, où sa chenille mange des herbes folles.
     es: Parece un gajo de limón con el borde mojado en tinta. Vive en céspedes y campos, donde su oruga come pastos silvestres.
     de: Er sieht aus wie ein Zitronenschnitz, dessen Rand in Tinte getaucht wurde. Er lebt auf Rasen und Feldern, wo seine Raupe Fingerhirse frisst.
+  mark:
+    en: Lemon-yellow wings with a black end border
+    fr: Ailes jaune citron bordées de noir au bout
+    es: Alas amarillo limón con borde negro al final
+    de: Zitronengelbe Flügel mit schwarzem Endsaum
   look: small lemon-yellow moth with a black outer border and tiny black dots
 
 Megalographa biloba:
@@ -3796,6 +4346,11 @@ Megalographa biloba:
     fr: La grande marque d'argent de chaque aile a deux lobes, comme un B. Il migre vers le nord chaque année, et quelques-uns ont même traversé l'Atlantique jusqu'en Angleterre.
     es: La gran marca plateada de cada ala tiene dos lóbulos, como una B. Migra al norte cada año, y algunas han cruzado el Atlántico hasta Gran Bretaña.
     de: Das große Silberzeichen auf jedem Flügel hat zwei Bögen wie ein B. Er wandert jedes Jahr nach Norden, einzelne kamen sogar über den Atlantik bis England.
+  mark:
+    en: A big silver mark with two lobes, like a B
+    fr: Une grosse marque d'argent à deux lobes, comme un B
+    es: Una gran marca plateada de dos lóbulos, como una B
+    de: Großes Silberzeichen mit zwei Bäuchen, wie ein B
   look: bronze tufted moth with a large two-lobed silver mark
 
 Melanchra adjuncta:
@@ -3809,6 +4364,11 @@ Melanchra adjuncta:
     fr: Ses ailes sombres sont largement tachées de blanc. La chenille verte ou brune porte des arcs sombres sur le dos et mange verge d'or, fougère et bien d'autres plantes.
     es: Sus alas oscuras tienen llamativas manchas blancas. La oruga, verde o parda, lleva arcos oscuros en el lomo y come vara de oro, helechos y mucho más.
     de: Die dunklen Flügel sind kräftig weiß gefleckt. Die grüne oder braune Raupe hat dunkle Bögen auf dem Rücken und frisst Goldrute, Adlerfarn und vieles mehr.
+  mark:
+    en: Blackish wings with white spots and jagged white ends
+    fr: Ailes noirâtres à taches blanches et bout blanc denté
+    es: Alas negruzcas con manchas blancas y final blanco dentado
+    de: Schwärzliche Flügel mit weißen Flecken und weißem Zackensaum
   look: blackish mottled moth with white spots and a jagged white outer band
 
 Melanchra assimilis:
@@ -3860,6 +4420,11 @@ Mesoligia furuncula:
     fr: Ce petit papillon est souvent sombre devant et clair derrière, comme sous une cape. Sa chenille vit à l'intérieur des tiges d'herbe.
     es: Esta pequeña polilla suele ser oscura por delante y clara por detrás, como si llevara capa. Su oruga vive dentro de los tallos de hierba.
     de: Der kleine Falter ist oft vorn dunkel und hinten hell, als trüge er einen Umhang. Seine Raupe lebt in Grashalmen.
+  mark:
+    en: 'Often split straight across: dark in front, pale behind'
+    fr: 'Souvent coupé net : sombre devant, pâle derrière'
+    es: 'A menudo partida en dos: oscura delante, clara detrás'
+    de: 'Oft gerade geteilt: vorn dunkel, hinten hell'
   look: small slim moth with dark inner half and pale outer half
 
 Mesoligia literosa:
@@ -3944,6 +4509,11 @@ Morrisonia confusa:
     fr: Veiné comme du bois, il vole au printemps. Sa chenille pâle s'enroule entre des feuilles liées, sur toutes sortes d'arbres.
     es: Veteada como la madera, vuela en primavera. Su oruga pálida se enrosca entre hojas atadas en muchas clases de árboles.
     de: Gemasert wie Holz fliegt er im Frühling. Die blasse Raupe rollt sich auf vielerlei Bäumen zwischen versponnenen Blättern ein.
+  mark:
+    en: Wood-grained wings with black streaks and white flecks
+    fr: Ailes veinées comme du bois, stries noires et points blancs
+    es: Alas veteadas como madera, con rayas negras y motas blancas
+    de: Holzartig gemasert, mit schwarzen Strichen und weißen Tupfen
   look: wood-grained grey and brown moth with black streaks and white flecks
 
 Morrisonia evicta:
@@ -3961,6 +4531,11 @@ Morrisonia latex:
     fr: Des traits sombres semblent couler comme de la peinture sur ses ailes gris clair. La chenille mange en été les feuilles d'érable, de bouleau et de hêtre.
     es: Unas vetas oscuras parecen escurrirse como pintura por sus alas gris claro. La oruga come en verano hojas de arce, abedul y haya.
     de: Dunkle Striche scheinen wie nasse Farbe über die hellgrauen Flügel zu laufen. Die Raupe frisst im Sommer Ahorn-, Birken- und Buchenlaub.
+  mark:
+    en: Dark brown smears flowing across pale grey wings
+    fr: Traînées brun foncé sur des ailes gris pâle
+    es: Borrones pardos que recorren alas gris claro
+    de: Dunkelbraune Schlieren auf hellgrauen Flügeln
   look: pale grey moth with dark brown flowing smears and a black dash
 
 Morrisonia mucens:
@@ -3986,6 +4561,11 @@ Mythimna albipuncta:
     fr: Un point blanc bien net brille sur chaque aile rouille. Sa chenille mange des graminées, et le papillon migre souvent vers le nord en fin d'été.
     es: Un nítido punto blanco brilla en cada ala rojiza. Su oruga come gramíneas, y el adulto suele migrar al norte a finales del verano.
     de: Ein klarer weißer Punkt leuchtet auf jedem rostfarbenen Flügel. Die Raupe frisst Gräser, der Falter wandert im Spätsommer oft nach Norden.
+  mark:
+    en: One clear white spot on each smooth reddish wing
+    fr: Un point blanc net sur chaque aile rousse lisse
+    es: Un punto blanco nítido en cada ala rojiza lisa
+    de: Ein klarer weißer Punkt auf jedem glatt rötlichen Flügel
   look: smooth reddish tan moth with one clear white spot
 
 Mythimna anderreggii:
@@ -4008,6 +4588,11 @@ Mythimna convecta:
     fr: Après de bonnes pluies, ses chenilles avancent en armée dans les prés et les champs d'Australie. Elles coupent les tiges d'orge, et les épis tombent.
     es: Tras buenas lluvias sus orugas marchan por pastos y sembrados de Australia. Cortan los tallos de la cebada y las espigas caen.
     de: Nach kräftigem Regen ziehen die Raupen durch Australiens Weiden und Kornfelder. Sie beißen Gerstenhalme durch, sodass die Ähren abfallen.
+  mark:
+    en: Dark-speckled tan wings with a tiny white dot
+    fr: Ailes beiges piquetées de sombre, un petit point blanc
+    es: Alas canela con motas oscuras y un puntito blanco
+    de: Dunkel gesprenkelte beige Flügel mit weißem Pünktchen
   look: speckled tan or reddish moth with a tiny white central dot
 
 Mythimna decisissima:
@@ -4043,6 +4628,11 @@ Mythimna oxygala:
     fr: Couleur paille, avec de fines nervures claires, il disparaît parmi les tiges sèches. Sa chenille mange la nuit les herbes des prés.
     es: De color paja y con finas venas claras, desaparece entre los tallos secos. Su oruga come de noche hierbas de los prados.
     de: Strohfarben mit feinen hellen Adern verschwindet er zwischen trockenen Halmen. Seine Raupe frisst nachts Wiesengräser.
+  mark:
+    en: Straw-coloured wings with pale veins and tiny black dots
+    fr: Ailes paille à nervures pâles et petits points noirs
+    es: Alas pajizas con venas claras y puntitos negros
+    de: Strohgelbe Flügel mit hellen Adern und schwarzen Pünktchen
   look: straw moth with pale veins and a few tiny black dots
 
 Mythimna pallens:
@@ -4093,6 +4683,11 @@ Mythimna unipuncta:
     fr: Ce papillon à un seul point blanc voyage loin avec le vent. Quand ses chenilles ont dévoré un pré, elles marchent vers le suivant comme une armée.
     es: Esta polilla con un puntito blanco viaja lejos con el viento. Cuando sus orugas acaban con un pastizal, marchan al siguiente como un ejército.
     de: Dieser schlichte Falter mit weißem Pünktchen reist weit mit dem Wind. Haben seine Raupen eine Wiese abgefressen, marschieren sie wie ein Heer zur nächsten.
+  mark:
+    en: One tiny white speck on each tan wing
+    fr: Un minuscule point blanc sur chaque aile beige
+    es: Una diminuta mota blanca en cada ala canela
+    de: Ein winziger weißer Tupfen auf jedem hellbraunen Flügel
   look: tan pointed-winged moth with one tiny white speck and a dark tip streak
 
 Mythimna vitellina:
@@ -4120,6 +4715,11 @@ Nedra ramosula:
     fr: La moitié d'un anneau clair se voit sur chaque aile grise et striée. Sa chenille se nourrit de millepertuis.
     es: En cada ala gris y veteada se ve medio anillo claro. Su oruga se alimenta de hipérico.
     de: Auf jedem grau gestrichelten Flügel steht ein halber heller Ring. Die Raupe frisst Johanniskraut.
+  mark:
+    en: A pale half-moon on each streaky grey wing
+    fr: Un croissant pâle sur chaque aile grise striée
+    es: Una media luna clara en cada ala gris rayada
+    de: Heller Halbmond auf jedem grau gestreiften Flügel
   look: streaked grey and brown moth with a pale half-moon spot
 
 Neogalea sunia:
@@ -4153,6 +4753,11 @@ Nephelodes minians:
     fr: Il apparaît à la fin de l'été, autour des prés et des pelouses. Sa chenille rayée mange de l'herbe et brille comme du bronze poli.
     es: Aparece al acabar el verano en prados y céspedes. Su oruga rayada come pasto y brilla como bronce pulido.
     de: Er erscheint zum Sommerende an Wiesen und Rasen. Seine gestreifte Raupe frisst Gras und glänzt wie polierte Bronze.
+  mark:
+    en: Rosy or bronze wings with a darker middle patch
+    fr: Ailes rosées ou bronze à plage plus sombre au milieu
+    es: Alas rosadas o bronce con el centro más oscuro
+    de: Rosige oder bronzene Flügel mit dunklerem Mittelfeld
   look: stout rosy or bronze-brown moth with a darker central patch
 
 Neumoegenia poetica:
@@ -4178,6 +4783,11 @@ Noctua comes:
     fr: Chaque aile arrière jaune cache une petite lune noire. Le papillon butine au jardin les nuits d'été. Au printemps, sa chenille grimpe la nuit manger les bourgeons.
     es: Cada ala trasera amarilla esconde una lunita negra. La polilla visita flores en las noches de verano. En primavera, su oruga trepa de noche a comer brotes.
     de: Jeder gelbe Hinterflügel trägt einen kleinen schwarzen Mond. Der Falter besucht in Sommernächten Gartenblumen. Im Frühling klettert die Raupe nachts zu den Knospen der Sträucher.
+  mark:
+    en: 'Open wings: a dark half-moon on each yellow back wing'
+    fr: 'Ailes ouvertes : un croissant sombre par aile arrière jaune'
+    es: 'Alas abiertas: media luna oscura en cada trasera amarilla'
+    de: 'Offene Flügel: dunkler Halbmond je gelbem Hinterflügel'
   look: flat brown moth with yellow hindwings bearing a black crescent and band
   forms:
     wings folded: flat grey-brown moth with overlapping wings and two darker pale-edged spots
@@ -4195,6 +4805,11 @@ Noctua fimbriata:
     fr: Ses ailes arrière orange ont une très large bordure noire. Elle éclôt au début de l'été, puis dort pendant les semaines chaudes avant de pondre.
     es: Sus alas traseras naranjas tienen un borde negro muy ancho. Nace a comienzos del verano y duerme las semanas más calurosas antes de poner los huevos.
     de: Die orangen Hinterflügel haben einen sehr breiten schwarzen Rand. Sie schlüpft im Frühsommer und verschläft die heißesten Wochen, bevor sie Eier legt.
+  mark:
+    en: 'Open wings: very wide black border on orange back wings'
+    fr: 'Ailes ouvertes : très large bord noir sur l''arrière orange'
+    es: 'Alas abiertas: traseras naranjas con borde negro muy ancho'
+    de: 'Offene Flügel: hinten orange mit sehr breitem schwarzem Saum'
   look: stout buff or olive moth with orange hindwings broadly bordered black
 
 Noctua interjecta:
@@ -4228,6 +4843,11 @@ Noctua pronuba:
     fr: Dérangée dans l'herbe, elle lance un éclair jaune, puis se pose et disparaît. Sa grosse chenille mange la nuit, même en hiver. Arrivée par accident au Canada, elle a traversé le continent.
     es: Si la espantas de la hierba, destella en amarillo, cae y desaparece. Su gruesa oruga come de noche, incluso en invierno. Llegó a Canadá por accidente y cruzó el continente.
     de: Aus dem Gras gescheucht blitzt sie gelb auf, landet und scheint verschwunden. Ihre dicke Raupe frisst nachts, sogar im Winter. Nach Kanada verschleppt, eroberte sie den Kontinent.
+  mark:
+    en: A small black mark near each front wingtip
+    fr: Une petite marque noire près du bout de l'aile avant
+    es: Una marquita negra cerca de la punta del ala delantera
+    de: Kleiner schwarzer Fleck nahe jeder Vorderflügelspitze
   look: long flat brown moth with yellow hindwings narrowly bordered black
   forms:
     dark form: long flat dark brown moth with a pale oval spot and dark kidney mark
@@ -4252,6 +4872,11 @@ Ochropleura implecta:
     fr: Une bande crème borde chaque aile lie-de-vin. On a longtemps pris ce papillon américain pour le cordon blanc d'Europe.
     es: Una franja crema bordea cada ala color vino. Durante mucho tiempo se creyó que esta polilla americana era la misma que su gemela europea.
     de: Ein Cremestreifen säumt jeden weinroten Flügel. Lange hielt man den amerikanischen Falter für Europas Hellrandige Erdeule.
+  mark:
+    en: A cream stripe along each red-brown wing's front edge
+    fr: Une raie crème au bord avant de chaque aile brun-rouge
+    es: Una franja crema en el borde delantero del ala rojiza
+    de: Cremefarbener Streif am Vorderrand der rotbraunen Flügel
   look: red-brown moth with a cream stripe along the front edge
 
 Ochropleura leucogaster:
@@ -4272,6 +4897,11 @@ Ochropleura plecta:
     fr: Un trait couleur paille court comme une flamme sur chaque aile brun-rouge. Il tourne follement autour des lampes, et sa chenille mange oseille et plantain.
     es: Una raya color paja recorre como una llama cada ala rojiza. Vuela alocada en torno a las luces, y su oruga come acedera y llantén.
     de: Ein strohgelber Streif läuft wie eine Flamme über jeden rotbraunen Flügel. Sie saust wild um Lampen, die Raupe frisst Ampfer und Wegerich.
+  mark:
+    en: A straw-coloured front stripe with a black streak beside it
+    fr: Une raie paille au bord avant, doublée de noir
+    es: Una franja pajiza delantera junto a una raya negra
+    de: Strohgelber Vorderrandstreif, daneben ein schwarzer Strich
   look: red-brown moth with a straw front stripe edged black
 
 Ogdoconta cinereola:
@@ -4285,6 +4915,11 @@ Ogdoconta cinereola:
     fr: Une bande rosée traverse le bout de chaque aile brune. Sa chenille arpenteuse verte mange les feuilles d'ambroisie et de tournesol.
     es: Una banda rosada cruza el extremo de cada ala parda. Su oruga medidora verde come hojas de ambrosía y de girasol.
     de: Ein rosa Band quert das Ende jedes braunen Flügels. Die grüne Raupe läuft buckelnd und frisst Ambrosien- und Sonnenblumenblätter.
+  mark:
+    en: A pale pinkish band near the end of brown wings
+    fr: Une bande rose pâle près du bout des ailes brunes
+    es: Una banda rosada cerca del final de las alas pardas
+    de: Blassrosa Binde nahe dem Ende der braunen Flügel
   look: small brown moth with a pale pinkish outer band
 
 Oligia:
@@ -4334,6 +4969,11 @@ Orthodes majuscula:
     fr: De fines lignes claires cernent deux grandes taches sur chaque aile gris-brun. Sa chenille se cache dans les feuilles mortes et mange pissenlit et plantain.
     es: Finas líneas claras rodean dos grandes manchas en cada ala parda. Su oruga se oculta en la hojarasca y come diente de león y llantén.
     de: Dünne helle Linien umranden zwei große Flecken auf jedem graubraunen Flügel. Die Raupe versteckt sich im Laub und frisst Löwenzahn und Wegerich.
+  mark:
+    en: Thin pale lines and two big outlined spots on brown
+    fr: Fines lignes pâles et deux grosses taches cernées sur brun
+    es: Finas líneas claras y dos manchas perfiladas sobre pardo
+    de: Dünne helle Linien und zwei große umrandete Flecken auf Braun
   look: dark brown moth with thin pale lines and two large outlined spots
 
 Orthosia:
@@ -4360,6 +5000,11 @@ Orthosia cerasi:
     fr: Les nuits douces du début du printemps, elle se presse sur les chatons de saule pour boire. Sa chenille verte à points jaunes mange les feuilles du chêne et d'autres arbres.
     es: En las noches templadas del inicio de la primavera acude en masa a beber a los amentos del sauce. Su oruga verde, de puntos amarillos, come hojas de roble y otros árboles.
     de: In milden Vorfrühlingsnächten drängt sie sich zum Trinken an Weidenkätzchen. Die grüne, gelb gepunktete Raupe frisst Laub von Eichen und anderen Bäumen.
+  mark:
+    en: Two big pale rings on plain sandy-brown wings
+    fr: Deux grands anneaux pâles sur des ailes sable uni
+    es: Dos grandes aros claros en alas lisas color arena
+    de: Zwei große helle Ringe auf schlicht sandbraunen Flügeln
   look: plain sandy brown moth with two large pale-ringed spots and pale line
 
 Orthosia cruda:
@@ -4387,6 +5032,11 @@ Orthosia gothica:
     fr: La marque noire de chaque aile ressemble à une lettre de l'alphabet hébreu. Elle vole au début du printemps, même par nuit froide.
     es: La marca negra de cada ala parece una letra del alfabeto hebreo. Vuela al empezar la primavera, incluso en noches frías.
     de: Das schwarze Zeichen auf jedem Flügel gleicht einem hebräischen Buchstaben. Sie fliegt im Vorfrühling, sogar in kalten Nächten.
+  mark:
+    en: A black saddle-shaped mark on each wing
+    fr: Une marque noire en forme de selle sur chaque aile
+    es: Una marca negra como una silla de montar en cada ala
+    de: Schwarzes sattelförmiges Zeichen auf jedem Flügel
   look: furry grey-brown moth with a bold black saddle-shaped mark
 
 Orthosia gracilis:
@@ -4407,6 +5057,11 @@ Orthosia hibisci:
     fr: C'est l'un des premiers papillons du printemps ; il boit aux chatons de saule par nuit froide. Sa chenille verte mange les jeunes feuilles et croque les petites pommes.
     es: Es de las primeras polillas de la primavera y bebe en las flores del sauce en noches frías. Su oruga verde come hojas nuevas y mordisquea manzanitas.
     de: Als einer der ersten Frühlingsfalter trinkt er in kalten Nächten an Weidenkätzchen. Seine grüne Raupe frisst junges Laub und beißt winzige Äpfel an.
+  mark:
+    en: Two pale-ringed spots, the outer one dark at one end
+    fr: Deux taches cerclées, l'externe sombre à un bout
+    es: Dos manchas con aro, la exterior oscura en un extremo
+    de: Zwei hell umringte Flecken, der äußere an einem Ende dunkel
   look: furry grey-brown spring moth with two large pale-ringed spots
 
 Orthosia incerta:
@@ -4423,6 +5078,11 @@ Orthosia incerta:
     fr: Elle varie tant, du gris pâle au presque noir, que son nom savant veut dire incertaine. Elle passe l'hiver déjà formée dans sa chrysalide et sort avec les chatons de saule.
     es: Varía tanto, del gris claro al casi negro, que su nombre científico significa incierta. Pasa el invierno ya formada en la pupa y sale con los amentos del sauce.
     de: Sie variiert so stark, von Hellgrau bis fast Schwarz, dass ihr Fachname unsicher bedeutet. Sie überwintert fertig in der Puppe und schlüpft mit den Weidenkätzchen.
+  mark:
+    en: Cloudy wings with dark smudges along a pale outer line
+    fr: Ailes nuageuses, taches sombres le long d'une ligne pâle
+    es: Alas nubladas con borrones junto a una línea clara
+    de: Wolkige Flügel, dunkle Wische an einer hellen Außenlinie
   look: furry clouded grey or dark brown moth with a pale outer line
 
 Orthosia miniosa:
@@ -4525,6 +5185,11 @@ Panthea acronyctoides:
     fr: Des zigzags noirs traversent ses ailes blanches et grises. La chenille à touffes mange les aiguilles de sapin, d'épinette et de mélèze.
     es: Zigzags negros cruzan sus alas blancas y grises. La oruga, con mechones, come agujas de abeto, pícea y alerce.
     de: Schwarze Zickzacklinien laufen über die weißgrauen Flügel. Die Raupe mit Haarbüscheln frisst Nadeln von Tanne, Fichte und Lärche.
+  mark:
+    en: Heavy black zigzags on furry whitish or grey wings
+    fr: Gros zigzags noirs sur ailes velues blanchâtres ou grises
+    es: Gruesos zigzags negros en alas peludas blancas o grises
+    de: Dicke schwarze Zacken auf pelzigem Weiß oder Grau
   look: furry whitish or grey moth with heavy black zigzag lines
 
 Panthea coenobita:
@@ -4546,6 +5211,11 @@ Panthea furcilla:
     fr: Ce papillon gris et velu, barré de lignes noires, vit dans les pinèdes. Sa chenille à touffes aime surtout le pin blanc.
     es: Esta polilla gris y peluda, cruzada por líneas negras, vive en pinares. Su oruga, con mechones, prefiere el pino blanco.
     de: Der pelzige graue Falter mit schwarzen Querlinien lebt in Kiefernwäldern. Seine Raupe mit Haarbüscheln mag besonders die Weymouth-Kiefer.
+  mark:
+    en: Several fairly straight black lines across furry grey wings
+    fr: Plusieurs lignes noires assez droites sur ailes grises velues
+    es: Varias líneas negras casi rectas en alas grises peludas
+    de: Mehrere recht gerade schwarze Linien auf pelzigem Grau
   look: furry grey moth with several black cross lines
 
 Panthea virginarius:
@@ -4601,6 +5271,11 @@ Papaipema inquaesita:
     fr: Sa chenille creuse les tiges et les racines de l'onoclée sensible, une fougère. Le papillon orange paraît en automne dans les lieux humides.
     es: Su oruga excava en los tallos y raíces del helecho sensible. El adulto, naranja, aparece en otoño en sitios húmedos.
     de: Die Raupe bohrt in Stielen und Wurzeln des Perlfarns. Der orange Falter erscheint im Herbst an nassen Orten.
+  mark:
+    en: Orange wings with thin brown veins and angled lines
+    fr: Ailes orange à fines nervures et lignes coudées brunes
+    es: Alas naranjas con finas venas y líneas acodadas pardas
+    de: Orange Flügel mit dünnen braunen Adern und Winkellinien
   look: orange moth with thin brown veins and angled lines
 
 Papaipema insulidens:
@@ -4635,6 +5310,11 @@ Papaipema pterisii:
     fr: Tout l'été, sa chenille vit cachée dans la fougère aigle et creuse jusqu'à la racine. Le papillon doré à taches blanches vole à la fin de l'été.
     es: Todo el verano su oruga vive oculta dentro del helecho común y excava hasta la raíz. El adulto, dorado con manchas blancas, vuela al acabar el verano.
     de: Den ganzen Sommer lebt die Raupe im Adlerfarn und bohrt sich bis in die Wurzel. Der goldene Falter mit weißen Flecken fliegt am Sommerende.
+  mark:
+    en: Clusters of white spots on orange wings
+    fr: Groupes de taches blanches sur des ailes orange
+    es: Grupos de manchas blancas en alas naranjas
+    de: Gruppen weißer Flecken auf orangen Flügeln
   look: orange moth with purplish border and clusters of white spots
 
 Papaipema rigida:
@@ -4673,6 +5353,11 @@ Peridroma saucia:
     fr: Ce grand voyageur cache des ailes arrière nacrées. Sa chenille, ponctuée de jaune sur le dos, grimpe la nuit manger feuilles, bourgeons et fruits.
     es: Esta gran viajera esconde unas alas traseras nacaradas. Su oruga, con puntos amarillos en el lomo, trepa de noche a comer hojas, brotes y frutos.
     de: Dieser Weitflieger verbirgt perlmuttfarbene Hinterflügel. Seine Raupe mit gelben Rückenpunkten klettert nachts zu Blättern, Knospen und Früchten hinauf.
+  mark:
+    en: Dull brown front wings; pearly, dark-veined back wings
+    fr: Ailes avant brun terne ; l'arrière nacré à nervures sombres
+    es: Alas delanteras pardas; traseras nacaradas de venas oscuras
+    de: Vorn mattbraun; Hinterflügel perlweiß mit dunklen Adern
   look: large dull brown moth with faint big spots and pearly dark-veined hindwings
 
 Perigea xanthioides:
@@ -4710,6 +5395,11 @@ Phlogophora iris:
     fr: Des triangles olive et roses le font ressembler à une feuille qui se fane. Il vole en début d'été, et sa chenille mange pissenlit, oseille et chardon.
     es: Unos triángulos oliva y rosa la hacen parecer una hoja marchita. Vuela a comienzos del verano, y su oruga come diente de león, acedera y cardo.
     de: Olivgrüne und rosa Dreiecke lassen ihn wie ein welkendes Blatt aussehen. Er fliegt im Frühsommer, die Raupe frisst Löwenzahn, Ampfer und Disteln.
+  mark:
+    en: A dark V on olive and pinkish-tan wings
+    fr: Un V sombre sur des ailes olive et beige rosé
+    es: Una V oscura en alas oliva y beige rosado
+    de: Dunkles V auf oliv und rosabeigen Flügeln
   look: olive and pinkish tan moth with a dark V-shaped band
 
 Phlogophora meticulosa:
@@ -4724,6 +5414,11 @@ Phlogophora meticulosa:
     fr: Au repos, elle froisse ses ailes pour imiter une feuille fanée. On la trouve presque toute l'année. Sa chenille verte ou brune mange bien des plantes du jardin.
     es: Al posarse arruga las alas para parecer una hoja marchita. Se ve casi todo el año. Su oruga verde o parda come muchas plantas de jardín.
     de: In Ruhe knittert sie ihre Flügel und gleicht einem welken Blatt. Du findest sie fast in jedem Monat. Ihre grüne oder braune Raupe frisst viele Gartenpflanzen.
+  mark:
+    en: Creased like a withered leaf, with an olive V
+    fr: Plissé comme une feuille fanée, avec un V olive
+    es: Arrugada como una hoja marchita, con una V oliva
+    de: Geknittert wie ein welkes Blatt, mit olivem V
   look: creased pinkish buff moth with olive V-shaped bands and ragged edges
 
 Phlogophora periculosa:
@@ -4737,6 +5432,11 @@ Phlogophora periculosa:
     fr: Un grand V sombre barre chaque aile brun-roux. Il vole en fin d'été, et sa chenille mange fougères, arbustes et même aiguilles de sapin.
     es: Una gran V oscura cruza cada ala pardo rojiza. Vuela a finales del verano, y su oruga come helechos, arbustos y hasta agujas de abeto.
     de: Ein großes dunkles V quert jeden rotbraunen Flügel. Er fliegt im Spätsommer, die Raupe frisst Farne, Sträucher und sogar Tannennadeln.
+  mark:
+    en: A dark brown V on scalloped reddish-tan wings
+    fr: Un V brun foncé sur des ailes fauves festonnées
+    es: Una V pardo oscuro en alas rojizas festoneadas
+    de: Dunkelbraunes V auf gezackten rötlichbraunen Flügeln
   look: reddish tan moth with a dark brown V and scalloped edge
 
 Phosphila miselioides:
@@ -4750,6 +5450,11 @@ Phosphila miselioides:
     fr: Ce papillon vert mousse a souvent une grosse tache blanche sur chaque aile. Sa chenille vit seule sur les salsepareilles.
     es: Esta polilla verde musgo suele tener una gran mancha blanca en cada ala. Su oruga vive sola en las zarzaparrillas.
     de: Der moosgrüne Falter hat oft einen großen weißen Fleck auf jedem Flügel. Seine Raupe lebt einzeln an Stechwinden.
+  mark:
+    en: Mossy green wings, often with one big white spot
+    fr: Ailes vert mousse, souvent à grosse tache blanche
+    es: Alas verde musgo, a menudo con una gran mancha blanca
+    de: Moosgrüne Flügel, oft mit einem großen weißen Fleck
   look: mossy green and brown moth, often with a large white spot
 
 Phosphila turbulenta:
@@ -4763,6 +5468,11 @@ Phosphila turbulenta:
     fr: Ses chenilles rayées de noir et de blanc se serrent sous les feuilles de salsepareille. Leur queue ressemble tant à une tête qu'on s'y trompe.
     es: Sus orugas, de rayas blancas y negras, se apiñan bajo las hojas de zarzaparrilla. Su cola se parece tanto a una cabeza que cuesta distinguirlas.
     de: Die schwarz-weiß gestreiften Raupen drängen sich unter Stechwindenblättern. Ihr Hinterende gleicht so sehr einem Kopf, dass man beides leicht verwechselt.
+  mark:
+    en: Black streaks near each brown wing's back corner
+    fr: Stries noires près du coin arrière de chaque aile brune
+    es: Rayas negras junto a la esquina trasera de cada ala parda
+    de: Schwarze Striche nahe der hinteren Ecke jedes braunen Flügels
   look: brown moth with fine lines and black streaks near the inner corner
   larvaLook: black and white pinstriped caterpillars clustered under greenbrier leaves
 
@@ -4845,6 +5555,11 @@ Polia nimbosa:
     fr: Ce grand papillon est marbré de gris clair comme un ciel nuageux. Il vit dans les forêts fraîches et humides, où sa chenille mange l'aulne et d'autres arbustes.
     es: Esta gran polilla está jaspeada de gris como un cielo nublado. Vive en bosques frescos y húmedos, donde su oruga come aliso y otros arbustos.
     de: Der große Falter ist hellgrau gescheckt wie ein Wolkenhimmel. Er lebt in kühlen, feuchten Wäldern, wo die Raupe Erlen und andere Sträucher frisst.
+  mark:
+    en: Pale grey wings with big outlined spots and scalloped lines
+    fr: Ailes gris pâle à grosses taches cernées et festons
+    es: Alas gris claro con grandes manchas perfiladas y festones
+    de: Hellgraue Flügel mit großen umrandeten Flecken und Bögen
   look: large pale grey moth with scalloped lines and big outlined spots
 
 Polia purpurissata:
@@ -4862,6 +5577,11 @@ Polygrammate hebraeicum:
     fr: Les marques noires de ses ailes blanches font penser à de l'écriture hébraïque. Sa chenille verte vit sur le tupélo noir.
     es: Las marcas negras de sus alas blancas parecen escritura hebrea. Su oruga verde come en el tupelo negro.
     de: Die schwarzen Zeichen auf den weißen Flügeln sehen aus wie hebräische Schrift. Die grüne Raupe frisst am Tupelobaum.
+  mark:
+    en: Broken black lines like lettering on white wings
+    fr: Lignes noires brisées comme des lettres sur ailes blanches
+    es: Líneas negras cortadas como letras en alas blancas
+    de: Unterbrochene schwarze Linien wie Schrift auf Weiß
   look: white moth with bold broken black lines like lettering
 
 Polymixis:
@@ -4923,6 +5643,11 @@ Ponometia candefacta:
     fr: Il ressemble à une fiente d'oiseau, et sa chenille mange l'ambroisie. Emmené d'Amérique en Russie contre cette plante, il s'est répandu en Europe.
     es: Parece un excremento de pájaro, y su oruga come ambrosía. Se llevó de América a Rusia para combatir esa hierba y se ha extendido por Europa.
     de: Er sieht aus wie Vogelkot, und seine Raupe frisst Ambrosie. Gegen dieses Unkraut brachte man ihn von Amerika nach Russland, von wo er sich in Europa ausbreitet.
+  mark:
+    en: White in front, olive-grey behind with a round grey spot
+    fr: Blanc devant, gris olive derrière, avec un rond gris
+    es: Blanca delante, gris oliva detrás, con un círculo gris
+    de: Vorn weiß, hinten olivgrau mit rundem grauem Fleck
   look: small white moth with olive and grey outer half and round grey spot
 
 Ponometia elegantula:
@@ -4940,6 +5665,11 @@ Ponometia erastrioides:
     fr: Blanc devant et noirâtre derrière, ce minuscule papillon se pose en vue sur les feuilles, comme une fiente. Sa fine chenille arpente l'ambroisie.
     es: Blanca por delante y negruzca por detrás, esta polilla diminuta se posa a la vista como un excremento. Su delgada oruga recorre la ambrosía.
     de: Vorn weiß und hinten schwärzlich sitzt der winzige Falter offen auf Blättern wie ein Klecks Kot. Die dünne Raupe buckelt über Ambrosien.
+  mark:
+    en: White in front, with a blackish patch behind
+    fr: Blanc devant, avec une tache noirâtre derrière
+    es: Blanca delante, con una mancha negruzca detrás
+    de: Vorn weiß, hinten mit schwärzlichem Fleck
   look: small white moth with a blackish patch on the outer wing
 
 Ponometia exigua:
@@ -4967,6 +5697,11 @@ Ponometia semiflava:
     fr: Ce petit papillon est jaune devant et sombre derrière, comme trempé dans l'encre. Il vit dans les prairies sèches et dégagées.
     es: Esta polillita es amarilla por delante y oscura por detrás, como mojada en tinta. Vive en praderas secas y abiertas.
     de: Der kleine Falter ist vorn gelb und hinten dunkel, wie in Tinte getaucht. Er lebt in trockenem, offenem Grasland.
+  mark:
+    en: Yellow front half and dark rear half
+    fr: Moitié avant jaune, moitié arrière sombre
+    es: Mitad delantera amarilla y mitad trasera oscura
+    de: Vordere Hälfte gelb, hintere dunkel
   look: small moth with yellow front half and dark rear half
 
 Ponometia venustula:
@@ -4990,6 +5725,11 @@ Proteuxoa hypochalchis:
   regions: [australia]
   habitats: [woods, meadows]
   danger: harmless
+  mark:
+    en: Glossy dark front wings, brassy back wings
+    fr: Ailes avant sombres et luisantes, l'arrière couleur laiton
+    es: Alas delanteras oscuras brillantes, traseras color latón
+    de: Glänzend dunkle Vorderflügel, messingfarbene Hinterflügel
   look: glossy dark brown moth with small pale kidney marks and brassy hindwings
 
 Proteuxoa sanguinipuncta:
@@ -5016,6 +5756,11 @@ Protodeltote albidula:
     fr: Ce petit papillon blanchâtre a de doux dessins beiges. Il s'envole de jour dans les prés humides, et sa chenille mange des graminées.
     es: Esta pequeña polilla blanquecina tiene suaves marcas ocres. Alza el vuelo de día en prados húmedos, y su oruga come gramíneas.
     de: Der kleine weißliche Falter ist zart hellbraun gezeichnet. Tags flattert er aus feuchten Wiesen auf, seine Raupe frisst Gräser.
+  mark:
+    en: Cream wings with blurry tan bands
+    fr: Ailes crème à bandes beiges floues
+    es: Alas crema con bandas canela borrosas
+    de: Cremeweiße Flügel mit unscharfen beigen Binden
   look: small cream moth with blurred tan bands
 
 Protodeltote muscosula:
@@ -5029,6 +5774,11 @@ Protodeltote muscosula:
     fr: Ce petit papillon ressemble à un éclat d'écorce moussue. Il vit dans les bois humides et les marais, où sa fine chenille mange herbes et laîches.
     es: Esta polillita parece una escama de corteza con musgo. Vive en bosques húmedos y pantanos, donde su fina oruga come pastos y juncias.
     de: Dieser kleine Falter gleicht einem Stückchen bemooster Rinde. Er lebt in feuchten Wäldern und Sümpfen, wo seine schlanke Raupe Gräser und Seggen frisst.
+  mark:
+    en: Mossy grey-brown wings with pale-outlined spots
+    fr: Ailes gris-brun moussu à taches cernées de clair
+    es: Alas pardo musgoso con manchas de contorno claro
+    de: Moosig graubraune Flügel mit hell umrandeten Flecken
   look: small mottled grey-brown moth with mossy tint and pale-outlined spots
 
 Protolampra brunneicollis:
@@ -5096,6 +5846,11 @@ Pseudeustrotia carneola:
     fr: Une écharpe rose pâle brouille la silhouette de ce petit papillon. Il vole tout l'été près des champs et des lisières. Sa chenille mange oseille et renouée.
     es: Una banda rosa pálido disimula la silueta de esta polillita. Vuela todo el verano por campos y linderos. Su oruga come acederas y plantas parecidas.
     de: Eine blassrosa Schärpe löst den Umriss dieses kleinen Falters auf. Er fliegt den ganzen Sommer an Feldern und Waldrändern. Seine Raupe frisst Ampfer und Knöterich.
+  mark:
+    en: A slanting pinkish-cream band across dark brown wings
+    fr: Une bande oblique crème rosé sur des ailes brun foncé
+    es: Una banda oblicua crema rosado en alas pardo oscuro
+    de: Schräge cremerosa Binde auf dunkelbraunen Flügeln
   look: small dark brown moth with a pinkish cream diagonal band and pale outer wing
 
 Pseudeva purpurigera:
@@ -5113,6 +5868,11 @@ Pseudohermonassa bicarnea:
     fr: Deux taches rosées marquent le bord avant de chaque aile sombre. Il vole en fin d'été dans les bois et les prés humides.
     es: Dos manchas rosadas marcan el borde delantero de cada ala oscura. Vuela a finales del verano en bosques y prados húmedos.
     de: Zwei rosa Flecken zeichnen den Vorderrand jedes dunklen Flügels. Er fliegt im Spätsommer in feuchten Wäldern und Wiesen.
+  mark:
+    en: Two pinkish-tan patches on each dark wing's front edge
+    fr: Deux taches beige rosé au bord avant de l'aile sombre
+    es: Dos manchas rosadas en el borde delantero del ala oscura
+    de: Zwei rosabeige Flecken am Vorderrand jedes dunklen Flügels
   look: dark brown moth with two pinkish tan patches on the front edge
 
 Pseudohermonassa tenuicula:
@@ -5136,6 +5896,11 @@ Psychomorpha epimenis:
     fr: Noir taché de blanc et de rouge, il butine de jour au printemps et passe souvent pour un papillon diurne. Sa chenille lie des feuilles de vigne pour s'abriter.
     es: Negra con manchas blancas y rojas, visita de día las flores de primavera y pasa por mariposa diurna. Su oruga ata hojas de vid para refugiarse.
     de: Schwarz mit weißen und roten Flecken besucht er tags Frühlingsblüten und gilt oft als Tagfalter. Die Raupe spinnt Weinblätter zu einem Versteck zusammen.
+  mark:
+    en: Black, with white on front wings, red on back wings
+    fr: Noir, taché de blanc à l'avant et de rouge à l'arrière
+    es: Negra, con blanco en las alas delanteras y rojo en las traseras
+    de: Schwarz, vorn mit weißem und hinten mit rotem Flügelfleck
   look: small black day-flying moth with white forewing and red hindwing patches
 
 Pyreferra citrombra:
@@ -5170,6 +5935,11 @@ Rachiplusia ou:
     fr: Ce papillon gris à petite marque d'argent remonte chaque année du Sud vers le nord. Sa chenille arpenteuse mange trèfle, menthe et tabac.
     es: Esta polilla gris, con una pequeña marca de plata, vuela cada año del cálido sur al norte. Su oruga medidora come trébol, menta y tabaco.
     de: Der graue Falter mit kleinem Silberzeichen fliegt jedes Jahr aus dem warmen Süden nach Norden. Die Raupe frisst Klee, Minze und Tabak.
+  mark:
+    en: A small silver mark among fine waves on grey wings
+    fr: Une petite marque d'argent parmi de fines ondes grises
+    es: Una marquita plateada entre finas ondas en alas grises
+    de: Kleines Silberzeichen zwischen feinen Wellen auf Grau
   look: grey tufted moth with fine wavy lines and a small silver mark
 
 Raphia frater:
@@ -5183,6 +5953,11 @@ Raphia frater:
     fr: Ce papillon gris et velu se fond dans l'écorce des peupliers. Sa chenille verte et dodue se plaque sous les feuilles de tremble et tient bon quand le vent les agite.
     es: Esta polilla gris y peluda se confunde con la corteza del álamo. Su oruga verde y rolliza se pega bajo las hojas y aguanta aunque tiemblen con el viento.
     de: Dieser graue Pelzfalter verschmilzt mit Pappelrinde. Seine pummelige grüne Raupe liegt flach unter Espenblättern und hält sich fest, auch wenn sie im Wind zittern.
+  mark:
+    en: Curved black lines on furry grey, white back wings
+    fr: Lignes noires courbes sur gris velu, ailes arrière blanches
+    es: Líneas negras curvas sobre gris peludo, traseras blancas
+    de: Schwarze Bogenlinien auf Pelzgrau, weiße Hinterflügel
   look: stout furry grey moth with curved black lines and white hindwings
 
 Raphia hybris:
@@ -5228,6 +6003,11 @@ Schinia arcigera:
     fr: Il vole en fin d'été, juste quand fleurissent les asters. Sa chenille en mange les fleurs et les jeunes graines.
     es: Vuela a finales del verano, justo cuando florecen los ásteres. Su oruga come sus flores y sus semillas tiernas.
     de: Er fliegt im Spätsommer, genau zur Asternblüte. Seine Raupe frisst deren Blüten und junge Samen.
+  mark:
+    en: Chocolate shoulders edged by a curved white line
+    fr: Épaules chocolat bordées d'une ligne blanche courbe
+    es: Hombros chocolate con una línea blanca curva en el borde
+    de: Schokobraune Schultern, von weißer Bogenlinie begrenzt
   look: small chocolate moth with a paler middle band edged by curved white lines
 
 Schinia chrysellus:
@@ -5244,6 +6024,11 @@ Schinia florida:
     fr: Ce papillon rose et jaune dort la tête dans les fleurs d'onagre, pareil à un pétale fané. Sa chenille ressemble aux boutons qu'elle mange.
     es: Esta polilla rosa y amarilla duerme de cabeza en las flores de onagra, como un pétalo marchito. Su oruga se parece a los capullos que come.
     de: Der rosa-gelbe Falter schläft kopfüber in Nachtkerzenblüten und wirkt wie ein welkes Blütenblatt. Seine Raupe gleicht den Knospen, die sie frisst.
+  mark:
+    en: Pink wings with pale yellow ends
+    fr: Ailes roses au bout jaune pâle
+    es: Alas rosas con el final amarillo claro
+    de: Rosa Flügel mit hellgelben Enden
   look: pink moth with pale yellow border and thorax, in evening primrose flowers
 
 Schinia gaurae:
@@ -5277,6 +6062,11 @@ Schinia rivulosa:
     fr: Des lignes blanches serpentent comme des ruisseaux sur ses ailes brunes. Sa chenille mange les fleurs et les graines de l'ambroisie.
     es: Líneas blancas serpentean como arroyos por sus alas pardas. Su oruga come las flores y semillas de la ambrosía.
     de: Weiße Linien schlängeln sich wie Bäche über die braunen Flügel. Die Raupe frisst Blüten und Samen der Ambrosie.
+  mark:
+    en: Curved white lines make an hourglass on brown wings
+    fr: Des courbes blanches forment un sablier sur l'aile brune
+    es: Curvas blancas forman un reloj de arena en el ala parda
+    de: Weiße Bogenlinien bilden eine Sanduhr auf Braun
   look: brown moth with curved white lines enclosing a pale hourglass band
 
 Schinia saturata:
@@ -5389,6 +6179,11 @@ Spodoptera exigua:
     fr: Venu d'Asie, ce petit papillon a gagné les cultures des pays chauds du monde entier et peut migrer très loin. Ses chenilles vertes mangent betterave, oignon, poivron et coton.
     es: Desde Asia, esta pequeña polilla se ha extendido por los cultivos cálidos del mundo y puede migrar muy lejos. Sus orugas verdes comen remolacha, cebolla, pimiento y algodón.
     de: Von Asien aus hat der kleine Falter warme Felder in aller Welt erobert, und er kann sehr weit wandern. Die grünen Raupen fressen Rüben, Zwiebeln, Paprika und Baumwolle.
+  mark:
+    en: A small round orange spot on each narrow grey-brown wing
+    fr: Un petit rond orange par aile étroite gris-brun
+    es: Un pequeño círculo naranja en cada ala grisácea estrecha
+    de: Kleiner runder oranger Fleck je schmalem graubraunem Flügel
   look: small narrow grey-brown moth with a round orange spot and white hindwings
 
 Spodoptera frugiperda:
@@ -5407,6 +6202,11 @@ Spodoptera frugiperda:
     fr: Sa chenille ronge le cœur du maïs et porte un Y à l'envers sur la tête. Venu d'Amérique, le papillon a conquis l'Afrique et l'Asie en quelques années.
     es: Su oruga se come el cogollo del maíz y lleva una Y al revés en la cara. La polilla es americana, pero se extendió por África y Asia en pocos años.
     de: Die Raupe frisst das Herz von Maispflanzen und trägt ein umgedrehtes Y im Gesicht. Der Falter aus Amerika eroberte in wenigen Jahren Afrika und Asien.
+  mark:
+    en: 'Male: a slanting tan spot and white wingtip patch'
+    fr: 'Mâle : tache beige oblique et tache blanche à la pointe'
+    es: 'Macho: mancha canela oblicua y otra blanca en la punta'
+    de: 'Männchen: schräger beiger Fleck, weißer Fleck an der Spitze'
   look: grey-brown moth with a slanted tan spot, white wingtip patch and white hindwings
   forms:
     male: mottled brown moth with a slanted tan spot and white patches near the wingtips
@@ -5438,6 +6238,11 @@ Spodoptera litura:
     fr: La femelle pond des centaines d'œufs en plaque et les couvre de ses propres poils. Les chenilles mangent le taro, le tabac et plus de cent autres plantes.
     es: La hembra pone cientos de huevos juntos y los tapa con su propio pelo. Las orugas comen taro, tabaco y más de cien plantas distintas.
     de: Das Weibchen legt Hunderte Eier auf einen Fleck und deckt sie mit eigenem Haar zu. Die Raupen fressen Taro, Tabak und über hundert andere Pflanzen.
+  mark:
+    en: Cream lines criss-crossing brown wings
+    fr: Lignes crème entrecroisées sur des ailes brunes
+    es: Líneas crema entrecruzadas en alas pardas
+    de: Cremefarbene Linien kreuz und quer auf braunen Flügeln
   look: brown moth with criss-crossing cream lines and white hindwings
 
 Spodoptera mauritia:
@@ -5453,6 +6258,11 @@ Spodoptera mauritia:
     fr: Ses chenilles traversent en foule les pelouses et le jeune riz, laissant des plaques nues. Ses pontes velues sont souvent collées aux murs et sous les toits.
     es: Sus orugas avanzan en masa por céspedes y arrozales jóvenes y dejan calvas. Sus puestas peludas suelen estar pegadas en muros y aleros.
     de: Die Raupen ziehen in Scharen über Rasen und jungen Reis und hinterlassen kahle Stellen. Die pelzigen Gelege kleben oft an Wänden und unter Dächern.
+  mark:
+    en: A dark bean-shaped spot on mottled grey-brown wings
+    fr: Une tache sombre en haricot sur ailes gris-brun marbré
+    es: Una mancha oscura de riñón en alas pardas moteadas
+    de: Dunkler Bohnenfleck auf graubraun gescheckten Flügeln
   look: mottled grey-brown moth with a dark kidney spot and white hindwings
 
 Spodoptera ornithogalli:
@@ -5470,6 +6280,11 @@ Spodoptera ornithogalli:
     fr: Sa chenille sombre, rayée de jaune sur les flancs, mange presque tout ce qui est vert, des tomates aux herbes folles. Les papillons remontent vers le nord chaque été.
     es: Su oscura oruga tiene una raya amarilla a cada lado y come casi todo lo verde, de tomates a malezas. Las polillas avanzan al norte cada verano.
     de: Die dunkle Raupe mit gelben Seitenstreifen frisst fast alles Grüne, von Tomaten bis Unkraut. Die Falter breiten sich jeden Sommer nach Norden aus.
+  mark:
+    en: A slanting tan streak among fine white lines
+    fr: Un trait beige oblique parmi de fines lignes blanches
+    es: Una raya canela oblicua entre finas líneas blancas
+    de: Schräger hellbrauner Streif zwischen feinen weißen Linien
   look: brown moth with a slanted tan streak, fine white lines and white hindwings
   larvaLook: smooth dark caterpillar with yellow side stripes and paired black triangles
 
@@ -5517,6 +6332,11 @@ Spragueia guttata:
     fr: Ce minuscule papillon porte une mosaïque de crème, d'orange et de noir. Il vit dans les lieux chauds et ouverts, du sud des États-Unis aux tropiques.
     es: Esta polilla diminuta luce un mosaico crema, naranja y negro. Vive en terrenos cálidos y abiertos desde el sur de Estados Unidos hasta el trópico.
     de: Der winzige Falter trägt ein Flickenmuster aus Creme, Orange und Schwarz. Er lebt in warmem, offenem Land vom Süden der USA bis in die Tropen.
+  mark:
+    en: Black-outlined cream patches and orange fringes
+    fr: Taches crème cernées de noir et franges orange
+    es: Manchas crema perfiladas de negro y flecos naranjas
+    de: Schwarz umrandete Cremeflecken und orange Fransen
   look: tiny moth with cream patches outlined black and orange edges
 
 Spragueia jaguaralis:
@@ -5534,6 +6354,11 @@ Spragueia leo:
     fr: Orange, noir et crème, ce minuscule papillon se pose souvent de jour sur les fleurs. On a trouvé sa chenille sur le liseron.
     es: Naranja, negra y crema, esta polilla diminuta suele posarse de día en las flores. Su oruga se ha encontrado en la correhuela.
     de: Orange, schwarz und cremefarben sitzt der winzige Falter oft tags auf Blüten. Seine Raupe wurde an Winden gefunden.
+  mark:
+    en: Orange stripes along black wings, with cream edge spots
+    fr: Rayures orange sur ailes noires, taches crème au bord
+    es: Franjas naranjas en alas negras, manchas crema en el borde
+    de: Orange Längsstreifen auf Schwarz, cremefarbene Randflecken
   look: tiny moth with orange, black and cream stripes and patches
 
 Spragueia magnifica:
@@ -5570,6 +6395,11 @@ Striacosta albicosta:
     fr: Ses chenilles s'enfoncent dans les épis de maïs et les gousses de haricot. Venu des plaines de l'Ouest, il a dépassé les Grands Lacs depuis l'an 2000 environ.
     es: Sus orugas se meten en mazorcas de maíz y vainas de frijol. Era propia de las llanuras del oeste, y desde el año 2000 se ha extendido más allá de los Grandes Lagos.
     de: Die Raupen fressen sich in Maiskolben und Bohnenhülsen. Einst ein Falter der westlichen Ebenen, hat er sich seit etwa 2000 über die Großen Seen hinaus ausgebreitet.
+  mark:
+    en: A cream front stripe beside a circle and half-moon
+    fr: Une raie crème au bord, près d'un rond et d'un croissant
+    es: Una franja crema junto a un círculo y una media luna
+    de: Heller Vorderrandstreif neben Kreis und Halbmond
   look: brown moth with a cream front stripe, round spot and crescent
 
 Sunira bicolorago:
@@ -5583,6 +6413,11 @@ Sunira bicolorago:
     fr: Ce papillon vole par les fraîches nuits d'automne, assorti aux feuilles qui tombent. Il boit le jus des fruits gâtés. Ses œufs attendent le printemps pour éclore.
     es: Vuela en las frías noches de otoño, a juego con las hojas que caen. Bebe de la fruta pasada. Sus huevos esperan a la primavera para abrirse.
     de: Er fliegt in kühlen Herbstnächten und passt zum fallenden Laub. Er saugt an Fallobst. Aus seinen Eiern schlüpfen erst im Frühling Raupen.
+  mark:
+    en: Orange-tan wings, each with one dark dot
+    fr: Ailes fauves, chacune avec un point sombre
+    es: Alas anaranjadas, cada una con un punto oscuro
+    de: Orangebraune Flügel mit je einem dunklen Punkt
   look: orange-tan autumn moth with a dark dot, sometimes darker on the outer half
   forms:
     plain form: orange-tan moth with faint wavy lines and a dark dot on each wing
@@ -5645,6 +6480,11 @@ Syngrapha rectangula:
     fr: Ses ailes sont un mélange étincelant de noir et de blanc argenté. La chenille verte et rayée mange les aiguilles de sapin, de pruche et d'épinette.
     es: Sus alas son una mezcla reluciente de negro y blanco plata. La oruga, verde y rayada, come agujas de abeto, tsuga y pícea.
     de: Die Flügel funkeln in Schwarz und Silberweiß. Die grüne, gestreifte Raupe frisst Tannen-, Hemlock- und Fichtennadeln.
+  mark:
+    en: Bold silvery-white patches on blackish wings
+    fr: Nettes taches blanc argenté sur des ailes noirâtres
+    es: Manchas plateadas marcadas en alas negruzcas
+    de: Kräftige silberweiße Flecken auf schwärzlichen Flügeln
   look: black and silvery white patterned tufted moth
 
 Syngrapha viridisigma:
@@ -5666,6 +6506,11 @@ Tarache aprica:
     fr: Il se pose à découvert, déguisé en fiente d'oiseau, et la femelle est plus sombre que le mâle. La chenille mange la rose trémière et d'autres mauves.
     es: Se posa a la vista, confiada en su parecido con un excremento de pájaro, y la hembra es más oscura que el macho. La oruga come malva real y otras malvas.
     de: Er sitzt ganz offen da und vertraut auf seine Ähnlichkeit mit Vogelkot, das Weibchen ist dunkler. Die Raupe frisst Stockrosen und andere Malven.
+  mark:
+    en: Blotched white and dark grey, like a bird dropping
+    fr: Taché de blanc et de gris foncé, comme une fiente
+    es: Manchada de blanco y gris oscuro, como caca de pájaro
+    de: Weiß und dunkelgrau gefleckt wie Vogelkot
   look: small white and dark grey blotched moth like a bird dropping
 
 Tarache expolita:
@@ -5678,6 +6523,11 @@ Tarache quadriplaga:
   regions: [western-north-america, eastern-north-america, central-america]
   habitats: [deserts, scrub]
   danger: harmless
+  mark:
+    en: Two contrasting patches on each wing's front edge
+    fr: Deux taches contrastées au bord avant de chaque aile
+    es: Dos manchas contrastadas en el borde delantero de cada ala
+    de: Zwei auffällige Flecken am Vorderrand jedes Flügels
   look: small white and dark grey moth with two patches on each front edge
 
 Tarache tetragona:
@@ -5715,6 +6565,11 @@ Thysanoplusia orichalcea:
     fr: Une grande plaque brille comme de l'or poli sur chaque aile. Ce voyageur des tropiques pond sur la carotte, le soja et le tournesol.
     es: Una gran mancha reluce como oro pulido en cada ala. Esta viajera tropical pone sus huevos en zanahoria, soja y girasol.
     de: Ein großer Fleck auf jedem Flügel glänzt wie poliertes Gold. Der tropische Wanderer legt seine Eier an Möhre, Soja und Sonnenblume.
+  mark:
+    en: A big shining gold patch on each brown wing
+    fr: Une grande plaque d'or brillant sur chaque aile brune
+    es: Una gran mancha de oro brillante en cada ala parda
+    de: Großes goldglänzendes Feld auf jedem braunen Flügel
   look: brown tufted moth with a large shining gold patch
 
 Tiliacea aurago:
@@ -5759,6 +6614,11 @@ Trichoplusia ni:
     fr: Sa chenille verte marche en faisant le gros dos et troue les feuilles de chou. Le papillon a sur chaque aile une petite marque d'argent en forme de 8.
     es: Su oruga verde arquea el lomo al andar y hace grandes agujeros en las hojas de col. El adulto tiene en cada ala una marquita plateada como un 8.
     de: Die grüne Raupe macht beim Laufen einen Buckel und frisst große Löcher in Kohlblätter. Der Falter hat auf jedem Flügel ein kleines Silberzeichen wie eine 8.
+  mark:
+    en: A small silver U and dot on mottled grey-brown
+    fr: Un petit U et un point d'argent sur gris-brun marbré
+    es: Una pequeña U y un punto plateados sobre pardo moteado
+    de: Kleines silbernes U mit Punkt auf geschecktem Graubraun
   look: mottled grey-brown tufted moth with a silver U and dot
   larvaLook: pale green looping caterpillar with thin white stripes on cabbage
 
@@ -5773,6 +6633,11 @@ Trichordestra legitima:
     fr: Sa chenille, vivement rayée de jaune et de brun, mange bien en vue en automne. Elle aime les épis des herbes, la verge d'or et les légumes du jardin.
     es: Su oruga, de vivas rayas amarillas y pardas, come a la vista en otoño. Le gustan las espigas de hierba, la vara de oro y las hortalizas.
     de: Die kräftig gelb-braun gestreifte Raupe frisst im Herbst ganz offen. Sie mag Grasähren, Goldrute und Gartengemüse.
+  mark:
+    en: Violet-grey wings with red-brown patches and a dark wedge
+    fr: Ailes gris violet à taches brun-rouge et coin sombre
+    es: Alas gris violeta con manchas rojizas y una cuña oscura
+    de: Violettgraue Flügel mit rotbraunen Flecken und dunklem Keil
   look: violet-grey moth with red-brown patches and a dark wedge
   larvaLook: caterpillar with bold yellow and dark brown lengthwise stripes
 
@@ -5805,6 +6670,11 @@ Tripudia quadrifera:
     fr: Ce papillon est plus petit qu'un ongle, avec un carré sombre sur chaque aile. Sa chenille grandit dans les capsules de graines des ruellias.
     es: Esta polilla es menor que una uña y tiene un cuadro oscuro en cada ala. Su oruga crece dentro de las cápsulas de semillas de las ruelias.
     de: Der Falter ist kleiner als ein Fingernagel und hat ein dunkles Viereck auf jedem Flügel. Seine Raupe wächst in den Samenkapseln von Ruellien heran.
+  mark:
+    en: A dark squarish saddle on grey-brown wings
+    fr: Une selle sombre carrée sur des ailes gris-brun
+    es: Una mancha dorsal oscura y cuadrada en alas grisáceas
+    de: Dunkler eckiger Sattel auf graubraunen Flügeln
   look: tiny grey-brown moth with a dark squarish saddle
 
 Tripudia rectangula:
@@ -5824,6 +6694,11 @@ Tyta luctuosa:
     fr: 'Quatre taches blanches clignotent quand il survole les terrains secs et ensoleillés. Sa chenille ne mange que du liseron : c''est une amie du jardinier.'
     es: Cuatro manchas blancas parpadean cuando vuela sobre terrenos secos y soleados. Su oruga solo come correhuela, así que es amiga de los jardineros.
     de: Vier weiße Flecken flackern, wenn sie über trockenes, sonniges Land fliegt. Ihre Raupe frisst nur Winden und ist darum eine Gärtnerfreundin.
+  mark:
+    en: One big white spot on each blackish front wing
+    fr: Une grosse tache blanche par aile avant noirâtre
+    es: Una gran mancha blanca en cada ala delantera negruzca
+    de: Ein großer weißer Fleck je schwärzlichem Vorderflügel
   look: blackish moth with a large white spot on each forewing and white-banded hindwings
 
 Ufeus satyricus:
@@ -5921,6 +6796,11 @@ Xerociris wilsonii:
     fr: Ce papillon blanc taché d'olive et de brun vit au Texas et au Mexique. Sa chenille annelée mange une liane cousine de la vigne.
     es: Esta polilla blanca, con manchas oliva y pardas, vive en Texas y México. Su oruga anillada come una trepadora pariente de la vid.
     de: Der weiße Falter mit oliven und braunen Flecken lebt in Texas und Mexiko. Seine geringelte Raupe frisst eine mit dem Wein verwandte Ranke.
+  mark:
+    en: White wings marbled with olive and red-brown
+    fr: Ailes blanches marbrées d'olive et de brun-rouge
+    es: Alas blancas jaspeadas de oliva y pardo rojizo
+    de: Weiße Flügel, oliv und rotbraun marmoriert
   look: white moth with olive and red-brown marbled patches
 
 Xestia:
@@ -5958,6 +6838,11 @@ Xestia c-nigrum:
     fr: Un C noir est imprimé sur chaque aile. C'est l'un des papillons les plus communs aux lampes en fin d'été. La chenille mange orties et autres herbes.
     es: Lleva una C negra estampada en cada ala. Es de las polillas más comunes en las luces a finales del verano. La oruga come ortigas y otras hierbas.
     de: Auf jedem Flügel prangt ein schwarzes C. Im Spätsommer gehört er zu den häufigsten Faltern am Licht. Die Raupe frisst Brennnesseln und andere Kräuter.
+  mark:
+    en: A cream triangle set in a black C
+    fr: Un triangle crème logé dans un C noir
+    es: Un triángulo crema dentro de una C negra
+    de: Cremefarbenes Dreieck in einem schwarzen C
   look: dark grey-brown moth with a cream triangle set in a black C
 
 Xestia castanea:
@@ -6006,6 +6891,11 @@ Xestia smithii:
     fr: Un petit point noir se trouve près du bout de chaque aile brune. Il vole en fin d'été, et sa chenille mange framboisier, aulne et bien des plantes basses.
     es: Tiene un puntito negro cerca de la punta de cada ala parda. Vuela a finales del verano, y su oruga come frambueso, aliso y muchas plantas bajas.
     de: Nahe der Spitze jedes braunen Flügels sitzt ein kleiner schwarzer Punkt. Er fliegt im Spätsommer, die Raupe frisst Himbeere, Erle und viele Kräuter.
+  mark:
+    en: Two small black dots near each plain brown wingtip
+    fr: Deux petits points noirs vers le bout de l'aile brune
+    es: Dos puntitos negros cerca de la punta del ala parda
+    de: Zwei schwarze Pünktchen nahe jeder braunen Flügelspitze
   look: plain brown moth with two small black dots near the wingtip
 
 Xestia stigmatica:
@@ -6030,6 +6920,11 @@ Xestia xanthographa:
     fr: Une tache claire presque carrée trahit ce papillon de fin d'été. La nuit, il butine bruyère et séneçon. Sa chenille broute l'herbe par les douces nuits d'hiver.
     es: Una mancha clara casi cuadrada delata a esta polilla de finales del verano. De noche liba en brezos y otras flores. Su oruga pasta en las noches templadas de invierno.
     de: Ein fast eckiger heller Fleck verrät diesen Spätsommerfalter. Nachts saugt er an Heide und Kreuzkraut. Seine Raupe weidet in milden Winternächten Gras.
+  mark:
+    en: A pale squarish spot on each brown wing
+    fr: Une tache pâle presque carrée sur chaque aile brune
+    es: Una mancha clara casi cuadrada en cada ala parda
+    de: Heller, fast eckiger Fleck auf jedem braunen Flügel
   look: brown moth with a pale squarish kidney spot and small round spot
 
 Xylena:

@@ -57,6 +57,11 @@ Baileya doubledayi:
     fr: Il vit dans les lieux humides où poussent les aulnes, dont sa chenille verte mange les feuilles. Le papillon gris a une tache blanchâtre sur chaque épaule.
     es: Vive en lugares húmedos con alisos, pues su oruga verde come sus hojas. El adulto, gris, tiene una mancha blanquecina en cada hombro.
     de: Er lebt an feuchten Orten mit Erlen, deren Laub seine grüne Raupe frisst. Der graue Falter hat auf jeder Schulter einen weißlichen Fleck.
+  mark:
+    en: Whitish behind the head, pale patch on the front edge
+    fr: Blanchâtre derrière la tête, tache pâle au bord avant
+    es: Blanquecina tras la cabeza, mancha clara en el borde delantero
+    de: Weißlicher Nacken, heller Fleck am Vorderrand
   look: grey moth with a whitish thorax and a pale patch on the front edge
 
 Baileya ophthalmica:
@@ -70,6 +75,11 @@ Baileya ophthalmica:
     fr: Un petit anneau sur chaque aile grise ressemble à un œil. Le papillon vole dès le printemps, et sa chenille mange les feuilles de charme et de noisetier.
     es: Un anillito en cada ala gris parece un ojo. El adulto vuela desde la primavera, y su oruga come hojas de carpe y avellano.
     de: Ein kleiner Ring auf jedem grauen Flügel sieht aus wie ein Auge. Der Falter fliegt ab dem Frühling, seine Raupe frisst Hainbuchen- und Hasellaub.
+  mark:
+    en: A small eye-like ring and a black wingtip mark
+    fr: Un petit anneau en œil et une marque noire à la pointe
+    es: Un pequeño aro como un ojo y una marca negra en la punta
+    de: Kleiner Augenring und schwarzes Zeichen an der Spitze
   look: grey moth with a pale furry thorax, small eye ring and black tip mark
 
 Bena:
@@ -97,6 +107,11 @@ Diphthera festiva:
     fr: Les traits et points bleu-noir de ses ailes jaunes font penser à des hiéroglyphes. Ses chenilles annelées mangent à découvert des herbes de la famille des mauves.
     es: Las líneas y puntos negro azulados de sus alas amarillas parecen jeroglíficos. Sus orugas anilladas comen a la vista en hierbas de la familia de las malvas.
     de: Blauschwarze Linien und Punkte auf den gelben Flügeln sehen aus wie Hieroglyphen. Die geringelten Raupen fressen offen an wilden Malvengewächsen.
+  mark:
+    en: Blue-black scrolls and three rows of dots on yellow
+    fr: Arabesques bleu-noir et trois rangs de points sur jaune
+    es: Volutas negras y tres filas de puntos sobre amarillo
+    de: Blauschwarze Schnörkel und drei Punktreihen auf Gelb
   look: yellow-orange moth with blue-black scrolls and three rows of dots
 
 Earias:
@@ -198,6 +213,11 @@ Nola cereella:
     fr: Les minuscules chenilles poilues de ce papillon blanc mangent les grains qui mûrissent dans les épis de sorgho et d'autres graminées. Il y a plusieurs générations par an.
     es: Las diminutas orugas cerdosas de esta polilla blanca comen los granos que maduran en el sorgo y otras gramíneas. Hay varias generaciones al año.
     de: Die winzigen borstigen Raupen des weißen Falters fressen reifende Körner in den Rispen von Hirse und anderen Gräsern. Es gibt mehrere Bruten im Jahr.
+  mark:
+    en: White triangular wings with tan bands and raised tufts
+    fr: Triangle d'ailes blanches à bandes beiges et touffes
+    es: Alas blancas triangulares con bandas canela y mechones
+    de: Weiße Dreiecksflügel mit beigen Binden und Büscheln
   look: tiny white triangular moth with tan bands and raised tufts
 
 Nola cilicoides:
@@ -219,6 +239,11 @@ Nola desmotes:
   habitats: [woods]
   danger: mild
   adultDanger: harmless
+  mark:
+    en: Whitish triangular wings with dark bands and raised tufts
+    fr: Triangle d'ailes blanchâtres à bandes sombres et touffes
+    es: Alas claras triangulares con bandas oscuras y mechones
+    de: Weißliche Dreiecksflügel mit dunklen Binden und Büscheln
   look: tiny whitish triangular moth with dark bands and raised tufts
 
 Nola epicentra:
@@ -298,6 +323,11 @@ Pseudoips prasinana:
     fr: Des lignes d'argent barrent ses ailes vert feuille, et les mâles cliquettent en vol. La chenille mange le hêtre et le chêne, puis file un cocon en barque renversée.
     es: Líneas plateadas cruzan sus alas verdes, y los machos chasquean al volar. La oruga come haya y roble, y teje un capullo como una barca volcada.
     de: Silberlinien queren die blattgrünen Flügel, und die Männchen klicken im Flug. Die Raupe frisst Buche und Eiche und spinnt einen Kokon wie ein umgedrehtes Boot.
+  mark:
+    en: Slanting silvery lines on green tented wings
+    fr: Lignes argentées obliques sur des ailes vertes en toit
+    es: Líneas plateadas oblicuas en alas verdes en tejado
+    de: Schräge Silberlinien auf grünem Flügeldach
   look: green tent-winged moth with slanted silvery lines and pink fringes
 
 Sinna extrema:
@@ -325,5 +355,10 @@ Uraba lugens:
     fr: À chaque mue, la chenille urticante garde l'enveloppe de sa tête et les empile comme un haut chapeau. Les jeunes rongent les feuilles d'eucalyptus jusqu'aux nervures.
     es: En cada muda, la oruga urticante guarda la cáscara de su cabeza y las apila como un sombrero alto. Las jóvenes roen las hojas de eucalipto hasta dejar los nervios.
     de: Bei jeder Häutung behält die brennende Raupe ihre alte Kopfkapsel und stapelt sie zu einem hohen Hut. Jung nagt sie Eukalyptusblätter bis auf die Adern ab.
+  mark:
+    en: Fine wavy dark lines across grey wings
+    fr: Fines lignes sombres ondulées sur des ailes grises
+    es: Finas líneas oscuras onduladas en alas grises
+    de: Feine dunkle Wellenlinien auf grauen Flügeln
   look: small grey moth with fine wavy dark lines
   larvaLook: hairy yellow and brown caterpillar wearing a stack of old head capsules

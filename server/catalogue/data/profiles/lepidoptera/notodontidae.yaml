@@ -113,6 +113,11 @@ Clostera albosigma:
     fr: Un S blanc borde la tache chocolat au bout de chaque aile. Sa chenille vit seule dans un abri de feuilles de tremble liées par de la soie.
     es: Una S blanca bordea la mancha chocolate de la punta de cada ala. Su oruga vive sola en un refugio de hojas de álamo atadas con seda.
     de: Ein weißes S säumt den schokobraunen Fleck an jeder Flügelspitze. Die Raupe lebt allein in einem Versteck aus versponnenen Espenblättern.
+  mark:
+    en: A white S borders each chocolate wingtip
+    fr: Un S blanc borde chaque bout d'aile chocolat
+    es: Una S blanca bordea cada punta color chocolate
+    de: Weißes S begrenzt jede schokobraune Flügelspitze
   look: grey-brown moth with chocolate wingtips bordered by a white S, tail raised
 
 Clostera anachoreta:
@@ -135,6 +140,11 @@ Clostera apicalis:
     fr: Posé, sa touffe relevée, il ressemble à une brindille cassée au bout rouillé. La chenille plie une feuille de saule ou de peuplier pour s'y cacher.
     es: Posada con el penacho de la cola en alto, parece una ramita rota de punta rojiza. La oruga dobla una hoja de sauce o álamo para esconderse.
     de: Mit erhobenem Afterbusch gleicht er einem abgebrochenen Zweig mit rostiger Spitze. Die Raupe faltet sich ein Weiden- oder Pappelblatt zum Versteck.
+  mark:
+    en: Pale lines that meet, and a rusty wingtip patch
+    fr: Lignes pâles qui se rejoignent, tache rousse vers la pointe
+    es: Líneas claras que se unen y mancha rojiza junto a la punta
+    de: Helle Linien, die sich treffen, Rostfleck nahe der Spitze
   look: grey-brown moth with crossing pale lines, rusty patch and raised tail
 
 Clostera curtula:
@@ -184,6 +194,11 @@ Datana integerrima:
     fr: Ses chenilles mangent en foule sur les noyers et les pacaniers. Elles descendent muer ensemble sur le tronc et y laissent une plaque velue de vieilles peaux.
     es: Sus orugas comen en masa en nogales y pacanas. Bajan al tronco para mudar juntas y dejan allí un parche peludo de pieles viejas.
     de: Die Raupen fressen in Scharen an Walnuss- und Pekanbäumen. Zum Häuten steigen sie gemeinsam am Stamm hinab und hinterlassen einen pelzigen Fleck alter Häute.
+  mark:
+    en: Pale-edged lines on rolled tan wings, dark rusty hood
+    fr: Lignes bordées de clair sur ailes roulées, capuchon roux foncé
+    es: Líneas de borde claro en alas enrolladas, capucha rojiza
+    de: Hell gesäumte Linien auf gerollten Flügeln, rostbraune Haube
   look: rolled tan moth with thin cross lines and a dark rusty thorax
   larvaLook: black caterpillars with long white hairs, clustered and arching both ends
 
@@ -205,6 +220,11 @@ Datana ministra:
     fr: Ses chenilles rayées à cou jaune se serrent sur les rameaux de pommier, de bouleau et de chêne. Dérangées, elles lèvent toutes ensemble la tête et la queue en U.
     es: Sus orugas rayadas, de cuello amarillo, se apiñan en ramas de manzano, abedul y roble. Si algo las molesta, alzan a la vez cabeza y cola formando una U.
     de: Die gestreiften Raupen mit gelbem Nacken drängen sich an Apfel-, Birken- und Eichenzweigen. Bei Störung biegen alle zugleich Kopf und Ende zu einem U hoch.
+  mark:
+    en: Rolled reddish-tan wings with scalloped ends
+    fr: Ailes fauves roulées au bout festonné
+    es: Alas rojizas enrolladas con el final festoneado
+    de: Gerollte rötlichbraune Flügel mit gezackten Enden
   look: rolled reddish tan moth with scalloped edges, thin lines and rusty thorax
   larvaLook: black and yellow striped caterpillars with orange neck, arching both ends
 
@@ -224,6 +244,11 @@ Destolmia lineata:
     fr: Ce papillon australien gris et strié se voit mal sur l'écorce. Sa chenille mange les feuilles d'eucalyptus.
     es: Esta polilla australiana, gris y veteada, apenas se ve sobre la corteza. Su oruga come hojas de eucalipto.
     de: Der grau gestrichelte australische Falter ist auf Rinde kaum zu sehen. Seine Raupe frisst Eukalyptusblätter.
+  mark:
+    en: Fine dark lines on grey, crest behind the head
+    fr: Fines lignes sombres sur gris, crête derrière la tête
+    es: Finas líneas oscuras sobre gris, cresta tras la cabeza
+    de: Feine dunkle Linien auf Grau, Schopf hinter dem Kopf
   look: furry grey moth with fine dark lines and a crested thorax
 
 Dicranura ulmi:
@@ -268,6 +293,11 @@ Ellida caniplaga:
     fr: Trois courtes lignes noires marquent chaque aile grise. Sa chenille vit tout en haut des tilleuls, et on la voit rarement.
     es: Tres líneas negras cortas marcan cada ala gris. Su oruga vive en lo alto de los tilos y rara vez se ve.
     de: Drei kurze schwarze Linien zeichnen jeden grauen Flügel. Die Raupe lebt hoch in Linden und wird selten gesehen.
+  mark:
+    en: Three short black lines close together on each grey wing
+    fr: Trois courtes lignes noires serrées par aile grise
+    es: Tres líneas negras cortas y juntas en cada ala gris
+    de: Drei kurze schwarze Linien dicht beisammen je grauem Flügel
   look: grey moth with three short black lines and a pale patch mid-wing
 
 Epicoma:
@@ -333,6 +363,11 @@ Furcula borealis:
     fr: Sa chenille vit sur les cerisiers sauvages et agite ses deux longues queues devant ses ennemis. Le papillon blanc porte une bande sombre piquée d'orange.
     es: Su oruga vive en cerezos silvestres y agita sus dos largas colas ante los atacantes. El adulto, blanco, lleva una banda oscura punteada de naranja.
     de: Die Raupe lebt auf wilden Kirschen und schwenkt zwei lange Schwänze gegen Angreifer. Der weiße Falter trägt ein dunkles, orange getupftes Band.
+  mark:
+    en: White wings with an orange-flecked dark band and black dots
+    fr: Ailes blanches, bande sombre piquetée d'orange, points noirs
+    es: Alas blancas, banda oscura con motas naranjas, puntos negros
+    de: Weiße Flügel, dunkle Binde mit Orange, schwarze Punkte
   look: white moth with dark grey orange-flecked band and black dots
   larvaLook: green caterpillar with brown saddle and two long tails
 
@@ -388,6 +423,11 @@ Gluphisia septentrionis:
     fr: Les mâles boivent dans les flaques pour y trouver du sel. Ils avalent des centaines de fois leur poids et rejettent l'eau en jets. La chenille mange le peuplier.
     es: Los machos beben en los charcos para conseguir sal. Tragan cientos de veces su peso y expulsan el agua a chorros. La oruga come álamo.
     de: Die Männchen trinken an Pfützen, um Salz zu sammeln. Sie schlucken das Hundertfache ihres Gewichts und spritzen das Wasser hinten hinaus. Die Raupe frisst Pappel.
+  mark:
+    en: Furry grey, often with a yellowish band across the middle
+    fr: Gris et velu, souvent à bande jaunâtre au milieu
+    es: Gris y peluda, a menudo con banda central amarillenta
+    de: Pelzig grau, oft mit gelblicher Mittelbinde
   look: small furry grey moth with dark lines and a yellowish middle band
 
 Gluphisia severa:
@@ -422,6 +462,11 @@ Heterocampa biundata:
     fr: Tout neuf, le papillon est vert mousse, barré de lignes ondulées. La chenille naît avec de minuscules bois de cerf et mange érables, hêtres, cerisiers et bien d'autres arbres.
     es: Recién salido, el adulto es verde musgo con líneas onduladas. La oruga nace con unas astas diminutas y come arce, haya, cerezo y muchos otros árboles.
     de: Frische Falter sind moosgrün mit Wellenlinien. Die Raupe schlüpft mit einem winzigen Geweih und frisst Ahorn, Buche, Kirsche und viele andere Bäume.
+  mark:
+    en: Double wavy rusty lines on olive-green wings
+    fr: Doubles lignes rousses ondulées sur des ailes vert olive
+    es: Líneas rojizas dobles y onduladas en alas verde oliva
+    de: Doppelte rostrote Wellenlinien auf olivgrünen Flügeln
   look: olive-green moth with doubled wavy rusty lines
 
 Heterocampa guttivitta:
@@ -438,6 +483,11 @@ Heterocampa guttivitta:
     fr: Sa chenille verte porte souvent une selle rougeâtre sur le dos. Certains étés, elle dépouille des forêts entières de hêtres et d'érables à sucre.
     es: Su oruga verde suele llevar una silla rojiza en el lomo. Algunos veranos hay tantas que pelan bosques enteros de haya y arce azucarero.
     de: Die grüne Raupe trägt oft einen rötlichen Sattel. In manchen Sommern frisst sie ganze Buchen- und Zuckerahornwälder kahl.
+  mark:
+    en: A row of dark dots on faintly marked grey-olive wings
+    fr: Un rang de points sombres sur des ailes gris olive ternes
+    es: Una fila de puntos oscuros en alas gris oliva apagado
+    de: Dunkle Punktreihe auf schwach gezeichnetem Grauoliv
   look: mottled grey-olive moth with faint lines and a row of dark dots
 
 Heterocampa obliqua:
@@ -459,6 +509,11 @@ Heterocampa umbrata:
     fr: Ce papillon gris-vert comme la mousse a une tache pâle près du bout de chaque aile. Sa chenille mange le chêne et rosit avant de descendre au sol.
     es: Esta polilla gris verdosa tiene una mancha clara cerca de la punta de cada ala. Su oruga come roble y se vuelve rosada antes de bajar al suelo.
     de: Der moosig graugrüne Falter hat nahe jeder Flügelspitze einen hellen Fleck. Seine Raupe frisst Eiche und wird rosa, bevor sie zum Boden steigt.
+  mark:
+    en: Black arcs and a whitish patch near each mossy wingtip
+    fr: Arcs noirs et tache blanchâtre vers le bout de l'aile moussue
+    es: Arcos negros y mancha clara junto a la punta del ala verdosa
+    de: Schwarze Bögen und heller Fleck nahe der moosgrünen Spitze
   look: mossy grey-green moth with black arcs and a whitish patch near the tip
 
 Hylaeora capucina:
@@ -512,6 +567,11 @@ Lochmaeus bilineata:
     fr: Sa chenille verte, à deux lignes pâles sur le dos, mange l'orme et le tilleul. Elle se défend par un jet d'acide lancé de sous son cou.
     es: Su oruga verde, con dos líneas claras en el lomo, come olmo y tilo. Se defiende con un chorro de ácido que lanza desde el cuello.
     de: Die grüne Raupe mit zwei hellen Rückenlinien frisst Ulme und Linde. Sie wehrt sich mit einem Säurestrahl aus der Kehle.
+  mark:
+    en: Two double scalloped lines with a thin half-moon between
+    fr: Deux doubles festons encadrant un fin croissant
+    es: Dos festones dobles con una fina media luna en medio
+    de: Zwei doppelte Bogenlinien, dazwischen ein dünner Halbmond
   look: grey moth with two doubled scalloped lines and a thin dark crescent
 
 Lochmaeus manteo:
@@ -533,6 +593,11 @@ Macrurocampa marthesia:
     fr: Sa chenille vert feuille a la queue fourchue et se tient au milieu d'une feuille de chêne. Le papillon, clair, a une tache sombre à la base de chaque aile.
     es: Su oruga verde tiene la cola en horquilla y descansa en el centro de una hoja de roble. El adulto, claro, tiene una mancha oscura en la base de cada ala.
     de: Die blattgrüne Raupe hat einen Gabelschwanz und ruht mitten auf einem Eichenblatt. Der helle Falter hat an jeder Flügelwurzel einen dunklen Fleck.
+  mark:
+    en: Pale grey wings with dark greenish-grey shoulders
+    fr: Ailes gris pâle aux épaules gris-vert foncé
+    es: Alas gris claro con hombros gris verdoso oscuro
+    de: Hellgraue Flügel mit dunkel grüngrauen Schultern
   look: pale mottled grey moth with a dark greenish grey wing base
 
 Misogada unicolor:
@@ -550,6 +615,11 @@ Nadata gibbosa:
     fr: Ce papillon doré porte une crête de fourrure. Sa chenille verte mange le chêne. Inquiète, elle s'enroule et montre des mâchoires jaunes qui ressemblent à des yeux.
     es: Esta polilla dorada lleva una cresta peluda. Su oruga verde come roble. Si se alarma, se enrosca y enseña unas mandíbulas amarillas que parecen ojos.
     de: Dieser goldene Falter trägt einen spitzen Pelzschopf. Seine grüne Raupe frisst Eichenlaub. Bei Gefahr rollt sie sich ein und zeigt gelbe Kiefer, die wie Augen wirken.
+  mark:
+    en: Two small white dots per orange wing, pointed crest
+    fr: Deux petits points blancs par aile orange, crête pointue
+    es: Dos puntitos blancos en cada ala naranja, cresta en punta
+    de: Zwei weiße Pünktchen je orangem Flügel, spitzer Schopf
   look: yellow-orange moth with a pointed thorax crest and two small white dots
   larvaLook: stout pale green caterpillar with big head, yellow jaws and faint side stripe
 
@@ -569,6 +639,11 @@ Nerice bidentata:
     fr: Le dos dentelé de sa chenille imite le bord d'une feuille d'orme. Elle se place dans le trou qu'elle a mangé, et la feuille paraît entière.
     es: El lomo dentado de su oruga imita el borde de una hoja de olmo. Se coloca en el hueco que ha comido, y la hoja parece entera.
     de: Der gezackte Rücken der Raupe gleicht dem Rand eines Ulmenblatts. Sie setzt sich in die Lücke, die sie gefressen hat, und das Blatt wirkt heil.
+  mark:
+    en: Brown and grey meet in two teeth along each wing
+    fr: Brun et gris se rejoignent en deux dents sur l'aile
+    es: Pardo y gris se unen en dos dientes a lo largo del ala
+    de: Braun und Grau treffen sich am Flügel in zwei Zähnen
   look: moth with brown front half and grey rear half meeting in two teeth
 
 Notodonta:
@@ -629,6 +704,11 @@ Ochrogaster lunifer:
     fr: Ses chenilles partagent un sac de soie au pied d'un acacia ou dans un eucalyptus. En automne, elles partent en longues files et perdent des poils dangereux pour les gens et les chevaux.
     es: Sus orugas comparten una bolsa de seda al pie de una acacia o en un eucalipto. En otoño se van en largas filas y sueltan pelos que dañan a personas y caballos.
     de: Die Raupen teilen sich einen Seidensack am Fuß einer Akazie oder in einem Eukalyptus. Im Herbst ziehen sie in langen Reihen fort und verlieren Haare, die Menschen und Pferden schaden.
+  mark:
+    en: Shaggy brown, with an orange-banded, white-tipped body
+    fr: Brun hirsute, corps annelé d'orange à bout blanc
+    es: Parda y greñuda, cuerpo con bandas naranjas y punta blanca
+    de: Zottig braun, Körper orange geringelt mit weißer Spitze
   look: shaggy brown moth with white spot or streaks and an orange banded white-tipped abdomen
   larvaLook: very hairy grey-brown caterpillars in a long head-to-tail line
 
@@ -647,6 +727,11 @@ Paraeschra georgica:
     fr: De fins traits noirs courent sur ses ailes grises comme des fentes d'écorce. Sa chenille vert bleuté se nourrit sur les chênes.
     es: Finas rayas negras recorren sus alas grises como grietas de corteza. Su oruga verde azulada come en los robles.
     de: Feine schwarze Striche ziehen wie Rindenrisse über die grauen Flügel. Die blaugrüne Raupe frisst an Eichen.
+  mark:
+    en: Fine black streaks on grey, dark tuft on the back
+    fr: Fines stries noires sur gris, touffe sombre sur le dos
+    es: Finas rayas negras sobre gris, mechón oscuro en el dorso
+    de: Feine schwarze Striche auf Grau, dunkles Rückenbüschel
   look: grey moth with fine black streaks, jagged pale lines and a back tuft
 
 Peridea:
@@ -673,6 +758,11 @@ Peridea angulosa:
     fr: Au repos, une touffe sombre se dresse sur son dos et les ailes arrière dépassent sur les côtés. Sa chenille verte et dodue mange les feuilles de chêne.
     es: En reposo, le sobresale un mechón oscuro del lomo y las alas traseras asoman por los lados. Su oruga verde y rolliza come hojas de roble.
     de: In Ruhe ragt ein dunkler Zahn vom Rücken auf, und die Hinterflügel schauen seitlich hervor. Die dicke grüne Raupe frisst Eichenlaub.
+  mark:
+    en: Orange-edged zigzags on grey, black tuft on the back
+    fr: Zigzags bordés d'orange sur gris, touffe noire sur le dos
+    es: Zigzags de borde naranja sobre gris, mechón dorsal negro
+    de: Orange gesäumte Zacken auf Grau, schwarzes Rückenbüschel
   look: furry grey moth with orange-edged zigzag lines and a black back tuft
 
 Peridea basitriens:
@@ -687,6 +777,11 @@ Peridea basitriens:
     fr: Un ovale brunâtre marque la base de chaque aile gris argenté. Il vit dans les forêts de feuillus, où sa chenille mange l'érable.
     es: Un óvalo pardo marca la base de cada ala gris plata. Vive en bosques frondosos, donde su oruga come arce.
     de: Ein bräunliches Oval ziert die Wurzel jedes silbergrauen Flügels. Er lebt in Laubwäldern, wo seine Raupe Ahorn frisst.
+  mark:
+    en: A dark-outlined brown patch at each grey wing's base
+    fr: Une tache brune cernée à la base de chaque aile grise
+    es: Una mancha parda perfilada en la base de cada ala gris
+    de: Dunkel umrandeter brauner Fleck am Ansatz der grauen Flügel
   look: grey moth with a brown oval outlined at each wing base
 
 Peridea ferruginea:
@@ -701,6 +796,11 @@ Peridea ferruginea:
     fr: Des taches rouille et chocolat colorent les ailes de ce papillon d'été. Sa chenille mange les feuilles de bouleau.
     es: Manchas de color óxido y chocolate adornan las alas de esta polilla de verano. Su oruga come hojas de abedul.
     de: Rost- und schokobraune Flecken färben die Flügel dieses Sommerfalters. Seine Raupe frisst Birkenlaub.
+  mark:
+    en: Furry grey wings with rusty and whitish patches
+    fr: Ailes grises velues à taches rousses et blanchâtres
+    es: Alas grises peludas con manchas rojizas y blanquecinas
+    de: Pelzig graue Flügel mit rostigen und weißlichen Flecken
   look: furry grey and rusty brown moth with pale patches and a back tuft
 
 Phaeochlaena lampra:
@@ -721,6 +821,11 @@ Phalera bucephala:
     fr: Ce papillon imite à la perfection une brindille de bouleau cassée, claire aux deux bouts. Ses chenilles jaune et noir mangent en troupe, une branche après l'autre.
     es: Parece exactamente una ramita de abedul partida, clara por los dos extremos. Sus orugas amarillas y negras comen en grupo y pelan rama tras rama.
     de: Dieser Falter sieht genau aus wie ein abgebrochener Birkenzweig mit hellen Enden. Seine gelb-schwarzen Raupen fressen in Scharen einen Ast nach dem anderen kahl.
+  mark:
+    en: Silver-grey with buff ends, like a broken birch twig
+    fr: Gris argent à bouts beiges, comme un rameau de bouleau cassé
+    es: Gris plata con extremos beige, como una ramita de abedul rota
+    de: Silbergrau mit gelben Enden, wie ein Stück Birkenzweig
   look: silver-grey rolled moth with buff head and wingtips, like a broken birch twig
   larvaLook: yellow and black chequered softly hairy caterpillars in clusters
 
@@ -755,6 +860,11 @@ Pheosia rimosa:
     fr: Sa chenille luisante a une petite corne, comme celle d'un sphinx, et mange peupliers et saules. Le papillon blanc a un bord sombre le long de chaque aile.
     es: Su oruga brillante tiene un cuernito, como el de una esfinge, y come álamo y sauce. El adulto, blanco, lleva un borde oscuro en cada ala.
     de: Die glänzende Raupe hat ein Hörnchen wie ein Schwärmer und frisst Pappel und Weide. Der weiße Falter hat an jedem Flügel einen dunklen Rand.
+  mark:
+    en: Long white wings rimmed with black and brown
+    fr: Longues ailes blanches bordées de noir et de brun
+    es: Largas alas blancas con bordes negros y pardos
+    de: Lange weiße Flügel mit schwarz-braunen Rändern
   look: long whitish moth with dark brown and black wing edges
 
 Pheosia tremula:
@@ -776,6 +886,11 @@ Pheosidea elegans:
     fr: Ce papillon gris et lisse a une tache brun chaud à l'épaule. Il vole en été parmi les peupliers et les trembles, dont se nourrit sa chenille.
     es: Esta polilla gris y lisa tiene una mancha parda en el hombro. Vuela en verano entre los álamos, que son el alimento de su oruga.
     de: Der glatte graue Falter hat einen warmbraunen Schulterfleck. Er fliegt im Sommer zwischen Pappeln und Espen, von denen seine Raupe lebt.
+  mark:
+    en: Smooth silver-grey wings with rusty shoulders
+    fr: Ailes gris argent lisses aux épaules rousses
+    es: Alas gris plata lisas con hombros rojizos
+    de: Glatt silbergraue Flügel mit rostbraunen Schultern
   look: long smooth silver-grey moth with rusty wing bases and a dark tuft
 
 Phryganidia californica:
@@ -789,6 +904,11 @@ Phryganidia californica:
     fr: Des nuées de ces papillons pâles volettent de jour autour des chênes verts de Californie. Certaines années, les chenilles dépouillent les arbres, qui refont en général des feuilles.
     es: Nubes de estas polillas pálidas revolotean de día en torno a los encinos de California. Cada pocos años las orugas pelan los árboles, que suelen rebrotar.
     de: Wolken dieser blassen Falter flattern tagsüber um Kaliforniens immergrüne Eichen. Alle paar Jahre fressen die Raupen die Bäume kahl, die meist neu austreiben.
+  mark:
+    en: Plain, slightly see-through tan wings with darker veins
+    fr: Ailes beiges un peu translucides à nervures plus sombres
+    es: Alas canela algo translúcidas con venas más oscuras
+    de: Leicht durchscheinende beige Flügel mit dunkleren Adern
   look: plain translucent tan moth with darker veins and feathery antennae
   larvaLook: smooth black and yellow striped caterpillar with a large round brown head
 
@@ -845,6 +965,11 @@ Schizura concinna:
     fr: Ses chenilles rayées ont la tête rouge et une bosse rouge. Elles mangent côte à côte sur les pommiers, les noyers et d'autres arbres, la queue relevée.
     es: Sus orugas rayadas tienen la cabeza roja y una joroba roja. Comen juntas en manzanos, nogales y otros árboles, con la cola levantada.
     de: Die gestreiften Raupen haben einen roten Kopf und einen roten Buckel. Sie fressen mit erhobenem Ende nebeneinander an Apfel, Walnuss und anderen Bäumen.
+  mark:
+    en: Tan wings with a maroon inner edge and black dot
+    fr: Ailes beiges à bord interne bordeaux et point noir
+    es: Alas canela con borde interior granate y un punto negro
+    de: Hellbraune Flügel mit weinrotem Innenrand und schwarzem Punkt
   look: tan moth with grey front edge, maroon inner edge and a black dot
   larvaLook: yellow, black and white striped caterpillar with red head and red hump
 
@@ -860,6 +985,11 @@ Schizura ipomaeae:
     fr: Malgré son nom savant, sa chenille mange des arbres comme le chêne et l'érable, et non l'ipomée. Verte, brune et bossue, elle passe pour un bord de feuille déchiré.
     es: Pese a su nombre científico, su oruga come árboles como el roble y el arce, y no campanillas. Verde, parda y jorobada, pasa por el borde roto de una hoja.
     de: Trotz des Fachnamens frisst die Raupe an Bäumen wie Eiche und Ahorn, nicht an Prunkwinden. Grün, braun und bucklig wirkt sie wie ein eingerissener Blattrand.
+  mark:
+    en: Rolled like a twig, grey-brown with a small half-moon
+    fr: Roulé en brindille, gris-brun avec un petit croissant
+    es: Enrollada como una ramita, parda con una pequeña media luna
+    de: Gerollt wie ein Zweig, graubraun mit kleinem Halbmond
   look: rolled grey-brown twig-like moth with fine streaks and a small crescent
 
 Schizura unicornis:
@@ -876,6 +1006,11 @@ Schizura unicornis:
     fr: Sa chenille porte une corne sur le dos, comme une licorne. Elle s'installe dans le trou qu'elle a grignoté et passe pour le bord bruni de la feuille.
     es: Su oruga tiene un cuerno en el lomo, como un unicornio. Se coloca en el hueco que ha comido y pasa por el borde seco de la hoja.
     de: Seine Raupe trägt ein Horn auf dem Rücken wie ein Einhorn. Sie setzt sich in die selbst gefressene Lücke und spielt den braunen Blattrand.
+  mark:
+    en: Rolled like a twig, with greenish and rusty patches
+    fr: Roulé en brindille, à taches verdâtres et rousses
+    es: Enrollada como una ramita, con manchas verdosas y rojizas
+    de: Gerollt wie ein Zweig, mit grünlichen und rostigen Flecken
   look: rolled twig-like grey moth with greenish, rusty and black marks
   larvaLook: brown caterpillar with a green collar section and a horn on its back
 
@@ -905,6 +1040,11 @@ Stauropus fagi:
     fr: La jeune chenille ressemble à une fourmi. Plus tard, avec ses longues pattes et sa queue renflée, on dirait un petit homard sur un rameau de hêtre ou de chêne.
     es: La oruga joven parece una hormiga. Después, con sus patas largas y su cola hinchada, parece una pequeña langosta de mar en una rama de haya o roble.
     de: Die junge Raupe sieht aus wie eine Ameise. Später gleicht sie mit langen Beinen und dickem Hinterende einem kleinen Hummer am Buchen- oder Eichenzweig.
+  mark:
+    en: Furry grey-brown, with back wings jutting out at the sides
+    fr: Gris-brun velu, ailes arrière dépassant sur les côtés
+    es: Parda y peluda, con alas traseras que asoman por los lados
+    de: Pelzig graubraun, Hinterflügel ragen seitlich hervor
   look: furry grey-brown moth with hindwings jutting out from under the forewings
   larvaLook: brown lobster-like caterpillar with very long front legs and swollen raised tail
 
@@ -946,6 +1086,11 @@ Thaumetopoea herculeana:
     fr: Contrairement à ses cousines des arbres, cette processionnaire vit près du sol en Espagne, au Portugal et en Afrique du Nord. Ses chenilles se serrent sur les cistes et d'autres plantes basses.
     es: A diferencia de sus parientes de los árboles, esta procesionaria vive a ras de suelo en España, Portugal y el norte de África. Sus orugas se apiñan en jaras y otras plantas bajas.
     de: Anders als seine Verwandten in den Bäumen lebt dieser Prozessionsspinner in Spanien, Portugal und Nordafrika am Boden. Die Raupen drängen sich auf Zistrosen und anderen niedrigen Pflanzen.
+  mark:
+    en: Wavy brownish bands on pale wings, very furry back
+    fr: Bandes brunâtres ondulées sur ailes pâles, dos très velu
+    es: Bandas pardas onduladas en alas claras, dorso muy peludo
+    de: Bräunliche Wellenbinden auf hellen Flügeln, pelziger Rücken
   larvaLook: grey caterpillars with yellowish and white hair tufts, heaped together on low plants
 
 Thaumetopoea pinivora:
@@ -961,6 +1106,11 @@ Thaumetopoea pinivora:
     fr: 'Elle vit dans les pinèdes claires sur sable, surtout autour de la Baltique. Ses chenilles ne font pas de gros nid : elles se serrent sur les rameaux et descendent en file en été.'
     es: 'Vive en pinares abiertos sobre arena, sobre todo en torno al Báltico. Sus orugas no hacen un gran nido: se apiñan en las ramas y bajan en fila en verano.'
     de: Er lebt in lichten Kiefernwäldern auf Sand, vor allem rund um die Ostsee. Die Raupen bauen kein großes Nest, sondern drängen sich an Zweigen und ziehen im Sommer zum Boden.
+  mark:
+    en: Dark cross lines edged with yellowish on grey wings
+    fr: Lignes sombres bordées de jaunâtre sur des ailes grises
+    es: Líneas oscuras de borde amarillento en alas grises
+    de: Dunkle, gelblich gesäumte Querlinien auf grauen Flügeln
   look: furry grey moth with yellowish-edged dark cross lines and whitish hindwings
   larvaLook: grey-green hairy caterpillars with orange-ringed black back spots, in file on sandy ground
 
@@ -986,6 +1136,11 @@ Thaumetopoea pityocampa:
     fr: Les chenilles passent l'hiver dans des nids de soie blanche en haut des pins et mangent les aiguilles la nuit. Vers le printemps, elles descendent en file indienne pour s'enterrer.
     es: Las orugas pasan el invierno en bolsones de seda en lo alto de los pinos y comen agujas de noche. Hacia la primavera bajan en fila india para enterrarse.
     de: Die Raupen überwintern in weißen Nestern hoch in Kiefern und fressen nachts Nadeln. Zum Frühling hin ziehen sie im Gänsemarsch hinab und graben sich ein.
+  mark:
+    en: Dark-lined grey wings; white back wings with one dark spot
+    fr: Ailes grises rayées ; l'arrière blanc à une tache sombre
+    es: Alas grises con líneas; traseras blancas con una mancha oscura
+    de: Grau mit dunklen Linien; Hinterflügel weiß mit dunklem Fleck
   look: furry grey moth with dark cross lines and white hindwings with a dark spot
   larvaLook: orange-backed grey hairy caterpillars in a single file, or white silk nest in pine
 
@@ -1009,6 +1164,11 @@ Thaumetopoea processionea:
     fr: À la fin du printemps, les chenilles défilent sur les branches des chênes pour aller manger. Elles se reposent dans des nids de soie sur le tronc. Même vide, un nid reste urticant pendant des années.
     es: A finales de la primavera, las orugas desfilan por las ramas de los robles para comer. Descansan en nidos de seda en el tronco. Incluso vacío, un nido sigue siendo urticante durante años.
     de: Im späten Frühling ziehen die Raupen in langen Reihen zum Fressen über Eichenäste. Sie ruhen in Nestern am Stamm. Selbst ein leeres Nest bleibt jahrelang voller Brennhaare.
+  mark:
+    en: Blurry dark bands on grey-brown wings, paler at the base
+    fr: Bandes sombres floues sur ailes gris-brun à base plus claire
+    es: Bandas oscuras borrosas en alas grisáceas de base más clara
+    de: Unscharfe dunkle Binden auf Graubraun, am Ansatz heller
   look: small furry grey-brown moth with blurred dark cross bands
   larvaLook: grey dark-backed caterpillars with long white hairs, massed on an oak trunk
 
@@ -1025,6 +1185,11 @@ Thaumetopoea wilkinsoni:
     fr: Elle remplace la processionnaire du pin à Chypre, en Turquie et au Proche-Orient. Ses chenilles hivernent dans des nids de soie sur les pins et descendent en longues files au printemps.
     es: Sustituye a la procesionaria del pino en Chipre, Turquía y Oriente Próximo. Sus orugas invernan en bolsones de seda en los pinos y bajan en largas filas en primavera.
     de: Auf Zypern, in der Türkei und im Nahen Osten ersetzt er den Pinien-Prozessionsspinner. Die Raupen überwintern in Nestern auf Kiefern und ziehen im Frühling in langen Reihen hinab.
+  mark:
+    en: Dark cross lines on furry pale grey, white back wings
+    fr: Lignes sombres sur gris pâle velu, ailes arrière blanches
+    es: Líneas oscuras sobre gris claro peludo, alas traseras blancas
+    de: Dunkle Querlinien auf pelzigem Hellgrau, weiße Hinterflügel
   look: furry pale grey moth with dark cross lines and white hindwings
   larvaLook: dark caterpillars with orange back tufts and white side hairs, in file under pines
 

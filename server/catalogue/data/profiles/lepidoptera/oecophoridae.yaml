@@ -107,6 +107,11 @@ Endrosis sarcitrella:
     fr: Sa tête blanche comme neige trahit cette invitée des maisons, en toute saison. Sa chenille vit de grains, de poussière et de débris dans les coins tranquilles.
     es: Su cabeza blanca delata a esta huésped de las casas en cualquier época. Su oruga vive de granos, polvo y restos en rincones tranquilos.
     de: Ein schneeweißer Kopf verrät diesen Hausgast zu jeder Jahreszeit. Die Raupe lebt in stillen Ecken von Körnern, Staub und Resten.
+  mark:
+    en: A pure white head and shoulders
+    fr: Tête et épaules blanc pur
+    es: Cabeza y hombros de un blanco puro
+    de: Kopf und Schultern reinweiß
   look: mottled grey-brown moth with pure white head and shoulders
 
 Epicallima argenticinctella:
@@ -120,6 +125,11 @@ Epicallima argenticinctella:
     fr: De fines lignes argentées bordées de noir divisent ses minuscules ailes orange et brunes. En été, il vient aux lampes près des bois.
     es: Finas líneas plateadas con borde negro dividen sus diminutas alas naranjas y marrones. En verano acude a las luces cerca del bosque.
     de: Dünne, schwarz gesäumte Silberlinien teilen seine winzigen orange-braunen Flügel. Im Sommer kommt er in Waldnähe ans Licht.
+  mark:
+    en: Black-edged silvery lines on orange and brown wings
+    fr: Lignes argentées bordées de noir sur ailes orange et brunes
+    es: Líneas plateadas de borde negro en alas naranjas y pardas
+    de: Schwarz gerandete Silberlinien auf orange-braunen Flügeln
   look: tiny orange and brown moth with silvery black-edged lines
 
 Epicurica laetiferanus:
@@ -156,6 +166,11 @@ Hofmannophila pseudospretella:
     fr: Ce papillon moucheté vit dans les maisons, les remises et les nids. Sa chenille mange miettes, graines, laine et poussière, mais seulement si l'air est humide.
     es: Esta polilla moteada vive en casas, cobertizos y nidos. Su oruga come migas, semillas, lana y pelusa, pero solo donde hay humedad.
     de: Diese gesprenkelte Motte lebt in Häusern, Schuppen und Vogelnestern. Ihre Raupe frisst Krümel, Samen, Wolle und Flusen, aber nur bei feuchter Luft.
+  mark:
+    en: Three dark spots on each flecked bronze-brown wing
+    fr: Trois points sombres par aile bronze mouchetée
+    es: Tres puntos oscuros en cada ala bronce moteada
+    de: Drei dunkle Punkte je gesprenkeltem bronzebraunem Flügel
   look: bronze-brown flat moth with dark flecks and three black spots
 
 Hoplostega ochroma:
@@ -244,6 +259,11 @@ Promalactis suzukiella:
     fr: Ce minuscule papillon orange à lignes blanches vient de Corée et du Japon et s'est installé dans l'est des États-Unis. Sa chenille vit sous l'écorce des troncs pourris.
     es: Esta diminuta polilla naranja con líneas blancas viene de Corea y Japón y se ha instalado en el este de Estados Unidos. Su oruga vive bajo la corteza de troncos podridos.
     de: Diese winzige orange Motte mit weißen Linien stammt aus Korea und Japan und hat sich im Osten der USA angesiedelt. Ihre Raupe lebt unter der Rinde morscher Stämme.
+  mark:
+    en: Bright white slanting bands on orange-brown wings
+    fr: Bandes obliques blanc vif sur des ailes brun orangé
+    es: Bandas oblicuas blanco vivo en alas pardo anaranjado
+    de: Leuchtend weiße Schrägbinden auf orangebraunen Flügeln
   look: tiny orange-brown moth with bright white slanted bands
 
 Ptyoptila matutinella:

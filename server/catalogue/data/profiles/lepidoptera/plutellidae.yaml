@@ -40,4 +40,9 @@ Plutella xylostella:
     fr: Ses ailes fermées dessinent une rangée de losanges. Elle vole mal, mais traverse des mers avec le vent. Sa chenille frétillante ronge des fenêtres dans les feuilles de chou.
     es: Sus alas cerradas forman una fila de rombos. Vuela mal, pero cruza mares con el viento. Su inquieta oruga abre ventanitas en las hojas de col.
     de: Ihre geschlossenen Flügel zeigen eine Reihe heller Rauten. Obwohl sie schwach fliegt, überquert sie mit dem Wind Meere. Die zappelige Raupe nagt Fenster in Kohlblätter.
+  mark:
+    en: A chain of pale diamonds down the back
+    fr: Une chaîne de losanges pâles le long du dos
+    es: Una cadena de rombos claros por el dorso
+    de: Kette heller Rauten längs des Rückens
   look: tiny slender grey-brown moth with a pale diamond chain along its back

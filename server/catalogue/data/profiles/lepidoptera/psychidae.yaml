@@ -90,6 +90,11 @@ Psyche casta:
     fr: La chenille porte un fourreau de brins d'herbe posés en long, comme une petite botte de paille. Seul le mâle, sombre, peut voler ; la femelle sans ailes attend sur son fourreau.
     es: La oruga carga un estuche de briznas puestas a lo largo, como un pequeño haz de paja. Solo vuela el macho, que es oscuro; la hembra, sin alas, espera sobre su estuche.
     de: Die Raupe trägt einen Sack aus längs gelegten Grasstückchen, wie ein kleines Strohbündel. Nur das dunkle Männchen fliegt; das flügellose Weibchen wartet auf seinem Sack.
+  mark:
+    en: Male glossy dark brown; female on a grass-stem case
+    fr: Mâle brun foncé luisant ; femelle sur un fourreau de brins
+    es: Macho pardo brillante; hembra en un estuche de pajitas
+    de: Männchen glänzend dunkelbraun; Weibchen an einem Halmköcher
   look: tiny glossy dark brown moth, or a small case of lengthwise grass stems
 
 Taleporia tubulosa:
@@ -110,4 +115,9 @@ Thyridopteryx ephemeraeformis:
     fr: Ce qui ressemble à un petit cône sur un thuya est peut-être le sac de cette chenille. Elle le décore de morceaux de l'arbre qu'elle mange. La femelle, sans ailes, pond à l'intérieur.
     es: Lo que parece una piñita en un ciprés puede ser el saco de esta oruga. Lo adorna con trozos del árbol que come. La hembra, sin alas, pone los huevos dentro.
     de: Was wie ein Zäpfchen am Lebensbaum aussieht, kann der Sack dieser Raupe sein. Sie schmückt ihn mit Stücken ihres Futterbaums. Das flügellose Weibchen legt die Eier darin ab.
+  mark:
+    en: 'Male: furry black body and clear wings'
+    fr: 'Mâle : corps noir velu et ailes transparentes'
+    es: 'Macho: cuerpo negro peludo y alas transparentes'
+    de: 'Männchen: pelzig schwarzer Körper und glasklare Flügel'
   look: furry black moth with clear wings, or a hanging cone-like bag of foliage

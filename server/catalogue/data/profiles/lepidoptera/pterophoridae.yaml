@@ -59,6 +59,11 @@ Emmelina monodactyla:
     fr: Il roule si bien ses ailes plumeuses qu'il dessine un T sur le mur. On le trouve même en hiver. Sa chenille mange le liseron.
     es: Enrolla tanto sus alas plumosas que parece una T en la pared. Se la encuentra hasta en invierno. Su oruga come correhuela.
     de: Sie rollt ihre Federflügel so eng, dass sie wie ein T an der Wand sitzt. Du findest sie sogar im Winter. Ihre Raupe frisst Winden.
+  mark:
+    en: A pale brown T with tightly rolled wings
+    fr: Un T brun pâle aux ailes étroitement roulées
+    es: Una T pardo claro de alas muy enrolladas
+    de: Ein hellbraunes T mit eng gerollten Flügeln
   look: pale brown T-shaped moth with tightly rolled wings and long legs
 
 Exelastis pumilio:
@@ -82,6 +87,11 @@ Hellinsia homodactylus:
     fr: Ce papillon blanc craie tient ses ailes roulées en forme de T. Sa chenille mange les feuilles de la verge d'or.
     es: Esta polilla blanca como la tiza extiende sus alas enrolladas en forma de T. Su oruga come hojas de vara de oro.
     de: Diese kreideweiße Motte streckt ihre gerollten Flügel wie ein T aus. Ihre Raupe frisst Goldrutenblätter.
+  mark:
+    en: A white T with narrow, faintly dusted wings
+    fr: Un T blanc aux ailes étroites à peine poudrées
+    es: Una T blanca de alas estrechas apenas empolvadas
+    de: Ein weißes T mit schmalen, zart bestäubten Flügeln
   look: white T-shaped plume moth with faint grey dusting
 
 Lantanophaga pusillidactylus:
@@ -114,6 +124,11 @@ Pterophorus pentadactyla:
     fr: De chaque côté, ses ailes sont fendues en cinq plumes blanc neige. Il flotte au crépuscule dans les jardins comme un petit fantôme, et sa chenille mange le liseron.
     es: A cada lado, sus alas se dividen en cinco plumas blancas como la nieve. Flota por los jardines al anochecer como un fantasmita, y su oruga come correhuela.
     de: Auf jeder Seite sind seine Flügel in fünf schneeweiße Federn gespalten. In der Dämmerung schwebt es wie ein kleiner Geist durch Gärten, und seine Raupe frisst Winden.
+  mark:
+    en: Pure white wings split into feathers
+    fr: Ailes blanc pur divisées en plumes
+    es: Alas blanco puro divididas en plumas
+    de: Reinweiße, in Federn gespaltene Flügel
   look: pure white moth with wings split into silky feathers
 
 Sphenarches anisodactylus:
@@ -127,6 +142,11 @@ Sphenarches anisodactylus:
     fr: Ce minuscule papillon aux ailes en plumes vit sous tous les tropiques. Ses chenilles mangent les boutons et les fleurs du dolique, des gourdes et d'autres plantes.
     es: Esta diminuta polilla pluma vive por todos los trópicos. Sus orugas comen capullos y flores del frijol de Egipto, de calabazas y de otras plantas.
     de: Diese winzige Federmotte lebt überall in den Tropen. Ihre Raupen fressen Knospen und Blüten von Helmbohnen, Kürbisgewächsen und anderen Pflanzen.
+  mark:
+    en: Banded tan wings split into lobes, and spiny legs
+    fr: Ailes beiges rayées divisées en lobes, pattes épineuses
+    es: Alas canela con bandas, partidas en lóbulos; patas espinosas
+    de: Gebänderte, gespaltene beige Flügel, stachelige Beine
   look: tiny tan plume moth with banded lobed wings and spiny legs
 
 Stangeia xerodes:

@@ -127,6 +127,11 @@ Aglossa pinguinalis:
     fr: Elle vit dans les granges, les étables et les grottes, et court souvent au lieu de voler. Sa chenille mange débris de foin et crottin sec ; on croyait autrefois qu'elle vivait de graisse.
     es: Vive en graneros, establos y cuevas, y a menudo corre en vez de volar. La oruga come restos de paja y estiércol seco, aunque antes se creía que vivía de grasa.
     de: Er lebt in dunklen Scheunen, Ställen und Höhlen und läuft oft, statt zu fliegen. Die Raupe frisst Spreu und trockenen Mist; früher glaubte man, sie lebe von Fett.
+  mark:
+    en: Greasy-looking speckled brown wings with pale zigzags
+    fr: Ailes brunes mouchetées d'aspect gras, à zigzags pâles
+    es: Alas pardas moteadas de aspecto graso, con zigzags claros
+    de: Fettig glänzende braune Flügel mit hellen Zacken
   look: glossy dark-speckled brown moth with zigzag pale lines
 
 Aphomia sociella:
@@ -143,6 +148,11 @@ Aphomia sociella:
     fr: Ses chenilles grandissent dans les nids de bourdons et de guêpes, où elles mangent cire, débris et larves. Une soie très solide les protège. Les mâles chantent trop aigu pour nos oreilles.
     es: Sus orugas crecen en nidos de abejorros y avispas, comiendo cera, restos y hasta larvas. Una seda muy dura las protege. Los machos cantan demasiado agudo para nuestro oído.
     de: Ihre Raupen wachsen in Hummel- und Wespennestern auf und fressen Wachs, Abfall und sogar Brut. Sehr zähe Seide schützt sie. Die Männchen singen so hoch, dass wir es nicht hören.
+  mark:
+    en: Male has creamy shoulders; female a black wing spot
+    fr: Mâle à épaules crème ; femelle à point noir sur l'aile
+    es: Macho con hombros crema; hembra con un punto negro en el ala
+    de: Männchen mit hellen Schultern; Weibchen mit schwarzem Fleck
   look: long pinkish grey moth with olive tints, zigzag lines and a black spot
   forms:
     male: narrow moth with creamy white head and wing bases and brown zigzag bands
@@ -161,6 +171,11 @@ Arta olivalis:
   regions: [eastern-north-america]
   habitats: [woods, scrub]
   danger: harmless
+  mark:
+    en: Olive wings with two pale lines and a pinkish fringe
+    fr: Ailes olive à deux lignes pâles et frange rosée
+    es: Alas oliva con dos líneas claras y fleco rosado
+    de: Olive Flügel mit zwei hellen Linien und rosa Fransen
   look: tiny olive triangular moth with two pale lines and pinkish fringe
 
 Arta statalis:
@@ -174,6 +189,11 @@ Arta statalis:
     fr: Deux fines lignes pâles traversent ses ailes lie-de-vin. Au repos, il se dresse sur ses pattes avant, comme pour prendre la pose.
     es: Dos finas líneas claras cruzan sus alas de color vino. En reposo se yergue sobre las patas delanteras, como si posara.
     de: Zwei dünne helle Linien queren seine weinroten Flügel. In Ruhe stemmt er sich auf die Vorderbeine, als würde er posieren.
+  mark:
+    en: Maroon wings with two thin pale lines
+    fr: Ailes bordeaux à deux fines lignes pâles
+    es: Alas granate con dos finas líneas claras
+    de: Weinrote Flügel mit zwei dünnen hellen Linien
   look: tiny maroon triangular moth with two thin pale lines
 
 Assara terebrella:
@@ -223,6 +243,11 @@ Clydonopteron sacculana:
     fr: Ses ailes rougeâtres ont le bord échancré, comme si on y avait mordu. Les chenilles vivent dans les longues gousses de la bignone.
     es: Sus alas rojizas tienen el borde con muescas, como mordido. Las orugas viven dentro de las largas vainas de la enredadera de trompeta.
     de: Seine rötlichen Flügel sind am Rand eingekerbt wie angebissen. Die Raupen leben in den langen Samenkapseln der Trompetenblume.
+  mark:
+    en: Orange and purplish wings with deeply wavy edges
+    fr: Ailes orange et violacées aux bords très ondulés
+    es: Alas naranjas y violáceas de bordes muy ondulados
+    de: Orange-violette Flügel mit tief gewellten Rändern
   look: orange and purplish moth with deeply wavy wing edges and tufted legs
 
 Condylolomia participialis:
@@ -294,6 +319,11 @@ Endotricha flammealis:
     fr: Ce papillon rosé se dresse sur ses pattes avant comme pour faire des pompes. Il butine les nuits d'été. La chenille finit sa croissance en mangeant des feuilles mortes.
     es: Esta polilla rosada se apoya en las patas delanteras como si hiciera flexiones. Visita flores en noches de verano. La oruga acaba comiendo hojas secas en el suelo.
     de: Dieser rosige Falter stemmt sich auf die Vorderbeine wie beim Liegestütz. In Sommernächten besucht er Blüten. Die Raupe frisst zuletzt Falllaub am Boden.
+  mark:
+    en: Rosy brown, propped high on its front legs
+    fr: Brun rosé, dressé haut sur ses pattes avant
+    es: Pardo rosado, erguida sobre las patas delanteras
+    de: Rosabraun, hoch auf die Vorderbeine gestützt
   look: rosy brown moth propped on its forelegs with wingtips touching the surface
 
 Endotricha ignealis:
@@ -306,6 +336,11 @@ Endotricha mesenterialis:
   regions: [southern-asia, australia, new-zealand-pacific]
   habitats: [tropical-forests]
   danger: harmless
+  mark:
+    en: A pale band on red-brown wings, front end propped up
+    fr: Une bande pâle sur ailes brun-rouge, avant du corps dressé
+    es: Una banda clara en alas rojizas, parte delantera erguida
+    de: Helle Binde auf rotbraunen Flügeln, vorn aufgerichtet
   look: reddish brown moth with a pale band, propped up on its forelegs
 
 Endotricha puncticostalis:
@@ -317,6 +352,11 @@ Endotricha pyrosalis:
   regions: [australia]
   habitats: [woods, scrub]
   danger: harmless
+  mark:
+    en: Yellow-orange and pinkish-red, propped up on its front legs
+    fr: Jaune orangé et rouge rosé, dressé sur ses pattes avant
+    es: Amarilla y rojo rosado, erguida sobre las patas delanteras
+    de: Gelborange und rosarot, auf die Vorderbeine gestützt
   look: yellow-orange moth with pinkish red bands, propped up on its forelegs
 
 Ephestia elutella:
@@ -372,6 +412,11 @@ Epipaschia superatalis:
     fr: Certains sont verdâtres, d'autres beiges, toujours avec une bordure plus sombre. La chenille tisse ses toiles sur l'herbe à puce et le sumac.
     es: Unas son verdosas y otras de color canela, siempre con el borde más oscuro. La oruga teje telas en la hiedra venenosa y el zumaque.
     de: Manche sind grünlich, manche hellbraun, stets mit dunklerem Saum. Die Raupe spinnt an Giftsumach und anderem Sumach.
+  mark:
+    en: Olive or tan wings with a red-brown end band
+    fr: Ailes olive ou beiges à bande brun-rouge au bout
+    es: Alas oliva o canela con una banda rojiza al final
+    de: Olive oder beige Flügel mit rotbrauner Endbinde
   look: olive or tan triangular moth with a reddish brown outer band
 
 Etiella behrii:
@@ -393,6 +438,11 @@ Eulogia ochrifrontella:
     fr: Une large bande sombre barre ses étroites ailes cuivrées. On a trouvé sa chenille sur le pacanier, le chêne et le pommier.
     es: Una ancha banda oscura cruza sus estrechas alas cobrizas. Su oruga se ha encontrado en pacanos, robles y manzanos.
     de: Eine breite dunkle Binde quert seine schmalen Kupferflügel. Die Raupe hat man an Pekannuss, Eiche und Apfel gefunden.
+  mark:
+    en: A wide blackish band across narrow coppery wings
+    fr: Une large bande noirâtre sur d'étroites ailes cuivrées
+    es: Una ancha banda negruzca en alas cobrizas estrechas
+    de: Breite schwärzliche Binde auf schmalen Kupferflügeln
   look: tiny narrow coppery moth with a broad blackish band
 
 Euzophera ostricolorella:
@@ -417,6 +467,11 @@ Galasa nigrinodis:
     fr: Ce papillon rouge brique a des pompons noirs aux pattes et des ailes comme cabossées. Sa chenille lie les feuilles de buis avec de la soie et les mange.
     es: Esta polilla color ladrillo tiene pompones negros en las patas y alas como abolladas. Su oruga ata hojas de boj con seda y se las come.
     de: Dieser ziegelrote Falter hat schwarze Bommeln an den Beinen und eingedellte Flügel. Seine Raupe spinnt Buchsblätter zusammen und frisst daran.
+  mark:
+    en: Brick-red wings with dented edges, black-tufted legs
+    fr: Ailes rouge brique au bord creusé, pattes à touffes noires
+    es: Alas color ladrillo de borde hundido, patas con mechones negros
+    de: Ziegelrote, eingedellte Flügel, schwarze Beinbüschel
   look: small brick-red moth with dented wing edges and black-tufted legs
 
 Galleria mellonella:
@@ -434,6 +489,11 @@ Galleria mellonella:
     fr: Ses chenilles creusent les rayons des ruches et mangent la cire. Le papillon entend des sons plus aigus que tout autre animal étudié, au-delà des cris des chauves-souris.
     es: Sus orugas excavan los panales y se comen la cera. La polilla oye sonidos más agudos que ningún otro animal estudiado, más que los de un murciélago.
     de: Ihre Raupen fressen sich durch Bienenwaben. Der Falter hört höhere Töne als jedes andere untersuchte Tier, höher noch als Fledermausrufe.
+  mark:
+    en: Grey-brown wings with notched ends, deepest in males
+    fr: Ailes gris-brun échancrées au bout, surtout chez le mâle
+    es: Alas grisáceas con muesca al final, más honda en el macho
+    de: Graubraune Flügel, am Ende gekerbt, beim Männchen tiefer
   look: stout grey-brown moth with roofed wings notched at the ends
 
 Homoeosoma electella:
@@ -460,6 +520,11 @@ Hypsopygia binodulalis:
   regions: [eastern-north-america]
   habitats: [meadows, woods]
   danger: harmless
+  mark:
+    en: Olive-pink wings with two lines ending in yellow marks
+    fr: Ailes olive rosé à deux lignes finissant en taches jaunes
+    es: Alas oliva rosado con dos líneas que acaban en amarillo
+    de: Olivrosa Flügel, zwei Linien enden in gelben Flecken
   look: olive-brown moth with pink tint and two lines ending in yellow marks
 
 Hypsopygia costalis:
@@ -477,6 +542,11 @@ Hypsopygia costalis:
     fr: Des franges dorées bordent ses ailes rose pourpre, qu'elle étale à plat ou replie en triangle. Sa chenille mange le foin de trèfle et le chaume des toits.
     es: Unos flecos dorados bordean sus alas púrpuras, que extiende o pliega en triángulo. La oruga come heno de trébol y paja de los tejados.
     de: Goldene Fransen säumen seine purpurrosa Flügel, die er flach ausbreitet oder zum Dreieck legt. Die Raupe frisst Kleeheu und Dachstroh.
+  mark:
+    en: Rosy purple wings with wide golden fringes and gold spots
+    fr: Ailes rose pourpre à larges franges et taches dorées
+    es: Alas rosa púrpura con anchos flecos y manchas dorados
+    de: Purpurrosa Flügel mit breiten Goldfransen und Goldflecken
   look: rosy purple moth with golden fringes and two gold edge triangles
 
 Hypsopygia glaucinalis:
@@ -498,6 +568,11 @@ Hypsopygia olinalis:
     fr: Lie-de-vin à frange dorée, ce petit papillon ressemble à un bout de rideau de théâtre. Il vient aux lampes près des chênaies, où grandit sa chenille.
     es: Color vino y con fleco dorado, parece un retal de telón. Acude a las luces cerca de los robledales, donde crece su oruga.
     de: Weinrot mit Goldfransen gleicht er einem Stückchen Theatervorhang. Er kommt nahe Eichenwäldern ans Licht, wo seine Raupe aufwächst.
+  mark:
+    en: Wine-red wings with yellow edge marks and thin yellow fringes
+    fr: Ailes bordeaux, marques jaunes au bord et fine frange jaune
+    es: Alas color vino con marcas y fino fleco amarillos
+    de: Weinrote Flügel, gelbe Randflecken, schmale gelbe Fransen
   look: wine-red triangular moth with yellow edge marks and yellow fringe
 
 Hypsopygia thymetusalis:
@@ -528,6 +603,11 @@ Moodna ostrinella:
     fr: 'Ce petit papillon sombre a une tache rougeâtre à la base des ailes. Sa chenille mange des choses sèches : vieilles grappes de sumac, glands, fruits ratatinés.'
     es: Esta pequeña polilla oscura tiene una mancha rojiza en la base de las alas. Su oruga come cosas secas, como racimos viejos de zumaque, bellotas y fruta arrugada.
     de: Dieser kleine dunkle Falter hat an der Flügelwurzel einen rötlichen Fleck. Seine Raupe frisst Trockenes wie alte Sumachkolben, Eicheln und verschrumpeltes Obst.
+  mark:
+    en: Narrow dark wings with wine-red shoulders
+    fr: Étroites ailes sombres aux épaules bordeaux
+    es: Alas oscuras estrechas con hombros color vino
+    de: Schmale dunkle Flügel mit weinroten Schultern
   look: tiny narrow dark moth with wine-red base and grey-black middle
 
 Moodna pallidostrinella:
@@ -565,6 +645,11 @@ Oncocera semirubella:
     fr: Rose et jaune comme un bonbon, il jaillit des pelouses sèches à ton passage. Sa chenille vit dans une toile sur le lotier et le trèfle.
     es: Rosa y amarilla como un caramelo, sale disparada de los pastos secos a tu paso. La oruga vive en una tela sobre el cuernecillo y el trébol.
     de: Rosa und gelb wie Rhabarber mit Vanillesoße huscht er vor dir aus dem Trockenrasen. Die Raupe lebt in einem Gespinst an Hornklee und Klee.
+  mark:
+    en: Narrow pink wings with a yellow stripe down the back
+    fr: Étroites ailes roses à bande jaune sur le dos
+    es: Alas rosas estrechas con una franja amarilla en el dorso
+    de: Schmale rosa Flügel mit gelbem Rückenstreif
   look: narrow rolled moth, pink with a yellow back and often a white edge
 
 Oneida lunulalis:
@@ -614,6 +699,11 @@ Plodia interpunctella:
     fr: C'est la petite mite qui s'échappe des placards de cuisine. Ses chenilles tissent des fils dans les céréales, les noix et les fruits secs. Elles percent les sachets, mais pas les bocaux.
     es: Es la polillita que sale de la despensa. Sus orugas tejen hilos entre cereales, nueces y fruta seca. Pueden agujerear bolsas, pero no frascos de vidrio.
     de: Das ist die kleine Motte, die aus dem Küchenschrank flattert. Ihre Raupen spinnen Fäden durch Müsli, Nüsse und Trockenobst. Tüten nagen sie durch, Gläser nicht.
+  mark:
+    en: Wings pale near the head, coppery brown behind
+    fr: Ailes pâles près de la tête, brun cuivré derrière
+    es: Alas claras junto a la cabeza y cobrizas detrás
+    de: Flügel vorn hell, dahinter kupferbraun
   look: small narrow moth with pale grey front third and coppery banded rear
 
 Pococera:
@@ -634,6 +724,11 @@ Pococera asperatella:
     fr: En été, ses chenilles lient les feuilles d'érable en nids de soie désordonnés. Elles descendent au sol pour passer l'hiver dans un cocon.
     es: En verano, sus orugas atan hojas de arce en desordenados nidos de seda. Luego bajan al suelo para pasar el invierno en un capullo.
     de: Im Sommer verspinnen seine Raupen Ahornblätter zu unordentlichen Nestern. Zum Überwintern lassen sie sich fallen und spinnen am Boden einen Kokon.
+  mark:
+    en: Grey wings with a paler middle band and raised tufts
+    fr: Ailes grises à bande médiane plus claire et touffes
+    es: Alas grises con banda central más clara y mechones
+    de: Graue Flügel mit hellerer Mittelbinde und Büscheln
   look: grey moth with a paler middle band, dark lines and raised tufts
 
 Pococera expandens:
@@ -664,6 +759,11 @@ Pyralis farinalis:
     fr: Elle se pose sur les murs des granges, le ventre relevé. Sa chenille vit dans un tube de soie, dans le grain ou la farine humides. On l'a transportée dans le monde entier.
     es: Se posa en graneros y despensas con la cola levantada. Su oruga vive en un tubo de seda entre grano o harina húmedos. La hemos llevado por todo el mundo.
     de: Er sitzt mit hochgebogenem Hinterleib an Scheunenwänden. Seine Raupe lebt in einer Seidenröhre in feuchtem Korn oder Mehl. Menschen haben ihn weltweit verschleppt.
+  mark:
+    en: A tan middle between maroon shoulders and wingtips
+    fr: Un milieu beige entre épaules et pointes brun-rouge
+    es: Un centro canela entre hombros y puntas granates
+    de: Beige Mitte zwischen rotbraunen Schultern und Spitzen
   look: triangular moth with maroon base and tips, tan middle and curled-up abdomen
 
 Pyralis manihotalis:
@@ -719,6 +819,11 @@ Spectrotrota fimbrialis:
   regions: [australia]
   habitats: [woods, scrub]
   danger: harmless
+  mark:
+    en: Grey-brown triangular wings with dark flecks and wavy lines
+    fr: Triangle d'ailes gris-brun à mouchetures et ondes sombres
+    es: Alas triangulares grisáceas con motas y ondas oscuras
+    de: Graubraune Dreiecksflügel mit dunklen Tupfen und Wellen
   look: small grey-brown triangular moth with dark flecks and wavy lines
 
 Stemmatophora brunnealis:
@@ -747,6 +852,11 @@ Synaphe punctalis:
     fr: Elle se dresse sur de très longues pattes, dans les dunes et les pelouses sèches. Sa chenille vit dans un tube de soie parmi les mousses, qu'elle mange.
     es: Se alza sobre unas patas muy largas, en dunas y pastos secos. La oruga vive en un tubo de seda entre los musgos de los que se alimenta.
     de: Auf ungewöhnlich langen Beinen steht er in Dünen und Trockenrasen. Die Raupe lebt in einer Seidenröhre im Moos und frisst davon.
+  mark:
+    en: Very long legs, a long snout and narrow brown wings
+    fr: Très longues pattes, long museau, ailes brunes étroites
+    es: Patas muy largas, hocico largo y alas pardas estrechas
+    de: Sehr lange Beine, lange Schnauze, schmale braune Flügel
   look: narrow triangular brown moth with long legs and a long snout
 
 Tallula atrifascialis:
@@ -770,6 +880,11 @@ Tosale oviplagalis:
     fr: Mâles et femelles diffèrent par la couleur, mais tous ont une tache ovale sombre à la base de l'aile. Il se pose sur des pattes velues, le bout du corps relevé.
     es: Machos y hembras difieren en color, pero ambos tienen una mancha oval oscura cerca de la base del ala. Descansa sobre patas peludas, con la cola levantada.
     de: Männchen und Weibchen sind verschieden gefärbt, doch beide haben nahe der Flügelwurzel einen dunklen ovalen Fleck. Er ruht auf pelzigen Beinen mit hochgebogenem Hinterleib.
+  mark:
+    en: A dark oval patch on each wing, tufted legs
+    fr: Une tache ovale sombre par aile, pattes à touffes
+    es: Una mancha oval oscura en cada ala, patas con mechones
+    de: Dunkler ovaler Fleck je Flügel, buschige Beine
   look: small pinkish or grey moth with dark oval patch and tufted legs
 
 Varneria postremella:

@@ -50,6 +50,11 @@ Actias luna:
     fr: Ses longues queues tournoient en vol et trompent les chauves-souris, qui visent le mauvais bout. Il vit environ une semaine sans manger. Sa chenille grandit sur le bouleau, le noyer et d'autres arbres.
     es: Sus largas colas giran en vuelo y engañan a los murciélagos, que muerden donde no es. Vive cerca de una semana sin comer. Su oruga crece en abedules, nogales y otros árboles.
     de: Seine langen Schwänze wirbeln im Flug, sodass Fledermäuse nach dem falschen Ende schnappen. Er lebt etwa eine Woche und frisst nie. Die Raupe wächst an Birke, Walnuss und anderen Bäumen.
+  mark:
+    en: Pale green wings with very long tails
+    fr: Ailes vert pâle à très longues queues
+    es: Alas verde claro con colas muy largas
+    de: Blassgrüne Flügel mit sehr langen Schwänzen
   look: large pale green moth with long twisted tails and purple front edges
   larvaLook: plump lime caterpillar with small red dots and a yellow side line
 
@@ -107,6 +112,11 @@ Anisota senatoria:
     fr: Ses chenilles noires à raies orange et à deux cornes dépouillent les branches des chênes en fin d'été. Elles traversent ensuite les chemins pour trouver où s'enterrer.
     es: Sus orugas negras, con rayas naranjas y dos cuernos, pelan ramas de roble a finales del verano. Luego cruzan los caminos buscando dónde enterrarse.
     de: Schwarze Raupen mit orangen Streifen und zwei Hörnern fressen im Spätsommer Eichenäste kahl. Danach wandern sie über Wege und suchen Erde zum Eingraben.
+  mark:
+    en: A white spot on lightly speckled orange wings
+    fr: Un point blanc sur des ailes orange peu mouchetées
+    es: Un punto blanco en alas naranjas poco moteadas
+    de: Weißer Punkt auf leicht gesprenkelten orangen Flügeln
   look: orange speckled moth with a white spot and slanted line on each forewing
   larvaLook: black caterpillar with orange stripes and two black horns
 
@@ -122,6 +132,11 @@ Anisota stigma:
     fr: Mâles et femelles de ce papillon orange moucheté volent la nuit et viennent aux lampes. Sa chenille rougeâtre, semée de points blancs, mange les feuilles de chêne.
     es: Machos y hembras de esta polilla naranja moteada vuelan de noche y acuden a la luz. Su oruga rojiza, salpicada de puntos blancos, come hojas de roble.
     de: Männchen und Weibchen des gesprenkelten orangen Falters fliegen nachts ans Licht. Die rötliche, weiß gepunktete Raupe frisst Eichenlaub.
+  mark:
+    en: A white spot on heavily freckled orange-brown wings
+    fr: Un point blanc sur des ailes fauves très mouchetées
+    es: Un punto blanco en alas anaranjadas muy moteadas
+    de: Weißer Punkt auf stark gesprenkelten orangebraunen Flügeln
   look: heavily freckled orange-brown moth with a white spot and pinkish tint
   larvaLook: reddish brown white-speckled caterpillar with spines and two curved horns
 
@@ -139,6 +154,11 @@ Anisota virginiensis:
     fr: Le petit mâle a des fenêtres transparentes sur les ailes et vole de jour comme une abeille. Les chenilles, rayées de rose, mangent ensemble sur les chênes.
     es: El pequeño macho tiene ventanas transparentes en las alas y zumba de día como una abeja. Las orugas, de rayas rosas, comen juntas en los robles.
     de: Das kleine Männchen hat durchsichtige Flügelfenster und schwirrt tagsüber wie eine Biene umher. Die rosa gestreiften Raupen fressen gemeinsam an Eichen.
+  mark:
+    en: A white spot and purplish wing borders, hardly any freckles
+    fr: Point blanc et bordure violacée, presque sans mouchetures
+    es: Un punto blanco y bordes violáceos, casi sin motas
+    de: Weißer Punkt und violetter Saum, kaum Sprenkel
   look: orange-brown moth with purplish margins and one white spot per forewing
   forms:
     male: small dark reddish-brown moth with narrow translucent forewings and a white spot
@@ -170,6 +190,11 @@ Antheraea polyphemus:
     fr: Ce papillon au nom de cyclope effraie les oiseaux en montrant d'énormes faux yeux. Sa chenille verte mange chêne, bouleau et érable, et enveloppe son cocon d'une feuille.
     es: Con nombre de cíclope, asusta a las aves mostrando enormes ojos falsos. Su oruga verde come roble, abedul y arce, y envuelve su capullo en una hoja.
     de: Der nach einem Zyklopen benannte Falter erschreckt Vögel mit riesigen Augenflecken. Seine grüne Raupe frisst Eiche, Birke und Ahorn und hüllt ihren Kokon in ein Blatt.
+  mark:
+    en: See-through, yellow-ringed eyespots on tan wings
+    fr: Yeux transparents cerclés de jaune sur des ailes fauves
+    es: Ojos transparentes con aro amarillo en alas canela
+    de: Durchsichtige, gelb umringte Augen auf hellbraunen Flügeln
   look: huge tan moth with clear yellow-ringed spots and large blue-black hindwing eyespots
   forms:
     wings spread: huge tan moth with yellow-ringed clear spots and large blue-black hindwing eyespots
@@ -209,6 +234,11 @@ Attacus atlas:
     fr: Ce géant est large comme une assiette, et le bout de ses ailes ressemble à une tête de serpent. Il ne mange pas et vit une ou deux semaines sur ses réserves de chenille.
     es: Es tan ancha como un plato, y las puntas de sus alas parecen cabezas de serpiente. No puede comer y vive una o dos semanas de lo que guardó siendo oruga.
     de: Dieser Riese ist breit wie ein Teller, und seine Flügelspitzen gleichen Schlangenköpfen. Er kann nicht fressen und lebt ein bis zwei Wochen von seinen Vorräten.
+  mark:
+    en: Clear triangle windows, wingtips like snake heads
+    fr: Fenêtres triangulaires, bouts d'ailes en tête de serpent
+    es: Ventanas triangulares, puntas como cabezas de serpiente
+    de: Dreieckige Fenster, Flügelspitzen wie Schlangenköpfe
   look: gigantic rusty moth with triangular clear windows and snake-head wingtips
   larvaLook: huge pale green caterpillar with soft spines dusted in white wax
 
@@ -241,6 +271,11 @@ Automeris cecrops:
     fr: Il vole dans les montagnes d'Arizona et du Mexique pendant les pluies d'été, deux gros ocelles cachés sous des ailes en forme de feuille. Les chenilles urticantes mangent chênes et arbustes.
     es: Vuela en las sierras de Arizona y México con las lluvias de verano y esconde dos grandes ocelos bajo alas que parecen hojas. Las orugas urticantes comen encino y arbustos.
     de: Er fliegt zur Zeit der Sommerregen in den Bergen Arizonas und Mexikos und verbirgt zwei Augenflecken unter blattartigen Flügeln. Die brennenden Raupen fressen an Eichen und Sträuchern.
+  mark:
+    en: A slanting line on pinkish-tan wings, eyespots on yellow behind
+    fr: Ligne oblique sur beige rosé, yeux sur l'arrière jaune
+    es: Línea oblicua en alas rosadas, ojos en las traseras amarillas
+    de: Schräglinie auf Rosabeige, Augen auf gelben Hinterflügeln
   look: pinkish-tan moth with a diagonal line and big black eyespots on yellow hindwings
   larvaLook: pale grey-green caterpillar with white, yellow and black stripes and tall branched spines
 
@@ -252,6 +287,11 @@ Automeris illustris:
     fr: Ce grand papillon à ocelles vit dans les forêts et les jardins du sud du Brésil. Ses chenilles vertes, hérissées d'épines venimeuses, mangent les feuilles de nombreux arbres.
     es: Esta gran polilla con ocelos vive en bosques y jardines del sur de Brasil. Sus orugas verdes, erizadas de espinas venenosas, comen hojas de muchos árboles.
     de: Der große Augenfalter lebt in Wäldern und Gärten Südbrasiliens. Seine grünen Raupen starren vor Giftstacheln und fressen das Laub vieler Bäume.
+  mark:
+    en: Leaf-like front wings hide an eyespot on each back wing
+    fr: Ailes avant en feuille cachant un œil par aile arrière
+    es: Alas como hojas que ocultan un ojo en cada ala trasera
+    de: Blattartige Vorderflügel verdecken je ein Hinterflügelauge
   larvaLook: large green caterpillar with long bushy yellow-green spines and a pale side stripe
 
 Automeris io:
@@ -268,6 +308,11 @@ Automeris io:
     fr: Surpris, ce papillon ouvre les ailes et montre deux gros yeux fixes. Ses chenilles vertes et épineuses mangent arbres et arbustes, et marchent en file quand elles sont jeunes.
     es: Si se asusta, abre las alas y muestra dos grandes ojos. Sus orugas verdes y espinosas comen árboles y arbustos, y de jóvenes caminan en fila.
     de: Erschreckt klappt er die Flügel auf und zeigt zwei starrende Augen. Seine grünen Stachelraupen fressen an Bäumen und Sträuchern und laufen jung im Gänsemarsch.
+  mark:
+    en: 'Open wings: two huge blue-black eyespots on yellow'
+    fr: 'Ailes ouvertes : deux énormes yeux bleu-noir sur jaune'
+    es: 'Alas abiertas: dos enormes ojos negro azulado sobre amarillo'
+    de: 'Offene Flügel: zwei riesige blauschwarze Augen auf Gelb'
   look: yellow or reddish brown moth with a big blue-black eyespot on each hindwing
   forms:
     male wings spread: yellow moth with a big blue-black eyespot on each red-edged hindwing
@@ -284,6 +329,11 @@ Automeris metzli:
     fr: Du Mexique au nord de l'Amérique du Sud, il passe le jour déguisé en grande feuille morte. Sa chenille urticante a de si longues épines qu'on dirait une touffe de mousse.
     es: De México al norte de Sudamérica, pasa el día como una gran hoja seca. Su oruga urticante tiene espinas tan largas que parece una mata de musgo.
     de: Von Mexiko bis ins nördliche Südamerika ruht er tagsüber wie ein großes welkes Blatt. Seine brennende Raupe hat so lange Stacheln, dass sie wie ein Moosbüschel aussieht.
+  mark:
+    en: Pointed leaf-like front wings, huge eyespots on orange behind
+    fr: Ailes avant en feuille pointue, gros yeux sur l'arrière orange
+    es: Alas como hojas en punta, grandes ojos en las traseras naranjas
+    de: Vorn wie spitze Blätter, hinten riesige Augen auf Orange
   look: large leaf-like brown moth with pointed forewings and huge eyespots on orange hindwings
   larvaLook: large green caterpillar with very long branched spines and white patches on its sides
 
@@ -295,6 +345,11 @@ Automeris naranja:
     fr: Il doit son nom à l'orange qui entoure les ocelles de ses ailes arrière. Ses chenilles vertes urticantes se trouvent sur les arbres des jardins d'Argentine, d'Uruguay et du Brésil.
     es: Luce color naranja alrededor de los ocelos de sus alas traseras. Sus orugas verdes y urticantes aparecen en árboles de jardín de Argentina, Uruguay y Brasil.
     de: Orange umgibt die Augenflecken auf seinen Hinterflügeln. Die brennenden grünen Raupen sitzen auf Gartenbäumen in Argentinien, Uruguay und Brasilien.
+  mark:
+    en: Grey-brown front wings, dark eyespots on orange back wings
+    fr: Ailes avant gris-brun, yeux sombres sur l'arrière orange
+    es: Alas delanteras grisáceas, ojos oscuros en las traseras naranjas
+    de: Vorn graubraun, dunkle Augen auf orangen Hinterflügeln
   look: grey-brown leaf-like moth with large dark eyespots on orange hindwings
   larvaLook: bright green caterpillar with fir-tree-shaped green spines and a dark-edged white side band
 
@@ -306,6 +361,11 @@ Automeris zephyria:
     fr: Une raie blanche barre chaque aile avant de ce papillon des montagnes du Nouveau-Mexique et de l'ouest du Texas. Ses chenilles rayées et urticantes mangent le saule.
     es: Una raya blanca cruza cada ala delantera de esta polilla de las montañas de Nuevo México y el oeste de Texas. Sus orugas, rayadas y urticantes, comen sauce.
     de: Ein weißer Streifen quert jeden Vorderflügel dieses Falters aus den Bergen von New Mexico und Westtexas. Seine gestreiften, brennenden Raupen fressen an Weiden.
+  mark:
+    en: A slanting white stripe on each dark front wing
+    fr: Une raie blanche oblique sur chaque aile avant sombre
+    es: Una raya blanca oblicua en cada ala delantera oscura
+    de: Weißer Schrägstreif auf jedem dunklen Vorderflügel
   look: dark grey-brown moth with a white diagonal stripe and eyespots on yellow hindwings
   larvaLook: yellow caterpillar with black and white lengthwise stripes and yellow spine clusters, on willow
 
@@ -331,6 +391,11 @@ Callosamia angulifera:
     fr: Ses chenilles grandissent tout en haut des tulipiers. Chacune file son cocon dans une feuille, qui tombe au sol en automne.
     es: Sus orugas crecen en lo alto de los tuliperos. Cada una teje su capullo dentro de una hoja, que cae al suelo en otoño.
     de: Die Raupen wachsen hoch oben in Tulpenbäumen heran. Jede spinnt ihren Kokon in ein Blatt, das im Herbst zu Boden fällt.
+  mark:
+    en: A big white angle mark on each brown wing
+    fr: Une grande marque blanche en angle sur chaque aile brune
+    es: Una gran marca blanca en ángulo en cada ala parda
+    de: Großer weißer Winkel auf jedem braunen Flügel
   look: large brown or orange-tan moth with angular white marks and wingtip eyespots
   forms:
     male: large dark brown moth with angular cream marks, a pale band and wingtip eyespots
@@ -349,6 +414,11 @@ Callosamia promethea:
     fr: Le mâle sombre vole l'après-midi et imite un papillon au mauvais goût. La chenille attache une feuille à sa branche avec de la soie et passe l'hiver suspendue dedans.
     es: El oscuro macho vuela por la tarde e imita a una mariposa de mal sabor. La oruga ata una hoja a su rama con seda y pasa el invierno colgada dentro.
     de: Das dunkle Männchen fliegt nachmittags und gleicht einem ungenießbaren Ritterfalter. Die Raupe bindet ein Blatt mit Seide am Zweig fest und baumelt darin den Winter über.
+  mark:
+    en: Male blackish and unspotted; female reddish with small pale marks
+    fr: Mâle noirâtre sans taches ; femelle rousse à marques pâles
+    es: Macho negruzco sin manchas; hembra rojiza con marcas claras
+    de: Männchen schwärzlich, ungefleckt; Weibchen rötlich, hell gefleckt
   look: large blackish male or red-brown female with tan borders and wingtip eyespots
   forms:
     male: large blackish moth with tan borders and an eyespot at each wingtip
@@ -383,6 +453,11 @@ Citheronia regalis:
     fr: Sa chenille cornue devient presque aussi longue qu'un hot-dog sur les caryers et les noyers. Elle ne file pas de cocon et s'enterre pour l'hiver.
     es: Su oruga cornuda llega a ser casi tan larga como una salchicha en nogales y pacanas. No teje capullo, sino que se entierra para el invierno.
     de: Die gehörnte Raupe wird auf Hickory- und Walnussbäumen fast so lang wie ein Hotdog. Sie spinnt keinen Kokon, sondern gräbt sich für den Winter ein.
+  mark:
+    en: Orange veins and cream spots on grey wings
+    fr: Nervures orange et taches crème sur des ailes grises
+    es: Venas naranjas y manchas crema en alas grises
+    de: Orange Adern und cremegelbe Flecken auf grauen Flügeln
   look: huge grey moth with orange veins, cream spots and orange body
   larvaLook: enormous blue-green caterpillar with long curved orange black-tipped horns
 
@@ -416,6 +491,11 @@ Coloradia pandora:
     fr: Il lui faut en général deux ans pour grandir, en mangeant des aiguilles de pin. Les Paiutes de Californie récoltent et grillent ses chenilles, un mets traditionnel.
     es: Suele tardar dos años en crecer, comiendo agujas de pino. El pueblo paiute de California recoge y asa las orugas como alimento tradicional.
     de: Er braucht meist zwei Jahre, um an Kiefernnadeln heranzuwachsen. Die Paiute in Kalifornien sammeln und rösten die Raupen als traditionelle Speise.
+  mark:
+    en: A black dot on each grey wing, pinkish back wings
+    fr: Un point noir par aile grise, ailes arrière rosées
+    es: Un punto negro en cada ala gris, traseras rosadas
+    de: Schwarzer Punkt je grauem Flügel, rosa Hinterflügel
   look: heavy grey-brown moth with jagged bands, black dots and pinkish hindwings
   larvaLook: brownish striped caterpillar with short branched spines on pine
 
@@ -463,6 +543,11 @@ Dryocampa rubicunda:
     fr: Rose et jaune comme un bonbon, ce papillon duveteux vient aux lampes près des érables. Il ne mange jamais. Sa chenille verte rayée s'en charge, sur les feuilles d'érable.
     es: Rosa y amarilla como un caramelo, acude a las luces cerca de los arces. Nunca come. De eso se encarga su oruga verde a rayas, con hojas de arce.
     de: Rosa und gelb wie ein Bonbon kommt dieser Flauschfalter nahe Ahornbäumen ans Licht. Er frisst nie. Das erledigt seine grün gestreifte Raupe an Ahornblättern.
+  mark:
+    en: Fluffy yellow or cream, with pink bands and pink legs
+    fr: Duveteux, jaune ou crème, à bandes et pattes roses
+    es: Peluda, amarilla o crema, con bandas y patas rosas
+    de: Flauschig gelb oder cremeweiß, Binden und Beine rosa
   look: fluffy yellow moth with bright pink wing bands and pink legs
   forms:
     typical form: fluffy yellow moth with bright pink wing bands and pink legs
@@ -488,6 +573,11 @@ Eacles imperialis:
     fr: Sur le sol des bois, ce géant passe pour une feuille jaunie. Sa chenille mange pin, chêne et érable, puis s'enterre au lieu de filer un cocon.
     es: En el suelo del bosque, esta gigante pasa por una hoja amarilla. Su oruga come pino, roble y arce, y luego se entierra en vez de tejer un capullo.
     de: Am Waldboden geht dieser Riese als gelbes Herbstblatt durch. Seine Raupe frisst Kiefer, Eiche und Ahorn und gräbt sich dann ein, statt einen Kokon zu spinnen.
+  mark:
+    en: Yellow wings freckled and blotched with purplish brown
+    fr: Ailes jaunes mouchetées et tachées de brun violacé
+    es: Alas amarillas con pecas y manchas pardo violáceo
+    de: Gelbe Flügel, purpurbraun gesprenkelt und gefleckt
   look: huge yellow moth blotched and freckled with purplish brown
   forms:
     male: huge yellow moth with broad purplish-brown patches at the wing bases and outer edges
@@ -577,6 +667,11 @@ Hemileuca eglanterina:
     fr: Ce papillon rose, orange et noir file au soleil d'été sur les prés de montagne. Ses œufs sont pondus en anneau autour d'un rameau de rosier sauvage ou d'un autre arbuste.
     es: Esta polilla rosa, naranja y negra cruza veloz los prados de montaña bajo el sol del verano. Pone los huevos en anillo en una ramita de rosal silvestre u otro arbusto.
     de: Der rosa, orange und schwarze Falter saust in der Sommersonne über Bergwiesen. Seine Eier legt er als Ring um einen Zweig von Wildrosen oder anderen Sträuchern.
+  mark:
+    en: Bold black bands and wedges on pink and orange wings
+    fr: Bandes et coins noirs sur des ailes roses et orange
+    es: Bandas y cuñas negras en alas rosas y naranjas
+    de: Schwarze Binden und Keile auf rosa-orangen Flügeln
   look: day-flying pink and orange moth with bold black bands and wedges
   larvaLook: black caterpillar with rosettes of orange-tan spines on its back and thin white side lines
 
@@ -588,6 +683,11 @@ Hemileuca electra:
     fr: Ses chenilles urticantes mangent le sarrasin de Californie sur les collines sèches. Les papillons volent de jour en automne et montrent des ailes arrière rouges.
     es: Sus orugas urticantes comen alforfón de California en laderas secas. Los adultos vuelan de día en otoño y lucen alas traseras rojas.
     de: Die brennenden Raupen fressen an trockenen Hängen Kalifornischen Buchweizen. Die Falter fliegen im Herbst am Tag und zeigen rote Hinterflügel.
+  mark:
+    en: Black and white front wings, red-orange back wings
+    fr: Ailes avant noir et blanc, ailes arrière rouge orangé
+    es: Alas delanteras blancas y negras, traseras rojo anaranjado
+    de: Schwarz-weiße Vorderflügel, orangerote Hinterflügel
   look: moth with black and white forewings, red-orange hindwings and a red abdomen
   larvaLook: grey-black white-speckled caterpillar with wavy white side lines and spine tufts, on wild buckwheat
 
@@ -599,6 +699,11 @@ Hemileuca grotei:
     fr: Ce papillon sombre vole de jour à la fin de l'automne parmi les petits chênes du Texas et du Sud-Ouest. Ses chenilles urticantes éclosent au printemps et mangent les jeunes feuilles.
     es: Esta polilla oscura vuela de día a finales de otoño entre los encinos bajos de Texas y el suroeste. Sus orugas urticantes nacen en primavera y comen las hojas nuevas.
     de: Der dunkle Falter fliegt an Spätherbsttagen zwischen den niedrigen Eichen von Texas und dem Südwesten der USA. Seine brennenden Raupen schlüpfen im Frühling und fressen das junge Laub.
+  mark:
+    en: Mostly black wings with only a narrow white band
+    fr: Ailes surtout noires, à bande blanche étroite
+    es: Alas casi negras, con solo una banda blanca estrecha
+    de: Fast schwarze Flügel mit nur schmaler weißer Binde
   look: black moth with a narrow white band and a red tail tuft
   larvaLook: dark maroon caterpillar peppered with white, with short rosettes of spines, on oak
 
@@ -610,6 +715,11 @@ Hemileuca hera:
     fr: Tout en noir et blanc, il survole à toute allure les plaines d'armoise à la fin de l'été. L'armoise nourrit aussi ses chenilles urticantes.
     es: Blanca y negra, sobrevuela a toda prisa las llanuras de artemisa a finales del verano. La artemisa es también el alimento de sus orugas urticantes.
     de: Kräftig schwarz-weiß jagt er an Spätsommertagen über die Beifußsteppe. Vom Wüstenbeifuß leben auch seine brennenden Raupen.
+  mark:
+    en: Black half-moons and wedges on white wings, yellow-banded body
+    fr: Croissants et coins noirs sur blanc, corps annelé de jaune
+    es: Lunas y cuñas negras sobre blanco, cuerpo con aros amarillos
+    de: Schwarze Monde und Keile auf Weiß, gelb geringelter Körper
   look: white moth with bold black crescents and wedges and a yellow-banded body
   larvaLook: black caterpillar with thin pale lines and black and yellowish spine tufts, on sagebrush
 
@@ -621,6 +731,11 @@ Hemileuca juno:
     fr: Dans le désert, ses chenilles urticantes se serrent sur les mesquites et les palos verdes. Les papillons noir et blanc apparaissent en automne.
     es: En el desierto, sus orugas urticantes se apiñan en mezquites y palos verdes. Los adultos, blancos y negros, aparecen en otoño.
     de: In der Wüste drängen sich die brennenden Raupen auf Mesquite- und Palo-Verde-Bäumen. Die schwarz-weißen Falter erscheinen im Herbst.
+  mark:
+    en: White-banded black front wings, mostly black back wings
+    fr: Ailes avant noires à bande blanche, l'arrière surtout noir
+    es: Alas delanteras negras con banda blanca, traseras casi negras
+    de: Vorn schwarz mit weißer Binde, Hinterflügel fast schwarz
   look: black moth with a white forewing band, dark hindwings and a red tail tip
   larvaLook: dark caterpillar densely speckled white, with reddish tufts of branched spines, on mesquite
 
@@ -636,6 +751,11 @@ Hemileuca maia:
     fr: Il vole par les journées ensoleillées d'automne, à la saison de la chasse au cerf. Au printemps, ses chenilles urticantes mangent en groupe sur les chênes, jusque dans les rues de La Nouvelle-Orléans.
     es: Vuela en los días soleados de otoño, en la temporada de caza del ciervo. En primavera sus orugas urticantes comen en grupo en los robles, hasta en las calles de Nueva Orleans.
     de: Er fliegt an sonnigen Herbsttagen, zur Zeit der Hirschjagd. Im Frühling fressen seine brennenden Raupen in Gruppen an Eichen, sogar in den Straßen von New Orleans.
+  mark:
+    en: A white band across all four black wings
+    fr: Une bande blanche sur les quatre ailes noires
+    es: Una banda blanca en las cuatro alas negras
+    de: Weiße Binde über alle vier schwarzen Flügel
   look: black moth with a white band across the wings, males with a red tail
   larvaLook: dark caterpillar finely dotted with white, with a reddish head and tan branched spines
 
@@ -647,6 +767,11 @@ Hemileuca nevadensis:
     fr: Il reste près des ruisseaux et des lieux humides, où ses chenilles urticantes mangent saules et peupliers. Les papillons sortent par les beaux jours d'automne.
     es: Vive en orillas de arroyos y terrenos húmedos, donde sus orugas urticantes comen sauce y álamo. Los adultos salen en días soleados de otoño.
     de: Er lebt an Bachufern und feuchten Stellen, wo seine brennenden Raupen Weiden und Pappeln fressen. Die Falter fliegen an sonnigen Herbsttagen.
+  mark:
+    en: Very wide creamy bands leave only black borders
+    fr: De très larges bandes crème ne laissent qu'un cadre noir
+    es: Bandas crema tan anchas que solo dejan bordes negros
+    de: Sehr breite cremeweiße Binden lassen nur schwarze Ränder
   look: black-bordered moth with very broad creamy-white bands and a red tail tuft
   larvaLook: yellow caterpillar mottled with black, with a red-brown head and branched spines, on willow
 
@@ -660,6 +785,11 @@ Hemileuca nuttalli:
     fr: Les après-midi de fin d'été, il vole vite sur les broussailles sèches du Grand Bassin. Ses chenilles urticantes vivent sur la purshie et la symphorine.
     es: En las tardes de finales de verano vuela rápido sobre el matorral seco de la Gran Cuenca. Sus orugas urticantes viven en arbustos como la bolita de nieve.
     de: An Spätsommernachmittagen fliegt er schnell über das trockene Buschland des Großen Beckens. Seine brennenden Raupen leben an Antilopenstrauch und Schneebeere.
+  mark:
+    en: Cream front wings, yellow-orange back wings, both marked black
+    fr: Avant crème, arrière jaune orangé, tous deux marqués de noir
+    es: Alas delanteras crema y traseras naranjas, con marcas negras
+    de: Vorn cremeweiß, hinten gelborange, beide schwarz gezeichnet
   look: moth with cream forewings and yellow-orange hindwings boldly marked with black
   larvaLook: blackish caterpillar with yellowish spine rosettes on top and black side spines, on a shrub
 
@@ -671,6 +801,11 @@ Hemileuca peigleri:
     fr: Ce papillon du centre du Texas, aux ailes un peu translucides, vole de jour en toute fin d'année. Ses chenilles urticantes mangent les chênes verts au printemps.
     es: Esta polilla del centro de Texas, de alas algo translúcidas, vuela de día casi al acabar el año. Sus orugas urticantes comen encino en primavera.
     de: Der dünn beschuppte Falter aus Zentraltexas fliegt am Tag, wenn das Jahr fast vorbei ist. Seine brennenden Raupen fressen im Frühling an immergrünen Eichen.
+  mark:
+    en: A white band across see-through grey-black wings
+    fr: Une bande blanche sur des ailes gris-noir translucides
+    es: Una banda blanca en alas negruzcas translúcidas
+    de: Weiße Binde auf durchscheinend grauschwarzen Flügeln
   look: translucent grey-black moth with a white band and a red-tipped abdomen
   larvaLook: dark red-brown caterpillar dotted with cream, with rows of branched spines, on live oak
 
@@ -696,6 +831,11 @@ Hyalophora cecropia:
     fr: C'est l'un des plus grands papillons d'Amérique du Nord. Sa chenille à boutons rouges, jaunes et bleus mange érable et cerisier. Elle hiverne dans un solide cocon fixé à une branche.
     es: Es una de las mayores polillas de Norteamérica. Su oruga, con botones rojos, amarillos y azules, come arce y cerezo. Inverna en un duro capullo pegado a una rama.
     de: Er ist einer der größten Falter Nordamerikas. Seine Raupe mit roten, gelben und blauen Knöpfen frisst Ahorn und Kirsche. Sie überwintert in einem festen Kokon am Zweig.
+  mark:
+    en: Frosty grey-brown wings with red and white bands
+    fr: Ailes gris-brun givré à bandes rouges et blanches
+    es: Alas pardo escarchado con bandas rojas y blancas
+    de: Bereift graubraune Flügel mit roten und weißen Binden
   look: huge grey-brown moth with red and white bands, crescents and a red striped body
   forms:
     wings spread: huge grey-brown moth with red and white bands, crescents and wingtip eyespots
@@ -716,6 +856,11 @@ Hyalophora columbia:
     fr: Dans l'Est, il vit dans les forêts tourbeuses, où les chenilles mangent le mélèze. Dans l'Ouest, elles mangent des arbustes et y filent des cocons striés d'argent.
     es: En el este vive en bosques pantanosos, donde las orugas comen alerce. En el oeste comen arbustos y tejen en ellos capullos con vetas plateadas.
     de: Im Osten lebt er in Moorwäldern, wo die Raupen Lärchennadeln fressen. Im Westen fressen sie an Sträuchern und spinnen dort silbrig gestreifte Kokons.
+  mark:
+    en: A white wing band with no red band beside it
+    fr: Une bande blanche sur l'aile, sans bande rouge à côté
+    es: Una banda blanca en el ala, sin banda roja al lado
+    de: Weiße Flügelbinde ohne rote Binde daneben
   look: large dark or wine-brown moth with white bands and crescents, no red outer band
 
 Hyalophora euryalus:
@@ -730,6 +875,11 @@ Hyalophora euryalus:
     fr: Ce géant brun-rouge de la côte pacifique porte une longue virgule blanche sur chaque aile arrière. Sa chenille mange le céanothe et file un cocon en forme de goutte.
     es: Este gigante rojizo de la costa del Pacífico lleva una larga coma blanca en cada ala trasera. Su oruga come ceanoto y teje un capullo con forma de gota.
     de: Der rotbraune Riese der Pazifikküste trägt ein langes weißes Komma auf jedem Hinterflügel. Seine Raupe frisst Säckelblumen und spinnt einen tropfenförmigen Kokon.
+  mark:
+    en: Red-brown wings with long white commas on the back pair
+    fr: Ailes brun-rouge, longues virgules blanches à l'arrière
+    es: Alas rojizas con largas comas blancas en las traseras
+    de: Rotbraune Flügel, lange weiße Kommas auf den hinteren
   look: large red-brown moth with white bands and long comma-shaped hindwing marks
 
 Hylesia:
@@ -762,6 +912,11 @@ Hylesia metabus:
     fr: Il se reproduit dans les mangroves du Venezuela et des Guyanes et envahit les lumières au crépuscule. Les femelles lâchent tant de poils urticants que des villages éteignent leurs lampes.
     es: Cría en los manglares de Venezuela y las Guayanas y acude en masa a las luces al anochecer. Las hembras sueltan tantos pelos urticantes que hay pueblos que apagan sus lámparas.
     de: Er vermehrt sich in den Mangroven Venezuelas und der Guayanas und schwärmt abends zu den Lichtern. Die Weibchen verlieren so viele Juckhaare, dass Dörfer ihre Lampen ausschalten.
+  mark:
+    en: Faintly banded grey-brown wings and a hairy yellow-brown body
+    fr: Ailes gris-brun à vagues bandes, corps velu ocre
+    es: Alas grisáceas con bandas tenues y cuerpo peludo ocre
+    de: Blass gebänderte graubraune Flügel, haariger ockergelber Körper
   look: furry grey-brown moth with faint bands and an ochre hairy abdomen
   larvaLook: yellowish grey caterpillars with pale branched spines, packed together on a mangrove trunk
 
@@ -774,6 +929,11 @@ Hylesia nigricans:
     fr: Ses chenilles urticantes se reposent en plaques serrées sur les arbres des vergers et des rues autour de Buenos Aires. La femelle sombre enveloppe ses œufs d'un feutre jaunâtre de poils irritants.
     es: Sus orugas urticantes descansan apiñadas en frutales y árboles de calle de la zona de Buenos Aires. La hembra, oscura, envuelve los huevos en un fieltro amarillento de pelos irritantes.
     de: Die brennenden Raupen ruhen dicht gedrängt an Obst- und Straßenbäumen um Buenos Aires. Das dunkle Weibchen hüllt seine Eier in einen gelblichen Filz aus Reizhaaren.
+  mark:
+    en: Sooty wings and golden hairs on the body
+    fr: Ailes couleur suie et poils dorés sur le corps
+    es: Alas color hollín y pelos dorados en el cuerpo
+    de: Rußfarbene Flügel und goldene Haare am Körper
   look: furry sooty moth with faint bands and golden hairs on the abdomen
   larvaLook: blackish caterpillars with yellow-orange branched spines, packed in a patch on a tree trunk
 
@@ -802,6 +962,11 @@ Leucanella viridescens:
     fr: Sa chenille noire annonce sa piqûre par des épines jaune vif. Elle mange toutes sortes de plantes dans les jardins d'Argentine, d'Uruguay et du sud du Brésil.
     es: Su oruga negra avisa de que pica con espinas de un amarillo vivo. Come muchas plantas distintas en jardines de Argentina, Uruguay y el sur de Brasil.
     de: Die schwarze Raupe warnt mit leuchtend gelben Stacheln vor ihrem Stich. Sie frisst vielerlei Pflanzen in Gärten Argentiniens, Uruguays und Südbrasiliens.
+  mark:
+    en: Dark olive front wings, yellow-ringed eyespots on back wings
+    fr: Ailes avant olive foncé, yeux cerclés de jaune à l'arrière
+    es: Alas delanteras oliva, ojos con aro amarillo en las traseras
+    de: Vorn dunkeloliv, hinten gelb umringte Augenflecken
   look: dark olive-brown moth with pointed forewings and a large yellow-ringed eyespot on each hindwing
   larvaLook: black caterpillar covered in long bright yellow branched spines
 
@@ -833,6 +998,11 @@ Lonomia achelous:
     fr: Ses chenilles se rassemblent sur les troncs dans les forêts du Venezuela et d'Amazonie. Des médecins vénézuéliens ont découvert dans les années 1960 que leur venin empêche le sang de coaguler.
     es: Sus orugas se agrupan en los troncos de las selvas de Venezuela y la Amazonia. Médicos venezolanos descubrieron en los años sesenta que su veneno impide que la sangre coagule.
     de: Die Raupen sammeln sich an Stämmen in den Wäldern Venezuelas und Amazoniens. Ärzte in Venezuela fanden in den 1960er-Jahren heraus, dass ihr Gift das Blut nicht mehr gerinnen lässt.
+  mark:
+    en: Like a brown leaf, with one straight dark line across
+    fr: Comme une feuille brune barrée d'une ligne sombre droite
+    es: Como una hoja parda cruzada por una línea oscura recta
+    de: Wie ein braunes Blatt mit gerader dunkler Querlinie
   look: large brown leaf-like moth with one straight dark line across its spread wings
   larvaLook: dark brown caterpillars with rows of branched greenish spines, massed on a rainforest trunk
 
@@ -850,6 +1020,11 @@ Lonomia obliqua:
     fr: Le jour, ses chenilles mortelles se serrent sur les troncs, si bien cachées que des gens s'appuient dessus. La nuit, elles montent manger les feuilles. Le Brésil fabrique un sérum contre leur venin.
     es: De día sus orugas, que pueden matar, se juntan en los troncos, tan camufladas que la gente se apoya en ellas. De noche suben a comer hojas. Brasil fabrica un suero contra su veneno.
     de: Tagsüber sitzen die lebensgefährlichen Raupen dicht an dicht an Stämmen, so gut getarnt, dass Menschen sich anlehnen. Nachts klettern sie zum Fressen hinauf. Brasilien stellt ein Gegengift her.
+  mark:
+    en: Yellow or brown, with a line like a leaf's rib
+    fr: Jaune ou brun, à ligne sombre comme une nervure de feuille
+    es: Amarilla o parda, con una línea como el nervio de una hoja
+    de: Gelb oder braun, mit dunkler Linie wie eine Blattrippe
   look: leaf-like yellow or brown moth with a straight dark line across the wings
   larvaLook: striped brown caterpillars with green fir-tree spines and a white mark, massed on bark
 
@@ -879,6 +1054,11 @@ Opodiphthera eucalypti:
     fr: Sa chenille bleu-vert à boutons colorés mange les feuilles d'eucalyptus. Le papillon peut attendre plus d'un an dans son cocon dur avant d'y découper une sortie.
     es: Su oruga verde azulada, con botones de colores, come hojas de eucalipto. El adulto puede esperar más de un año en su duro capullo antes de abrirse paso.
     de: Die blaugrüne Raupe mit bunten Höckern frisst Eukalyptusblätter. Der Falter wartet manchmal über ein Jahr im harten Kokon, bevor er sich herausschneidet.
+  mark:
+    en: Four eyespots on tan, the back pair orange ringed black
+    fr: Quatre yeux sur beige, ceux de l'arrière orange cerclé de noir
+    es: Cuatro ojos sobre canela, los traseros naranjas con aro negro
+    de: Vier Augen auf Hellbraun, die hinteren orange mit schwarzem Ring
   look: very large tan moth with four eyespots, the hind pair orange ringed black
   larvaLook: large blue-green caterpillar with red and blue spiky knobs and a yellow stripe
 
@@ -911,6 +1091,11 @@ Ormiscodes amphinome:
     fr: Certains étés, ses chenilles urticantes dépouillent des versants entiers de hêtres austraux en Patagonie. Les dégâts se voient sur les images des satellites.
     es: Algunos veranos sus orugas urticantes pelan laderas enteras de lenga en la Patagonia. El daño es tan grande que se ve en imágenes de satélite.
     de: In manchen Sommern fressen die brennenden Raupen in Patagonien ganze Hänge voller Südbuchen kahl. Das sieht man sogar auf Satellitenbildern.
+  mark:
+    en: A very furry body and a pale mark mid-wing
+    fr: Corps très velu et marque pâle au milieu de l'aile
+    es: Cuerpo muy peludo y una marca clara en medio del ala
+    de: Sehr pelziger Körper und helles Zeichen in der Flügelmitte
   larvaLook: dark caterpillars with rows of orange-yellow branched spines, clustered on southern beech twigs
 
 Ormiscodes cinnamomea:
@@ -921,6 +1106,11 @@ Ormiscodes cinnamomea:
     fr: Ce papillon couleur cannelle vit au Chili. Ses chenilles urticantes mangent en groupe sur les arbres du pays et ont aussi adopté les pins plantés.
     es: Esta polilla color canela vive en Chile. Sus orugas urticantes comen en grupo en árboles nativos y también en los pinos de las plantaciones.
     de: Der zimtbraune Falter lebt in Chile. Seine brennenden Raupen fressen in Gruppen an heimischen Bäumen und inzwischen auch an gepflanzten Kiefern.
+  mark:
+    en: Cinnamon-brown wings and a very furry body
+    fr: Ailes brun cannelle et corps très velu
+    es: Alas color canela y cuerpo muy peludo
+    de: Zimtbraune Flügel und sehr pelziger Körper
   larvaLook: large blackish caterpillar with thin pale lines and dense tan branched bristly spines
 
 Pseudaphelia apollinaris:
@@ -951,6 +1141,11 @@ Pseudodirphia menander:
     fr: Ce papillon trapu au corps annelé vient aux lampes dans les forêts humides d'Amérique centrale. Ses chenilles portent des épines ramifiées et urticantes.
     es: Esta polilla robusta, de cuerpo anillado, acude a las luces en las selvas húmedas de Centroamérica. Sus orugas llevan espinas ramificadas y urticantes.
     de: Der kräftige Falter mit geringeltem Leib kommt in den Regenwäldern Mittelamerikas ans Licht. Seine Raupen tragen verzweigte Brennstacheln.
+  mark:
+    en: Two cross lines on each front wing, furry banded body
+    fr: Deux lignes en travers de l'aile avant, corps velu annelé
+    es: Dos líneas en cada ala delantera, cuerpo peludo con anillos
+    de: Zwei Querlinien je Vorderflügel, pelziger geringelter Körper
   larvaLook: greyish caterpillar with dark markings and branched spines, longest at the head and tail
 
 Rhescyntis hippodamia:
@@ -1042,6 +1237,11 @@ Saturnia pavonia:
     fr: Par les beaux jours de printemps, les mâles zigzaguent sur les landes en suivant l'odeur d'une femelle. Elle vole la nuit et pond sur la bruyère, la ronce ou le prunellier.
     es: En días soleados de primavera los machos zigzaguean por los brezales tras el olor de una hembra. Ella vuela de noche y pone en brezos, zarzas o endrinos.
     de: An sonnigen Frühlingstagen folgen die Männchen im Zickzack dem Duft eines Weibchens. Das fliegt nachts und legt seine Eier an Heidekraut, Brombeere oder Schlehe.
+  mark:
+    en: Four eyespots, the front pair set in white patches
+    fr: Quatre yeux, ceux de l'avant dans des taches blanches
+    es: Cuatro ojos, los delanteros dentro de manchas blancas
+    de: Vier Augenflecken, die vorderen in weißen Feldern
   look: grey or brown moth with four eyespots, males with orange hindwings
   larvaLook: green caterpillar with black hoops and yellow or pink bristly warts
 
@@ -1085,6 +1285,11 @@ Saturnia pyri:
     fr: Le plus grand papillon d'Europe vole les nuits de printemps, et on le prend parfois pour une chauve-souris. Sa chenille verte à boutons bleu ciel vit sur les arbres fruitiers et sait grincer.
     es: La mayor polilla de Europa vuela en noches de primavera y puede confundirse con un murciélago. Su oruga verde, con botones celestes, vive en frutales y puede chirriar.
     de: Europas größter Falter fliegt in Frühlingsnächten und wird manchmal für eine Fledermaus gehalten. Seine grüne Raupe mit himmelblauen Warzen lebt auf Obstbäumen und kann zirpen.
+  mark:
+    en: Four eyespots on dark grey-brown wings with cream borders
+    fr: Quatre yeux sur des ailes gris-brun bordées de crème
+    es: Cuatro ojos en alas pardo oscuro con bordes crema
+    de: Vier Augen auf dunkel graubraunen Flügeln mit hellem Saum
   look: huge grey-brown moth with four ringed eyespots and cream borders
   larvaLook: huge green caterpillar with turquoise bristly knobs
 

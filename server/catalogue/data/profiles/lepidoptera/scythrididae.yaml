@@ -53,4 +53,9 @@ Scythris trivinctella:
     fr: Trois bandes claires barrent les étroites ailes sombres de ce minuscule papillon. Sa chenille mange l'amarante, une herbe commune des champs.
     es: Tres bandas claras cruzan las estrechas alas oscuras de esta polilla diminuta. Su oruga come amaranto, una hierba común en los campos.
     de: Drei helle Binden queren die schmalen dunklen Flügel dieser winzigen Motte. Ihre Raupe frisst Amarant, ein häufiges Ackerkraut.
+  mark:
+    en: Three cream bands across narrow dark wings
+    fr: Trois bandes crème sur d'étroites ailes sombres
+    es: Tres bandas crema en alas oscuras estrechas
+    de: Drei cremefarbene Binden auf schmalen dunklen Flügeln
   look: tiny narrow dark brown moth with three cream bands

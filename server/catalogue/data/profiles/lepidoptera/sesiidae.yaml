@@ -74,6 +74,11 @@ Melittia cucurbitae:
     fr: Ce papillon en pantalon de fourrure orange bourdonne de jour autour des courges. Sa chenille creuse la tige, et toute la plante peut faner d'un coup.
     es: Con sus pantalones peludos naranjas, zumba de día entre las calabazas. Su oruga excava el tallo y toda la planta puede marchitarse de golpe.
     de: In orangen Pelzhosen brummt dieser Falter tagsüber um Kürbisse. Seine Raupe bohrt im Stängel, und die ganze Pflanze kann plötzlich welken.
+  mark:
+    en: A black-dotted orange body and furry orange back legs
+    fr: Corps orange à points noirs, pattes arrière orange velues
+    es: Cuerpo naranja con puntos negros, patas traseras peludas
+    de: Oranger Körper mit schwarzen Punkten, pelzige Hinterbeine
   look: wasp-like moth with orange black-dotted abdomen, dark forewings and furry orange legs
 
 Paranthrene robiniae:
@@ -133,6 +138,11 @@ Synanthedon acerni:
     fr: Elle a des ailes transparentes et un toupet rouge orangé au bout du corps ; contrairement à la plupart des sésies, elle vient aux lampes. Sa chenille creuse sous l'écorce des érables, près des vieilles blessures.
     es: Tiene alas transparentes y un mechón rojo anaranjado en la cola y, a diferencia de casi todas sus parientes, acude a las luces. La oruga perfora bajo la corteza del arce, junto a viejas heridas.
     de: Er hat klare Flügel und ein orangerotes Schwanzbüschel und kommt, anders als die meisten Glasflügler, nachts ans Licht. Die Raupe bohrt unter Ahornrinde, oft an alten Wunden.
+  mark:
+    en: Clear wings with black marks and a red-orange tail tuft
+    fr: Ailes transparentes marquées de noir, touffe rouge à la queue
+    es: Alas transparentes con marcas negras, mechón rojo en la cola
+    de: Glasflügel mit schwarzen Flecken, orangerotes Schwanzbüschel
   look: slim clear-winged moth with black marks, orange head and red-orange tail tuft
 
 Synanthedon acerrubri:

@@ -50,6 +50,11 @@ Thyris maculata:
     fr: Ce minuscule papillon sombre a des points orange et des fenêtres claires sur les ailes. Il se chauffe de jour sur les fleurs, et sa chenille mange la clématite.
     es: Esta diminuta polilla oscura tiene motas naranjas y ventanas claras en las alas. De día toma el sol en las flores, y su oruga come clemátide.
     de: Dieser winzige dunkle Falter hat orange Tupfen und klare Fenster in den Flügeln. Er sonnt sich tags auf Blüten, und seine Raupe frisst Waldrebe.
+  mark:
+    en: Dark wings with orange flecks and clear window spots
+    fr: Ailes sombres à mouchetures orange et petites fenêtres
+    es: Alas oscuras con motas naranjas y ventanitas
+    de: Dunkle Flügel mit orangen Tupfen und kleinen Fenstern
   look: tiny stout dark moth with orange flecks and clear window spots
 
 Thyris sepulchralis:
@@ -63,4 +68,9 @@ Thyris sepulchralis:
     fr: Noir à taches blanches, il vole de jour et boit sur la terre humide des chemins forestiers. Sa chenille vit sur la clématite et la vigne.
     es: Negra con manchas blancas, vuela de día y bebe en la tierra húmeda de los senderos del bosque. Su oruga vive en clemátides y vides.
     de: Schwarz mit weißen Flecken fliegt er am Tag und saugt an feuchter Erde auf Waldwegen. Seine Raupe lebt an Waldrebe und Wein.
+  mark:
+    en: Black wings with many white spots and no orange
+    fr: Ailes noires à nombreuses taches blanches, sans orange
+    es: Alas negras con muchas manchas blancas, sin naranja
+    de: Schwarze Flügel mit vielen weißen Flecken, ohne Orange
   look: small black day-flying moth with many white spots

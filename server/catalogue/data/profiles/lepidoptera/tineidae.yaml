@@ -34,6 +34,11 @@ Acrolophus arcanella:
   regions: [eastern-north-america]
   habitats: [meadows, pastures]
   danger: harmless
+  mark:
+    en: A woolly back and dark squarish patches on brown wings
+    fr: Dos laineux et taches sombres carrées sur ailes brunes
+    es: Dorso lanudo y manchas oscuras cuadradas en alas pardas
+    de: Wolliger Rücken, dunkle eckige Flecken auf braunen Flügeln
   look: stout mottled brown moth with dark squarish patches and woolly thorax
 
 Acrolophus cressoni:
@@ -75,6 +80,11 @@ Acrolophus popeanella:
     fr: Le mâle rabat ses longs palpes velus sur sa tête, comme une coiffure de rockeur. La chenille vit sous terre dans un tube de soie et mange des racines de trèfle.
     es: El macho se echa los largos palpos peludos sobre la cabeza, como un copete. La oruga vive bajo tierra en un tubo de seda y come raíces de trébol.
     de: Das Männchen legt seine langen Pelztaster wie eine Tolle über den Kopf. Die Raupe lebt in einer Seidenröhre im Boden und frisst Kleewurzeln.
+  mark:
+    en: Dark-blotched wings; male has furry horns curved over its head
+    fr: Ailes tachées ; mâle à cornes velues rabattues sur la tête
+    es: Alas manchadas; macho con cuernos peludos sobre la cabeza
+    de: Dunkel gefleckt; Männchen mit Pelzhörnern über dem Kopf
   look: furry brown moth with dark blotches and hairy palps arched over its head
 
 Acrolophus propinqua:
@@ -86,6 +96,11 @@ Acrolophus texanella:
   regions: [western-north-america, eastern-north-america]
   habitats: [meadows, pastures]
   danger: harmless
+  mark:
+    en: Grey-brown wings with faint dark spots, very furry head
+    fr: Ailes gris-brun à vagues taches sombres, tête très velue
+    es: Alas grisáceas con manchas tenues, cabeza muy peluda
+    de: Graubraune Flügel mit blassen Flecken, sehr pelziger Kopf
   look: grey-brown moth with faint dark spots and furry recurved palps
 
 Acrolophus walsinghami:

@@ -76,6 +76,11 @@ Acleris forsskaleana:
     fr: Un fin filet brun couvre ses ailes jaunes. La chenille roule les feuilles d'érable, et le papillon a suivi les érables plantés d'Europe en Amérique du Nord.
     es: Una fina red marrón cubre sus alas amarillas. La oruga enrolla hojas de arce, y la polilla ha seguido a los arces plantados desde Europa hasta Norteamérica.
     de: Ein feines braunes Netz überzieht seine gelben Flügel. Die Raupe rollt Ahornblätter ein, und mit gepflanzten Ahornen kam der Falter von Europa nach Nordamerika.
+  mark:
+    en: Yellow wings finely netted with brown, often smudged dark
+    fr: Ailes jaunes à fin réseau brun, souvent une tache sombre
+    es: Alas amarillas con fina red parda, a menudo con un borrón
+    de: Gelbe, fein braun genetzte Flügel, oft mit dunklem Wisch
   look: yellow moth finely netted with brown, often with a dark back smudge
 
 Acleris hastiana:
@@ -273,6 +278,11 @@ Archips argyrospila:
     fr: Ses œufs passent l'hiver sur les rameaux et éclosent avec les bourgeons. Les chenilles vertes roulent les feuilles du pommier, du chêne et d'autres arbres, et fuient au bout d'un fil.
     es: Sus huevos pasan el invierno en las ramitas y se abren con las yemas. Las orugas verdes enrollan hojas de manzano, roble y otros árboles, y huyen colgadas de un hilo.
     de: Seine Eier überwintern an Zweigen und schlüpfen, wenn die Knospen aufgehen. Die grünen Raupen rollen Blätter von Apfel, Eiche und anderen Bäumen und seilen sich bei Gefahr ab.
+  mark:
+    en: Two cream patches on each rusty wing's front edge
+    fr: Deux taches crème au bord avant de chaque aile rousse
+    es: Dos manchas crema en el borde delantero del ala rojiza
+    de: Zwei Cremeflecken am Vorderrand jedes rostbraunen Flügels
   look: mottled rusty moth with two cream patches on the front edge
 
 Archips cerasivorana:
@@ -318,6 +328,11 @@ Archips purpurana:
     fr: Ses ailes au bord ondulé, une fois fermées, lui donnent une forme de cloche. La chenille mange presque tout, des violettes et verges d'or aux feuilles de pommier et de saule.
     es: Con sus alas de borde ondulado cerradas, tiene forma de campana. La oruga come casi de todo, desde violetas y vara de oro hasta hojas de manzano y sauce.
     de: Mit geschlossenen, geschwungenen Flügeln hat er die Form einer Glocke. Die Raupe frisst fast alles, von Veilchen und Goldrute bis zu Apfel- und Weidenlaub.
+  mark:
+    en: Bell-shaped, with strongly wavy edges and fine netting
+    fr: En cloche, aux bords très sinueux et à fin réseau
+    es: Forma de campana, con bordes muy sinuosos y fina red
+    de: Glockenförmig, mit stark geschwungenen Rändern, fein genetzt
   look: bell-shaped tan or purplish moth with wavy edges and fine netting
 
 Archips rileyana:
@@ -386,6 +401,11 @@ Argyrotaenia quercifoliana:
     fr: Des lignes brun orangé parcourent ses ailes jaune crème. La chenille verte mange les feuilles de chêne au printemps, et le papillon vole au début de l'été.
     es: Líneas anaranjadas recorren sus alas de color crema. La oruga verde come hojas de roble en primavera, y la polilla vuela a principios del verano.
     de: Orangebraune Linien durchziehen seine cremegelben Flügel. Die grüne Raupe frisst im Frühling Eichenlaub, und der Falter fliegt im Frühsommer.
+  mark:
+    en: Thin slanting brown lines on orange-speckled cream wings
+    fr: Fines lignes brunes obliques sur crème moucheté d'orange
+    es: Finas líneas pardas oblicuas sobre crema moteado de naranja
+    de: Dünne braune Schräglinien auf orange gesprenkeltem Creme
   look: cream moth speckled orange with thin slanted brown lines
 
 Argyrotaenia velutinana:
@@ -401,6 +421,11 @@ Argyrotaenia velutinana:
     fr: Ce papillon à bande rousse paraît aux premiers beaux jours. Sa chenille verte plie les feuilles et en colle parfois une sur une pomme pour grignoter en cachette.
     es: Esta polilla de banda rojiza aparece con los primeros días templados. Su oruga verde dobla hojas y a veces pega una a una manzana para comer a escondidas.
     de: Dieser rot gebänderte Falter erscheint an den ersten warmen Tagen. Seine grüne Raupe faltet Blätter und klebt manchmal eines an einen Apfel, um heimlich zu naschen.
+  mark:
+    en: A wide, slanting red-brown band, then a pale patch
+    fr: Une large bande oblique brun-rouge, puis une tache pâle
+    es: Una ancha banda rojiza oblicua y luego una mancha clara
+    de: Breite rotbraune Schrägbinde, dahinter ein heller Fleck
   look: small tan moth with a slanted red-brown band and pale outer patch
 
 Arotrophora arcuatalis:
@@ -480,6 +505,11 @@ Cenopis pettitana:
     fr: Ce papillon est jaune pâle ou presque blanc, souvent à peine marqué. Au printemps, sa chenille roule les feuilles du tilleul et de l'érable.
     es: Esta polilla es amarilla pálida o casi blanca, a menudo sin apenas marcas. En primavera, su oruga enrolla hojas de tilo y de arce.
     de: Dieser Falter ist blassgelb oder fast weiß, oft kaum gezeichnet. Im Frühling rollt seine Raupe Blätter von Linde und Ahorn ein.
+  mark:
+    en: Pale yellow or white, with a few broken brown lines
+    fr: Jaune pâle ou blanc, à quelques lignes brunes brisées
+    es: Amarillo claro o blanca, con unas líneas pardas cortadas
+    de: Hellgelb oder weiß, mit wenigen lückigen braunen Linien
   look: pale yellow or white moth with a few broken brown lines
 
 Cenopis reticulatana:
@@ -493,6 +523,11 @@ Cenopis reticulatana:
     fr: Un dessin de filet orange couvre ses ailes jaunes. La chenille attache les feuilles de nombreux arbres et arbustes, dont le chêne, le cerisier et le bleuet.
     es: Un dibujo de red naranja cubre sus alas amarillas. La oruga ata hojas de muchos árboles y arbustos, como el roble, el cerezo y el arándano.
     de: Ein oranges Netzmuster bedeckt seine gelben Flügel. Die Raupe verspinnt Blätter vieler Gehölze, darunter Eiche, Kirsche und Heidelbeere.
+  mark:
+    en: Yellow wings netted with orange, crossed by reddish bands
+    fr: Ailes jaunes à réseau orange et bandes rougeâtres
+    es: Alas amarillas con red naranja y bandas rojizas
+    de: Gelbe, orange genetzte Flügel mit rötlichen Binden
   look: yellow moth netted with orange and crossed by reddish bands
 
 Chimoptesis pennsylvaniana:
@@ -528,6 +563,11 @@ Choristoneura fumiferana:
     fr: Tous les trente à quarante ans, ses chenilles pullulent et font roussir d'immenses forêts de sapins et d'épinettes. Plusieurs parulines profitent du festin.
     es: Cada treinta o cuarenta años, sus orugas son tantas que vuelven pardos enormes bosques de abetos y píceas. Varios pajarillos prosperan con el banquete.
     de: Alle dreißig bis vierzig Jahre werden seine Raupen so zahlreich, dass riesige Tannen- und Fichtenwälder braun werden. Mehrere Waldsänger-Arten leben dann im Überfluss.
+  mark:
+    en: Grey or rusty wings mottled all over, no clear bands
+    fr: Ailes grises ou rousses toutes marbrées, sans bandes nettes
+    es: Alas grises o rojizas todas moteadas, sin bandas claras
+    de: Graue oder rostige Flügel, ganz gescheckt, ohne klare Binden
   look: mottled grey or rusty bell-shaped moth with darker blotches
 
 Choristoneura hebenstreitella:
@@ -559,6 +599,11 @@ Choristoneura rosaceana:
     fr: Au repos, ce papillon a la forme d'une cloche. Sa chenille verte roule une feuille de rosier ou de pommier, l'attache avec de la soie et mange sa propre chambre.
     es: Posada tiene forma de campana. Su oruga verde enrolla una hoja de rosal o manzano, la ata con seda y se come su propio dormitorio.
     de: In Ruhe hat er die Form einer Glocke. Seine grüne Raupe rollt ein Rosen- oder Apfelblatt ein, verschnürt es mit Seide und frisst ihr eigenes Schlafzimmer.
+  mark:
+    en: Bell-shaped tan wings with wide slanting brown bands
+    fr: Ailes beiges en cloche à larges bandes brunes obliques
+    es: Alas canela en campana con anchas bandas pardas oblicuas
+    de: Hellbraune Glockenform mit breiten braunen Schrägbinden
   look: bell-shaped tan moth with slanted darker bands
 
 Clepsis:
@@ -591,6 +636,11 @@ Clepsis melaleucana:
     fr: Crème avec une grande tache sombre, il pourrait passer pour une fiente d'oiseau. Sa chenille mange des fleurs des bois, comme le trille, le podophylle et le sceau-de-Salomon.
     es: De color crema con una gran mancha oscura, podría pasar por un excremento de ave. La oruga come plantas del bosque, como el trilio y el sello de Salomón.
     de: Cremefarben mit großem dunklem Fleck könnte er als Vogelklecks durchgehen. Die Raupe frisst Waldblumen wie Waldlilie, Maiapfel und Salomonssiegel.
+  mark:
+    en: Big dark brown patches on cream wings
+    fr: Grandes taches brun foncé sur des ailes crème
+    es: Grandes manchas pardo oscuro en alas crema
+    de: Große dunkelbraune Flecken auf cremeweißen Flügeln
   look: cream bell-shaped moth with large dark brown patches
 
 Clepsis pallidana:
@@ -608,6 +658,11 @@ Clepsis peritana:
     fr: Ce minuscule papillon est commun tout l'été au jardin. Sa chenille vit près du sol et mange surtout des feuilles fanées, avec parfois une bouchée de fraise.
     es: Esta polillita es común en los jardines todo el verano. Su oruga vive cerca del suelo y come sobre todo hojas marchitas, con algún bocado de fresa.
     de: Dieser Winzling ist den ganzen Sommer in Gärten häufig. Seine Raupe lebt am Boden und frisst vor allem welke Blätter, ab und zu auch einen Happen Erdbeere.
+  mark:
+    en: One slanting brown band and a dark wing-edge spot
+    fr: Une bande brune oblique et une tache sombre au bord
+    es: Una banda parda oblicua y una mancha oscura en el borde
+    de: Eine braune Schrägbinde und ein dunkler Randfleck
   look: tiny tan moth with a slanted brown band and dark edge spot
 
 Clepsis persicana:
@@ -621,6 +676,11 @@ Clepsis persicana:
     fr: Un triangle blanc marque le bord de chaque aile orange et brune. Il vit dans les forêts du nord, où sa chenille mange aussi bien des aiguilles que des feuilles.
     es: Un triángulo blanco marca el borde de cada ala naranja y marrón. Vive en los bosques del norte, donde la oruga come tanto agujas como hojas anchas.
     de: Ein weißes Dreieck ziert den Rand jedes orange-braunen Flügels. Er lebt in nördlichen Wäldern, wo die Raupe Nadeln ebenso frisst wie Laub.
+  mark:
+    en: A white triangle on the edge of each orange wing
+    fr: Un triangle blanc au bord de chaque aile orange
+    es: Un triángulo blanco en el borde de cada ala naranja
+    de: Weißes Dreieck am Rand jedes orangen Flügels
   look: orange moth with darker outer half and a white edge triangle
 
 Clepsis rurinana:
@@ -640,6 +700,11 @@ Clepsis virescana:
   regions: [western-north-america, eastern-north-america]
   habitats: [woods]
   danger: harmless
+  mark:
+    en: Pale olive-tan wings with a slanting band and edge spot
+    fr: Ailes beige olive à bande oblique et tache au bord
+    es: Alas beige oliva con banda oblicua y mancha en el borde
+    de: Blass olivbeige Flügel mit Schrägbinde und Randfleck
   look: pale olive-tan moth with a slanted band and dark edge spot
 
 Cnephasia jactatana:
@@ -660,6 +725,11 @@ Coelostathma discopunctana:
     fr: Au repos, sa silhouette rappelle l'emblème de Batman. On a trouvé sa chenille sur le trèfle.
     es: En reposo, su silueta recuerda al emblema de Batman. Su oruga se ha encontrado en el trébol.
     de: In Ruhe erinnert sein Umriss an das Zeichen von Batman. Die Raupe hat man an Klee gefunden.
+  mark:
+    en: Flat tan wings with brown lines and a black dot
+    fr: Ailes beiges à plat, à lignes brunes et point noir
+    es: Alas canela planas con líneas pardas y un punto negro
+    de: Flache beige Flügel mit braunen Linien und schwarzem Punkt
   look: small flat tan moth with brown lines and a black dot, bat-shaped
 
 Corticivora parva:
@@ -676,6 +746,11 @@ Crocidosema plebejana:
     fr: La chenille mange les graines et les pousses des mauves, des roses trémières et du cotonnier. Ce petit papillon a gagné les régions chaudes du monde entier, jusqu'aux îles lointaines.
     es: La oruga come semillas y brotes de malvas, malvarrosas y algodón. Esta polillita ha llegado a lugares cálidos de todo el mundo, incluso a islas remotas.
     de: Die Raupe frisst Samen und Triebspitzen von Malven, Stockrosen und Baumwolle. Der kleine Falter hat warme Gegenden in aller Welt erreicht, selbst entlegene Inseln.
+  mark:
+    en: A pale back patch and a whitish wingtip spot
+    fr: Une tache pâle sur le dos, une autre vers la pointe
+    es: Una mancha clara en el dorso y otra cerca de la punta
+    de: Heller Rückenfleck und weißlicher Fleck nahe der Spitze
   look: small brown moth with a pale back patch and whitish wingtip mark
 
 Cryptaspasma querula:
@@ -718,6 +793,11 @@ Cydia latiferreana:
     fr: Des bandes métalliques barrent ce petit papillon roux. Sa chenille grandit dans un gland ou une noisette, puis en sort pour hiverner au sol.
     es: Unas bandas metálicas cruzan esta polillita rojiza. Su oruga crece dentro de una bellota o avellana y luego sale a invernar en el suelo.
     de: Metallbänder glänzen auf diesem rostroten Falter. Seine Raupe wächst in einer Eichel oder Haselnuss auf und überwintert dann am Boden.
+  mark:
+    en: Shiny metallic bands across rusty wings
+    fr: Bandes métalliques brillantes sur des ailes rousses
+    es: Bandas metálicas brillantes en alas rojizas
+    de: Metallisch glänzende Binden auf rostbraunen Flügeln
   look: small rusty moth with two metallic lead or gold bands
 
 Cydia pomonella:
@@ -734,6 +814,11 @@ Cydia pomonella:
     fr: Le ver de la pomme est en général la chenille de ce papillon. Elle creuse jusqu'aux pépins, puis ressort et passe l'hiver sous l'écorce.
     es: El gusano de la manzana suele ser la oruga de esta polilla. Excava hasta las semillas, luego sale y pasa el invierno bajo la corteza.
     de: Der Wurm im Apfel ist meist die Raupe dieses Falters. Sie bohrt sich bis zu den Kernen, kriecht dann hinaus und überwintert unter Rinde.
+  mark:
+    en: A coppery patch at the end of grey wings
+    fr: Une tache cuivrée au bout des ailes grises
+    es: Una mancha cobriza al final de las alas grises
+    de: Kupferfarbener Fleck am Ende der grauen Flügel
   look: finely rippled grey moth with a coppery patch at the wing end
   larvaLook: pinkish white caterpillar with a brown head inside an apple
 
@@ -797,6 +882,11 @@ Endothenia hebesana:
     fr: Sa chenille creuse les fruits de la verveine, de l'iris et d'autres fleurs. Elle mange même les graines des sarracénies, des plantes carnivores.
     es: Su oruga se mete en los frutos de la verbena, el lirio y otras flores. Come incluso las semillas de las sarracenias, unas plantas carnívoras.
     de: Seine Raupe bohrt in den Samenständen von Eisenkraut, Schwertlilie und anderen Blumen. Sie frisst sogar in den Kapseln fleischfressender Schlauchpflanzen.
+  mark:
+    en: Dark mottled wings with blue-grey bands, tuft behind the head
+    fr: Ailes sombres à bandes gris-bleu, touffe derrière la tête
+    es: Alas oscuras con bandas gris azulado, mechón tras la cabeza
+    de: Dunkle Flügel mit blaugrauen Binden, Schopf hinter dem Kopf
   look: small mottled dark brown moth with bluish grey bands and a thorax tuft
 
 Endothenia quadrimaculana:
@@ -827,6 +917,11 @@ Epiblema otiosana:
     fr: Sombre avec une selle blanche, ce papillon ressemble à une petite fiente. Sa chenille creuse les tiges des bidents, ces plantes dont les graines s'accrochent aux chaussettes.
     es: Oscura y con una mancha blanca en el dorso, parece un pequeño excremento de ave. La oruga perfora tallos de amor seco, la planta cuyas semillas se pegan a la ropa.
     de: Dunkel mit weißem Sattel gleicht er einem kleinen Vogelklecks. Die Raupe bohrt in Stängeln des Zweizahns, dessen Samen an Socken hängen bleiben.
+  mark:
+    en: A white patch on the back of dark grey-brown wings
+    fr: Une tache blanche sur le dos des ailes gris-brun foncé
+    es: Una mancha blanca en el dorso de las alas pardo oscuro
+    de: Weißer Rückenfleck auf dunkel graubraunen Flügeln
   look: dark grey-brown moth with a white patch on its back
 
 Epiblema scudderiana:
@@ -840,6 +935,11 @@ Epiblema scudderiana:
     fr: La chenille fait gonfler une tige de verge d'or en une galle allongée, où elle passe l'hiver. Elle se remplit d'un antigel naturel pour survivre aux grands froids.
     es: La oruga hincha un tallo de vara de oro en una agalla alargada y pasa dentro el invierno. Llena su cuerpo de un anticongelante natural para resistir el frío.
     de: Die Raupe lässt einen Goldrutenstängel zu einer länglichen Galle anschwellen und überwintert darin. Gegen die Kälte bildet sie ein natürliches Frostschutzmittel.
+  mark:
+    en: Dark shoulders, a big white saddle and mottled grey tips
+    fr: Épaules sombres, grande selle blanche, bout gris marbré
+    es: Hombros oscuros, gran mancha dorsal blanca y puntas grises
+    de: Dunkle Schultern, großer weißer Sattel, grau gescheckte Enden
   look: moth with dark base, large white saddle and mottled grey tip
 
 Epiblema strenuana:
@@ -853,6 +953,11 @@ Epiblema strenuana:
     fr: Sa chenille creuse les tiges d'ambroisie et les fait gonfler. On a introduit ce papillon en Australie et en Chine pour lutter contre ce genre de mauvaises herbes.
     es: Su oruga perfora los tallos de la ambrosía y los hincha. Llevaron esta polilla a Australia y China para combatir malezas como esa.
     de: Seine Raupe bohrt in Ambrosia-Stängeln und lässt sie anschwellen. Man brachte den Falter nach Australien und China, um solche Unkräuter zu bekämpfen.
+  mark:
+    en: Dusty dark wings with a pale patch near the tip
+    fr: Ailes sombres poudreuses à tache pâle vers la pointe
+    es: Alas oscuras empolvadas con mancha clara cerca de la punta
+    de: Staubig dunkle Flügel mit hellem Fleck nahe der Spitze
   look: dusty dark brown narrow moth with a pale patch near the tip
 
 Epinotia:
@@ -919,6 +1024,11 @@ Epiphyas postvittana:
     fr: Ce papillon australien a voyagé caché dans des plantes. Sa chenille en mange des centaines d'espèces, pas seulement le pommier, et se cache entre des feuilles cousues de soie.
     es: Esta polilla australiana ha viajado escondida en plantas. Su oruga come cientos de especies, no solo manzano, y se oculta entre hojas cosidas con seda.
     de: Dieser Australier reiste auf Pflanzen versteckt in andere Länder. Seine Raupe frisst Hunderte Arten, nicht nur Apfel, und sitzt zwischen zusammengenähten Blättern.
+  mark:
+    en: 'Male: pale tan in front, often dark red-brown behind'
+    fr: 'Mâle : beige pâle devant, souvent brun-rouge derrière'
+    es: 'Macho: canela claro delante, a menudo pardo rojizo detrás'
+    de: 'Männchen: vorn hellbeige, hinten oft dunkel rotbraun'
   look: bell-shaped pale tan moth, males often with a dark red-brown rear half
   forms:
     male: small bell-shaped moth with a pale tan front and dark red-brown rear half
@@ -945,6 +1055,11 @@ Eucopina tocullionana:
     fr: Les chenilles creusent les cônes verts du pin blanc et en mangent les graines. Le papillon, taché de rouille et de beige, vole à la fin du printemps.
     es: Las orugas perforan las piñas verdes del pino blanco y se comen las semillas. La polilla, manchada de óxido y canela, vuela a finales de la primavera.
     de: Die Raupen höhlen grüne Zapfen der Weymouth-Kiefer aus und fressen die Samen. Der rostbraun und beige gefleckte Falter fliegt im späten Frühling.
+  mark:
+    en: Wings chequered with rusty, tan and silvery bands
+    fr: Ailes à damier de bandes rousses, beiges et argentées
+    es: Alas a cuadros con bandas rojizas, canela y plateadas
+    de: Flügel rostrot, beige und silbern gewürfelt
   look: small moth chequered with rusty, tan and silvery bands
 
 Eucosma:
@@ -977,6 +1092,11 @@ Eucosma parmatana:
     fr: Ce petit papillon brun porte une tache blanche sur le dos. Sa chenille se nourrit dans les fleurs des asters sauvages.
     es: Esta pequeña polilla parda lleva una mancha blanca en el dorso. Su oruga come dentro de las flores de los ásteres silvestres.
     de: Dieser kleine braune Falter trägt einen weißen Fleck auf dem Rücken. Seine Raupe frisst in den Blütenköpfen wilder Astern.
+  mark:
+    en: Whitish patches on the back and ends of brown wings
+    fr: Taches blanchâtres sur le dos et au bout des ailes brunes
+    es: Manchas claras en el dorso y al final de las alas pardas
+    de: Weißliche Flecken auf Rücken und Enden der braunen Flügel
   look: small dark brown moth with whitish back and wingtip patches
 
 Eucosma raracana:
@@ -1007,6 +1127,11 @@ Eumarozia malachitana:
     fr: Une tache arrondie vert olive, cernée de blanc, semble sculptée dans chaque aile. La chenille roule les feuilles du plaqueminier.
     es: Una mancha redondeada verde oliva, bordeada de blanco, parece tallada en cada ala. La oruga enrolla hojas de caqui.
     de: Ein runder olivgrüner Fleck mit weißem Rand wirkt wie in jeden Flügel geschnitzt. Die Raupe rollt Blätter der Persimone ein.
+  mark:
+    en: A big white-edged olive patch on each wing
+    fr: Une grande tache olive bordée de blanc par aile
+    es: Una gran mancha oliva de borde blanco en cada ala
+    de: Großer, weiß gerandeter oliver Fleck je Flügel
   look: small pinkish brown moth with a large white-edged olive patch
 
 Eupoecilia angustana:
@@ -1068,6 +1193,11 @@ Gymnandrosoma punctidiscanum:
   regions: [eastern-north-america]
   habitats: [woods]
   danger: harmless
+  mark:
+    en: A tiny white dot on dark wings with pale ends
+    fr: Un petit point blanc sur des ailes sombres au bout pâle
+    es: Un puntito blanco en alas oscuras de final claro
+    de: Weißes Pünktchen auf dunklen Flügeln mit hellen Enden
   look: dark mottled moth with a tiny white dot and pale wing ends
 
 Gypsonoma dealbana:
@@ -1125,6 +1255,11 @@ Isotenes miserana:
     fr: La chenille de ce papillon australien gris moucheté ronge les oranges juste sous la peau. Elle mange aussi l'avocatier, le macadamia et bien d'autres plantes.
     es: La oruga de esta polilla australiana, gris y moteada, roe las naranjas justo bajo la piel. También come aguacate, macadamia y muchas otras plantas.
     de: Die Raupe dieses grau gesprenkelten Australiers nagt Orangen dicht unter der Schale an. Sie frisst auch an Avocado, Macadamia und vielen anderen Pflanzen.
+  mark:
+    en: Bell-shaped pale grey wings speckled with brown
+    fr: Ailes gris pâle en cloche, mouchetées de brun
+    es: Alas gris claro en campana, moteadas de pardo
+    de: Hellgraue, braun gesprenkelte Flügel in Glockenform
   look: bell-shaped pale grey moth speckled and banded with brown
 
 Larisa subsolana:
@@ -1286,6 +1421,11 @@ Pandemis limitata:
     fr: Trois lignes pâles et obliques divisent ses ailes brunes en bandes. La chenille verte roule les feuilles du pommier, du bouleau et d'autres arbres, et grignote parfois les fruits.
     es: Tres líneas claras y oblicuas dividen en bandas sus alas marrones. La oruga verde enrolla hojas de manzano, abedul y otros árboles, y a veces mordisquea la fruta.
     de: Drei helle Schräglinien teilen seine braunen Flügel in Binden. Die grüne Raupe rollt Blätter von Apfel, Birke und anderen Bäumen und knabbert manchmal an Früchten.
+  mark:
+    en: Slanting brown bands outlined by thin pale lines
+    fr: Bandes brunes obliques cernées de fines lignes pâles
+    es: Bandas pardas oblicuas perfiladas por finas líneas claras
+    de: Braune Schrägbinden, von dünnen hellen Linien gesäumt
   look: bell-shaped brown moth with darker slanted bands outlined by pale lines
 
 Paralobesia viteana:
@@ -1339,6 +1479,11 @@ Platynota exasperatana:
   regions: [eastern-north-america]
   habitats: [woods]
   danger: harmless
+  mark:
+    en: Pointed snout and ridged dark grey wings with pale ends
+    fr: Museau pointu, ailes gris foncé à crêtes et bout pâle
+    es: Hocico en punta, alas gris oscuro rugosas de final claro
+    de: Spitze Schnauze, gerippte dunkelgraue Flügel mit hellen Enden
   look: snouted dark grey moth with raised ridges and pale wing ends
 
 Platynota flavedana:
@@ -1352,6 +1497,11 @@ Platynota flavedana:
     fr: Les mâles sont sombres, au bout des ailes clair ; les femelles, plus grandes, sont brun-roux. La chenille attache les feuilles des fraisiers, des rosiers et des pommiers.
     es: Los machos son oscuros con la punta de las alas clara, y las hembras, más grandes, son rojizas. La oruga ata hojas de fresas, rosales y manzanos.
     de: Die Männchen sind dunkel mit hellen Flügelenden, die größeren Weibchen rotbraun. Die Raupe verspinnt Blätter von Erdbeeren, Rosen und Apfelbäumen.
+  mark:
+    en: Male blackish with orange ends; female rusty with slanting bands
+    fr: Mâle noirâtre à bout orange ; femelle rousse à bandes obliques
+    es: Macho negruzco de final naranja; hembra rojiza con bandas
+    de: Männchen schwärzlich, Enden orange; Weibchen rostig gebändert
   look: snouted moth, blackish with orange ends or rusty with slanted bands
 
 Platynota idaeusalis:
@@ -1365,6 +1515,11 @@ Platynota idaeusalis:
     fr: De petites touffes d'écailles rendent ses ailes grises rugueuses comme de l'écorce. La chenille colle parfois une feuille sur une pomme et en grignote la peau dessous.
     es: Pequeños mechones de escamas vuelven sus alas grises rugosas como corteza. La oruga a veces pega una hoja a una manzana y roe la piel por debajo.
     de: Kleine Schuppenbüschel machen seine grauen Flügel rau wie Rinde. Die Raupe heftet manchmal ein Blatt an einen Apfel und benagt darunter die Schale.
+  mark:
+    en: Pointed snout and ridged grey wings with brown ends
+    fr: Museau pointu, ailes grises à crêtes et bout brun
+    es: Hocico en punta y alas grises rugosas de final pardo
+    de: Spitze Schnauze, gerippte graue Flügel mit braunen Enden
   look: snouted grey moth with brown outer wing and raised scale ridges
 
 Platynota rostrana:
@@ -1378,6 +1533,11 @@ Platynota rostrana:
     fr: Ce papillon au long museau vit dans les régions chaudes des Amériques. Sa chenille mange des dizaines de plantes différentes et peut abîmer les jeunes oranges.
     es: Esta polilla de hocico largo vive en las zonas cálidas de América. Su oruga come decenas de plantas distintas y puede dejar cicatrices en las naranjas tiernas.
     de: Dieser Falter mit langer Schnauze lebt in den warmen Teilen Amerikas. Seine Raupe frisst Dutzende verschiedener Pflanzen und kann junge Orangen vernarben.
+  mark:
+    en: Long snout and tan wings with slanting raised ridges
+    fr: Long museau, ailes beiges à crêtes obliques
+    es: Hocico largo y alas canela con crestas oblicuas
+    de: Lange Schnauze, hellbraune Flügel mit schrägen Wülsten
   look: long-snouted tan moth with slanted ridges of raised brown scales
 
 Platynota semiustana:
@@ -1493,6 +1653,11 @@ Sparganothis sulfureana:
     fr: Quand ses ailes jaunes sont fermées, des marques rousses dessinent un X sur son dos. La chenille mange beaucoup de plantes et vide les canneberges.
     es: Cuando cierra sus alas amarillas, unas marcas rojizas forman una X en su dorso. La oruga come muchas plantas y ahueca los arándanos rojos.
     de: Bei geschlossenen gelben Flügeln bilden rötliche Zeichen ein X auf dem Rücken. Die Raupe frisst viele Pflanzen und höhlt Cranberrys aus.
+  mark:
+    en: A rusty X across closed yellow wings
+    fr: Un X roux sur les ailes jaunes fermées
+    es: Una X rojiza en las alas amarillas cerradas
+    de: Rostrotes X auf geschlossenen gelben Flügeln
   look: small yellow moth with a rusty X across its back
 
 Sparganothis tristriata:
@@ -1513,6 +1678,11 @@ Sparganothoides lentiginosana:
   regions: [eastern-north-america, central-america]
   habitats: [meadows, woods]
   danger: harmless
+  mark:
+    en: Pointed snout and finely freckled yellow-brown wings
+    fr: Museau pointu, ailes brun-jaune finement mouchetées
+    es: Hocico en punta y alas ocres con finas pecas
+    de: Spitze Schnauze, fein gesprenkelte gelbbraune Flügel
   look: small snouted yellowish brown moth with fine dark freckles
 
 Spilonota constrictana:
@@ -1547,6 +1717,11 @@ Syndemis afflictana:
     fr: Ce papillon gris à bande oblique sombre vole au printemps dans les forêts du nord. Sa chenille attache les aiguilles de sapin, mais aussi les feuilles de bouleau et de saule.
     es: Esta polilla gris con una banda oblicua oscura vuela en primavera en los bosques del norte. Su oruga ata agujas de abeto, y también hojas de abedul y sauce.
     de: Dieser graue Falter mit dunkler Schrägbinde fliegt im Frühling in nördlichen Wäldern. Seine Raupe verspinnt Tannennadeln, aber auch Birken- und Weidenblätter.
+  mark:
+    en: A wide, slanting charcoal band on pale grey wings
+    fr: Une large bande oblique anthracite sur ailes gris pâle
+    es: Una ancha banda oblicua gris carbón en alas gris claro
+    de: Breite dunkelgraue Schrägbinde auf hellgrauen Flügeln
   look: pale grey moth with a broad slanted charcoal band
 
 Syndemis musculana:
@@ -1564,6 +1739,11 @@ Syricoris lacunana:
     fr: Une lacune claire dans la bande sombre marque ses ailes marbrées. Il s'envole facilement des haies et des prés, et sa chenille lie les feuilles d'ortie, de ronce et de bien d'autres plantes.
     es: Un hueco claro en la banda oscura distingue sus alas jaspeadas. Sale con facilidad de setos y prados, y su oruga une hojas de ortiga, zarza y muchas hierbas.
     de: Eine helle Lücke in der dunklen Mittelbinde kennzeichnet seine marmorierten Flügel. Er fliegt leicht aus Hecken und Wiesen auf, und seine Raupe verspinnt Brennnessel, Brombeere und viele Kräuter.
+  mark:
+    en: A small pale gap in the dark middle band
+    fr: Une petite brèche pâle dans la bande médiane sombre
+    es: Un pequeño hueco claro en la banda central oscura
+    de: Kleine helle Lücke in der dunklen Mittelbinde
   look: small marbled olive-brown moth with a gap in its dark central band
 
 Thiodia citrana:

@@ -51,6 +51,11 @@ Calledapteryx dryopterata:
     fr: 'Au repos, un vide sépare ses ailes avant échancrées de ses ailes arrière plissées : on dirait une feuille morte déchirée. La chenille mange la viorne.'
     es: En reposo deja un hueco entre las alas delanteras recortadas y las traseras plegadas, como una hoja seca rota. La oruga come viburno.
     de: In Ruhe klafft eine Lücke zwischen den ausgebuchteten Vorder- und den gefalteten Hinterflügeln, wie bei einem zerrissenen Blatt. Die Raupe frisst Schneeball.
+  mark:
+    en: Scooped orange-brown wings with a gap between front and back
+    fr: Ailes fauves échancrées, un vide entre l'avant et l'arrière
+    es: Alas ocres escotadas, con hueco entre delanteras y traseras
+    de: Ausgebuchtete orangebraune Flügel, Lücke vor den hinteren
   look: small orange-brown moth with scooped wing edges and a gap between wings
 
 Callizzia amorata:
@@ -64,6 +69,11 @@ Callizzia amorata:
     fr: Ce petit papillon gris écarte ses ailes avant et plie ses ailes arrière le long du corps. Sa chenille mange le chèvrefeuille et la symphorine.
     es: Esta pequeña polilla gris extiende las alas delanteras y pliega las traseras junto al cuerpo. Su oruga come madreselva y bolita de nieve.
     de: Dieser kleine graue Falter spreizt die Vorderflügel und faltet die Hinterflügel am Leib. Seine Raupe frisst Heckenkirsche und Schneebeere.
+  mark:
+    en: Grey, with creased back wings held apart from the front
+    fr: Gris, ailes arrière plissées écartées des ailes avant
+    es: Gris, con alas traseras plegadas y separadas de las otras
+    de: Grau, gefaltete Hinterflügel von den vorderen abgespreizt
   look: small grey moth with dark lines and creased hindwings held apart
 
 Lyssa:
@@ -85,6 +95,11 @@ Lyssa zampa:
     fr: Cet immense papillon brun a une rayure blanche et deux queues. Certaines années, il arrive en foule vers les lumières de Singapour et de Malaisie et se pose sur les murs.
     es: Esta enorme polilla parda tiene una franja blanca y dos colas. Algunos años acude en masa a las luces de Singapur y Malasia y se posa en las paredes.
     de: Dieser riesige braune Falter hat einen weißen Streifen und zwei Schwänzchen. In manchen Jahren fliegt er massenhaft zu den Stadtlichtern Singapurs und Malaysias und sitzt an den Wänden.
+  mark:
+    en: A straight white band and white-tipped tails on grey-brown
+    fr: Bande blanche droite et queues à bout blanc sur gris-brun
+    es: Banda blanca recta y colas de punta blanca sobre pardo
+    de: Gerade weiße Binde auf Graubraun, Schwänze mit weißer Spitze
   look: huge grey-brown moth with a straight white band and white-tipped tails
 
 Micronia aculeata:
@@ -98,6 +113,11 @@ Micronia aculeata:
     fr: Il se plaque sur une feuille, ses ailes blanches finement striées grandes ouvertes. Chaque aile arrière finit en une courte pointe marquée d'un point noir.
     es: Se aplana sobre una hoja con sus alas blancas, finamente rayadas, bien abiertas. Cada ala trasera acaba en una punta corta con un lunar negro.
     de: Er liegt mit ausgebreiteten weißen, fein gestrichelten Flügeln flach auf einem Blatt. Jeder Hinterflügel endet in einer kurzen Spitze mit schwarzem Punkt.
+  mark:
+    en: Grey-rippled white wings, a black dot at each back point
+    fr: Ailes blanches ondées de gris, point noir aux pointes arrière
+    es: Alas blancas con ondas grises, punto negro en cada pico trasero
+    de: Weiß mit grauen Wellen, schwarzer Punkt an jedem Zipfel
   look: white moth with fine grey ripples and pointed black-dotted hindwings
 
 Orudiza protheclaria:
@@ -133,6 +153,11 @@ Urania fulgens:
     fr: Noir et vert scintillant, il vole de jour comme un machaon. Certaines années, il migre en masse à travers l'Amérique centrale, à la recherche des lianes que mangent ses chenilles.
     es: Negra y verde brillante, vuela de día como una mariposa. Algunos años migra en masa por Centroamérica en busca de las lianas que comen sus orugas.
     de: Schwarz und glitzernd grün fliegt er am Tag wie ein Schwalbenschwanz. In manchen Jahren wandert er in Massen durch Mittelamerika und sucht die Lianen, die seine Raupen fressen.
+  mark:
+    en: Shiny green stripes on black wings with white tails
+    fr: Rayures vert brillant sur des ailes noires à queues blanches
+    es: Franjas verde brillante en alas negras con colas blancas
+    de: Grün glänzende Streifen auf Schwarz, weiße Schwänze
   look: black swallowtail-like moth with metallic green stripes and white tails
 
 Urania leilus:

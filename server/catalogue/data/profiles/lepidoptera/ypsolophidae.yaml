@@ -39,6 +39,11 @@ Ypsolopha dentella:
     fr: Le bout de ses ailes châtain et crème se relève en crochet. Sa chenille verte à raie rouge vit sur le chèvrefeuille.
     es: Las puntas de sus alas castañas y crema se curvan hacia arriba como ganchos. Su oruga, verde con una raya roja, vive en la madreselva.
     de: Die Spitzen ihrer kastanienbraun-cremefarbenen Flügel biegen sich zu Haken auf. Ihre grüne Raupe hat einen roten Streifen und lebt an Geißblatt.
+  mark:
+    en: Upturned hooked wingtips and a cream stripe down the back
+    fr: Bouts d'ailes crochus et relevés, bande crème sur le dos
+    es: Puntas ganchudas hacia arriba y franja crema en el dorso
+    de: Hochgebogene Hakenspitzen, cremefarbener Rückenstreif
   look: chestnut moth with a cream back stripe and hooked upturned wingtips
 
 Ypsolopha falciferella:

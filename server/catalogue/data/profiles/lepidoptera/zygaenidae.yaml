@@ -111,6 +111,11 @@ Harrisina americana:
     fr: Ses chenilles jaunes s'alignent côte à côte sur une feuille de vigne et n'en laissent que les nervures. Le papillon noir à col orange vole de jour.
     es: Sus orugas amarillas se alinean en una hoja de vid y comen hasta dejar solo los nervios. La polilla, negra con collar naranja, vuela de día.
     de: Die gelben Raupen reihen sich auf einem Weinblatt auf und lassen nur die Adern übrig. Der schwarze Falter mit orangem Kragen fliegt am Tag.
+  mark:
+    en: Very narrow black wings, an orange collar and fan tail
+    fr: Ailes noires très étroites, col orange, queue en éventail
+    es: Alas negras muy estrechas, collar naranja y cola en abanico
+    de: Sehr schmale schwarze Flügel, oranger Kragen, Fächerschwanz
   look: narrow-winged blue-black moth with an orange collar and fan-tipped abdomen
 
 Harrisina metallica:
@@ -145,6 +150,11 @@ Pyromorpha dimidiata:
     fr: Mi-orange, mi-noir fumé, il ressemble à un coléoptère au goût infect. Il vole de jour dans les bois de chênes, et sa chenille mange des feuilles mortes.
     es: Mitad naranja y mitad negra ahumada, se parece a un escarabajo de mal sabor. Vuela de día en los robledales, y su oruga come hojas caídas.
     de: Halb orange, halb rauchschwarz gleicht er einem übel schmeckenden Rotdeckenkäfer. Er fliegt tags in Eichenwäldern, und seine Raupe frisst Falllaub.
+  mark:
+    en: Smoky see-through wings with orange patches, all-black body
+    fr: Ailes fumées translucides tachées d'orange, corps tout noir
+    es: Alas ahumadas translúcidas con naranja, cuerpo todo negro
+    de: Rauchig durchscheinende Flügel mit Orange, schwarzer Körper
   look: smoky translucent black moth with an orange patch on the front wing half
 
 Retina rubrivitta:
@@ -209,6 +219,11 @@ Zygaena filipendulae:
     fr: 'Six taches rouges par aile annoncent son poison : elle peut donc paresser sur les fleurs. La chenille mange le lotier. Cherche son cocon jaune sur les tiges d''herbe.'
     es: Seis manchas rojas por ala avisan de su veneno, así que descansa tranquila en las flores. La oruga come cuernecillo. Busca su capullo amarillo en los tallos de hierba.
     de: Sechs rote Flecken je Flügel warnen vor seinem Gift, darum kann es auf Blüten faulenzen. Die Raupe frisst Hornklee. Such ihren gelben Kokon an Grashalmen.
+  mark:
+    en: Six red spots on each wing, all-black feelers
+    fr: Six taches rouges par aile, antennes toutes noires
+    es: Seis manchas rojas en cada ala, antenas todas negras
+    de: Sechs rote Flecken je Flügel, ganz schwarze Fühler
   look: glossy black moth with six red spots per forewing and clubbed antennae
 
 Zygaena lavandulae:
@@ -229,6 +244,11 @@ Zygaena lonicerae:
     fr: Elle a cinq taches rouges par aile avant et se presse en été sur les centaurées et les chardons. Sa chenille à longs poils mange des trèfles et des gesses.
     es: Tiene cinco manchas rojas en cada ala delantera y en verano se amontona en centaureas y cardos. Su oruga, de pelos largos, come tréboles y almortas.
     de: Es hat fünf rote Flecken je Vorderflügel und drängt sich im Sommer auf Flockenblumen und Disteln. Die lang behaarte Raupe frisst Klee und Platterbsen.
+  mark:
+    en: Five red spots on each wing
+    fr: Cinq taches rouges sur chaque aile
+    es: Cinco manchas rojas en cada ala
+    de: Fünf rote Flecken auf jedem Flügel
   look: glossy black moth with five red spots per forewing and red hindwings
 
 Zygaena loti:
@@ -240,6 +260,11 @@ Zygaena loti:
 
 Zygaena minos:
   regions: [europe, north-africa-middle-east]
+  mark:
+    en: Three long red streaks instead of spots
+    fr: Trois longues traînées rouges au lieu de taches
+    es: Tres largas rayas rojas en vez de manchas
+    de: Drei lange rote Streifen statt Flecken
   look: translucent dark burnet moth with three long blood-red streaks on each wing
 
 Zygaena occitanica:
@@ -287,6 +312,11 @@ Zygaena transalpina:
     fr: Cette zygène survole les pentes calcaires ensoleillées, dans les Alpes, autour d'elles et en Italie. Sa chenille mange l'hippocrépide et la coronille.
     es: Esta zigena vuela por laderas calizas soleadas, en los Alpes, sus alrededores e Italia. Su oruga come hierba de la herradura y coronilla.
     de: Dieses Widderchen fliegt an sonnigen Kalkhängen in und um die Alpen und in Italien. Seine Raupe frisst Hufeisenklee und Kronwicke.
+  mark:
+    en: Six small red spots and white-tipped feelers
+    fr: Six petites taches rouges, antennes à bout blanc
+    es: Seis manchitas rojas y antenas de punta blanca
+    de: Sechs kleine rote Flecken, Fühler mit weißer Spitze
   look: blue-black moth with six small red spots and white-tipped clubbed antennae
 
 Zygaena trifolii:
