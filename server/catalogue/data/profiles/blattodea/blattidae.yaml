@@ -73,10 +73,10 @@ Eurycotis:
   regions: [eastern-north-america]
   danger: caution
   dangerNote:
-    en: It can spray a foul liquid that stings eyes and skin. Keep back, and rinse with water if sprayed.
-    fr: Elle peut projeter un liquide puant qui irrite les yeux et la peau. Recule, et rince à l'eau en cas de jet.
-    es: Puede rociar un líquido apestoso que irrita ojos y piel. Aléjate y enjuaga con agua si te rocía.
-    de: Sie kann eine stinkende Flüssigkeit versprühen, die Augen und Haut reizt. Halte Abstand und spüle Spritzer mit Wasser ab.
+    en: It can spray a foul liquid that stings eyes and skin. Stay well back; if it gets in an eye, rinse with plenty of water and have an adult call a doctor at once.
+    fr: Elle peut projeter un liquide puant qui irrite les yeux et la peau. Reste à distance ; si un œil est touché, rince à grande eau et demande à un adulte d'appeler aussitôt un médecin.
+    es: Puede rociar un líquido apestoso que irrita ojos y piel. Quédate lejos; si te entra en un ojo, enjuaga con mucha agua y pide a un adulto que llame enseguida a un médico.
+    de: Sie kann eine stinkende Flüssigkeit versprühen, die Augen und Haut reizt. Halte Abstand; ist ein Auge getroffen, spül mit viel Wasser und lass einen Erwachsenen sofort einen Arzt rufen.
 
 Eurycotis floridana:
   regions: [eastern-north-america]

@@ -16,10 +16,10 @@ Carabidae:
   habitats: [under-stones, woods, fields]
   danger: mild
   dangerNote:
-    en: It can nip, and some squirt a smelly liquid that stings. Keep it away from your eyes and wash your hands.
-    fr: Il peut pincer, et certains projettent un liquide puant et irritant. Garde-le loin de tes yeux et lave-toi les mains.
-    es: Puede morder, y algunos lanzan un líquido maloliente que irrita. No lo acerques a los ojos y lávate las manos.
-    de: Er kann zwicken, und manche spritzen eine stinkende, brennende Flüssigkeit. Halte ihn von den Augen fern und wasch dir die Hände.
+    en: It can nip, and some squirt a smelly liquid that stings. Keep your face away and wash your hands; if it gets in an eye, rinse with plenty of water and have an adult call a doctor at once.
+    fr: Il peut pincer, et certains projettent un liquide puant et irritant. N'approche pas ton visage et lave-toi les mains ; si un œil est touché, rince à grande eau et demande à un adulte d'appeler aussitôt un médecin.
+    es: Puede morder, y algunos lanzan un líquido maloliente que irrita. No acerques la cara y lávate las manos; si te entra en un ojo, enjuaga con mucha agua y pide a un adulto que llame enseguida a un médico.
+    de: Er kann zwicken, und manche spritzen eine stinkende, brennende Flüssigkeit. Halte das Gesicht fern und wasch dir die Hände; ist ein Auge getroffen, spül mit viel Wasser und lass einen Erwachsenen sofort einen Arzt rufen.
   behaviour:
     en: These fast runners mostly hunt slugs, worms and insects, and some eat seeds. Many hide under stones by day, while tiger beetles chase their prey in full sun.
     fr: Ces coureurs rapides chassent surtout limaces, vers et insectes, et certains mangent des graines. Beaucoup passent la journée sous les pierres, mais les cicindèles chassent en plein soleil.
@@ -107,10 +107,10 @@ Anthia:
   regions: [sub-saharan-africa, southern-asia]
   danger: caution
   dangerNote:
-    en: It bites hard and squirts acid that can injure eyes, so stay well back. Rinse at once with plenty of water and tell an adult.
-    fr: 'Il mord fort et projette un acide qui peut blesser les yeux : reste à distance. Rince aussitôt à grande eau et préviens un adulte.'
-    es: 'Muerde fuerte y lanza un ácido que puede dañar los ojos: mantente lejos. Enjuaga enseguida con mucha agua y avisa a un adulto.'
-    de: Er beißt kräftig und spritzt Säure, die die Augen verletzen kann, also halte Abstand. Spül sofort mit viel Wasser und sag es einem Erwachsenen.
+    en: It bites hard and squirts acid that can injure eyes, so stay well back. Wash it off your skin; if it gets in an eye, rinse with plenty of water and have an adult call a doctor at once.
+    fr: 'Il mord fort et projette un acide qui peut blesser les yeux : reste à distance. Lave ta peau ; si un œil est touché, rince à grande eau et demande à un adulte d''appeler aussitôt un médecin.'
+    es: 'Muerde fuerte y lanza un ácido que puede dañar los ojos: mantente lejos. Lávate la piel; si te entra en un ojo, enjuaga con mucha agua y pide a un adulto que llame enseguida a un médico.'
+    de: Er beißt kräftig und spritzt Säure, die die Augen verletzen kann, also halte Abstand. Wasch die Haut ab; ist ein Auge getroffen, spül mit viel Wasser und lass einen Erwachsenen sofort einen Arzt rufen.
   look: very large black ground beetle with big jaws and white or yellow spots
 
 Anthia decemguttata:
@@ -153,10 +153,10 @@ Brachinus:
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: caution
   dangerNote:
-    en: It fires a boiling-hot spray that stains skin and can hurt eyes. Keep your face away; if sprayed, rinse with water and tell an adult.
-    fr: Il tire un jet bouillant qui tache la peau et peut blesser les yeux. N'approche pas ton visage ; si tu es touché, rince à l'eau et préviens un adulte.
-    es: Dispara un chorro hirviente que mancha la piel y puede dañar los ojos. No acerques la cara; si te alcanza, enjuaga con agua y avisa a un adulto.
-    de: Er schießt einen kochend heißen Strahl, der die Haut färbt und den Augen schaden kann. Halte das Gesicht fern; wirst du getroffen, spül mit Wasser und sag es einem Erwachsenen.
+    en: It fires a boiling-hot spray that stains skin and can hurt eyes. Keep your face away; if it gets in an eye, rinse with plenty of water and have an adult call a doctor at once.
+    fr: Il tire un jet bouillant qui tache la peau et peut blesser les yeux. N'approche pas ton visage ; si un œil est touché, rince à grande eau et demande à un adulte d'appeler aussitôt un médecin.
+    es: Dispara un chorro hirviente que mancha la piel y puede dañar los ojos. No acerques la cara; si te entra en un ojo, enjuaga con mucha agua y pide a un adulto que llame enseguida a un médico.
+    de: Er schießt einen kochend heißen Strahl, der die Haut färbt und den Augen schaden kann. Halte das Gesicht fern; ist ein Auge getroffen, spül mit viel Wasser und lass einen Erwachsenen sofort einen Arzt rufen.
   look: small beetle with an orange head, thorax and legs and blue-green wing cases
 
 Brachinus crepitans:
@@ -409,10 +409,10 @@ Carabus scabrosus:
   regions: [europe, north-africa-middle-east]
   danger: caution
   dangerNote:
-    en: It bites hard and can squirt a liquid that burns eyes. Keep your face away; rinse with plenty of water and tell an adult.
-    fr: Il mord fort et peut projeter un liquide qui brûle les yeux. N'approche pas ton visage ; rince à grande eau et préviens un adulte.
-    es: Muerde fuerte y puede lanzar un líquido que quema los ojos. No acerques la cara; enjuaga con mucha agua y avisa a un adulto.
-    de: Er beißt kräftig und kann eine Flüssigkeit spritzen, die in den Augen brennt. Halte das Gesicht fern; spül mit viel Wasser und sag es einem Erwachsenen.
+    en: It bites hard and can squirt a liquid that burns eyes. Keep your face away; if it gets in an eye, rinse with plenty of water and have an adult call a doctor at once.
+    fr: Il mord fort et peut projeter un liquide qui brûle les yeux. N'approche pas ton visage ; si un œil est touché, rince à grande eau et demande à un adulte d'appeler aussitôt un médecin.
+    es: Muerde fuerte y puede lanzar un líquido que quema los ojos. No acerques la cara; si te entra en un ojo, enjuaga con mucha agua y pide a un adulto que llame enseguida a un médico.
+    de: Er beißt kräftig und kann eine Flüssigkeit spritzen, die in den Augen brennt. Halte das Gesicht fern; ist ein Auge getroffen, spül mit viel Wasser und lass einen Erwachsenen sofort einen Arzt rufen.
   look: huge violet-blue ground beetle with coarsely knobbled wing cases
 
 Carabus schoenherri:
@@ -893,10 +893,10 @@ Galerita:
   regions: [eastern-north-america]
   danger: caution
   dangerNote:
-    en: It sprays an acid that stings skin and can hurt eyes. Do not pick it up; if sprayed, rinse with water and tell an adult.
-    fr: Il projette un acide qui pique la peau et peut blesser les yeux. Ne le ramasse pas ; si tu es touché, rince à l'eau et préviens un adulte.
-    es: Rocía un ácido que irrita la piel y puede dañar los ojos. No lo levantes; si te alcanza, enjuaga con agua y avisa a un adulto.
-    de: Er versprüht Säure, die auf der Haut brennt und den Augen schaden kann. Heb ihn nicht auf; wirst du getroffen, spül mit Wasser und sag es einem Erwachsenen.
+    en: It sprays an acid that stings skin and can hurt eyes. Stay well back; if it gets in an eye, rinse with plenty of water and have an adult call a doctor at once.
+    fr: Il projette un acide qui pique la peau et peut blesser les yeux. Reste à distance ; si un œil est touché, rince à grande eau et demande à un adulte d'appeler aussitôt un médecin.
+    es: Rocía un ácido que irrita la piel y puede dañar los ojos. Quédate lejos; si te entra en un ojo, enjuaga con mucha agua y pide a un adulto que llame enseguida a un médico.
+    de: Er versprüht Säure, die auf der Haut brennt und den Augen schaden kann. Halte Abstand; ist ein Auge getroffen, spül mit viel Wasser und lass einen Erwachsenen sofort einen Arzt rufen.
   look: long beetle with a narrow black head, orange thorax and legs and blue-black wings
 
 Galerita bicolor:

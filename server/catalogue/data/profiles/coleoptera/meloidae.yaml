@@ -16,10 +16,10 @@ Meloidae:
   habitats: [dry-grassland, deserts, meadows]
   danger: caution
   dangerNote:
-    en: 'Do not touch it: its juice blisters skin and is very poisonous to swallow. Wash skin or eyes and tell an adult; if one was swallowed, get help at once.'
-    fr: 'N''y touche pas : son liquide donne des cloques et il est très toxique si on l''avale. Rince la peau ou les yeux et préviens un adulte ; s''il a été avalé, appelle vite les secours.'
-    es: 'No lo toques: su líquido causa ampollas y es muy venenoso si se traga. Lava la piel o los ojos y avisa a un adulto; si alguien lo tragó, pide ayuda enseguida.'
-    de: 'Nicht anfassen: Sein Saft macht Blasen und ist beim Verschlucken sehr giftig. Spül Haut oder Augen und sag es einem Erwachsenen; wurde er verschluckt, hol sofort Hilfe.'
+    en: 'Do not touch it: its juice blisters skin and is very poisonous to swallow. Rinse skin or eyes and tell an adult; get help at once if juice got in an eye or one was swallowed.'
+    fr: 'N''y touche pas : son liquide donne des cloques et il est très toxique si on l''avale. Rince la peau ou les yeux et préviens un adulte ; appelle vite les secours si un œil est touché ou s''il a été avalé.'
+    es: 'No lo toques: su líquido causa ampollas y es muy venenoso si se traga. Lava la piel o los ojos y avisa a un adulto; pide ayuda enseguida si el líquido entró en un ojo o alguien lo tragó.'
+    de: 'Nicht anfassen: Sein Saft macht Blasen und ist beim Verschlucken sehr giftig. Spül Haut oder Augen und sag es einem Erwachsenen; hol sofort Hilfe, wenn Saft ins Auge kam oder er verschluckt wurde.'
   behaviour:
     en: Blister beetles munch flowers and leaves in the open, protected by poison. Their larvae eat grasshopper eggs or grow up in the nests of wild bees. Some get there by riding on a bee.
     fr: Protégés par leur poison, les méloïdés mangent fleurs et feuilles sans se cacher. Leurs larves dévorent des œufs de criquets ou grandissent dans les nids d'abeilles sauvages. Certaines y arrivent à dos d'abeille.

@@ -62,10 +62,10 @@ Necrodes surinamensis:
   habitats: [woods]
   danger: mild
   dangerNote:
-    en: It can spray a stinking, irritating liquid from its tail, and it carries germs. Keep your face away and wash your hands.
-    fr: Il peut projeter par l'arrière un liquide puant et irritant, et porte des microbes. N'approche pas ton visage et lave-toi les mains.
-    es: Puede rociar por la cola un líquido apestoso e irritante, y lleva microbios. No acerques la cara y lávate las manos.
-    de: Er kann hinten eine stinkende, reizende Flüssigkeit versprühen und trägt Keime. Halte das Gesicht fern und wasch dir die Hände.
+    en: It can spray a stinking, irritating liquid from its tail, and it carries germs. Keep your face away and wash your hands; if it gets in an eye, rinse with plenty of water and have an adult call a doctor at once.
+    fr: Il peut projeter par l'arrière un liquide puant et irritant, et porte des microbes. N'approche pas ton visage et lave-toi les mains ; si un œil est touché, rince à grande eau et demande à un adulte d'appeler aussitôt un médecin.
+    es: Puede rociar por la cola un líquido apestoso e irritante, y lleva microbios. No acerques la cara y lávate las manos; si te entra en un ojo, enjuaga con mucha agua y pide a un adulto que llame enseguida a un médico.
+    de: Er kann hinten eine stinkende, reizende Flüssigkeit versprühen und trägt Keime. Halte das Gesicht fern und wasch dir die Hände; ist ein Auge getroffen, spül mit viel Wasser und lass einen Erwachsenen sofort einen Arzt rufen.
   behaviour:
     en: It flies at night to large dead animals, where it eats mostly fly maggots. It can aim a stinking spray from its rear in any direction.
     fr: Il vole la nuit vers les gros cadavres, où il mange surtout des asticots. Il peut projeter un jet puant dans toutes les directions.

@@ -124,10 +124,10 @@ Paederus:
   regions: [europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia]
   danger: dangerous
   dangerNote:
-    en: 'Never squash it: its juice causes burning blisters hours later and can harm eyes. Blow it off, wash with soap, do not rub your eyes, and tell an adult.'
-    fr: 'Ne l''écrase jamais : son liquide donne des cloques brûlantes des heures après et peut abîmer les yeux. Souffle dessus, lave-toi au savon sans te frotter les yeux et préviens un adulte.'
-    es: 'Nunca lo aplastes: su líquido causa ampollas ardientes horas después y puede dañar los ojos. Sopla para quitarlo, lávate con jabón sin frotarte los ojos y avisa a un adulto.'
-    de: 'Zerdrück ihn nie: Sein Saft macht Stunden später brennende Blasen und kann den Augen schaden. Puste ihn weg, wasch dich mit Seife, reib nicht die Augen und sag es einem Erwachsenen.'
+    en: 'Never squash it: its juice causes burning blisters hours later and can harm eyes. Blow it off, wash with soap and tell an adult; if juice gets in an eye, do not rub, but rinse and have a doctor called at once.'
+    fr: 'Ne l''écrase jamais : son liquide donne des cloques brûlantes des heures après et peut abîmer les yeux. Souffle dessus, lave-toi au savon et préviens un adulte ; si un œil est touché, rince sans frotter et fais appeler aussitôt un médecin.'
+    es: 'Nunca lo aplastes: su líquido causa ampollas ardientes horas después y puede dañar los ojos. Sopla para quitarlo, lávate con jabón y avisa a un adulto; si el líquido entra en un ojo, enjuaga sin frotar y pide que llamen enseguida a un médico.'
+    de: 'Zerdrück ihn nie: Sein Saft macht Stunden später brennende Blasen und kann den Augen schaden. Puste ihn weg, wasch dich mit Seife und sag es einem Erwachsenen; kommt Saft ins Auge, reib nicht, spül es aus und lass sofort einen Arzt rufen.'
   behaviour:
     en: These bright little hunters run over damp ground by rivers and fields, catching tiny insects. In warm countries they fly to lamps at night. Their poison is made by bacteria that live inside them.
     fr: Ces petits chasseurs colorés courent sur le sol humide des rives et des champs après de minuscules insectes. Dans les pays chauds, ils viennent aux lampes la nuit. Leur poison est fabriqué par des bactéries qui vivent en eux.

@@ -101,10 +101,10 @@ Eleodes:
   habitats: [deserts, dry-grassland, scrub]
   danger: mild
   dangerNote:
-    en: When it stands on its head, it is about to spray a stinking liquid that burns eyes. Keep your face away; rinse with water and tell an adult if it hits you.
-    fr: Quand il fait le poirier, il va projeter un liquide puant qui brûle les yeux. N'approche pas ton visage ; si tu es touché, rince à l'eau et préviens un adulte.
-    es: Cuando se para de cabeza, va a rociar un líquido apestoso que arde en los ojos. No acerques la cara; si te alcanza, enjuaga con agua y avisa a un adulto.
-    de: Macht er Kopfstand, spritzt er gleich eine stinkende Flüssigkeit, die in den Augen brennt. Halte das Gesicht fern; wirst du getroffen, spül mit Wasser und sag es einem Erwachsenen.
+    en: When it stands on its head, it is about to spray a stinking liquid that burns eyes. Keep your face away; if it gets in an eye, rinse with plenty of water and have an adult call a doctor at once.
+    fr: Quand il fait le poirier, il va projeter un liquide puant qui brûle les yeux. N'approche pas ton visage ; si un œil est touché, rince à grande eau et demande à un adulte d'appeler aussitôt un médecin.
+    es: Cuando se para de cabeza, va a rociar un líquido apestoso que arde en los ojos. No acerques la cara; si te entra en un ojo, enjuaga con mucha agua y pide a un adulto que llame enseguida a un médico.
+    de: Macht er Kopfstand, spritzt er gleich eine stinkende Flüssigkeit, die in den Augen brennt. Halte das Gesicht fern; ist ein Auge getroffen, spül mit viel Wasser und lass einen Erwachsenen sofort einen Arzt rufen.
   look: black flightless beetle walking with its head down and tail raised
 
 Eleodes acuta:

@@ -16,10 +16,10 @@ Oestridae:
   habitats: [pastures, on-animals, woods]
   danger: caution
   dangerNote:
-    en: It cannot sting, but very rarely a female squirts larvae into a person's eye or nose. Keep it from your face, and tell an adult at once if that happens.
-    fr: Cette mouche ne pique pas, mais, très rarement, une femelle projette des larves dans l'œil ou le nez d'une personne. Éloigne-la de ton visage et préviens vite un adulte si cela arrive.
-    es: No pica, pero muy rara vez una hembra lanza larvas al ojo o la nariz de una persona. Aléjala de tu cara y avisa enseguida a un adulto si ocurre.
-    de: Sie sticht nicht, doch ganz selten spritzt ein Weibchen Larven in Auge oder Nase eines Menschen. Halte sie vom Gesicht fern und sag sofort einem Erwachsenen Bescheid, falls es passiert.
+    en: It cannot sting, but very rarely a female squirts larvae into a person's eye or nose. Keep it from your face; if that happens, rinse with water and have an adult call a doctor at once.
+    fr: Cette mouche ne pique pas, mais, très rarement, une femelle projette des larves dans l'œil ou le nez d'une personne. Éloigne-la de ton visage ; si cela arrive, rince à l'eau et demande à un adulte d'appeler aussitôt un médecin.
+    es: No pica, pero muy rara vez una hembra lanza larvas al ojo o la nariz de una persona. Aléjala de tu cara; si ocurre, enjuaga con agua y pide a un adulto que llame enseguida a un médico.
+    de: Sie sticht nicht, doch ganz selten spritzt ein Weibchen Larven in Auge oder Nase eines Menschen. Halte sie vom Gesicht fern; passiert es doch, spül mit Wasser und lass einen Erwachsenen sofort einen Arzt rufen.
   behaviour:
     en: Adult bot flies never eat, and many look like bumblebees. Their larvae grow inside mammals, for example in the nose and throat of deer. Males wait for females on hilltops and lookout towers.
     fr: Les œstres adultes ne mangent jamais, et beaucoup ressemblent à des bourdons. Leurs larves grandissent dans des mammifères, par exemple dans le nez et la gorge des chevreuils. Les mâles attendent les femelles au sommet des collines et des tours.

@@ -16,10 +16,10 @@ Tessaratomidae:
   habitats: [woods, orchards]
   danger: caution
   dangerNote:
-    en: Adults and young can squirt a liquid that burns skin and eyes, so keep your face away. Rinse at once with plenty of water and tell an adult.
-    fr: 'Adultes et jeunes peuvent projeter un liquide qui brûle la peau et les yeux : n''approche pas ton visage. Rince aussitôt à grande eau et préviens un adulte.'
-    es: 'Adultos y crías pueden lanzar un líquido que quema la piel y los ojos: no acerques la cara. Enjuaga enseguida con mucha agua y avisa a un adulto.'
-    de: Alte und junge Tiere können eine Flüssigkeit spritzen, die Haut und Augen verätzt, also halte Abstand. Spül sofort mit viel Wasser und sag es einem Erwachsenen.
+    en: Adults and young can squirt a liquid that burns skin and eyes, so keep your face away. Wash it off your skin; if it gets in an eye, rinse with plenty of water and have an adult call a doctor at once.
+    fr: 'Adultes et jeunes peuvent projeter un liquide qui brûle la peau et les yeux : n''approche pas ton visage. Lave ta peau ; si un œil est touché, rince à grande eau et demande à un adulte d''appeler aussitôt un médecin.'
+    es: 'Adultos y crías pueden lanzar un líquido que quema la piel y los ojos: no acerques la cara. Lávate la piel; si te entra en un ojo, enjuaga con mucha agua y pide a un adulto que llame enseguida a un médico.'
+    de: Alte und junge Tiere können eine Flüssigkeit spritzen, die Haut und Augen verätzt, also halte Abstand. Wasch die Haut ab; ist ein Auge getroffen, spül mit viel Wasser und lass einen Erwachsenen sofort einen Arzt rufen.
   behaviour:
     en: These big bugs suck sap from the shoots of trees such as lychee and orange. Their young are flat and often very brightly coloured.
     fr: Ces grosses punaises sucent la sève des pousses d'arbres comme le litchi et l'oranger. Leurs larves sont plates et souvent de couleurs très vives.

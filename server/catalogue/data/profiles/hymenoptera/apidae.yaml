@@ -206,10 +206,10 @@ Apis mellifera:
   habitats: [gardens, meadows]
   danger: caution
   dangerNote:
-    en: It stings in defence and leaves its sting in the skin; keep away from hives and swarms, which in the warmer Americas and Africa can be fierce. If stung, tell an adult, and get help at once if breathing is hard.
-    fr: Elle pique pour se défendre et laisse son dard dans la peau ; reste loin des ruches et des essaims, parfois très agressifs en Afrique et dans les régions chaudes d'Amérique. Préviens un adulte et appelle vite les secours si tu respires mal.
-    es: Pica para defenderse y deja el aguijón en la piel; aléjate de colmenas y enjambres, que en África y la América cálida pueden ser muy agresivos. Avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.
-    de: Sie sticht zur Abwehr, und der Stachel bleibt stecken; meide Stöcke und Schwärme, die in Afrika und im warmen Amerika sehr wehrhaft sein können. Sag einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+    en: It stings in defence and leaves its sting in the skin; keep away from hives and swarms, which in the warmer Americas and Africa can be fierce. If stung, tell an adult, and get help at once for several stings or if breathing is hard.
+    fr: Elle pique pour se défendre et laisse son dard dans la peau ; reste loin des ruches et des essaims, parfois très agressifs en Afrique et dans les régions chaudes d'Amérique. Préviens un adulte, et appelle vite les secours si tu as plusieurs piqûres ou si tu respires mal.
+    es: Pica para defenderse y deja el aguijón en la piel; aléjate de colmenas y enjambres, que en África y la América cálida pueden ser muy agresivos. Avisa a un adulto y pide ayuda de inmediato si tienes varias picaduras o te cuesta respirar.
+    de: Sie sticht zur Abwehr, und der Stachel bleibt stecken; meide Stöcke und Schwärme, die in Afrika und im warmen Amerika sehr wehrhaft sein können. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei mehreren Stichen oder Atemnot sofort Hilfe.
   behaviour:
     en: Tens of thousands of honey bees share one nest of wax combs, where they turn nectar into honey for the winter. A worker who finds good flowers dances to show her sisters the way. In her whole life she makes less than a teaspoon of honey.
     fr: Des dizaines de milliers d'abeilles partagent des rayons de cire, où elles changent le nectar en miel pour l'hiver. Une ouvrière qui trouve de bonnes fleurs danse pour montrer le chemin à ses sœurs. De toute sa vie, elle fait moins d'une cuillerée de miel.

@@ -66,10 +66,10 @@ Anoplolepis gracilipes:
   habitats: [tropical-forests, gardens]
   danger: caution
   dangerNote:
-    en: It has no sting, but sprays acid that can burn skin and eyes. Do not rub your eyes; rinse with water and tell an adult.
-    fr: Elle n'a pas de dard, mais projette un acide qui peut brûler la peau et les yeux. Ne te frotte pas les yeux, rince à l'eau et préviens un adulte.
-    es: No tiene aguijón, pero lanza un ácido que puede quemar piel y ojos. No te frotes los ojos, enjuaga con agua y avisa a un adulto.
-    de: Sie hat keinen Stachel, versprüht aber Säure, die auf Haut und Augen brennt. Reib nicht die Augen, spül mit Wasser und sag es einem Erwachsenen.
+    en: It has no sting, but sprays acid that can burn skin and eyes. Wash it off your skin; if it gets in an eye, rinse with plenty of water and have an adult call a doctor at once.
+    fr: Elle n'a pas de dard, mais projette un acide qui peut brûler la peau et les yeux. Lave ta peau ; si un œil est touché, rince à grande eau et demande à un adulte d'appeler aussitôt un médecin.
+    es: No tiene aguijón, pero lanza un ácido que puede quemar piel y ojos. Lávate la piel; si te entra en un ojo, enjuaga con mucha agua y pide a un adulto que llame enseguida a un médico.
+    de: Sie hat keinen Stachel, versprüht aber Säure, die auf Haut und Augen brennt. Wasch die Haut ab; ist ein Auge getroffen, spül mit viel Wasser und lass einen Erwachsenen sofort einen Arzt rufen.
   behaviour:
     en: It dashes about wildly on long legs and forms giant colonies on tropical islands. On Christmas Island it has killed millions of red crabs with its acid.
     fr: Elle court en tous sens sur ses longues pattes et forme des colonies géantes dans les îles tropicales. Sur l'île Christmas, son acide a tué des millions de crabes rouges.
@@ -893,10 +893,10 @@ Formica:
   regions: [western-north-america, eastern-north-america, central-america, europe, north-africa-middle-east, northern-asia]
   danger: caution
   dangerNote:
-    en: It cannot sting, but it bites and sprays burning acid, so keep your face away from the nest. Rinse skin or eyes with water and tell an adult.
-    fr: 'Elle n''a pas de dard, mais mord et projette un acide qui brûle : n''approche pas ton visage du nid. Rince la peau ou les yeux à l''eau et préviens un adulte.'
-    es: 'No tiene aguijón, pero muerde y lanza un ácido que arde: no acerques la cara al nido. Enjuaga la piel o los ojos con agua y avisa a un adulto.'
-    de: Sie sticht nicht, beißt aber und spritzt brennende Säure, also halte dein Gesicht vom Nest fern. Spül Haut oder Augen mit Wasser und sag es einem Erwachsenen.
+    en: It cannot sting, but it bites and sprays burning acid, so keep your face away from the nest. Wash it off your skin; if it gets in an eye, rinse with plenty of water and have an adult call a doctor at once.
+    fr: 'Elle n''a pas de dard, mais mord et projette un acide qui brûle : n''approche pas ton visage du nid. Lave ta peau ; si un œil est touché, rince à grande eau et demande à un adulte d''appeler aussitôt un médecin.'
+    es: 'No tiene aguijón, pero muerde y lanza un ácido que arde: no acerques la cara al nido. Lávate la piel; si te entra en un ojo, enjuaga con mucha agua y pide a un adulto que llame enseguida a un médico.'
+    de: Sie sticht nicht, beißt aber und spritzt brennende Säure, also halte dein Gesicht vom Nest fern. Wasch die Haut ab; ist ein Auge getroffen, spül mit viel Wasser und lass einen Erwachsenen sofort einen Arzt rufen.
 
 Formica cinerea:
   regions: [europe, northern-asia]
@@ -1565,10 +1565,10 @@ Oecophylla:
   colours: [orange, green]
   regions: [sub-saharan-africa, southern-asia, australia]
   dangerNote:
-    en: It has no sting, but swarms from its leaf nests to bite hard and spray acid. Step away, brush them off and wash your skin.
-    fr: Elle n'a pas de dard, mais sort en masse de ses nids de feuilles pour mordre et projeter de l'acide. Écarte-toi, enlève-les et lave ta peau.
-    es: No tiene aguijón, pero sale en masa de sus nidos de hojas para morder y lanzar ácido. Apártate, quítatelas y lávate la piel.
-    de: Sie hat keinen Stachel, stürmt aber aus ihren Blattnestern, beißt kräftig und spritzt Säure. Geh weg, streif sie ab und wasch deine Haut.
+    en: It has no sting, but swarms from its leaf nests to bite hard and spray acid. Step away and brush them off; if acid gets in an eye, rinse with plenty of water and have an adult call a doctor at once.
+    fr: Elle n'a pas de dard, mais sort en masse de ses nids de feuilles pour mordre et projeter de l'acide. Écarte-toi et enlève-les ; si un œil est touché, rince à grande eau et demande à un adulte d'appeler aussitôt un médecin.
+    es: No tiene aguijón, pero sale en masa de sus nidos de hojas para morder y lanzar ácido. Apártate y quítatelas; si te entra ácido en un ojo, enjuaga con mucha agua y pide a un adulto que llame enseguida a un médico.
+    de: Sie hat keinen Stachel, stürmt aber aus ihren Blattnestern, beißt kräftig und spritzt Säure. Geh weg und streif sie ab; ist ein Auge getroffen, spül mit viel Wasser und lass einen Erwachsenen sofort einen Arzt rufen.
 
 Oecophylla longinoda:
   name:
@@ -1968,10 +1968,10 @@ Solenopsis:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: dangerous
   dangerNote:
-    en: Fire ants swarm out and give burning stings that blister and can cause a serious allergy. Move away, brush them off, tell an adult, and get help at once if breathing is hard.
-    fr: Les fourmis de feu sortent en masse, et leurs piqûres brûlent, font des cloques et peuvent causer une allergie grave. Éloigne-toi, enlève-les, préviens un adulte et appelle vite les secours si tu respires mal.
-    es: Las hormigas de fuego salen en masa y sus picaduras arden, forman ampollas y pueden causar una alergia grave. Aléjate, quítatelas, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.
-    de: Feuerameisen stürmen in Massen hervor, ihre Stiche brennen, bilden Bläschen und können schwere Allergien auslösen. Geh weg, streif sie ab, sag es einem Erwachsenen und hol bei Atemnot sofort Hilfe.
+    en: Fire ants swarm out and give burning stings that blister and can cause a serious allergy. Move away, brush them off, tell an adult, and get help at once for many stings or if breathing is hard.
+    fr: Les fourmis de feu sortent en masse, et leurs piqûres brûlent, font des cloques et peuvent causer une allergie grave. Éloigne-toi, enlève-les, préviens un adulte et appelle vite les secours si tu as beaucoup de piqûres ou si tu respires mal.
+    es: Las hormigas de fuego salen en masa y sus picaduras arden, forman ampollas y pueden causar una alergia grave. Aléjate, quítatelas, avisa a un adulto y pide ayuda de inmediato si tienes muchas picaduras o te cuesta respirar.
+    de: Feuerameisen stürmen in Massen hervor, ihre Stiche brennen, bilden Bläschen und können schwere Allergien auslösen. Geh weg, streif sie ab, sag es einem Erwachsenen und hol bei vielen Stichen oder Atemnot sofort Hilfe.
 
 Solenopsis fugax:
   phrase:

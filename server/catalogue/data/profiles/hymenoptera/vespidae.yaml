@@ -16,10 +16,10 @@ Vespidae:
   habitats: [woods, meadows, gardens]
   danger: caution
   dangerNote:
-    en: Females can sting painfully, more than once, so stay calm and keep away from nests. If stung, tell an adult, and get help at once if breathing is hard.
-    fr: 'Les femelles peuvent piquer plusieurs fois, et cela fait mal : reste calme et loin des nids. En cas de piqûre, préviens un adulte et appelle vite les secours si tu respires mal.'
-    es: 'Las hembras pueden picar varias veces y duele: mantén la calma y aléjate de los nidos. Si te pican, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.'
-    de: Weibchen können schmerzhaft und mehrmals stechen, also bleib ruhig und halte Abstand zu Nestern. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+    en: Females can sting painfully, more than once, so stay calm and keep away from nests. If stung, tell an adult, and get help at once for several stings or if breathing is hard.
+    fr: 'Les femelles peuvent piquer plusieurs fois, et cela fait mal : reste calme et loin des nids. Préviens un adulte, et appelle vite les secours si tu as plusieurs piqûres ou si tu respires mal.'
+    es: 'Las hembras pueden picar varias veces y duele: mantén la calma y aléjate de los nidos. Avisa a un adulto y pide ayuda de inmediato si tienes varias picaduras o te cuesta respirar.'
+    de: Weibchen können schmerzhaft und mehrmals stechen, also bleib ruhig und halte Abstand zu Nestern. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei mehreren Stichen oder Atemnot sofort Hilfe.
   behaviour:
     en: These wasps drink sweet juices, and nearly all hunt insects for their larvae. Some live in colonies in nests of paper, which they make by chewing wood. Others work alone and build with mud.
     fr: Ces guêpes boivent des jus sucrés, et presque toutes chassent des insectes pour leurs larves. Certaines vivent en colonie dans des nids de papier, qu'elles fabriquent en mâchant du bois. D'autres travaillent seules et bâtissent avec de la boue.
@@ -42,10 +42,10 @@ Agelaia:
   habitats: [tropical-forests]
   danger: dangerous
   dangerNote:
-    en: Its huge, often hidden colonies attack together, and many stings need a doctor. Move away, tell an adult if stung, and get help at once if breathing is hard.
-    fr: Ses immenses colonies, souvent cachées, attaquent en groupe, et de nombreuses piqûres nécessitent un médecin. Éloigne-toi, préviens un adulte et appelle vite les secours si tu respires mal.
-    es: Sus enormes colonias, a menudo ocultas, atacan en grupo, y muchas picaduras requieren un médico. Aléjate, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.
-    de: Ihre riesigen, oft versteckten Völker greifen gemeinsam an, und bei vielen Stichen ist ein Arzt nötig. Geh weg, sag einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+    en: Its huge, often hidden colonies attack together, and many stings are an emergency, so move away. If stung, tell an adult, and get help at once for several stings or if breathing is hard.
+    fr: 'Ses immenses colonies, souvent cachées, attaquent en groupe, et de nombreuses piqûres sont une urgence : éloigne-toi. Préviens un adulte, et appelle vite les secours si tu as plusieurs piqûres ou si tu respires mal.'
+    es: 'Sus enormes colonias, a menudo ocultas, atacan en grupo, y muchas picaduras son una emergencia: aléjate. Avisa a un adulto y pide ayuda de inmediato si tienes varias picaduras o te cuesta respirar.'
+    de: Ihre riesigen, oft versteckten Völker greifen gemeinsam an, und viele Stiche sind ein Notfall, also geh weg. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei mehreren Stichen oder Atemnot sofort Hilfe.
   behaviour:
     en: These tropical American wasps live in large colonies with many queens. Besides hunting insects, they cut scraps of meat from dead animals.
     fr: Ces guêpes d'Amérique tropicale vivent en grandes colonies à plusieurs reines. Elles chassent des insectes et découpent aussi de la viande sur les animaux morts.
@@ -279,10 +279,10 @@ Dolichovespula maculata:
   habitats: [woods, gardens]
   danger: dangerous
   dangerNote:
-    en: It defends its nest fiercely, stinging many times, and can spray venom at the eyes, so keep far away. If stung, tell an adult, and get help at once if breathing is hard.
-    fr: 'Elle défend farouchement son nid, pique plusieurs fois et peut projeter du venin vers les yeux : reste loin. En cas de piqûre, préviens un adulte et appelle vite les secours si tu respires mal.'
-    es: 'Defiende el nido con fiereza, pica muchas veces y puede lanzar veneno a los ojos: quédate lejos. Si te pica, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.'
-    de: Sie verteidigt ihr Nest heftig, sticht mehrmals und kann Gift in die Augen spritzen, also bleib weit weg. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+    en: It defends its nest fiercely, stinging many times, and can spray venom at the eyes, so keep far away. Tell an adult, rinse a sprayed eye, and get help at once for venom in an eye, several stings or if breathing is hard.
+    fr: 'Elle défend farouchement son nid, pique plusieurs fois et peut projeter du venin vers les yeux : reste loin. Préviens un adulte, rince l''œil touché et appelle vite les secours si tu as du venin dans l''œil, plusieurs piqûres ou du mal à respirer.'
+    es: 'Defiende el nido con fiereza, pica muchas veces y puede lanzar veneno a los ojos: quédate lejos. Avisa a un adulto, enjuaga el ojo afectado y pide ayuda de inmediato si tienes veneno en un ojo o varias picaduras, o si te cuesta respirar.'
+    de: Sie verteidigt ihr Nest heftig, sticht mehrmals und kann Gift in die Augen spritzen, also bleib weit weg. Sag es einem Erwachsenen, spül ein getroffenes Auge und hol bei Gift im Auge, mehreren Stichen oder Atemnot sofort Hilfe.
   behaviour:
     en: Its grey paper nest hangs from a branch and can grow bigger than a football. Workers catch flies and even other wasps for the larvae. Each nest is used for just one summer.
     fr: Son nid de papier gris pend à une branche et peut devenir plus gros qu'un ballon. Les ouvrières attrapent des mouches et même d'autres guêpes pour les larves. Chaque nid ne sert qu'un seul été.
@@ -473,10 +473,10 @@ Parachartergus:
   colours: [black, white]
   regions: [central-america, south-america]
   dangerNote:
-    en: It stings, and near its nest it can spray venom towards the eyes, so keep well back. Rinse with water, tell an adult, and get help at once if breathing is hard.
-    fr: 'Elle pique et, près du nid, peut projeter du venin vers les yeux : reste bien à l''écart. Rince à l''eau, préviens un adulte et appelle vite les secours si tu respires mal.'
-    es: 'Pica y, cerca del nido, puede lanzar veneno a los ojos: quédate lejos. Enjuaga con agua, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.'
-    de: Sie sticht und kann am Nest Gift in Richtung Augen spritzen, also halte großen Abstand. Spül mit Wasser, sag es einem Erwachsenen und hol bei Atemnot sofort Hilfe.
+    en: It stings, and near its nest it can spray venom towards the eyes, so keep well back. Tell an adult, rinse a sprayed eye, and get help at once for venom in an eye, several stings or if breathing is hard.
+    fr: 'Elle pique et, près du nid, peut projeter du venin vers les yeux : reste bien à l''écart. Préviens un adulte, rince l''œil touché et appelle vite les secours si tu as du venin dans l''œil, plusieurs piqûres ou du mal à respirer.'
+    es: 'Pica y, cerca del nido, puede lanzar veneno a los ojos: quédate lejos. Avisa a un adulto, enjuaga el ojo afectado y pide ayuda de inmediato si tienes veneno en un ojo o varias picaduras, o si te cuesta respirar.'
+    de: Sie sticht und kann am Nest Gift in Richtung Augen spritzen, also halte großen Abstand. Sag es einem Erwachsenen, spül ein getroffenes Auge und hol bei Gift im Auge, mehreren Stichen oder Atemnot sofort Hilfe.
 
 Parachartergus apicalis:
   regions: [central-america, south-america]
@@ -902,10 +902,10 @@ Polybia:
   habitats: [tropical-forests, scrub, gardens]
   danger: dangerous
   dangerNote:
-    en: Hundreds can pour out of a disturbed nest, and many stings need a doctor. Keep away, tell an adult if stung, and get help at once if breathing is hard.
-    fr: Elles peuvent sortir par centaines d'un nid dérangé, et de nombreuses piqûres nécessitent un médecin. Reste loin, préviens un adulte en cas de piqûre et appelle vite les secours si tu respires mal.
-    es: Pueden salir cientos de un nido molestado, y muchas picaduras requieren un médico. Aléjate, avisa a un adulto si te pican y pide ayuda de inmediato si te cuesta respirar.
-    de: Aus einem gestörten Nest können Hunderte stürmen, und bei vielen Stichen ist ein Arzt nötig. Bleib weg, sag nach Stichen einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+    en: Hundreds can pour out of a disturbed nest, and many stings are an emergency, so keep away. If stung, tell an adult, and get help at once for several stings or if breathing is hard.
+    fr: 'Elles peuvent sortir par centaines d''un nid dérangé, et de nombreuses piqûres sont une urgence : reste loin. Préviens un adulte, et appelle vite les secours si tu as plusieurs piqûres ou si tu respires mal.'
+    es: 'Pueden salir cientos de un nido molestado, y muchas picaduras son una emergencia: aléjate. Avisa a un adulto y pide ayuda de inmediato si tienes varias picaduras o te cuesta respirar.'
+    de: Aus einem gestörten Nest können Hunderte stürmen, und viele Stiche sind ein Notfall, also bleib weg. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei mehreren Stichen oder Atemnot sofort Hilfe.
   behaviour:
     en: These small wasps of tropical America move to a new home in a swarm, with many queens. They build closed nests of stacked combs and defend them together.
     fr: Ces petites guêpes d'Amérique tropicale déménagent en essaim, avec plusieurs reines. Elles bâtissent des nids fermés à étages et les défendent toutes ensemble.
@@ -1059,10 +1059,10 @@ Synoeca:
   habitats: [tropical-forests]
   danger: dangerous
   dangerNote:
-    en: It drums on its nest as a warning, then attacks in numbers with extremely painful stings, so move well away. If stung, tell an adult, and get help at once if breathing is hard.
-    fr: 'Elle tambourine sur son nid pour avertir, puis attaque en groupe, et ses piqûres font extrêmement mal : éloigne-toi. En cas de piqûre, préviens un adulte et appelle vite les secours si tu respires mal.'
-    es: 'Tamborilea en el nido como aviso y luego ataca en grupo con picaduras dolorosísimas: aléjate. Si te pica, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.'
-    de: Sie trommelt zur Warnung auf ihr Nest und greift dann in Scharen mit äußerst schmerzhaften Stichen an, also geh weit weg. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+    en: It drums on its nest as a warning, then attacks in numbers with extremely painful stings, so move well away. If stung, tell an adult, and get help at once for several stings or if breathing is hard.
+    fr: 'Elle tambourine sur son nid pour avertir, puis attaque en groupe, et ses piqûres font extrêmement mal : éloigne-toi. Préviens un adulte, et appelle vite les secours si tu as plusieurs piqûres ou si tu respires mal.'
+    es: 'Tamborilea en el nido como aviso y luego ataca en grupo con picaduras dolorosísimas: aléjate. Avisa a un adulto y pide ayuda de inmediato si tienes varias picaduras o te cuesta respirar.'
+    de: Sie trommelt zur Warnung auf ihr Nest und greift dann in Scharen mit äußerst schmerzhaften Stichen an, also geh weit weg. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei mehreren Stichen oder Atemnot sofort Hilfe.
 
 Synoeca cyanea:
   regions: [south-america]
@@ -1113,10 +1113,10 @@ Vespa:
   habitats: [woods, gardens]
   danger: dangerous
   dangerNote:
-    en: Hornet stings are very painful, and several can need a doctor, so keep far from the nest. If stung, tell an adult, and get help at once if breathing is hard.
-    fr: 'Les piqûres de frelon font très mal et, s''il y en a plusieurs, il faut voir un médecin : reste loin du nid. En cas de piqûre, préviens un adulte et appelle vite les secours si tu respires mal.'
-    es: 'Las picaduras de avispón duelen mucho y varias pueden requerir un médico: aléjate del nido. Si te pican, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.'
-    de: Hornissenstiche tun sehr weh, und bei mehreren kann ein Arzt nötig sein, also bleib weit vom Nest weg. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+    en: Hornet stings are very painful, and several can be an emergency, so keep far from the nest. If stung, tell an adult, and get help at once for several stings or if breathing is hard.
+    fr: 'Les piqûres de frelon font très mal, et plusieurs peuvent être une urgence : reste loin du nid. Préviens un adulte, et appelle vite les secours si tu as plusieurs piqûres ou si tu respires mal.'
+    es: 'Las picaduras de avispón duelen mucho y varias pueden ser una emergencia: aléjate del nido. Avisa a un adulto y pide ayuda de inmediato si tienes varias picaduras o te cuesta respirar.'
+    de: Hornissenstiche tun sehr weh, und mehrere können ein Notfall sein, also bleib weit vom Nest weg. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei mehreren Stichen oder Atemnot sofort Hilfe.
   behaviour:
     en: Hornets are the biggest of the wasps that live in colonies. They hunt other insects for their larvae and drink sap and fruit juice. Their paper nests may hang in a tree or be hidden in a hollow or underground.
     fr: Les frelons sont les plus grandes des guêpes qui vivent en colonie. Ils chassent d'autres insectes pour leurs larves et boivent de la sève et du jus de fruit. Leur nid de papier pend dans un arbre ou se cache dans un creux ou sous terre.
@@ -1130,10 +1130,10 @@ Vespa affinis:
   habitats: [gardens, scrub, tropical-forests]
   danger: dangerous
   dangerNote:
-    en: It attacks in numbers near its nest, and many stings are an emergency. Keep far away, tell an adult about any sting, and get help at once if breathing is hard.
-    fr: Il attaque en groupe près de son nid, et de nombreuses piqûres sont une urgence. Reste loin, signale toute piqûre à un adulte et appelle vite les secours si tu respires mal.
-    es: Ataca en grupo cerca del nido, y muchas picaduras son una emergencia. Aléjate, avisa a un adulto de cualquier picadura y pide ayuda de inmediato si te cuesta respirar.
-    de: Am Nest greift sie in Scharen an, und viele Stiche sind ein Notfall. Bleib weit weg, melde jeden Stich einem Erwachsenen und hol bei Atemnot sofort Hilfe.
+    en: It attacks in numbers near its nest, and many stings are an emergency, so keep far away. If stung, tell an adult, and get help at once for several stings or if breathing is hard.
+    fr: 'Il attaque en groupe près de son nid, et de nombreuses piqûres sont une urgence : reste très loin. Préviens un adulte, et appelle vite les secours si tu as plusieurs piqûres ou si tu respires mal.'
+    es: 'Ataca en grupo cerca del nido, y muchas picaduras son una emergencia: quédate muy lejos. Avisa a un adulto y pide ayuda de inmediato si tienes varias picaduras o te cuesta respirar.'
+    de: Sie greift am Nest in Scharen an, und viele Stiche sind ein Notfall, also bleib weit weg. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei mehreren Stichen oder Atemnot sofort Hilfe.
   behaviour:
     en: It hunts low over grass in tropical Asia and also takes scraps of dead animals. Its big nest usually hangs high in a tree, but sometimes on a house.
     fr: Il chasse au ras de l'herbe en Asie tropicale et prélève aussi des morceaux d'animaux morts. Son gros nid pend souvent haut dans un arbre, parfois sur une maison.
@@ -1194,10 +1194,10 @@ Vespa crabro:
   habitats: [woods, gardens]
   danger: dangerous
   dangerNote:
-    en: It is calm away from its nest, but its sting is very painful and can cause an allergic reaction. If stung, tell an adult, and get help at once if breathing is hard.
-    fr: Il est calme loin de son nid, mais sa piqûre fait très mal et peut déclencher une allergie. En cas de piqûre, préviens un adulte et appelle vite les secours si tu respires mal.
-    es: Lejos del nido es tranquilo, pero su picadura duele mucho y puede causar alergia. Si te pica, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.
-    de: Abseits vom Nest ist sie friedlich, doch ihr Stich tut sehr weh und kann eine Allergie auslösen. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+    en: It is calm away from its nest, but its sting is very painful and can cause an allergic reaction. If stung, tell an adult, and get help at once for several stings or if breathing is hard.
+    fr: Il est calme loin de son nid, mais sa piqûre fait très mal et peut déclencher une allergie. Préviens un adulte, et appelle vite les secours si tu as plusieurs piqûres ou si tu respires mal.
+    es: Lejos del nido es tranquilo, pero su picadura duele mucho y puede causar alergia. Avisa a un adulto y pide ayuda de inmediato si tienes varias picaduras o te cuesta respirar.
+    de: Abseits vom Nest ist sie friedlich, doch ihr Stich tut sehr weh und kann eine Allergie auslösen. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei mehreren Stichen oder Atemnot sofort Hilfe.
   behaviour:
     en: This hornet builds its paper nest in hollow trees and attics. It catches flies and wasps for its larvae and drinks sap and fallen fruit. Unlike most wasps, it also flies at night.
     fr: Ce frelon bâtit son nid de papier dans les arbres creux et les greniers. Il attrape mouches et guêpes pour ses larves et boit la sève et le jus des fruits tombés. Contrairement à la plupart des guêpes, il vole aussi la nuit.
@@ -1229,10 +1229,10 @@ Vespa mandarinia:
   habitats: [woods, mountains]
   danger: dangerous
   dangerNote:
-    en: Its sting is extremely painful, and several can be life-threatening, so back away calmly. If stung, tell an adult and see a doctor, and get help at once if breathing is hard.
-    fr: 'Sa piqûre est extrêmement douloureuse, et plusieurs peuvent mettre la vie en danger : recule calmement. En cas de piqûre, préviens un adulte, vois un médecin et appelle vite les secours si tu respires mal.'
-    es: 'Su picadura duele muchísimo y varias pueden poner la vida en peligro: retírate con calma. Si te pica, avisa a un adulto, ve al médico y pide ayuda de inmediato si te cuesta respirar.'
-    de: Ihr Stich ist äußerst schmerzhaft, mehrere können lebensgefährlich sein, also zieh dich ruhig zurück. Sag nach einem Stich einem Erwachsenen Bescheid, geh zum Arzt und hol bei Atemnot sofort Hilfe.
+    en: Its sting is extremely painful, and several can be life-threatening, so back away calmly. If stung, tell an adult and see a doctor, and get help at once for several stings or if breathing is hard.
+    fr: 'Sa piqûre est extrêmement douloureuse, et plusieurs peuvent mettre la vie en danger : recule calmement. En cas de piqûre, préviens un adulte et vois un médecin ; appelle vite les secours si tu en as plusieurs ou si tu respires mal.'
+    es: 'Su picadura duele muchísimo y varias pueden poner la vida en peligro: retírate con calma. Si te pica, avisa a un adulto y ve al médico; pide ayuda de inmediato si tienes varias picaduras o te cuesta respirar.'
+    de: Ihr Stich ist äußerst schmerzhaft, mehrere können lebensgefährlich sein, also zieh dich ruhig zurück. Sag nach einem Stich einem Erwachsenen Bescheid, geh zum Arzt und hol bei mehreren Stichen oder Atemnot sofort Hilfe.
   behaviour:
     en: The world's largest hornet nests underground in Asian forests. It hunts beetles and raids the nests of bees and wasps. Japanese honey bees fight back by crowding around it until it overheats.
     fr: Le plus grand frelon du monde niche sous terre dans les forêts d'Asie. Il chasse des coléoptères et pille les nids d'abeilles et de guêpes. Les abeilles japonaises se défendent en l'entourant jusqu'à le faire surchauffer.
@@ -1309,10 +1309,10 @@ Vespa velutina:
   habitats: [gardens, towns, woods]
   danger: dangerous
   dangerNote:
-    en: It defends its nest in numbers, and nests can be hidden in hedges, so move well away. If stung, tell an adult, and get help at once if breathing is hard.
-    fr: 'Il défend en groupe son nid, parfois caché dans une haie : éloigne-toi bien. En cas de piqûre, préviens un adulte et appelle vite les secours si tu respires mal.'
-    es: 'Defiende en grupo su nido, que puede estar oculto en un seto: aléjate bien. Si te pica, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.'
-    de: Sie verteidigt ihr Nest in Scharen, und es kann in einer Hecke versteckt sein, also geh weit weg. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.
+    en: It defends its nest in numbers, and nests can be hidden in hedges, so move well away. If stung, tell an adult, and get help at once for several stings or if breathing is hard.
+    fr: 'Il défend en groupe son nid, parfois caché dans une haie : éloigne-toi bien. Préviens un adulte, et appelle vite les secours si tu as plusieurs piqûres ou si tu respires mal.'
+    es: 'Defiende en grupo su nido, que puede estar oculto en un seto: aléjate bien. Avisa a un adulto y pide ayuda de inmediato si tienes varias picaduras o te cuesta respirar.'
+    de: Sie verteidigt ihr Nest in Scharen, und es kann in einer Hecke versteckt sein, also geh weit weg. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei mehreren Stichen oder Atemnot sofort Hilfe.
   behaviour:
     en: This hornet hovers outside beehives and snatches bees as they come home. Its round paper nest, often high in a tree, can be bigger than a beach ball. It reached France from Asia around 2004, probably in a load of pottery.
     fr: Ce frelon fait du surplace devant les ruches et capture les abeilles qui rentrent. Son nid de papier, souvent haut dans un arbre, peut dépasser un ballon de plage. Il est arrivé d'Asie en France vers 2004, sans doute dans des poteries.
@@ -1336,10 +1336,10 @@ Vespula:
   regions: [western-north-america, eastern-north-america, central-america, south-america, europe, north-africa-middle-east, sub-saharan-africa, northern-asia, southern-asia, australia, new-zealand-pacific]
   danger: caution
   dangerNote:
-    en: It can sting again and again, and attacks in numbers near its hidden nest; check sweet drinks before you sip. If stung, tell an adult, and get help at once for a sting in the mouth or if breathing is hard.
-    fr: Elle peut piquer plusieurs fois et attaque en groupe près de son nid caché ; vérifie ta boisson avant de boire. Préviens un adulte, et appelle vite les secours si la piqûre est dans la bouche ou si tu respires mal.
-    es: Puede picar muchas veces y ataca en grupo cerca de su nido oculto; mira tu bebida antes de beber. Avisa a un adulto y pide ayuda de inmediato si te pica en la boca o te cuesta respirar.
-    de: Sie kann mehrmals stechen und greift am versteckten Nest in Scharen an; schau vor dem Trinken ins Glas. Sag einem Erwachsenen Bescheid und hol bei einem Stich im Mund oder bei Atemnot sofort Hilfe.
+    en: It can sting again and again, and attacks in numbers near its hidden nest; check sweet drinks before you sip. If stung, tell an adult, and get help at once for several stings, a sting in the mouth or if breathing is hard.
+    fr: Elle peut piquer plusieurs fois et attaque en groupe près de son nid caché ; vérifie ta boisson avant de boire. Préviens un adulte, et appelle vite les secours si tu as plusieurs piqûres, une piqûre dans la bouche ou du mal à respirer.
+    es: Puede picar muchas veces y ataca en grupo cerca de su nido oculto; mira tu bebida antes de beber. Avisa a un adulto y pide ayuda de inmediato si tienes varias picaduras, te pica en la boca o te cuesta respirar.
+    de: Sie kann mehrmals stechen und greift am versteckten Nest in Scharen an; schau vor dem Trinken ins Glas. Sag einem Erwachsenen Bescheid und hol bei mehreren Stichen, einem Stich im Mund oder Atemnot sofort Hilfe.
 
 Vespula acadica:
   regions: [western-north-america, eastern-north-america]

@@ -16,10 +16,10 @@ Hymenoptera:
   habitats: [woods, meadows, gardens]
   danger: dangerous
   dangerNote:
-    en: Many sting, and some stings need a doctor, so do not touch and keep away from nests. If stung, tell an adult, and get help at once if breathing is hard.
-    fr: 'Beaucoup piquent, et certaines piqûres nécessitent un médecin : ne touche pas et reste loin des nids. En cas de piqûre, préviens un adulte et appelle vite les secours si tu respires mal.'
-    es: 'Muchas pican y algunas picaduras requieren un médico: no las toques y aléjate de los nidos. Si te pican, avisa a un adulto y pide ayuda de inmediato si te cuesta respirar.'
-    de: 'Viele stechen, und mancher Stich muss zum Arzt: Fass sie nicht an und bleib von Nestern weg. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei Atemnot sofort Hilfe.'
+    en: Many sting, and stings can be an emergency, so do not touch and keep away from nests. If stung, tell an adult, and get help at once for several stings or if breathing is hard.
+    fr: 'Beaucoup piquent, et leurs piqûres peuvent être une urgence : ne touche pas et reste loin des nids. Préviens un adulte, et appelle vite les secours si tu as plusieurs piqûres ou si tu respires mal.'
+    es: 'Muchas pican y sus picaduras pueden ser una emergencia: no las toques y aléjate de los nidos. Avisa a un adulto y pide ayuda de inmediato si tienes varias picaduras o te cuesta respirar.'
+    de: 'Viele stechen, und Stiche können ein Notfall sein: Fass sie nicht an und bleib von Nestern weg. Sag nach einem Stich einem Erwachsenen Bescheid und hol bei mehreren Stichen oder Atemnot sofort Hilfe.'
   behaviour:
     en: Bees gather pollen, wasps hunt other insects and ants eat almost anything. Some live in huge families with a queen, but most kinds live alone. Only females can have a sting, because it developed from the tube used for laying eggs.
     fr: Les abeilles récoltent du pollen, les guêpes chassent d'autres insectes et les fourmis mangent presque de tout. Certaines vivent en immenses familles autour d'une reine, mais la plupart des espèces sont solitaires. Seules les femelles peuvent avoir un dard, car il vient de l'organe qui sert à pondre.

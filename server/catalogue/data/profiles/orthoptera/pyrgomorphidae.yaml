@@ -180,10 +180,10 @@ Poekilocerus:
   regions: [north-africa-middle-east, sub-saharan-africa, southern-asia]
   danger: caution
   dangerNote:
-    en: It is poisonous to eat, and the young can squirt an irritating liquid. Keep your face away, and rinse with water if splashed.
-    fr: Il est toxique si on l'avale, et les jeunes projettent un liquide irritant. Éloigne ton visage et rince à l'eau en cas d'éclaboussure.
-    es: Es venenoso si se come, y las crías lanzan un líquido irritante. Aleja la cara y enjuaga con agua si te salpica.
-    de: Sie ist beim Verschlucken giftig, und die Jungen verspritzen eine reizende Flüssigkeit. Halte das Gesicht fern und spüle Spritzer mit Wasser ab.
+    en: It is poisonous to eat, and the young can squirt an irritating liquid. Keep your face away; if it gets in an eye, rinse with plenty of water and have an adult call a doctor at once.
+    fr: Il est toxique si on l'avale, et les jeunes projettent un liquide irritant. N'approche pas ton visage ; si un œil est touché, rince à grande eau et demande à un adulte d'appeler aussitôt un médecin.
+    es: Es venenoso si se come, y las crías lanzan un líquido irritante. No acerques la cara; si te entra en un ojo, enjuaga con mucha agua y pide a un adulto que llame enseguida a un médico.
+    de: Sie ist beim Verschlucken giftig, und die Jungen verspritzen eine reizende Flüssigkeit. Halte das Gesicht fern; ist ein Auge getroffen, spül mit viel Wasser und lass einen Erwachsenen sofort einen Arzt rufen.
   larvaLook: yellow wingless grasshopper nymph with black and orange speckles
 
 Poekilocerus pictus:

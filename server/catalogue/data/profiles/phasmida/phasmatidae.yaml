@@ -114,10 +114,10 @@ Megacrania:
   habitats: [tropical-forests]
   danger: caution
   dangerNote:
-    en: It sprays a minty liquid that can sting the eyes. Keep your face away, and rinse with water if sprayed.
-    fr: Il projette un liquide à odeur de menthe qui peut brûler les yeux. Éloigne ton visage et rince à l'eau en cas de jet.
-    es: Rocía un líquido con olor a menta que puede irritar los ojos. Aleja la cara y enjuaga con agua si te rocía.
-    de: Sie versprüht eine minzige Flüssigkeit, die in den Augen brennen kann. Halte das Gesicht fern und spüle Spritzer mit Wasser ab.
+    en: It sprays a minty liquid that can sting the eyes. Keep your face away; if it gets in an eye, rinse with plenty of water and have an adult call a doctor at once.
+    fr: Il projette un liquide à odeur de menthe qui peut brûler les yeux. N'approche pas ton visage ; si un œil est touché, rince à grande eau et demande à un adulte d'appeler aussitôt un médecin.
+    es: Rocía un líquido con olor a menta que puede irritar los ojos. No acerques la cara; si te entra en un ojo, enjuaga con mucha agua y pide a un adulto que llame enseguida a un médico.
+    de: Sie versprüht eine minzige Flüssigkeit, die in den Augen brennen kann. Halte das Gesicht fern; ist ein Auge getroffen, spül mit viel Wasser und lass einen Erwachsenen sofort einen Arzt rufen.
 
 Megacrania batesii:
   regions: [australia]

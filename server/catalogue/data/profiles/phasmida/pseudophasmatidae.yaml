@@ -16,10 +16,10 @@ Pseudophasmatidae:
   habitats: [tropical-forests, woods]
   danger: caution
   dangerNote:
-    en: It can spray a liquid that burns the eyes and nose. Keep away, and if sprayed, rinse with plenty of water and tell an adult.
-    fr: Il peut projeter un liquide qui brûle les yeux et le nez. Reste à distance ; en cas de jet, rince à grande eau et préviens un adulte.
-    es: Puede rociar un líquido que quema los ojos y la nariz. Aléjate y, si te rocía, enjuaga con mucha agua y avisa a un adulto.
-    de: Sie kann eine Flüssigkeit versprühen, die in Augen und Nase brennt. Halte Abstand, spüle Spritzer mit viel Wasser ab und sag es einem Erwachsenen.
+    en: It can spray a liquid that burns the eyes and nose. Stay well back; if it gets in an eye, rinse with plenty of water and have an adult call a doctor at once.
+    fr: Il peut projeter un liquide qui brûle les yeux et le nez. Reste à distance ; si un œil est touché, rince à grande eau et demande à un adulte d'appeler aussitôt un médecin.
+    es: Puede rociar un líquido que quema los ojos y la nariz. Quédate lejos; si te entra en un ojo, enjuaga con mucha agua y pide a un adulto que llame enseguida a un médico.
+    de: Sie kann eine Flüssigkeit versprühen, die in Augen und Nase brennt. Halte Abstand; ist ein Auge getroffen, spül mit viel Wasser und lass einen Erwachsenen sofort einen Arzt rufen.
   behaviour:
     en: These American stick insects eat leaves at night. The small male often rides on the female's back. They drive off ants and birds with a smelly spray from behind the head.
     fr: Ces phasmes d'Amérique mangent des feuilles la nuit. Le petit mâle voyage souvent sur le dos de la femelle. Ils repoussent fourmis et oiseaux d'un jet malodorant parti de derrière la tête.
@@ -39,10 +39,10 @@ Anisomorpha buprestoides:
   habitats: [woods, scrub]
   danger: dangerous
   dangerNote:
-    en: It aims a spray at the face that can badly hurt the eyes. Stay well back, and if it gets in an eye, rinse with lots of water and get help.
-    fr: Il vise le visage avec un jet qui peut blesser gravement les yeux. Reste loin ; si un œil est touché, rince à grande eau et demande de l'aide.
-    es: Apunta a la cara con un chorro que puede dañar mucho los ojos. Aléjate y, si te entra en un ojo, enjuaga con mucha agua y pide ayuda.
-    de: Sie zielt mit einem Strahl aufs Gesicht, der die Augen schwer verletzen kann. Bleib weit weg, spüle ein getroffenes Auge mit viel Wasser und hol Hilfe.
+    en: It aims a spray at the face that can badly hurt the eyes. Stay well back; if it gets in an eye, rinse with plenty of water and have an adult call a doctor at once.
+    fr: Il vise le visage avec un jet qui peut blesser gravement les yeux. Reste à distance ; si un œil est touché, rince à grande eau et demande à un adulte d'appeler aussitôt un médecin.
+    es: Apunta a la cara con un chorro que puede dañar mucho los ojos. Quédate lejos; si te entra en un ojo, enjuaga con mucha agua y pide a un adulto que llame enseguida a un médico.
+    de: Sie zielt mit einem Strahl aufs Gesicht, der die Augen schwer verletzen kann. Halte Abstand; ist ein Auge getroffen, spül mit viel Wasser und lass einen Erwachsenen sofort einen Arzt rufen.
   behaviour:
     en: It feeds on shrubs at night in the south-eastern United States. The small male rides on the female's back for days. Both can squirt a milky liquid at a bird's face with very good aim.
     fr: Il mange les arbustes la nuit, dans le sud-est des États-Unis. Le petit mâle reste des jours sur le dos de la femelle. Tous deux savent viser la tête d'un oiseau avec un jet laiteux.
