@@ -38,6 +38,11 @@ Aptera fusca:
     fr: La grosse femelle sans ailes mange des baies sur les pentes broussailleuses du Cap. Elle met au monde des petits qu'elle protège, et grince quand elle a peur.
     es: La gran hembra, sin alas, come bayas en las laderas de matorral del Cabo. Pare crías vivas y las cuida, y chirría si se asusta.
     de: Das große, flügellose Weibchen frisst Beeren an den buschigen Hängen am Kap. Es bringt lebende Junge zur Welt, bewacht sie und quietscht bei Gefahr.
+  mark:
+    en: Yellow-edged dark bands and a reddish head
+    fr: Bandes sombres bordées de jaune, tête rougeâtre
+    es: Bandas oscuras con borde amarillo, cabeza rojiza
+    de: Gelb gesäumte dunkle Ringe, rötlicher Kopf
   look: plump wingless dark cockroach with yellowish-edged bands and a reddish head
 
 Blaberus:
@@ -77,6 +82,11 @@ Panchlora nivea:
     fr: Cette blatte vert pâle vit dehors et vole vers les lampes la nuit. Ses jeunes, bruns, s'enfouissent dans les feuilles mortes, et les adultes voyagent parfois avec les bananes.
     es: Esta cucaracha verde claro vive al aire libre y vuela a las luces de noche. Sus crías, pardas, se entierran en la hojarasca, y los adultos a veces viajan con los plátanos.
     de: Diese hellgrüne Schabe lebt im Freien und fliegt nachts ans Licht. Ihre braunen Jungen graben im Laub, und die Erwachsenen reisen manchmal mit Bananen.
+  mark:
+    en: Pale green all over, with see-through wings
+    fr: Toute vert pâle, ailes translucides
+    es: Toda verde pálido, con alas translúcidas
+    de: Ganz blassgrün, mit durchscheinenden Flügeln
   look: flat pale lime-green cockroach with translucent wings and yellowish edges
 
 Panesthia australis:
@@ -102,5 +112,10 @@ Pycnoscelus surinamensis:
     fr: Elle creuse la terre tiède et le compost, grignote les plantes et voyage dans les pots de fleurs. Presque toutes sont des femelles, dont les petits sont des copies de leur mère.
     es: Excava en tierra templada y compost, mordisquea plantas y viaja por el mundo en macetas. Casi todas son hembras, y sus crías son copias de la madre.
     de: Sie wühlt in warmer Erde und Kompost, knabbert an Pflanzen und reist in Blumentöpfen um die Welt. Fast alle sind Weibchen, deren Junge Kopien der Mutter sind.
+  mark:
+    en: Shiny black collar and lighter brown wings
+    fr: Col noir brillant, ailes brunes plus claires
+    es: Cuello negro brillante, alas pardas más claras
+    de: Glänzend schwarzer Halsschild, hellere braune Flügel
   look: stout cockroach with a shiny black head shield and olive-brown wings
   larvaLook: oval wingless dark brown nymph, glossy in front and dull at the rear

@@ -42,6 +42,11 @@ Blatta orientalis:
     fr: Cette blatte plutôt lente préfère les caves et les égouts humides, où elle mange des déchets. Elle ne vole pas et grimpe mal aux parois lisses.
     es: Esta cucaracha algo lenta prefiere sótanos y desagües húmedos, donde come basura. No vuela y trepa mal por paredes lisas.
     de: Diese eher langsame Schabe mag feuchte Keller und Abflüsse, wo sie Abfälle frisst. Sie fliegt nicht und klettert an glatten Wänden schlecht.
+  mark:
+    en: Nearly black, with short wings or just stubs
+    fr: Presque noire, ailes courtes ou en moignons
+    es: Casi negra, con alas cortas o diminutas
+    de: Fast schwarz, mit kurzen Flügeln oder Stummeln
   look: shiny blackish cockroach with short wings in males and mere stubs in females
   forms:
     male: dark reddish-brown cockroach with leathery wings covering three quarters of the abdomen
@@ -103,6 +108,11 @@ Periplaneta americana:
     fr: 'Elle vit dans les égouts et les caves chaudes et mange presque tout, la nuit. C''est l''un des insectes les plus rapides à la course : cinquante fois sa longueur en une seconde. Malgré son nom, elle est arrivée en Amérique par bateau.'
     es: 'Vive en desagües y sótanos cálidos y de noche come casi de todo. Es uno de los insectos que más corren: cincuenta veces su longitud en un segundo. Pese a su nombre, llegó a América en barco.'
     de: Sie lebt in warmen Kanälen und Kellern und frisst nachts fast alles. Als einer der schnellsten Insektenläufer schafft sie fünfzig Körperlängen pro Sekunde. Trotz ihres Namens kam sie per Schiff nach Amerika.
+  mark:
+    en: Red-brown with a blurry yellow collar ring, plain wings
+    fr: Brun-roux, anneau jaune flou au col, ailes unies
+    es: Rojiza, con aro amarillo borroso en el cuello y alas lisas
+    de: Rotbraun, verwaschener gelber Halsring, einfarbige Flügel
   look: large glossy reddish-brown winged cockroach with a yellowish border on its head shield
   larvaLook: wingless glossy reddish-brown cockroach nymph with a segmented back
 
@@ -121,6 +131,11 @@ Periplaneta australasiae:
     fr: Malgré son nom, elle vient sans doute d'Afrique. Elle a des traits jaunes aux épaules et grignote les jeunes plantes dans les serres chaudes.
     es: Pese a su nombre, probablemente viene de África. Tiene rayas amarillas en los hombros y roe plantas jóvenes en invernaderos cálidos.
     de: Trotz ihres Namens stammt sie wohl aus Afrika. Sie hat gelbe Streifen an den Schultern und knabbert in warmen Gewächshäusern an jungen Pflanzen.
+  mark:
+    en: A yellow streak on each wing's shoulder
+    fr: Un trait jaune à l'épaule de chaque aile
+    es: Una raya amarilla en el hombro de cada ala
+    de: Ein gelber Strich an jeder Flügelschulter
   look: reddish-brown cockroach with a yellow-ringed head shield and yellow streaks on wing edges
 
 Periplaneta fuliginosa:
@@ -137,6 +152,11 @@ Periplaneta fuliginosa:
     fr: Cette blatte toute sombre se dessèche vite et se cache donc dans les creux d'arbres, les gouttières et les greniers humides. Les nuits chaudes, elle vole vers les lampes.
     es: Esta cucaracha de color oscuro uniforme se seca con facilidad, así que se oculta en huecos de árboles, canalones y desvanes húmedos. En noches cálidas vuela a las luces.
     de: Diese einfarbig dunkle Schabe trocknet leicht aus und versteckt sich in feuchten Baumhöhlen, Dachrinnen und Dachböden. In warmen Nächten fliegt sie ans Licht.
+  mark:
+    en: Dark brown all over, with no yellow marks
+    fr: Toute brun foncé, sans marque jaune
+    es: Toda marrón oscuro, sin marcas amarillas
+    de: Ganz dunkelbraun, ohne Gelb
   look: large uniformly dark mahogany glossy cockroach with long wings
   larvaLook: small black cockroach nymph with a white band and white antenna tips
 

@@ -158,6 +158,11 @@ Pseudomops septentrionalis:
     fr: Contrairement à la plupart des blattes, elle sort le jour, sur les feuilles et les fleurs. Elle ne s'installe pas dans les maisons et s'étend depuis le Texas vers le nord et l'est.
     es: A diferencia de casi todas las cucarachas, sale de día, sobre hojas y flores. No se instala en las casas y se extiende desde Texas hacia el norte y el este.
     de: Anders als die meisten Schaben ist sie tagsüber auf Blättern und Blüten unterwegs. Sie zieht nicht in Häuser und breitet sich von Texas nach Norden und Osten aus.
+  mark:
+    en: Orange-red collar and pale-edged brown wings
+    fr: Col rouge orangé, ailes brunes à bord pâle
+    es: Cuello rojo anaranjado, alas pardas de borde claro
+    de: Orangeroter Halsschild, hell gerandete braune Flügel
   look: slim cockroach with an orange-red head shield and pale-bordered brown wings
 
 Supella:

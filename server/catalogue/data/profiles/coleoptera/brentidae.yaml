@@ -29,6 +29,11 @@ Apion:
 
 Apion frumentarium:
   regions: [europe, north-africa-middle-east, northern-asia]
+  mark:
+    en: Orange-red all over, with black eyes
+    fr: Tout rouge orangé, yeux noirs
+    es: Todo rojo anaranjado, con ojos negros
+    de: Ganz orangerot, mit schwarzen Augen
   look: tiny pear-shaped weevil, entirely orange-red with black eyes
 
 Arrhenodes minutus:
@@ -44,6 +49,11 @@ Arrhenodes minutus:
     fr: La femelle perce les chênes blessés avec son rostre fin comme une aiguille pour y pondre. Le mâle, armé de fortes mandibules, monte la garde.
     es: La hembra taladra los robles heridos con su pico fino como una aguja para poner huevos. El macho, de fuertes mandíbulas, hace guardia mientras tanto.
     de: Das Weibchen bohrt mit seinem nadeldünnen Rüssel verletzte Eichen an, um Eier zu legen. Das Männchen hat kräftige Kiefer und hält dabei Wache.
+  mark:
+    en: Yellow dashes on a long, narrow red-brown back
+    fr: Tirets jaunes sur un dos brun-roux long et étroit
+    es: Rayitas amarillas en un dorso rojizo largo y estrecho
+    de: Gelbe Striche auf langem, schmalem rotbraunem Rücken
   look: long narrow glossy red-brown weevil with yellow dashes and a straight snout
 
 Baryrhynchus poweri:
@@ -83,6 +93,11 @@ Exapion:
 
 Exapion ulicis:
   regions: [western-north-america, europe, australia, new-zealand-pacific]
+  mark:
+    en: Grey pear-shaped body with a long thin snout
+    fr: Corps gris en poire, long museau fin
+    es: Cuerpo gris en forma de pera, trompa larga y fina
+    de: Grauer Birnenkörper mit langem, dünnem Rüssel
   look: tiny pear-shaped grey weevil with a long thin dark snout
 
 Lasiorhynchus barbicornis:

@@ -142,6 +142,11 @@ Agrilus planipennis:
     fr: Ses larves creusent des galeries sinueuses sous l'écorce des frênes. Chaque adulte sort par un trou en forme de D. Apporté d'Asie par accident, il a tué des millions d'arbres.
     es: Sus larvas abren túneles sinuosos bajo la corteza de los fresnos. Cada adulto sale por un agujero con forma de D. Llegó de Asia por accidente y ha matado millones de árboles.
     de: Seine Larven nagen gewundene Gänge unter die Rinde von Eschen. Jeder Käfer schlüpft durch ein Loch in Form eines D. Versehentlich aus Asien eingeschleppt, hat er Millionen Bäume getötet.
+  mark:
+    en: Slim bullet shape, shiny green with no spots
+    fr: Fin et fuselé, vert brillant sans taches
+    es: Fino como una bala, verde brillante sin manchas
+    de: Schlank und spitz, glänzend grün ohne Flecken
   look: slim bullet-shaped metallic emerald beetle with a flat head, on ash
   larvaLook: flat cream segmented grub in S-shaped tunnels under ash bark
 
@@ -213,6 +218,11 @@ Buprestis aurulenta:
     fr: Ses larves creusent les douglas et les pins morts. Dans le bois scié, elles grandissent si lentement que des adultes sortent des maisons des dizaines d'années après.
     es: Sus larvas excavan abetos de Douglas y pinos muertos. En la madera serrada crecen tan despacio que han salido adultos de casas construidas décadas antes.
     de: Seine Larven bohren in toten Douglasien und Kiefern. In Bauholz wachsen sie so langsam, dass Käfer noch Jahrzehnte nach dem Hausbau schlüpfen.
+  mark:
+    en: Ridged green back edged with copper
+    fr: Dos vert côtelé, bordé de cuivre
+    es: Dorso verde con costillas y borde cobrizo
+    de: Gerippter grüner Rücken mit Kupferrand
   look: iridescent green ridged beetle with coppery edges and midline
 
 Buprestis confluenta:
@@ -355,6 +365,11 @@ Euchroma giganteum:
     fr: Le plus grand bupreste d'Amérique grandit dans les fromagers morts et leurs cousins. Des peuples d'Amazonie font des parures avec ses élytres brillants.
     es: El mayor escarabajo joya de América crece en ceibas muertas y árboles afines. Los pueblos amazónicos hacen adornos con sus alas brillantes.
     de: Der größte Prachtkäfer Amerikas wächst in toten Kapokbäumen und ihren Verwandten heran. Völker am Amazonas machen Schmuck aus seinen glänzenden Flügeldecken.
+  mark:
+    en: Two black spots on the collar, wrinkled shiny back
+    fr: Deux taches noires au col, dos ridé brillant
+    es: Dos manchas negras en el cuello, dorso rugoso brillante
+    de: Zwei schwarze Halsflecken, runzliger Glanzrücken
   look: huge wrinkled metallic green and copper beetle with two black thorax spots
 
 Gyascutus caelatus:

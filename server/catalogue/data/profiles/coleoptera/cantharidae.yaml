@@ -34,6 +34,11 @@ Atalantycha bilineata:
     fr: C'est l'un des premiers coléoptères du printemps, sur les feuilles des bois et les fleurs précoces. Il se nourrit de nectar et de petits insectes. Il doit son nom aux deux traits noirs de son col orange.
     es: Es uno de los primeros escarabajos de la primavera, en hojas del bosque y flores tempranas. Toma néctar e insectos diminutos. Debe su nombre a las dos rayitas negras de su cuello naranja.
     de: Als einer der ersten Frühlingskäfer zeigt er sich im Wald auf Blättern und frühen Blüten. Er frisst Nektar und winzige Insekten. Zwei schwarze Striche auf dem orangen Halsschild gaben ihm den Namen.
+  mark:
+    en: Two black bars on an orange collar
+    fr: Deux barres noires sur un col orange
+    es: Dos barras negras en el cuello naranja
+    de: Zwei schwarze Balken auf orangem Halsschild
   look: small black soldier beetle with two black bars on an orange thorax
 
 Atalantycha neglecta:
@@ -71,6 +76,11 @@ Cantharis fusca:
     fr: À la fin du printemps, il chasse de petits insectes dans les prés et les haies. Ses larves de velours noir restent actives par temps froid. Elles rampent parfois sur la neige, d'où leur surnom de vers des neiges.
     es: A finales de primavera caza insectos pequeños en prados y setos. Sus larvas de terciopelo negro siguen activas con el frío. A veces andan sobre la nieve, y las llaman gusanos de nieve.
     de: Im späten Frühling jagt er auf Wiesen und Hecken kleine Insekten. Seine samtschwarzen Larven bleiben auch bei Kälte munter. Manchmal kriechen sie über Schnee und heißen darum Schneewürmer.
+  mark:
+    en: Black legs, black spot touching the red collar's front edge
+    fr: Pattes noires, tache noire au bord avant du col rouge
+    es: Patas negras, mancha negra al frente del cuello rojo
+    de: Schwarze Beine, schwarzer Fleck vorn am roten Halsschild
   look: black soldier beetle with black legs and a dark spot at the red thorax's front
 
 Cantharis lateralis:
@@ -90,6 +100,11 @@ Cantharis livida:
     fr: Il existe en deux tenues, aux élytres couleur de miel ou noirs. Au début de l'été, il chasse les pucerons sur les buissons et les fleurs. Ses larves mangent de petits escargots et des vers.
     es: 'Tiene dos trajes: con cubiertas de color miel o negras. A principios del verano caza pulgones en arbustos y flores. Sus larvas comen caracolitos y lombrices.'
     de: Es gibt ihn in zwei Kleidern, mit honigbraunen oder schwarzen Flügeldecken. Im Frühsommer jagt er Blattläuse auf Büschen und Blüten. Seine Larven fressen kleine Schnecken und Würmer.
+  mark:
+    en: Orange head with a dark spot between the eyes
+    fr: Tête orange, tache sombre entre les yeux
+    es: Cabeza naranja con mancha oscura entre los ojos
+    de: Oranger Kopf mit dunklem Fleck zwischen den Augen
   look: orange soldier beetle with tan or black wing cases and a dark head spot
   forms:
     pale form: long soft orange beetle with tan wing cases and a dark spot on the head
@@ -124,6 +139,11 @@ Cantharis rustica:
     fr: En mai et juin, il patrouille dans les hautes herbes et sur les fleurs pour attraper de petits insectes. Repère la tache sombre, souvent en cœur, au milieu de son col rouge.
     es: En mayo y junio patrulla hierbas altas y flores, atrapando insectos pequeños. Fíjate en la mancha oscura, a menudo con forma de corazón, en el centro de su cuello rojo.
     de: Im Mai und Juni streift er durch hohes Gras und über Blüten und fängt kleine Insekten. Achte auf den dunklen, oft herzförmigen Fleck mitten auf seinem roten Halsschild.
+  mark:
+    en: Red thighs, black spot in the red collar's middle
+    fr: Cuisses rouges, tache noire au centre du col rouge
+    es: Muslos rojos, mancha negra en el centro del cuello rojo
+    de: Rote Schenkel, schwarzer Fleck mitten im roten Halsschild
   look: black soldier beetle with a central black spot on a red thorax and red thighs
 
 Chauliognathus:
@@ -141,6 +161,11 @@ Chauliognathus basalis:
     fr: À la fin de l'été, il se rassemble sur les tournesols et d'autres fleurs jaunes des hautes plaines. Il porte un triangle noir à la base de ses élytres orange.
     es: A finales del verano se reúne en girasoles y otras flores amarillas de las altas llanuras. Tiene un triángulo negro en la base de sus alas naranjas.
     de: Im Spätsommer sammelt er sich auf Sonnenblumen und anderen gelben Blüten der Hochebenen. Am Ansatz der orangen Flügeldecken trägt er ein schwarzes Dreieck.
+  mark:
+    en: Often a black triangle where the orange wings begin
+    fr: Souvent un triangle noir à la base des ailes orange
+    es: A menudo, un triángulo negro en la base de las alas
+    de: Oft ein schwarzes Dreieck am Ansatz der orangen Flügel
   look: orange soldier beetle with a black triangle at the wing base and black tips
 
 Chauliognathus distinguendus:
@@ -180,6 +205,11 @@ Chauliognathus marginatus:
     fr: Au début de l'été, il visite hortensias, asclépiades et autres fleurs. Il éponge le nectar avec des pièces buccales souples et extensibles. Certains sont presque tout orange, d'autres presque tout noirs.
     es: A principios del verano visita hortensias, algodoncillos y otras flores. Recoge el néctar con una boca blanda y extensible. Unos son casi todo naranjas y otros casi todo negros.
     de: Im Frühsommer besucht er Hortensien, Seidenpflanzen und andere Blüten. Nektar tupft er mit weichen, dehnbaren Mundteilen auf. Manche sind fast ganz orange, andere fast ganz schwarz.
+  mark:
+    en: A black stripe running lengthwise on the orange collar
+    fr: Une bande noire en long sur le col orange
+    es: Una franja negra a lo largo del cuello naranja
+    de: Schwarzer Längsstreif auf orangem Halsschild
   look: soft orange beetle with a lengthwise black thorax stripe and variable dark wings
   forms:
     pale form: narrow orange soldier beetle with a black thorax stripe and two small dark rear spots
@@ -201,6 +231,11 @@ Chauliognathus pensylvanicus:
     fr: Quand la verge d'or fleurit en fin d'été, ils arrivent en foule. Ils mangent pollen et nectar, et pollinisent au passage. En vol, on les prend pour des guêpes, mais ils n'ont pas de dard.
     es: Cuando florece la vara de oro, a finales del verano, llegan en multitud. Comen polen y néctar, y polinizan de paso. En vuelo parecen avispas, pero no tienen aguijón.
     de: Wenn im Spätsommer die Goldrute blüht, kommen sie in Scharen. Sie fressen Pollen und Nektar und bestäuben dabei die Blüten. Im Flug wirken sie wie Wespen, haben aber keinen Stachel.
+  mark:
+    en: All-black head and a wide black spot on the collar
+    fr: Tête toute noire, large tache noire au col
+    es: Cabeza toda negra y mancha negra ancha en el cuello
+    de: Ganz schwarzer Kopf, breiter schwarzer Halsfleck
   look: soft yellow-orange beetle with two long black wing spots, on goldenrod
 
 Chauliognathus scriptus:
@@ -284,6 +319,11 @@ Rhagonycha fulva:
     fr: En plein été, presque chaque ombelle de berce en porte, très souvent en couples. Ils mangent pollen, nectar et petits insectes. Les Anglais les surnomment « suceurs de sang » pour leur couleur, mais ils n'en boivent jamais.
     es: En pleno verano llenan las flores blancas de los caminos, muy a menudo en pareja. Comen polen, néctar e insectos pequeños. En inglés los apodan «chupasangres» por su color, pero nunca beben sangre.
     de: Im Hochsommer sitzen sie auf fast jeder Bärenklaudolde, sehr oft paarweise. Sie fressen Pollen, Nektar und kleine Insekten. In England heißen sie wegen ihrer Farbe „Blutsauger“, doch Blut trinken sie nie.
+  mark:
+    en: Orange-red with black wingtips
+    fr: Rouge orangé, bout des ailes noir
+    es: Rojo anaranjado con la punta de las alas negra
+    de: Orangerot mit schwarzen Flügelspitzen
   look: soft orange-red beetle with black wing tips, often paired on white flowers
 
 Rhagonycha lignosa:

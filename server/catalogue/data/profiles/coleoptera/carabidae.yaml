@@ -253,6 +253,11 @@ Calosoma scrutator:
     fr: Ce coléoptère étincelant grimpe aux arbres la nuit pour chasser les chenilles. Le jour, il se cache sous les feuilles et l'écorce. Il peut vivre deux ou trois ans et en dévorer des centaines.
     es: Este escarabajo reluciente trepa de noche a los árboles para cazar orugas. De día se esconde bajo hojas y cortezas. Puede vivir dos o tres años y comerse cientos.
     de: Dieser funkelnde Käfer klettert nachts auf Bäume und jagt Raupen. Tagsüber steckt er unter Laub und Rinde. Er kann zwei bis drei Jahre alt werden und Hunderte davon fressen.
+  mark:
+    en: Red-rimmed green back and a gold-rimmed blue collar
+    fr: Dos vert bordé de rouge, col bleu bordé d'or
+    es: Dorso verde de borde rojo, cuello azul de borde dorado
+    de: Grüner Rücken mit Rotrand, blauer Halsschild mit Goldrand
   look: large beetle with metallic green red-rimmed wing cases and a blue gold-rimmed thorax
 
 Calosoma sycophanta:
@@ -314,6 +319,11 @@ Carabus coriaceus:
     fr: C'est l'un des plus grands carabes d'Europe. La nuit, il arpente les bois humides après les escargots et les vers, le dos ridé comme du vieux cuir. Il change ses proies en soupe avant de les avaler.
     es: Es uno de los carábidos más grandes de Europa y recorre de noche los bosques húmedos tras caracoles y lombrices. Tiene el lomo arrugado como cuero viejo. Convierte su comida en sopa antes de tragarla.
     de: Als einer der größten Laufkäfer Europas stapft er nachts durch feuchte Wälder und jagt Schnecken und Würmer. Sein Rücken ist runzlig wie altes Leder. Seine Beute macht er vor dem Schlucken zu Suppe.
+  mark:
+    en: Dull black back, wrinkled like leather
+    fr: Dos noir mat, ridé comme du cuir
+    es: Dorso negro mate, arrugado como cuero
+    de: Mattschwarzer Rücken, runzlig wie Leder
   look: very large matt black ground beetle with wrinkled leathery wing cases
 
 Carabus finitimus:
@@ -344,6 +354,11 @@ Carabus granulatus:
     fr: Des rangées de bosses courent sur son dos comme des chaînettes. La nuit, il chasse vers et escargots dans les prés et les bois humides. En hiver, plusieurs partagent souvent une chambre dans un tronc pourri.
     es: Unas filas de bultitos recorren su lomo como cadenas. De noche caza lombrices y caracoles en campos y bosques húmedos. En invierno, varios suelen compartir dormitorio en un tronco podrido.
     de: Über seinen Rücken laufen Körnerreihen wie kleine Ketten. Nachts jagt er auf feuchten Wiesen und in Wäldern Würmer und Schnecken. Im Winter teilen sich oft mehrere ein Schlafzimmer im morschen Holz.
+  mark:
+    en: Rows of bumps like chains between ridges
+    fr: Des chaînes de petites bosses entre des côtes
+    es: Cadenas de bultitos entre costillas
+    de: Ketten aus Höckern zwischen Rippen
   look: dark bronze ground beetle with ridges and chain-like rows of bumps
 
 Carabus hispanus:
@@ -381,6 +396,11 @@ Carabus nemoralis:
     fr: À la nuit, il parcourt jardins et bois en quête de limaces et de vers. Le jour, il dort sous les bûches et les pierres. Il ne vole pas, mais a traversé l'Atlantique en bateau et vit aussi en Amérique.
     es: Al oscurecer recorre jardines y bosques en busca de babosas y lombrices. De día descansa bajo troncos y piedras. No vuela, pero cruzó el Atlántico en barco y ahora vive también en América.
     de: Im Dunkeln sucht er Gärten und Wälder nach Schnecken und Würmern ab. Tagsüber ruht er unter Holz und Steinen. Fliegen kann er nicht, doch per Schiff kam er über den Atlantik bis nach Amerika.
+  mark:
+    en: Smooth bronze back with purple edges and tiny dimples
+    fr: Dos bronze lisse à bords violets et fossettes
+    es: Dorso liso color bronce, con borde morado y hoyitos
+    de: Glatter Bronzerücken mit lila Rand und Grübchen
   look: large bronze ground beetle with purple edges and rows of tiny dimples
 
 Carabus problematicus:
@@ -482,6 +502,11 @@ Cicindela aurulenta:
     fr: Elle file sur les chemins sableux et les berges d'Asie du Sud-Est. Six grosses taches claires ornent son dos bleu-vert bordé d'or rouge.
     es: Corre por senderos arenosos y riberas del Sudeste Asiático. Seis grandes manchas claras brillan en su dorso verde azulado, ribeteado de cobre.
     de: Er flitzt über Sandwege und Flussufer in Südostasien. Sechs große helle Flecken leuchten auf seinem blaugrünen, rotgolden gesäumten Rücken.
+  mark:
+    en: Six big cream spots beside an orange-red middle line
+    fr: Six grosses taches crème, ligne rouge orangé au milieu
+    es: Seis manchas crema grandes y línea central rojiza
+    de: Sechs große helle Flecken, orangerote Mittellinie
   look: dark blue-green tiger beetle with six large cream spots and an orange-red midline
 
 Cicindela campestris:
@@ -498,6 +523,11 @@ Cicindela campestris:
     fr: Aux beaux jours du printemps, elle court après fourmis et araignées sur les chemins de sable et les landes. À ton approche, elle s'envole un peu plus loin. Les petits trous ronds du chemin sont peut-être les pièges de ses larves.
     es: En días soleados de primavera corre tras hormigas y arañas por caminos de arena y brezales. Vuela un trecho cuando te acercas. Los agujeritos redondos del camino pueden ser trampas de sus larvas.
     de: An sonnigen Frühlingstagen rast er auf Sandwegen und Heiden hinter Ameisen und Spinnen her. Kommst du näher, fliegt er ein Stück. Kleine runde Löcher im Weg können die Fallen seiner Larven sein.
+  mark:
+    en: Matt green with small cream spots and coppery legs
+    fr: Vert mat à petits points crème, pattes cuivrées
+    es: Verde mate con puntitos crema y patas cobrizas
+    de: Mattgrün mit hellen Punkten und Kupferbeinen
   look: matt green tiger beetle with cream spots and coppery legs
 
 Cicindela carthagena:
@@ -532,6 +562,11 @@ Cicindela duodecimguttata:
     fr: Elle chasse sur la vase et le sable humides au bord des ruisseaux et des étangs. Sur son dos sombre, les bandes claires sont brisées en une douzaine de points.
     es: Caza en el barro y la arena húmedos junto a arroyos y estanques. Las bandas claras de su dorso oscuro se rompen en unos doce puntos.
     de: Er jagt auf feuchtem Schlamm und Sand an Bächen und Teichen. Die hellen Binden auf seinem dunklen Rücken sind in etwa zwölf Punkte zerlegt.
+  mark:
+    en: Dark brown, with cream bands broken into spots
+    fr: Brun foncé, bandes crème brisées en points
+    es: Marrón oscuro, con bandas crema rotas en puntos
+    de: Dunkelbraun, helle Binden in Punkte aufgelöst
   look: dark bronze tiger beetle with cream bands broken into small spots
 
 Cicindela formosa:
@@ -548,6 +583,11 @@ Cicindela formosa:
     fr: Cette grande cicindèle vit sur les dunes sèches et culbute souvent à l'atterrissage. Sa larve creuse une petite fosse devant son terrier pour piéger les fourmis.
     es: Este gran escarabajo tigre vive en dunas secas y suele dar tumbos al aterrizar. Su larva cava un hoyito junto a su galería para atrapar hormigas.
     de: Dieser große Sandlaufkäfer lebt auf trockenen Dünen und purzelt oft bei der Landung. Seine Larve gräbt vor ihrer Röhre eine kleine Fallgrube für Ameisen.
+  mark:
+    en: A wide, unbroken ivory border around the back
+    fr: Large bordure ivoire continue autour du dos
+    es: Borde marfil ancho y continuo alrededor del dorso
+    de: Breiter, durchgehender weißer Rand um den Rücken
   look: large coppery-red or brown tiger beetle with broad ivory borders and bands
 
 Cicindela gallica:
@@ -570,6 +610,11 @@ Cicindela hirticollis:
     fr: Elle court sur le sable humide des plages de mer et de lac, et porte des touffes de poils blancs au cou. Elle disparaît là où roues et pieds écrasent les terriers de ses larves.
     es: Corre por la arena húmeda de playas de mar y de lago, y tiene mechones blancos en el cuello. Desaparece donde ruedas y pisadas aplastan las galerías de sus larvas.
     de: Er läuft über den feuchten Sand von Meeres- und Seestränden und hat weiße Haarbüschel am Hals. Wo Autos und Füße die Larvenröhren zerdrücken, verschwindet er.
+  mark:
+    en: Hooked shoulder marks and thick white hair on the neck
+    fr: Crochets aux épaules, épais poils blancs au cou
+    es: Ganchos en los hombros y denso pelo blanco en el cuello
+    de: Haken an den Schultern, dichtes weißes Haar am Hals
   look: brown tiger beetle with white-haired thorax sides and hooked cream shoulder marks
 
 Cicindela hybrida:
@@ -585,6 +630,11 @@ Cicindela hybrida:
     fr: Cette chasseuse bronze à zigzags crème vit sur les dunes et dans les sablières. Quand le sol brûle, elle se dresse comme sur des échasses.
     es: Este cazador bronceado con zigzags crema vive en dunas y areneros. Cuando el suelo quema, se estira como si llevara zancos.
     de: Dieser bronzene Jäger mit hellen Zackenbinden lebt auf Dünen und in Sandgruben. Wird der Boden zu heiß, stellt er sich wie auf Stelzen.
+  mark:
+    en: Coppery brown with a thick, wavy cream middle band
+    fr: Brun cuivré, épaisse bande crème ondulée au milieu
+    es: Pardo cobrizo, con gruesa banda crema ondulada
+    de: Kupferbraun mit dicker, welliger heller Mittelbinde
   look: coppery-brown tiger beetle with bold cream crescents and a wavy band
 
 Cicindela latesignata:
@@ -606,6 +656,11 @@ Cicindela longilabris:
     fr: Elle vit plus au nord et plus haut que la plupart des cicindèles, sur les chemins sableux des forêts de conifères. Elle doit son nom à sa longue lèvre claire.
     es: Vive más al norte y a más altura que casi todos los escarabajos tigre, en sendas arenosas de bosques de coníferas. Debe su nombre a su largo labio claro.
     de: Er lebt nördlicher und höher als die meisten Sandlaufkäfer, auf Sandwegen in Nadelwäldern. Seinen Namen verdankt er der langen hellen Oberlippe.
+  mark:
+    en: A long white lip on a dark body
+    fr: Longue lèvre blanche, corps sombre
+    es: Labio blanco y largo, cuerpo oscuro
+    de: Lange weiße Oberlippe, dunkler Körper
   look: blackish or bronze tiger beetle with thin marks and a long white upper lip
 
 Cicindela maroccana:
@@ -626,6 +681,11 @@ Cicindela ocellata:
     fr: Elle chasse en nombre sur les bords boueux des mares et des ruisseaux des pays secs. Elle a huit points crème et montre un abdomen rougeâtre en vol.
     es: Caza en grupos en las orillas fangosas de charcas y arroyos de tierras secas. Tiene ocho puntos crema y enseña un abdomen rojizo al volar.
     de: Er jagt in Scharen an schlammigen Ufern von Teichen und Bächen in trockenem Land. Er hat acht helle Punkte und zeigt im Flug einen rötlichen Hinterleib.
+  mark:
+    en: Eight round cream spots on dark brown
+    fr: Huit points crème ronds sur brun foncé
+    es: Ocho puntos crema redondos sobre marrón oscuro
+    de: Acht runde helle Punkte auf Dunkelbraun
   look: dark brown tiger beetle with eight round cream spots
 
 Cicindela oregona:
@@ -639,6 +699,11 @@ Cicindela oregona:
     fr: C'est la cicindèle habituelle des bancs de sable des rivières à l'ouest des Rocheuses. Selon l'endroit, elle est brune, verte ou violette.
     es: Es el escarabajo tigre habitual de los bancos de arena de los ríos al oeste de las Rocosas. Según el lugar, es pardo, verde o morado.
     de: Er ist der übliche Sandlaufkäfer der Flussbänke westlich der Rocky Mountains. Je nach Gegend ist er braun, grün oder violett.
+  mark:
+    en: Cream shoulder dots and a thick, elbowed middle band
+    fr: Points crème aux épaules, épaisse bande coudée
+    es: Puntos crema en los hombros y banda gruesa acodada
+    de: Helle Schulterpunkte und dicke, geknickte Mittelbinde
   look: dark brown or greenish tiger beetle with broken cream marks and blue underside
 
 Cicindela patruela:
@@ -660,6 +725,11 @@ Cicindela punctulata:
     fr: Trottoirs, parkings et chemins de terre conviennent à cette sprinteuse, qui rattrape les fourmis en pleine chaleur. Elle chasse aussi la nuit sous les lampes. Inquiète, elle dégage une odeur de pomme.
     es: Las aceras y los caminos de tierra le van bien a este velocista, que alcanza hormigas en pleno calor. También caza de noche bajo las lámparas. Si se asusta, suelta un olor a manzana.
     de: Gehwege, Parkplätze und Feldwege gefallen diesem Sprinter, der in der Sommerhitze Ameisen jagt. Auch nachts jagt er unter Lampen. Bei Gefahr riecht er nach Äpfeln.
+  mark:
+    en: Two rows of tiny shiny pits down a dark back
+    fr: Deux rangs de fossettes brillantes sur un dos sombre
+    es: Dos filas de hoyitos brillantes en el dorso oscuro
+    de: Zwei Reihen glänzender Grübchen auf dunklem Rücken
   look: dark olive-brown tiger beetle with tiny white flecks and rows of green pits
 
 Cicindela purpurea:
@@ -673,6 +743,11 @@ Cicindela purpurea:
     fr: Elle chasse sur l'argile nue des prairies, par exemple sur les sentiers des vaches. Les adultes paraissent en automne, dorment sous terre et reviennent au début du printemps.
     es: Caza en la arcilla desnuda de las praderas, como en las sendas del ganado. Los adultos aparecen en otoño, duermen bajo tierra y vuelven al empezar la primavera.
     de: Er jagt auf kahlem Lehm im Grasland, etwa auf Kuhpfaden. Die Käfer erscheinen im Herbst, schlafen im Boden und kehren im zeitigen Frühling zurück.
+  mark:
+    en: Often purple with green edges and a short cream dash
+    fr: Souvent pourpre à bords verts, court trait crème
+    es: A menudo púrpura, con borde verde y rayita crema
+    de: Oft purpurn mit grünem Rand und kurzem hellem Strich
   look: coppery-purple or green tiger beetle with green edges and a short cream dash
 
 Cicindela repanda:
@@ -688,6 +763,11 @@ Cicindela repanda:
     fr: Des dizaines peuvent filer sur une même berge de sable, happant de petits insectes. Chaque larve guette dans un trou, sa tête plate en guise de couvercle. Des crochets sur son dos empêchent ses proies de l'en sortir.
     es: Puede haber decenas corriendo por una orilla de arena, atrapando insectos. Cada larva espera en un hoyo, con su cabeza plana como tapa. Unos ganchos en la espalda impiden que la presa la saque.
     de: Auf einem sandigen Flussufer flitzen oft Dutzende umher und schnappen kleine Insekten. Jede Larve lauert in einem Loch, den flachen Kopf als Deckel. Haken am Rücken verhindern, dass die Beute sie herauszieht.
+  mark:
+    en: A complete cream C on each bronze shoulder
+    fr: Un C crème complet sur chaque épaule bronze
+    es: Una C crema completa en cada hombro bronceado
+    de: Ein ganzes helles C auf jeder Bronzeschulter
   look: bronze-brown tiger beetle with cream C-shaped and elbowed marks, on sand
 
 Cicindela rufiventris:
@@ -709,6 +789,11 @@ Cicindela scutellaris:
     fr: Elle vit sur le sable sec et meuble, loin de l'eau. Dans les Grandes Plaines, elle est rouge feu à tête bleu-vert ; ailleurs, elle peut être verte ou pourpre.
     es: Vive en arena seca y suelta, lejos del agua. En las Grandes Llanuras es rojo fuego con la cabeza verde azulada; en otros sitios, verde o morado.
     de: Er lebt auf trockenem, lockerem Sand fern vom Wasser. In den Great Plains ist er feuerrot mit blaugrünem Kopf, anderswo ganz grün oder purpurn.
+  mark:
+    en: Shiny red, purple or green, with no band across
+    fr: Rouge, pourpre ou vert brillant, sans bande en travers
+    es: Rojo, púrpura o verde brillante, sin banda cruzada
+    de: Glänzend rot, purpurn oder grün, ohne Querbinde
   look: metallic tiger beetle with red or purple wing cases, or all blue-green
 
 Cicindela sedecimpunctata:
@@ -728,6 +813,11 @@ Cicindela sexguttata:
     fr: L'étincelle verte qui s'envole devant toi sur un sentier forestier, c'est sans doute elle. Elle poursuit fourmis et araignées si vite que sa vue se brouille. Elle doit s'arrêter, regarder, puis repartir.
     es: Esa chispa verde que vuela delante de ti por un sendero del bosque suele ser este cazador. Persigue hormigas y arañas tan rápido que se le nubla la vista. Tiene que parar, mirar y volver a correr.
     de: Der grüne Funke, der auf dem Waldweg immer vor dir auffliegt, ist wohl dieser Jäger. Er rennt Ameisen und Spinnen so schnell nach, dass er nichts mehr erkennt. Er muss anhalten, schauen und neu losflitzen.
+  mark:
+    en: Brilliant green, usually with tiny white dots near the edges
+    fr: Vert éclatant, souvent à points blancs près des bords
+    es: Verde brillante, casi siempre con puntitos blancos al borde
+    de: Leuchtend grün, meist mit weißen Pünktchen am Rand
   look: brilliant metallic green long-legged beetle with small white edge spots and white jaws
 
 Cicindela sommeri:
@@ -756,6 +846,11 @@ Cicindela tranquebarica:
     fr: C'est l'une des premières cicindèles à sortir au printemps en Amérique du Nord. Une longue ligne claire part en biais de chaque épaule.
     es: Es uno de los primeros escarabajos tigre en salir en primavera en Norteamérica. De cada hombro le sale una larga línea clara en diagonal.
     de: Er ist in Nordamerika einer der ersten Sandlaufkäfer des Frühlings. Von jeder Schulter zieht eine lange helle Linie schräg nach innen.
+  mark:
+    en: A long cream line slanting in from each shoulder
+    fr: Un long trait crème oblique depuis chaque épaule
+    es: Una larga línea crema oblicua desde cada hombro
+    de: Ein langer heller Schrägstrich von jeder Schulter
   look: dark brown tiger beetle with a long slanting cream shoulder line
 
 Cicindela trifasciata:
@@ -769,6 +864,11 @@ Cicindela trifasciata:
     fr: Elle chasse sur les vasières côtières et porte un fin S sur chaque élytre. Elle vole si loin qu'on l'a trouvée sur des plateformes pétrolières en mer.
     es: Caza en los lodazales de la costa y lleva una S fina en cada ala. Vuela tan lejos que ha aparecido en plataformas petroleras en alta mar.
     de: Er jagt auf Schlickflächen der Küste und trägt ein dünnes S auf jeder Flügeldecke. Er fliegt so weit, dass man ihn schon auf Bohrinseln fand.
+  mark:
+    en: A thin S-shaped cream line on each side
+    fr: Un fin trait crème en S de chaque côté
+    es: Una línea crema fina en S a cada lado
+    de: Eine dünne helle S-Linie auf jeder Seite
   look: olive-brown tiger beetle with thin S-shaped cream lines, on mud
 
 Colliuris pensylvanica:
@@ -951,6 +1051,11 @@ Harpalus rufipes:
     fr: Contrairement à la plupart des carabes, il mange beaucoup de graines, jusqu'à celles des fraises. Ses larves stockent des graines dans leur terrier.
     es: A diferencia de la mayoría de los carábidos, come muchas semillas, incluso las de las fresas. Sus larvas almacenan semillas en sus galerías.
     de: Anders als die meisten Laufkäfer frisst er viele Samen und pflückt sie sogar von Erdbeeren. Seine Larven horten Unkrautsamen in ihren Gängen.
+  mark:
+    en: Reddish legs and fine golden fuzz on a black back
+    fr: Pattes rousses, duvet doré sur un dos noir
+    es: Patas rojizas y pelusa dorada en el dorso negro
+    de: Rötliche Beine, Goldflaum auf schwarzem Rücken
   look: black ground beetle with reddish legs and fine golden down on its wing cases
 
 Laemostenus complanatus:
@@ -1198,6 +1303,11 @@ Scaphinotus angusticollis:
     fr: Il traque limaces et escargots la nuit dans les forêts pluvieuses de la côte nord-ouest de l'Amérique. Sa tête étroite entre dans les coquilles.
     es: Acecha babosas y caracoles de noche en los bosques lluviosos de la costa noroeste de América. Su cabeza estrecha cabe dentro de una concha.
     de: Er jagt nachts Schnecken in den Regenwäldern an Amerikas Nordwestküste. Sein schmaler Kopf passt genau in ein Schneckenhaus.
+  mark:
+    en: Very narrow head and neck, with long thin legs
+    fr: Tête et cou très étroits, longues pattes fines
+    es: Cabeza y cuello muy estrechos, patas largas y finas
+    de: Sehr schmaler Kopf und Hals, lange dünne Beine
   look: long-legged ground beetle with a narrow head and thorax and oval purplish body
 
 Scaphinotus interruptus:
@@ -1223,6 +1333,11 @@ Scarites subterraneus:
     fr: Il creuse la terre des jardins avec ses pattes avant dentées pour chasser des larves. Découvert, il se raidit souvent et fait le mort.
     es: Excava la tierra de los jardines con sus patas delanteras dentadas, en busca de larvas. Si lo descubren, suele quedarse rígido y hacerse el muerto.
     de: Er gräbt sich mit gezähnten Vorderbeinen durch Gartenerde und jagt Larven. Wird er aufgedeckt, erstarrt er oft und stellt sich tot.
+  mark:
+    en: Glossy black with big jaws and a pinched waist
+    fr: Noir luisant, grosses mâchoires, taille étranglée
+    es: Negro brillante, con grandes mandíbulas y cintura fina
+    de: Glänzend schwarz, große Kiefer, enge Taille
   look: glossy black beetle with big jaws, digging forelegs and a narrow waist
 
 Sphaeroderus stenostomus:
@@ -1272,6 +1387,11 @@ Tetracha carolina:
     fr: Cette cicindèle violette et verte chasse la nuit et se cache le jour dans les fissures. Elle vole rarement, mais court sous les lampes près de l'eau.
     es: Este escarabajo tigre morado y verde caza de noche y se oculta de día en grietas. Rara vez vuela, pero corre bajo las luces cerca del agua.
     de: Dieser violett-grüne Sandlaufkäfer jagt nachts und steckt tagsüber in Erdspalten. Er fliegt selten, rennt aber unter Lampen am Wasser umher.
+  mark:
+    en: Green and purple back with two cream tips
+    fr: Dos vert et pourpre à deux bouts crème
+    es: Dorso verde y púrpura con dos puntas crema
+    de: Grün-purpurner Rücken mit zwei hellen Spitzen
   look: big-headed metallic green and purple tiger beetle with cream wing tips and legs
 
 Tetracha virginica:

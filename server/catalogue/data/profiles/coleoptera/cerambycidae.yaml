@@ -129,6 +129,11 @@ Agapanthia asphodeli:
 
 Agapanthia cardui:
   regions: [europe]
+  mark:
+    en: One pale stripe down the whole back
+    fr: Une ligne pâle tout le long du dos
+    es: Una línea clara por todo el dorso
+    de: Ein heller Streif über den ganzen Rücken
   look: narrow dark olive longhorn beetle with a pale centre stripe and ringed antennae
 
 Agapanthia dahli:
@@ -155,6 +160,11 @@ Agapanthia villosoviridescens:
     fr: Ses longues antennes sont annelées comme des chaussettes rayées. Au début de l'été, elle se pose sur les chardons, les orties et les berces. Elle grandit dans leurs tiges, et non dans le bois comme la plupart des longicornes.
     es: Sus largas antenas tienen anillos como calcetines de rayas. A principios del verano se posa en cardos y ortigas. Crece dentro de sus tallos, y no en la madera como casi todos los longicornios.
     de: Seine langen Fühler sind geringelt wie Ringelsocken. Im Frühsommer sitzt er auf Disteln, Brennnesseln und Bärenklau. Anders als die meisten Bockkäfer wächst er in deren Stängeln heran statt im Holz.
+  mark:
+    en: Back mottled all over with golden fuzz
+    fr: Dos tout marbré de duvet doré
+    es: Dorso moteado de pelusa dorada
+    de: Rücken überall goldfilzig gefleckt
   look: longhorn mottled with golden down, with blue-grey and black ringed antennae
 
 Agrianome spinicollis:
@@ -185,6 +195,11 @@ Analeptura lineola:
     fr: Ce longicorne mince et rayé visite les fleurs des bois au début de l'été. Ses larves grandissent dans le bois pourri des bouleaux et des charmes.
     es: Este longicornio delgado y rayado visita las flores del bosque a principios del verano. Sus larvas crecen en madera podrida de abedul y carpe.
     de: Dieser schlanke, gestreifte Bock besucht im Frühsommer Waldblumen. Seine Larven wachsen im morschen Holz von Birken und Hainbuchen.
+  mark:
+    en: Black lines along a slim tan back, yellow legs
+    fr: Lignes noires sur un dos beige étroit, pattes jaunes
+    es: Líneas negras en un dorso fino y canela, patas amarillas
+    de: Schwarze Linien auf schmalem hellem Rücken, gelbe Beine
   look: small slender flower longhorn with black lines on tan wings and yellow legs
 
 Anastrangalia:
@@ -297,6 +312,11 @@ Aromia moschata:
     fr: Ce coléoptère étincelant dégage un doux parfum de musc. Il grandit dans les saules et visite les fleurs au bord des rivières. Autrefois, on le glissait dans les boîtes à tabac pour les parfumer.
     es: Este escarabajo reluciente despide un dulce perfume de almizcle. Crece dentro de los sauces y visita flores junto a los ríos. Antes lo metían en las cajas de tabaco para perfumarlas.
     de: Dieser schillernde Käfer verströmt süßen Moschusduft. Er wächst in Weiden heran und besucht Blüten an Flüssen. Früher legte man ihn wegen seines Duftes in Tabakdosen.
+  mark:
+    en: Long, shiny green or coppery back with no spots
+    fr: Long dos vert ou cuivré brillant, sans taches
+    es: Dorso largo verde o cobrizo brillante, sin manchas
+    de: Langer, grün oder kupfern glänzender Rücken ohne Flecken
   look: long metallic green or coppery longhorn, thorax red in the south
   forms:
     green form: long slender longhorn beetle, metallic green or coppery all over, with bluish antennae
@@ -419,6 +439,11 @@ Cerambyx scopolii:
     fr: Contrairement à ses grands cousins nocturnes, il butine au soleil le sureau et l'aubépine. Ses larves creusent les hêtres, les chênes et les vieux fruitiers.
     es: A diferencia de sus grandes primos nocturnos, come al sol en flores de saúco y espino. Sus larvas excavan hayas, robles y frutales viejos.
     de: Anders als seine großen, nachtaktiven Vettern frisst er in der Sonne an Holunder- und Weißdornblüten. Seine Larven bohren in Buchen, Eichen und alten Obstbäumen.
+  mark:
+    en: All black and wrinkled, with long knobbly feelers
+    fr: Tout noir et ridé, longues antennes noueuses
+    es: Todo negro y rugoso, con largas antenas nudosas
+    de: Ganz schwarz und runzlig, lange knotige Fühler
   look: all-black wrinkled longhorn with long knobbly antennae, often on blossom
 
 Cerambyx welensii:
@@ -504,6 +529,11 @@ Clytus arietis:
     fr: 'Il ne fait pas que ressembler à une guêpe : il court par saccades et agite ses antennes comme elle. Guette-le sur les bûches et les fleurs des haies au début de l''été. Ses larves vivent dans le bois sec, même celui des piquets.'
     es: 'No solo parece una avispa: también corre a tirones y agita las antenas como ella. Búscalo en troncos y flores de setos a principios del verano. Sus larvas viven en madera seca, incluso en postes.'
     de: Er sieht nicht nur aus wie eine Wespe, er läuft auch so ruckartig und zuckt mit den Fühlern. Im Frühsommer findest du ihn auf Holz und Heckenblüten. Seine Larven leben in trockenem Totholz, sogar in Zaunpfählen.
+  mark:
+    en: Thin yellow bands, and orange feelers with dark ends
+    fr: Fines bandes jaunes, antennes orange à bout sombre
+    es: Bandas amarillas finas, antenas naranjas de punta oscura
+    de: Dünne gelbe Binden, orange Fühler mit dunklem Ende
   look: black longhorn with narrow yellow bands, orange legs and shortish antennae
 
 Clytus lama:
@@ -529,6 +559,11 @@ Clytus ruricola:
     fr: Il court par saccades sur les troncs au début de l'été, tout comme une guêpe. Ses larves grandissent dans les feuillus pourris, surtout l'érable.
     es: Corre a tirones sobre los troncos a principios del verano, igual que una avispa. Sus larvas crecen en madera podrida, sobre todo de arce.
     de: Er läuft im Frühsommer ruckartig über Stämme und sieht aus wie eine Wespe. Seine Larven wachsen in morschem Laubholz, vor allem in Ahorn.
+  mark:
+    en: Yellow loops in the middle of a black back
+    fr: Des boucles jaunes au milieu d'un dos noir
+    es: Curvas amarillas en medio del dorso negro
+    de: Gelbe Bögen mitten auf dem schwarzen Rücken
   look: black wasp-like longhorn with looping yellow marks and reddish legs
 
 Compsocerus violaceus:
@@ -579,6 +614,11 @@ Dendrobias mandibularis:
     fr: Les grands mâles se battent avec leurs longues mandibules pour la sève qui suinte des arbustes. Les petits, aux mandibules courtes, cherchent les femelles ailleurs sur la plante.
     es: Los machos grandes pelean con sus largas mandíbulas por la savia que rezuma de los arbustos. Los pequeños, de mandíbulas cortas, buscan hembras en otras partes de la planta.
     de: Große Männchen kämpfen mit langen Kiefern um Saftstellen an Wüstensträuchern. Kleine haben kurze Kiefer und suchen anderswo auf der Pflanze nach Weibchen.
+  mark:
+    en: Glossy yellow and black, with orange-banded feelers
+    fr: Jaune et noir luisant, antennes annelées d'orange
+    es: Amarillo y negro brillante, antenas con bandas naranjas
+    de: Glänzend gelb-schwarz, orange geringelte Fühler
   look: glossy black and yellow longhorn with orange-banded antennae, males with large jaws
 
 Derobrachus:
@@ -602,6 +642,11 @@ Desmocerus palliatus:
     fr: Ce coléoptère bleu à manteau jaune passe sa vie sur les sureaux. Les adultes mangent les fleurs, et les larves creusent les tiges jusqu'aux racines.
     es: Este escarabajo azul de capa amarilla pasa la vida en los saúcos. Los adultos comen las flores y las larvas perforan los tallos hasta la raíz.
     de: Dieser blaue Käfer mit gelbem Umhang verbringt sein Leben am Holunder. Die Käfer fressen die Blüten, die Larven bohren sich durch die Stängel bis zur Wurzel.
+  mark:
+    en: A yellow cloak across a dark blue back
+    fr: Une cape jaune sur un dos bleu foncé
+    es: Una capa amarilla sobre el dorso azul oscuro
+    de: Ein gelber Umhang auf dunkelblauem Rücken
   look: metallic dark blue longhorn with a golden-yellow cloak over its shoulders
 
 Dinoptera collaris:
@@ -673,6 +718,11 @@ Eburia quadrigeminata:
     fr: Il porte quatre paires de taches ivoire. Ses larves vivent au cœur des chênes et des caryers, et des adultes sont sortis de meubles fabriqués bien des années avant.
     es: Tiene cuatro pares de manchas de marfil. Sus larvas viven en el corazón de robles y nogales, y han salido adultos de muebles hechos muchos años antes.
     de: Er trägt vier Paar Elfenbeinflecken. Seine Larven leben im Kernholz von Eiche und Hickory, und Käfer sind schon aus viele Jahre alten Möbeln gekrochen.
+  mark:
+    en: Four pairs of ivory spots on a tan back
+    fr: Quatre paires de taches ivoire sur un dos beige
+    es: Cuatro pares de manchas marfil en el dorso canela
+    de: Vier Paar weiße Flecken auf hellbraunem Rücken
   look: tan longhorn with four pairs of raised ivory spots
 
 Eburia stigma:
@@ -696,6 +746,11 @@ Elaphidion mucronatum:
     fr: Il a de petites épines sur les antennes et au bout des élytres. Ses larves mangent les branches mortes de presque tous les feuillus, et l'adulte vient aux lampes.
     es: Tiene espinitas en las antenas y en la punta de las alas. Sus larvas comen ramas muertas de casi cualquier árbol de hoja ancha, y el adulto acude a las luces.
     de: Er hat spitze Dörnchen an Fühlern und Flügelenden. Seine Larven fressen tote Äste fast aller Laubbäume, und die Käfer kommen ans Licht.
+  mark:
+    en: Mottled brown, with spines on the feelers and wingtips
+    fr: Brun marbré, épines aux antennes et au bout des ailes
+    es: Pardo moteado, con espinas en antenas y punta de las alas
+    de: Braun gefleckt, Dornen an Fühlern und Flügelspitzen
   look: mottled brown longhorn with spines on its antennae and wing tips
 
 Enaphalodes:
@@ -834,6 +889,11 @@ Graphisurus fasciatus:
     fr: Son dos gris marbré le cache sur les chênes et autres feuillus morts depuis peu. La femelle a un long tube à l'arrière pour pondre dans l'écorce.
     es: Su dorso gris jaspeado lo oculta en robles y otros árboles recién muertos. La hembra tiene un largo tubo en la cola para poner huevos en la corteza.
     de: Sein grau gescheckter Rücken tarnt ihn auf frisch abgestorbenen Eichen und anderen Laubbäumen. Das Weibchen hat hinten eine lange Röhre, um Eier in die Rinde zu legen.
+  mark:
+    en: Dark zigzags on speckled grey; female has a tail spike
+    fr: Zigzags sombres sur gris ; femelle à queue pointue
+    es: Zigzags oscuros sobre gris; hembra con cola en punta
+    de: Dunkle Zacken auf Grau; Weibchen mit Schwanzspitze
   look: speckled grey-brown longhorn with dark zigzag bands, females with a tail spike
 
 Graphisurus triangulifer:
@@ -913,6 +973,11 @@ Knulliana cincta:
     fr: 'Ses larves creusent les caryers, les pacaniers et les chênes morts : il entre donc parfois avec le bois de chauffage. Beaucoup d''adultes ont un trait clair sur chaque élytre.'
     es: Sus larvas excavan nogales, pecanos y robles muertos, así que a veces entra en casa con la leña. Muchos adultos tienen una raya clara en cada ala.
     de: Seine Larven bohren in totem Hickory-, Pekan- und Eichenholz, darum kommt er manchmal mit Brennholz ins Haus. Viele Käfer haben einen hellen Strich auf jeder Flügeldecke.
+  mark:
+    en: Often two slanting orange marks on a grey-brown back
+    fr: Souvent deux traits orange obliques sur un dos gris-brun
+    es: A menudo, dos marcas naranjas oblicuas en el dorso gris
+    de: Oft zwei schräge orange Flecken auf graubraunem Rücken
   look: grey-brown longhorn with two slanting orange shoulder marks and spined wing tips
 
 Lagocheirus araneiformis:
@@ -968,6 +1033,11 @@ Leptura quadrifasciata:
     fr: Compte ses quatre bandes jaunes pendant qu'elle mange du pollen dans les bois humides. Au soleil, elle vole vite. Ses larves aiment surtout les vieux bouleaux pourris.
     es: Cuenta sus cuatro bandas amarillas mientras come polen en los bosques húmedos. Con sol vuela deprisa. A sus larvas les gustan sobre todo los abedules viejos y podridos.
     de: Zähl die vier gelben Binden, während er in feuchten Wäldern auf Blüten Pollen frisst. Bei Sonne fliegt er flink. Seine Larven mögen besonders alte, morsche Birken.
+  mark:
+    en: Four jagged yellow bands and black legs
+    fr: Quatre bandes jaunes dentelées, pattes noires
+    es: Cuatro bandas amarillas dentadas y patas negras
+    de: Vier gezackte gelbe Binden, schwarze Beine
   look: tapering black longhorn with four jagged orange-yellow bands and black legs
 
 Lepturges:
@@ -992,6 +1062,11 @@ Lepturobosca chrysocoma:
     fr: Une toison dorée lui donne un air de velours. Il mange du pollen dans les clairières fleuries des forêts du Nord et des montagnes.
     es: Un manto de pelo dorado lo hace parecer de terciopelo. Come polen en los claros floridos de los bosques del norte y de montaña.
     de: Ein goldenes Haarkleid lässt ihn wie Samt aussehen. Er frisst Pollen auf blütenreichen Lichtungen in Berg- und Nordwäldern.
+  mark:
+    en: Covered in shining golden velvet
+    fr: Couvert de velours doré brillant
+    es: Cubierto de terciopelo dorado brillante
+    de: Mit glänzendem Goldsamt bedeckt
   look: tapering flower longhorn covered in shining golden velvet hair
 
 Lepturobosca virens:
@@ -1032,6 +1107,11 @@ Mallodon dasystomus:
     fr: Ses larves passent des années au cœur des souches et des arbres blessés. Son nom signifie « bouche velue », à cause des poils dorés de ses grosses mandibules.
     es: Sus larvas pasan años dentro de tocones y árboles heridos. Su nombre significa «boca peluda», por el pelo dorado de sus grandes mandíbulas.
     de: Seine Larven leben jahrelang im Kern von Stümpfen und verletzten Bäumen. Sein Name bedeutet „Haarmund“, nach dem goldenen Pelz an den großen Kiefern.
+  mark:
+    en: Big jaws and a wide collar with saw-like edges
+    fr: Grosses mâchoires, large col aux bords en scie
+    es: Grandes mandíbulas y cuello ancho de bordes aserrados
+    de: Große Kiefer, breiter Halsschild mit Sägerand
   look: large flat glossy dark brown longhorn with big jaws and saw-edged thorax
 
 Mallodon downesii:
@@ -1076,6 +1156,11 @@ Megacyllene robiniae:
     fr: En automne, déguisé en guêpe, il mange le pollen des verges d'or. Repère le W jaune sur son dos. Ses larves ne grandissent que dans les robiniers.
     es: En otoño come polen de vara de oro, disfrazado de avispa. Busca la W amarilla de su espalda. Sus larvas solo crecen en la falsa acacia.
     de: Im Herbst frisst er als Wespe verkleidet Goldrutenpollen. Achte auf das gelbe W auf seinem Rücken. Seine Larven wachsen nur in Robinien heran.
+  mark:
+    en: Bright yellow bands, one shaped like a W
+    fr: Bandes jaune vif, dont une en W
+    es: Bandas amarillo vivo, una en forma de W
+    de: Leuchtend gelbe Binden, eine davon wie ein W
   look: black longhorn with yellow bands, a yellow W and reddish legs, on goldenrod
 
 Mesolita lineolata:
@@ -1135,6 +1220,11 @@ Monochamus clamator:
     fr: Il se reproduit dans les pins mourants des montagnes sèches de l'Ouest américain, dont les pins pignons. L'odeur des scolytes le guide vers un arbre affaibli.
     es: Cría en pinos moribundos, como los piñoneros, en las montañas secas del oeste de Norteamérica. El olor de los descortezadores lo guía a un árbol débil.
     de: Er brütet in absterbenden Kiefern in den trockenen Bergen des amerikanischen Westens. Der Duft von Borkenkäfern führt ihn zu geschwächten Bäumen.
+  mark:
+    en: Dark back blotched with grey-white, very long feelers
+    fr: Dos sombre taché de gris-blanc, très longues antennes
+    es: Dorso oscuro con manchas blancuzcas, antenas larguísimas
+    de: Dunkler, grauweiß gefleckter Rücken, sehr lange Fühler
   look: dark longhorn blotched with grey-white and brown, with very long antennae
 
 Monochamus galloprovincialis:
@@ -1158,6 +1248,11 @@ Monochamus notatus:
     fr: Le mâle de ce grand longicorne gris a des antennes deux fois plus longues que son corps. Ses larves rongent si fort les troncs de pin qu'on les entend.
     es: El macho de este gran longicornio gris tiene antenas del doble de largo que su cuerpo. Sus larvas roen tan fuerte los troncos de pino que se oyen.
     de: Das Männchen dieses großen grauen Bocks hat Fühler, die doppelt so lang sind wie sein Körper. Seine Larven nagen so laut in Kiefernstämmen, dass man sie hört.
+  mark:
+    en: Grey-brown with small dark dashes and very long feelers
+    fr: Gris-brun à tirets sombres, très longues antennes
+    es: Gris pardo con rayitas oscuras y antenas larguísimas
+    de: Graubraun mit dunklen Strichen, sehr lange Fühler
   look: large mottled grey-brown longhorn with extremely long antennae
 
 Monochamus obtusus:
@@ -1181,6 +1276,11 @@ Monochamus scutellatus:
     fr: L'odeur des pins et des épinettes coupés ou brûlés l'attire de loin. Les antennes du mâle font deux fois son corps. Ses larves rongent si fort qu'on les entend dans les bûches.
     es: El olor a pino o abeto recién cortado o quemado lo atrae desde lejos. Las antenas del macho miden el doble que su cuerpo. Sus larvas roen tan fuerte que se oyen dentro del tronco.
     de: Der Duft frisch gefällter oder verbrannter Kiefern und Fichten lockt ihn an. Die Fühler des Männchens sind doppelt so lang wie sein Körper. Die Larven nagen so laut, dass du sie im Stamm hörst.
+  mark:
+    en: One white dot at the top of the black back
+    fr: Un point blanc en haut du dos noir
+    es: Un punto blanco al inicio del dorso negro
+    de: Ein weißer Punkt vorn auf dem schwarzen Rücken
   look: bronze-black longhorn with one white spot behind the thorax and very long antennae
   forms:
     male: glossy black longhorn beetle with one white dot and antennae twice its body length
@@ -1211,6 +1311,11 @@ Morimus asper:
     fr: 'Ses élytres sont soudés : il se déplace donc toujours à pied. Les mâles attendent sur les troncs de hêtre et de chêne tombés depuis peu et se battent pour les femelles.'
     es: Tiene los élitros soldados, así que va a pie a todas partes. Los machos esperan en troncos recién caídos de haya y roble y pelean por las hembras.
     de: Seine Flügeldecken sind verwachsen, darum geht er überallhin zu Fuß. Die Männchen warten auf frisch gefallenen Buchen und Eichen und kämpfen um die Weibchen.
+  mark:
+    en: Stout, grainy grey back with four dark patches
+    fr: Dos gris trapu et grenu à quatre taches sombres
+    es: Dorso gris robusto y granuloso, con cuatro manchas oscuras
+    de: Gedrungener, körnig grauer Rücken mit vier dunklen Flecken
   look: stout grainy grey-black flightless longhorn with faint dark spots and long antennae
 
 Morimus funereus:
@@ -1239,6 +1344,11 @@ Neoclytus acuminatus:
     fr: Il court sur les troncs frais avec ses longues pattes, comme une guêpe rouge et jaune. Il est passé d'Amérique du Nord en Europe dans du bois de frêne.
     es: Corretea por troncos recién cortados con sus largas patas, como una avispa roja y amarilla. Viajó de Norteamérica a Europa en madera de fresno.
     de: Er huscht langbeinig über frische Stämme, wie eine rot-gelbe Wespe. In Eschenholz reiste er von Nordamerika nach Europa.
+  mark:
+    en: Red head and collar, four thin yellow bands behind
+    fr: Tête et col roux, puis quatre fines bandes jaunes
+    es: Cabeza y cuello rojos; detrás, cuatro bandas amarillas
+    de: Kopf und Hals rot, dahinter vier dünne gelbe Binden
   look: narrow reddish wasp-like longhorn with four yellow bands and very long hind legs
 
 Neoclytus caprea:
@@ -1348,6 +1458,11 @@ Orthosoma brunneum:
     fr: Par les chaudes nuits d'été, ce grand coléoptère brun se cogne aux fenêtres éclairées. Il a grandi des années dans un tronc pourri et humide, dont il mangeait le bois. Il ne touche jamais au bois sec.
     es: En las noches calurosas, este gran escarabajo marrón choca con las ventanas iluminadas. Creció durante años comiendo un tronco húmedo y podrido. Nunca daña la madera seca.
     de: In heißen Sommernächten prallt dieser große braune Käfer gegen helle Fenster. Jahrelang hat er als Larve an einem nassen, morschen Stamm gefressen. Trockenem Holz schadet er nie.
+  mark:
+    en: Long, flat chestnut back with straight sides
+    fr: Long dos plat châtain aux côtés droits
+    es: Dorso castaño largo y plano, de lados rectos
+    de: Langer, flacher brauner Rücken mit geraden Seiten
   look: long flat parallel-sided chestnut longhorn with toothed thorax edges
 
 Oxymirus cursor:
@@ -1471,6 +1586,11 @@ Plectrodera scalator:
     fr: Ce gros coléoptère noir et blanc vit sur les peupliers et les saules, dont ses larves creusent les racines. Son dessin blanc est fait de poils minuscules.
     es: Este gran escarabajo blanco y negro vive en álamos y sauces, cuyas raíces perforan sus larvas. Su dibujo blanco está hecho de pelitos.
     de: Dieser große schwarz-weiße Käfer lebt an Pappeln und Weiden, in deren Wurzeln seine Larven bohren. Das weiße Muster besteht aus winzigen Haaren.
+  mark:
+    en: Boldly chequered in black and white
+    fr: Damier noir et blanc très net
+    es: A cuadros blancos y negros muy marcados
+    de: Kräftig schwarz-weiß gewürfelt
   look: large glossy longhorn boldly chequered in black and white
 
 Plectrura spinicauda:
@@ -1510,6 +1630,11 @@ Prionoplus reticularis:
     fr: Le plus lourd coléoptère de Nouvelle-Zélande se cogne aux fenêtres éclairées les nuits d'été. Ses grosses larves vivent dans le bois mort et sont un mets traditionnel maori.
     es: El escarabajo más pesado de Nueva Zelanda choca con las ventanas iluminadas en verano. Sus gordas larvas viven en madera muerta y son un alimento tradicional maorí.
     de: Neuseelands schwerster Käfer prallt in Sommernächten gegen helle Fenster. Seine dicken Larven leben in totem Holz und sind eine traditionelle Speise der Māori.
+  mark:
+    en: A pale net pattern on a brown back
+    fr: Un filet pâle sur un dos brun
+    es: Una red clara sobre el dorso marrón
+    de: Helles Netzmuster auf braunem Rücken
   look: large brown longhorn with a pale net pattern and a furry thorax
 
 Prionus:
@@ -1527,6 +1652,11 @@ Prionus californicus:
     fr: Ses énormes larves passent des années sous terre à ronger les racines des chênes, des fruitiers et du houblon. Les adultes ne mangent pas, et les mâles suivent le soir l'odeur des femelles.
     es: Sus enormes larvas pasan años bajo tierra royendo raíces de robles, frutales y lúpulo. Los adultos no comen, y los machos siguen el olor de las hembras al anochecer.
     de: Seine riesigen Larven nagen jahrelang an den Wurzeln von Eichen, Obstbäumen und Hopfen. Die Käfer fressen nicht, und die Männchen folgen abends dem Duft der Weibchen.
+  mark:
+    en: Shiny red-brown, with three sharp spines on each collar side
+    fr: Brun-roux luisant, trois épines de chaque côté du col
+    es: Rojizo brillante, con tres espinas a cada lado del cuello
+    de: Glänzend rotbraun, drei spitze Dornen an jeder Halsseite
   look: huge shiny reddish-brown longhorn with saw-like antennae and three thorax spines
 
 Prionus coriarius:
@@ -1543,6 +1673,11 @@ Prionus coriarius:
     fr: Il vole lourdement dans les vieilles forêts d'Europe les soirs de fin d'été. Inquiet, il grince en frottant ses pattes arrière contre ses élytres.
     es: Vuela pesadamente por los bosques viejos de Europa al anochecer, a finales del verano. Si se alarma, chirría frotando las patas traseras contra las alas.
     de: An Spätsommerabenden fliegt er schwerfällig durch alte Wälder. Bei Gefahr zirpt er, indem er die Hinterbeine an den Flügeldecken reibt.
+  mark:
+    en: Broad leathery back and thick, saw-like feelers
+    fr: Large dos comme du cuir, antennes épaisses en scie
+    es: Dorso ancho como cuero, antenas gruesas aserradas
+    de: Breiter ledriger Rücken, dicke gesägte Fühler
   look: broad leathery dark brown longhorn with saw-toothed antennae and spiny thorax
 
 Prionus imbricornis:
@@ -1556,6 +1691,11 @@ Prionus imbricornis:
     fr: Les grosses antennes du mâle ont environ dix-huit articles qui se recouvrent comme des tuiles. Les larves mangent pendant des années les racines des chênes et des châtaigniers.
     es: Las gruesas antenas del macho tienen unas dieciocho piezas solapadas como tejas. Las larvas comen durante años raíces de robles y castaños.
     de: Die dicken Fühler des Männchens haben etwa achtzehn Glieder, die wie Dachziegel übereinanderliegen. Die Larven fressen jahrelang an Eichen- und Kastanienwurzeln.
+  mark:
+    en: Feelers with many joints that overlap like roof tiles
+    fr: Antennes à nombreux anneaux posés comme des tuiles
+    es: Antenas de muchas piezas montadas como tejas
+    de: Fühler aus vielen Gliedern, gestapelt wie Dachziegel
   look: large dark chestnut longhorn with thick antennae of overlapping segments
 
 Prionus laticollis:
@@ -1569,6 +1709,11 @@ Prionus laticollis:
     fr: Ses énormes larves passent environ trois ans sous terre à manger des racines d'arbres. Les mâles volent le soir, mais les femelles sont trop lourdes. Leur pointe arrière sert à pondre, pas à piquer.
     es: Sus enormes larvas pasan unos tres años bajo tierra comiendo raíces. Los machos vuelan al anochecer, pero las hembras pesan demasiado. La punta de su cola sirve para poner huevos, no para picar.
     de: Seine riesigen Larven fressen etwa drei Jahre lang an Baumwurzeln. Die Männchen fliegen in der Dämmerung, die Weibchen sind zu schwer. Die Spitze an ihrem Hinterleib dient zum Eierlegen, nicht zum Stechen.
+  mark:
+    en: Nearly black, with a collar as wide as the back
+    fr: Presque noir, col aussi large que le dos
+    es: Casi negro, con el cuello tan ancho como el dorso
+    de: Fast schwarz, Halsschild so breit wie der Rücken
   look: broad heavy shiny black longhorn with saw-like antennae and a toothed thorax
 
 Prionus pocularis:
@@ -1605,6 +1750,11 @@ Pseudovadonia livida:
     fr: Ce petit longicorne se pose en été sur les marguerites et les achillées. Ses larves ne vivent pas dans le bois, mais dans le sol, parmi les filaments du faux mousseron.
     es: Este pequeño longicornio se posa en verano en margaritas y milenrama. Sus larvas no viven en la madera, sino en el suelo, entre los hilos de la senderuela.
     de: Dieser kleine Bock sitzt im Sommer auf Margeriten und Schafgarbe. Seine Larven leben nicht im Holz, sondern im Boden, im Geflecht des Nelkenschwindlings.
+  mark:
+    en: Stubby, with a plain tawny back and black front
+    fr: Trapu, dos fauve uni, avant noir
+    es: Rechoncho, de dorso canela liso y negro por delante
+    de: Gedrungen, einfarbig gelbbrauner Rücken, vorn schwarz
   look: small stubby black flower longhorn with plain tawny wing cases
 
 Psyrassa unicolor:
@@ -1655,6 +1805,11 @@ Rhagium inquisitor:
     fr: Sous l'écorce d'un conifère mort, sa larve bâtit une jolie couronne de copeaux. Le jeune adulte attend tout l'hiver dans ce berceau.
     es: Bajo la corteza de una conífera muerta, su larva construye un anillo de astillas. El nuevo escarabajo espera todo el invierno en esa cuna.
     de: Unter der Rinde toter Nadelbäume baut seine Larve einen Kranz aus Holzspänen. In dieser Wiege wartet der fertige Käfer den ganzen Winter.
+  mark:
+    en: Ribbed, mottled grey back and short feelers
+    fr: Dos gris marbré et côtelé, antennes courtes
+    es: Dorso gris moteado con costillas, antenas cortas
+    de: Gerippter, grau gefleckter Rücken, kurze Fühler
   look: mottled grey ribbed longhorn with short antennae and a spined thorax
 
 Rhagium mordax:
@@ -1671,6 +1826,11 @@ Rhagium mordax:
     fr: Il a des antennes courtes pour un longicorne, et une tache noire de chaque côté. Il grandit sous l'écorce des souches de chêne et de hêtre, et visite l'aubépine.
     es: Tiene antenas cortas para ser un longicornio y una mancha negra a cada lado. Crece bajo la corteza de tocones de roble y haya, y visita las flores del espino.
     de: Für einen Bockkäfer hat er kurze Fühler, dazu einen schwarzen Fleck auf jeder Seite. Er wächst unter der Rinde von Eichen- und Buchenstümpfen auf und besucht Weißdornblüten.
+  mark:
+    en: Two black spots like eyes between yellowish bands
+    fr: Deux taches noires comme des yeux entre des bandes jaunâtres
+    es: Dos manchas negras como ojos entre bandas amarillentas
+    de: Zwei schwarze Augenflecken zwischen gelblichen Binden
   look: mottled yellow-grey longhorn with short antennae and two black eye-like spots
 
 Rhagium sycophanta:
@@ -1718,6 +1878,11 @@ Rosalia funebris:
     fr: Ses larves vivent dans les aulnes, les frênes et les lauriers de Californie morts. Les adultes rayés se rassemblent parfois sur les murs fraîchement peints, attirés par l'odeur.
     es: Sus larvas viven en alisos, fresnos y laureles de California muertos. Los adultos, a bandas, se reúnen a veces en paredes recién pintadas, atraídos por el olor.
     de: Seine Larven leben in toten Erlen, Eschen und Berglorbeer. Die gebänderten Käfer sammeln sich manchmal an frisch gestrichenen Wänden, angelockt vom Geruch.
+  mark:
+    en: Black and white bands, one black spot on the collar
+    fr: Bandes noires et blanches, une tache noire au col
+    es: Bandas negras y blancas, una mancha negra en el cuello
+    de: Schwarz-weiße Binden, ein schwarzer Halsfleck
   look: longhorn banded black and bluish-white, with banded antennae and a black thorax spot
 
 Rutpela maculata:
@@ -1731,6 +1896,11 @@ Rutpela maculata:
     fr: Sans dard, elle compte sur ses couleurs de guêpe pendant qu'elle mange le pollen des ronces et des berces. Chacune a ses propres taches. Elle vit des années en larve dans le bois pourri, et quelques semaines en adulte.
     es: Sin aguijón, confía en sus colores de avispa mientras come polen en zarzas y otras flores. No hay dos con las mismas manchas. Pasa años como larva en madera podrida y solo semanas como adulto.
     de: Wespenfarben schützen diesen stachellosen Käfer, wenn er auf Brombeere und Bärenklau Pollen frisst. Keine zwei haben dieselben Flecken. Er lebt jahrelang als Larve in morschem Holz und nur Wochen als Käfer.
+  mark:
+    en: Yellow-ringed feelers; black spots in front, bands behind
+    fr: Antennes annelées de jaune ; points noirs, puis bandes
+    es: Antenas con anillos amarillos; puntos negros y luego bandas
+    de: Gelb geringelte Fühler; vorn schwarze Punkte, hinten Binden
   look: tapering yellow longhorn with black spots and bands and yellow-ringed antennae
 
 Saperda:
@@ -1802,6 +1972,11 @@ Sphaenothecus bilineatus:
     fr: Deux lignes claires parcourent son dos sombre et brillant. Il visite les fleurs en automne au Texas et au Mexique, et ses larves creusent les branches mortes de mesquite.
     es: Dos líneas claras recorren su dorso oscuro y brillante. Visita flores en otoño en Texas y México, y sus larvas perforan ramas muertas de mezquite.
     de: Zwei helle Linien laufen über seinen dunkel glänzenden Rücken. Im Herbst besucht er in Texas und Mexiko Blüten, seine Larven bohren in toten Mesquite-Ästen.
+  mark:
+    en: Pale stripes along a dark, tapering back
+    fr: Rayures pâles le long d'un dos sombre effilé
+    es: Rayas claras a lo largo de un dorso oscuro y afilado
+    de: Helle Längsstreifen auf dunklem, spitzem Rücken
   look: tapering glossy dark longhorn with pale lengthwise stripes and very long antennae
 
 Sphaenothecus trilineatus:
@@ -1879,6 +2054,11 @@ Stenurella melanura:
     fr: En lisière, elles sont souvent plusieurs à manger le pollen d'une même marguerite ou fleur de ronce. Chez la femelle, un trait d'encre noire semble avoir coulé sur le dos. Les larves vivent dans de fines branches pourries.
     es: Al borde del bosque, varios suelen compartir una margarita o una flor de zarza para comer polen. A la hembra parece haberle caído una raya de tinta negra por la espalda. Las larvas viven en ramitas podridas.
     de: Am Waldrand teilen sich oft mehrere eine Margerite oder Brombeerblüte und fressen Pollen. Dem Weibchen scheint schwarze Tinte über den Rücken gelaufen zu sein. Die Larven leben in dünnen, morschen Ästen.
+  mark:
+    en: Slim red-brown or tan back with black seam and tip
+    fr: Dos fin roux ou beige, milieu et bout noirs
+    es: Dorso fino rojizo o canela, con línea y punta negras
+    de: Schmaler rot- oder gelbbrauner Rücken, Naht und Spitze schwarz
   look: small slim black longhorn with red-brown wing cases, dark seam and tip
   forms:
     male: small slim black longhorn beetle with dull yellow-brown wing cases, darker at the tip
@@ -1908,6 +2088,11 @@ Stictoleptura canadensis:
     fr: Ce longicorne noir aux épaules rouges a souvent des anneaux clairs aux antennes. Il visite les fleurs en été, après avoir grandi dans des pins et des sapins morts.
     es: Este longicornio negro de hombros rojos suele tener anillos claros en las antenas. Visita flores en verano, tras crecer en pinos y abetos muertos.
     de: Dieser schwarze Bock mit roten Schultern hat oft helle Ringe an den Fühlern. Im Sommer besucht er Blüten, aufgewachsen ist er in toten Kiefern und Tannen.
+  mark:
+    en: Usually red shoulders on black, often with pale-ringed feelers
+    fr: Souvent épaules rouges sur noir et antennes annelées
+    es: Suele tener hombros rojos sobre negro y antenas anilladas
+    de: Meist rote Schultern auf Schwarz, oft hell geringelte Fühler
   look: black flower longhorn with red shoulders and often pale-ringed antennae
 
 Stictoleptura cordigera:
@@ -1928,6 +2113,11 @@ Stictoleptura rubra:
     fr: 'La femelle est rouge brique, le mâle fauve et noir : on dirait deux espèces. Tous deux mangent du pollen dans les clairières. Leurs larves changent en terreau les vieilles souches de pin et d''épicéa.'
     es: 'La hembra es rojo ladrillo y el macho, ocre y negro: parecen dos especies. Ambos comen polen en los claros del bosque. Sus larvas convierten en tierra los viejos tocones de pino y abeto.'
     de: Das Weibchen ist ziegelrot, das Männchen ocker und schwarz, als wären es zwei Arten. Beide fressen auf Lichtungen Pollen. Ihre Larven machen aus alten Kiefern- und Fichtenstümpfen wieder Erde.
+  mark:
+    en: Plain red or tan back, black thighs and pale shins
+    fr: Dos uni rouge ou beige, cuisses noires, tibias pâles
+    es: Dorso liso rojo o canela, muslos negros, tibias claras
+    de: Rücken rot oder gelbbraun, Schenkel schwarz, Schienen hell
   look: tapering longhorn, brick-red in females, tan with a black thorax in males
   forms:
     male: slim tapering longhorn beetle with ochre wing cases, black thorax and saw-toothed antennae
@@ -1953,6 +2143,11 @@ Strangalepta abbreviata:
     fr: Une bande fauve longe chacun de ses élytres noirs. Il est commun sur les fleurs des lisières en été, et ses larves vivent dans les troncs pourris et humides.
     es: Una franja leonada recorre cada una de sus alas negras. Es común en las flores de los linderos en verano, y sus larvas viven en troncos podridos y húmedos.
     de: Über jede seiner schwarzen Flügeldecken läuft ein gelbbrauner Streif. Im Sommer ist er auf Blüten am Waldrand häufig, seine Larven leben in feuchten, morschen Stämmen.
+  mark:
+    en: A tawny stripe along each side of a black back
+    fr: Une bande fauve de chaque côté du dos noir
+    es: Una franja canela a cada lado del dorso negro
+    de: Ein gelbbrauner Streif auf jeder Seite des schwarzen Rückens
   look: slim black flower longhorn with a tawny stripe along each wing case
 
 Strangalia:
@@ -1976,6 +2171,11 @@ Strangalia luteicornis:
     fr: Son corps finit en pointe comme celui d'une guêpe, et ses antennes sont jaunes, contrairement à celles de ses proches cousins. Il butine le sumac et l'hortensia sauvage.
     es: Su cuerpo acaba en punta como el de una avispa, y sus antenas son amarillas, a diferencia de las de sus parientes. Come en flores de zumaque y hortensia silvestre.
     de: Sein Körper läuft spitz zu wie bei einer Wespe, und seine Fühler sind anders als bei nahen Verwandten gelb. Er frisst an Blüten von Sumach und wilden Hortensien.
+  mark:
+    en: Very slim and amber, with black bands and yellow feelers
+    fr: Très fin, ambré à bandes noires, antennes jaunes
+    es: Muy fino, ámbar con bandas negras y antenas amarillas
+    de: Sehr schlank, bernsteingelb-schwarz, gelbe Fühler
   look: very slender tapering amber longhorn with black bands and yellow antennae
 
 Strangalia sexnotata:
@@ -2043,6 +2243,11 @@ Tetraopes femoratus:
     fr: Ce coléoptère rouge vit sur la belle asclépiade des prairies de l'Ouest. De fins anneaux clairs aux antennes le distinguent de son cousin de l'Est.
     es: Este escarabajo rojo vive en los algodoncillos de las praderas del oeste. Unos finos anillos claros en las antenas lo distinguen de su primo del este.
     de: Dieser rote Käfer lebt auf Seidenpflanzen der westlichen Prärien. Feine helle Ringe an den Fühlern unterscheiden ihn von seinem östlichen Vetter.
+  mark:
+    en: Red with small black dots and grey-ringed feelers
+    fr: Rouge à petits points noirs, antennes annelées de gris
+    es: Rojo con puntitos negros y antenas con anillos grises
+    de: Rot mit schwarzen Pünktchen, grau geringelte Fühler
   look: red longhorn with small black spots and grey-ringed antennae, on milkweed
 
 Tetraopes melanurus:
@@ -2063,6 +2268,11 @@ Tetraopes tetrophthalmus:
     fr: 'Chaque antenne lui coupe un œil en deux : il a donc quatre yeux. Il vit sur l''asclépiade. Avant de manger une feuille, il en sectionne la nervure pour vider le lait collant.'
     es: Cada antena le parte un ojo en dos, así que tiene cuatro ojos. Vive en el algodoncillo. Antes de comer una hoja, corta la vena para vaciar la savia pegajosa.
     de: Jeder Fühler teilt ein Auge in zwei, darum hat dieser Käfer vier Augen. Er lebt auf Seidenpflanzen. Bevor er ein Blatt frisst, beißt er die Ader durch und lässt den klebrigen Saft ab.
+  mark:
+    en: Red with long black spots and feelers without rings
+    fr: Rouge à taches noires allongées, antennes sans anneaux
+    es: Rojo con manchas negras alargadas, antenas sin anillos
+    de: Rot mit länglichen schwarzen Flecken, Fühler ohne Ringe
   look: red cylindrical beetle with black spots and long black antennae, on milkweed
 
 Tetraopes texanus:
@@ -2118,6 +2328,11 @@ Trichocnemis spiculatus:
     fr: C'est l'un des plus gros coléoptères de l'Ouest américain ; il grandit dans les pins ponderosa morts. Un bûcheron a inventé une meilleure chaîne de scie en regardant ses larves ronger.
     es: Es uno de los mayores escarabajos del oeste de Norteamérica y crece en pinos ponderosa muertos. Un leñador inventó una cadena de sierra mejor al ver roer a sus larvas.
     de: Er ist einer der größten Käfer im Westen Nordamerikas und wächst in toten Gelbkiefern auf. Ein Holzfäller sah seinen Larven beim Nagen zu und erfand eine bessere Sägekette.
+  mark:
+    en: Many tiny spines along the collar's edges
+    fr: Plein de petites épines aux bords du col
+    es: Muchas espinitas en los bordes del cuello
+    de: Viele winzige Dornen am Rand des Halsschilds
   look: huge long reddish-brown longhorn with many tiny spines along the thorax
 
 Trichoferus campestris:
@@ -2159,6 +2374,11 @@ Typocerus velutinus:
     fr: Large d'épaules et fin du bout, il butine les fleurs d'été près des bois. Le pollen s'accroche à son fin velours et voyage jusqu'à la fleur suivante. Ses larves mangent le chêne et le caryer pourris.
     es: Ancho de hombros y estrecho de cola, come en las flores de verano cerca del bosque. El polen se pega a su fino terciopelo y viaja a la siguiente flor. Sus larvas comen roble y nogal podridos.
     de: Vorn breit und hinten schmal, frisst er auf Sommerblumen in Waldnähe. Pollen bleibt an seinem feinen Samt hängen und reist zur nächsten Blüte. Die Larven fressen morsche Eichen und Hickorys.
+  mark:
+    en: Yellow bands across a tapering red-brown back
+    fr: Bandes jaunes sur un dos brun-roux effilé
+    es: Bandas amarillas en un dorso rojizo y afilado
+    de: Gelbe Binden auf spitzem rotbraunem Rücken
   look: tapering red-brown longhorn with yellow bands and black antennae, on flowers
 
 Typocerus zebra:
@@ -2172,6 +2392,11 @@ Typocerus zebra:
     fr: Ce longicorne jaune et noir visite les fleurs du printemps dans les pinèdes du sud-est des États-Unis. Ses larves vivent dans les vieilles souches de pin.
     es: Este longicornio amarillo y negro visita flores de primavera en los pinares del sureste de Estados Unidos. Sus larvas comen en tocones viejos de pino.
     de: Dieser gelb-schwarze Bock besucht Frühlingsblüten in den Kiefernwäldern im Südosten der USA. Seine Larven fressen in alten Kiefernstümpfen.
+  mark:
+    en: Yellow bands across a tapering black back
+    fr: Bandes jaunes sur un dos noir effilé
+    es: Bandas amarillas en un dorso negro y afilado
+    de: Gelbe Binden auf spitzem schwarzem Rücken
   look: tapering black flower longhorn with bold yellow bands and orange legs
 
 Urgleptes querci:
@@ -2209,6 +2434,11 @@ Xylotrechus colonus:
     fr: Il court le soir sur les troncs de chêne et de caryer fraîchement coupés. Des bandes grises ondulées le cachent sur l'écorce, sous laquelle mangent ses larves.
     es: Corre al atardecer por troncos recién cortados de roble y nogal. Unas bandas grises onduladas lo ocultan en la corteza, bajo la cual comen sus larvas.
     de: Gegen Abend läuft er über frisch gefällte Eichen und Hickorys. Graue Wellenbinden tarnen ihn auf der Rinde, unter der seine Larven fressen.
+  mark:
+    en: Wavy grey bands on a dark back, short feelers
+    fr: Bandes grises ondulées sur dos sombre, antennes courtes
+    es: Bandas grises onduladas en dorso oscuro, antenas cortas
+    de: Wellige graue Binden auf dunklem Rücken, kurze Fühler
   look: dark longhorn with wavy grey and yellowish bands and short antennae
 
 Xylotrechus nauticus:

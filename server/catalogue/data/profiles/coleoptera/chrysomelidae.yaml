@@ -51,6 +51,11 @@ Acalymma vittatum:
     fr: 'Regarde dans une fleur de courge : ces chrysomèles rayées y font peut-être la fête. Le mâle qui trouve une bonne plante émet un parfum pour inviter les autres. Les larves grignotent les racines.'
     es: Asómate a una flor de calabaza y quizá encuentres una fiesta de estos escarabajos. El macho que halla una buena planta suelta un olor para invitar a los demás. Las larvas roen las raíces.
     de: Schau in eine Kürbisblüte, vielleicht feiern dort diese gestreiften Käfer. Findet ein Männchen eine gute Pflanze, lädt es die anderen mit einem Duft ein. Die Larven knabbern an den Wurzeln.
+  mark:
+    en: Three straight black stripes on yellow, black head
+    fr: Trois rayures noires droites sur jaune, tête noire
+    es: Tres rayas negras rectas sobre amarillo, cabeza negra
+    de: Drei gerade schwarze Streifen auf Gelb, schwarzer Kopf
   look: small yellow beetle with three straight black stripes and a black head
 
 Acanthoscelides obtectus:
@@ -90,6 +95,11 @@ Agelastica alni:
     fr: Des feuilles d'aulne criblées de trous signalent ce coléoptère bleu nuit. Ses larves noires broutent côte à côte. Une femelle peut être si pleine d'œufs que ses élytres ne la couvrent plus.
     es: Las hojas de aliso llenas de agujeros delatan a este escarabajo azul oscuro. Sus larvas negras comen una junto a otra. La hembra puede ir tan llena de huevos que sus cubiertas ya no la tapan.
     de: Durchlöcherte Erlenblätter verraten diesen tiefblauen Käfer. Seine schwarzen Larven weiden Seite an Seite. Ein Weibchen kann so voller Eier sein, dass die Flügeldecken nicht mehr reichen.
+  mark:
+    en: Plain shiny dark blue, widest at the rear
+    fr: Bleu foncé brillant uni, plus large à l'arrière
+    es: Azul oscuro liso y brillante, más ancho por detrás
+    de: Einfarbig glänzend dunkelblau, hinten am breitesten
   look: shiny deep blue oval beetle widening to the rear, on alder leaves
   larvaLook: small shiny black grubs grazing in groups on alder leaves
 
@@ -119,6 +129,11 @@ Anomoea laticlavia:
     fr: Les adultes grignotent les feuilles des robiniers et d'autres légumineuses. La femelle enrobe chaque œuf de ses crottes, et la larve vit dans ce fourreau.
     es: Los adultos mordisquean hojas de falsas acacias y otras leguminosas. La hembra envuelve cada huevo en sus excrementos, y la larva vive en ese estuche.
     de: Die Käfer knabbern an Robinien und anderen Hülsenfrüchtlern. Das Weibchen hüllt jedes Ei in Kot, und die Larve lebt in diesem Köcher.
+  mark:
+    en: Clay orange with a black stripe down the middle
+    fr: Orange argile, bande noire au milieu
+    es: Naranja arcilla con una franja negra en medio
+    de: Lehmorange mit schwarzem Mittelstreif
   look: stout cylindrical clay-orange beetle with a black stripe down the middle
 
 Anomoea rufifrons:
@@ -164,6 +179,11 @@ Aspidimorpha miliaris:
     fr: Elle mange les feuilles d'ipomée et de patate douce sous un bouclier transparent et tacheté. Ses larves se serrent en groupe et agitent leurs vieilles peaux.
     es: Come hojas de campanillas y batata bajo un escudo transparente y moteado. Sus larvas comen apiñadas, agitando sus pieles viejas con la cola.
     de: Er frisst unter einem klaren, gefleckten Schild an Prunkwinden und Süßkartoffeln. Seine Larven sitzen dicht beisammen und schwenken ihre alten Häute am Schwanz.
+  mark:
+    en: Black dots on yellow, with a wide see-through rim
+    fr: Points noirs sur jaune, large bord transparent
+    es: Puntos negros sobre amarillo, ancho borde transparente
+    de: Schwarze Punkte auf Gelb, breiter durchsichtiger Rand
   look: round yellow-orange tortoise beetle with black dots and a broad clear rim
 
 Aspidimorpha sanctaecrucis:
@@ -307,6 +327,11 @@ Cassida rubiginosa:
     fr: Elle ronge de petites fenêtres dans les feuilles de chardon, et on l'a introduite en Nouvelle-Zélande contre ces plantes. Sa larve porte une ombrelle de crottes.
     es: Abre ventanitas en las hojas de los cardos, y se llevó a Nueva Zelanda para combatirlos. Su larva lleva una sombrilla de excrementos.
     de: Er schabt kleine Fenster in Distelblätter und wurde gegen dieses Unkraut nach Neuseeland gebracht. Seine Larve hält einen Schirm aus Kot über sich.
+  mark:
+    en: Flat green shield, often with a small brown triangle
+    fr: Bouclier vert plat, souvent à petit triangle brun
+    es: Escudo verde plano, a menudo con un triangulito pardo
+    de: Flacher grüner Schild, oft mit kleinem braunem Dreieck
   look: flat green shield-like beetle hiding its head and legs, on thistle
 
 Cassida sauteri:
@@ -343,6 +368,11 @@ Cerotoma trifurcata:
     fr: Des trous bien ronds dans les feuilles de haricot sont sa signature. Jaune ou rouge, tachetée ou non, elle a toujours un triangle noir derrière le cou. Si la feuille bouge, elle se laisse tomber.
     es: Su firma son los agujeros redondos en las hojas de frijol. Amarillo o rojo, con manchas o sin ellas, siempre lleva un triángulo negro tras el cuello. Si la hoja se mueve, se deja caer.
     de: Runde Löcher in Bohnenblättern sind sein Markenzeichen. Ob gelb oder rot, gefleckt oder nicht, immer trägt er ein schwarzes Dreieck hinter dem Hals. Wackelt das Blatt, lässt er sich fallen.
+  mark:
+    en: A black triangle behind the neck, often square spots too
+    fr: Un triangle noir derrière le cou, souvent des taches carrées
+    es: Triángulo negro tras el cuello, a menudo manchas cuadradas
+    de: Schwarzes Dreieck hinterm Hals, oft auch eckige Flecken
   look: small yellow or red beetle with black squares and a black triangle behind the thorax
   forms:
     yellow form: small yellow-tan beetle with four black squares, black side stripes and a black head
@@ -371,6 +401,11 @@ Charidotella sexpunctata:
     fr: Elle brille comme une goutte d'or sur les feuilles de liseron et de patate douce. Dérangée, elle devient rougeâtre en deux minutes. Pour cela, elle vide de leur liquide de fines couches de sa carapace.
     es: Brilla como una gota de oro en las hojas de campanilla y batata. Si lo molestan, se vuelve rojizo en un par de minutos. Lo logra vaciando de líquido unas capas finísimas de su caparazón.
     de: Wie ein Goldtropfen glänzt er auf Winden und Süßkartoffeln. Wird er gestört, färbt er sich in wenigen Minuten rötlich. Dazu lässt er Flüssigkeit aus feinen Schichten seines Panzers ab.
+  mark:
+    en: Shiny gold or orange, with an unmarked see-through rim
+    fr: Or ou orange brillant, bord transparent sans tache
+    es: Dorado o naranja, con borde transparente sin manchas
+    de: Golden oder orange, durchsichtiger Rand ohne Flecken
   look: round shining gold or orange beetle with a transparent rim
   forms:
     gold form: tiny round beetle like a drop of polished gold with a transparent rim
@@ -411,6 +446,11 @@ Chrysochus auratus:
     fr: Bouge la tête, et elle passe du vert à l'or puis au cuivre. Elle mange l'apocyn, une plante toxique des bords de route. Pour essuyer le lait collant de sa bouche, elle marche à reculons.
     es: Mueve la cabeza y lo verás pasar del verde al oro y al cobre. Come apocino, una planta venenosa de los caminos. Se limpia la savia pegajosa de la boca caminando hacia atrás.
     de: Beweg den Kopf, und er wechselt von Grün zu Gold und Kupfer. An Wegrändern frisst er das giftige Hundsgift. Den klebrigen Saft wischt er sich vom Mund, indem er rückwärts läuft.
+  mark:
+    en: Mirror-bright green with a coppery-red shine
+    fr: Vert miroir à reflets rouge cuivré
+    es: Verde espejo con reflejos cobrizos
+    de: Spiegelnd grün mit kupferrotem Schimmer
   look: brilliant iridescent green, gold and copper oval beetle with blue legs
 
 Chrysochus chinensis:
@@ -427,6 +467,11 @@ Chrysochus cobaltinus:
     fr: Ce coléoptère bleu profond mange l'asclépiade et l'apocyn dans l'Ouest américain. Il garde le poison de ces plantes et le fait suinter si on l'attaque.
     es: Este escarabajo azul intenso come algodoncillo y apocino en el oeste de Norteamérica. Guarda el veneno de esas plantas y lo suelta si lo atacan.
     de: Dieser tiefblaue Käfer frisst im Westen Nordamerikas Seidenpflanzen und Hundsgift. Er speichert ihr Gift und sondert es bei Angriffen ab.
+  mark:
+    en: Domed and mirror-bright deep blue all over
+    fr: Bombé, tout bleu profond comme un miroir
+    es: Abombado, todo azul intenso como un espejo
+    de: Gewölbt und überall spiegelnd tiefblau
   look: domed brilliant metallic cobalt-blue beetle on milkweed or dogbane
 
 Chrysolina:
@@ -447,6 +492,11 @@ Chrysolina americana:
     fr: Cherche cette grignoteuse aux rayures d'arc-en-ciel sur le romarin et la lavande. Elle somnole en plein été et mange en automne et au printemps. Son nom savant la dit américaine, mais elle vient de la Méditerranée.
     es: Busca sus rayas de arcoíris en el romero y la lavanda. Dormita en las semanas de más calor y come en otoño y primavera. Su nombre científico dice que es americano, pero viene del Mediterráneo.
     de: Such diesen regenbogengestreiften Knabberer auf Rosmarin und Lavendel. Die heißesten Wochen verdöst er, im Herbst und Frühling frisst er. Sein Fachname nennt ihn amerikanisch, doch er stammt vom Mittelmeer.
+  mark:
+    en: Shiny green with purple stripes
+    fr: Vert brillant à rayures violettes
+    es: Verde brillante con rayas moradas
+    de: Glänzend grün mit lila Streifen
   look: domed metallic green beetle with purple stripes, on rosemary or lavender
 
 Chrysolina auripennis:
@@ -465,6 +515,11 @@ Chrysolina bankii:
     fr: Polie comme une perle de bronze, elle chemine sur le plantain et la menthe, souvent près de la mer. Elle aime le temps doux et humide. Tu peux la voir en automne et en hiver, quand les autres se cachent.
     es: Pulido como una cuenta de bronce, camina por hojas de llantén y menta, a menudo cerca del mar. Le gusta el tiempo suave y húmedo. Puedes verlo en otoño e invierno, cuando otros se esconden.
     de: Blank wie eine Bronzeperle stapft er über Wegerich und Minze, oft nah am Meer. Er mag mildes, feuchtes Wetter. Du triffst ihn auch im Herbst und Winter, wenn sich die meisten Käfer verstecken.
+  mark:
+    en: Plain shiny bronze with red-brown legs
+    fr: Bronze brillant uni, pattes rousses
+    es: Bronce liso y brillante, con patas rojizas
+    de: Einfarbig bronzeglänzend, rotbraune Beine
   look: domed glossy bronze beetle with coarse pits and red-brown legs
 
 Chrysolina coerulans:
@@ -484,6 +539,11 @@ Chrysolina fastuosa:
     fr: Tout un arc-en-ciel tient sur le dos de cette petite chrysomèle. Cherche-la sur les lamiers et les galéopsis des chemins humides, dont elle grignote les feuilles. Souvent, plusieurs scintillent sur la même plante.
     es: En el lomo de este escarabajito cabe todo un arcoíris. Búscalo en las ortigas muertas de los caminos húmedos, cuyas hojas mordisquea. A menudo brillan varios en la misma planta.
     de: Auf den Rücken dieses Käferchens passt ein ganzer Regenbogen. Such ihn an feuchten Wegen auf Taubnessel und Hohlzahn, deren Blätter er frisst. Oft glitzern mehrere auf einer Pflanze.
+  mark:
+    en: Shiny green with blurry blue and fiery gold bands
+    fr: Vert brillant à bandes floues bleues et or
+    es: Verde brillante con franjas difusas azules y doradas
+    de: Glänzend grün mit blauen und rotgoldenen Schimmerstreifen
   look: small shining green beetle with blue and fiery gold lengthwise bands
 
 Chrysolina graminis:
@@ -555,6 +615,11 @@ Chrysomela populi:
     fr: Pareille à une grosse coccinelle sans points, elle mange les jeunes feuilles de peuplier et de saule. Quand une fourmi approche, ses larves sortent des rangées de gouttes odorantes. Puis elles les ravalent pour la prochaine fois.
     es: Parece una gran mariquita sin puntos y come hojas tiernas de álamo y sauce. Si se acerca una hormiga, sus larvas sacan filas de gotitas olorosas. Luego las reabsorben para la próxima vez.
     de: Er sieht aus wie ein großer Marienkäfer ohne Punkte und frisst junge Pappel- und Weidenblätter. Naht eine Ameise, drücken die Larven stinkende Tröpfchen heraus. Danach saugen sie sie fürs nächste Mal wieder ein.
+  mark:
+    en: Plain red back with a tiny black tip, dark collar
+    fr: Dos rouge uni à tout petit bout noir, col sombre
+    es: Dorso rojo liso con puntita negra, cuello oscuro
+    de: Roter Rücken mit winziger schwarzer Spitze, dunkler Hals
   look: beetle with plain brick-red wing cases and a blue-black thorax, on poplar
   larvaLook: cream grub with rows of black warts and a black head on poplar
 
@@ -571,6 +636,11 @@ Chrysomela scripta:
     fr: Elle dévore les jeunes feuilles des peupliers et des saules. Menacées, ses larves font sortir des gouttes blanches malodorantes, puis les ravalent.
     es: Devora las hojas tiernas de álamos y sauces. Si se ven amenazadas, sus larvas sacan gotitas blancas malolientes y luego las reabsorben.
     de: Er frisst die jungen Blätter von Pappeln und Weiden. Bei Gefahr drücken seine Larven stinkende weiße Tröpfchen heraus und saugen sie wieder ein.
+  mark:
+    en: Long black dashes on a yellowish back
+    fr: Longs tirets noirs sur un dos jaunâtre
+    es: Rayitas negras largas en el dorso amarillento
+    de: Lange schwarze Striche auf gelblichem Rücken
   look: yellowish beetle with long black dashes and an orange-edged black thorax
 
 Chrysomela texana:
@@ -589,6 +659,11 @@ Chrysomela vigintipunctata:
     fr: Elle a dix taches noires allongées sur chaque élytre crème et vit sur les saules des rives. Les adultes sortent au printemps et au début de l'été, puis se cachent jusqu'à l'an suivant.
     es: Tiene diez manchas negras alargadas en cada ala y vive en sauces de ribera. Los adultos salen en primavera y a principios del verano, y luego se ocultan hasta el año siguiente.
     de: Er hat zehn längliche schwarze Flecken auf jeder hellen Flügeldecke und lebt auf Uferweiden. Die Käfer zeigen sich im Frühling und Frühsommer und ruhen dann bis zum nächsten Jahr.
+  mark:
+    en: Twenty stretched black spots on a cream back
+    fr: Vingt taches noires allongées sur un dos crème
+    es: Veinte manchas negras alargadas en el dorso crema
+    de: Zwanzig längliche schwarze Flecken auf hellem Rücken
   look: cream beetle with twenty elongated black spots and orange thorax sides
 
 Clitenella fulminans:
@@ -614,6 +689,11 @@ Clytra laeviuscula:
     fr: L'adulte mange des feuilles de saule et d'aubépine. La mère enrobe chaque œuf de crottes, et les fourmis l'emportent dans leur nid. La larve y vit à l'abri d'un étui dur qu'elle fabrique.
     es: El adulto come hojas de sauce y espino. La madre envuelve cada huevo en excremento, y las hormigas lo llevan a su nido. Allí la larva vive a salvo en un estuche duro hecho por ella.
     de: Der Käfer frisst Weiden- und Weißdornblätter. Die Mutter hüllt jedes Ei in Kot, und Ameisen tragen es in ihr Nest. Dort lebt die Larve sicher in einem harten, selbst gebauten Sack.
+  mark:
+    en: Two big black patches and two dots on orange
+    fr: Deux grosses taches et deux points noirs sur orange
+    es: Dos manchas grandes y dos puntos negros sobre naranja
+    de: Zwei große schwarze Flecken und zwei Punkte auf Orange
   look: cylindrical black beetle with orange wing cases, two big and two small black spots
 
 Clytra quadripunctata:
@@ -721,6 +801,11 @@ Deloyala guttata:
     fr: Elle fait des trous ronds dans les feuilles d'ipomée et de liseron. Son dos est marbré de noir et d'or, avec un bord transparent, sombre aux épaules.
     es: Hace agujeros redondos en las hojas de campanillas y correhuelas. Su dorso es negro y dorado, con un borde transparente que se oscurece en los hombros.
     de: Er nagt runde Löcher in die Blätter von Winden. Sein Rücken ist schwarz-golden gescheckt, der glasige Rand an den Schultern dunkel.
+  mark:
+    en: See-through rim crossed by a dark patch at each shoulder
+    fr: Bord transparent barré de sombre à chaque épaule
+    es: Borde transparente con mancha oscura en cada hombro
+    de: Durchsichtiger Rand mit dunklem Fleck an jeder Schulter
   look: round tortoise beetle mottled black and gold, with a clear dark-shouldered rim
 
 Deloyala lecontei:
@@ -745,6 +830,11 @@ Diabrotica balteata:
     fr: Ce coléoptère vert à ceintures jaunes mange haricots, courges et bien d'autres cultures. Ses larves rongent racines et patates douces, et il ne survit pas aux fortes gelées.
     es: Este escarabajo verde con franjas amarillas come frijol, calabaza y muchos otros cultivos. Sus larvas roen raíces y batatas, y no soporta las heladas fuertes.
     de: Dieser grüne Käfer mit gelben Gürteln frisst Bohnen, Kürbisse und viele andere Nutzpflanzen. Seine Larven benagen Wurzeln und Süßkartoffeln, und harten Frost übersteht er nicht.
+  mark:
+    en: Yellow bands across a green back, red head
+    fr: Bandes jaunes en travers d'un dos vert, tête rouge
+    es: Bandas amarillas cruzan el dorso verde, cabeza roja
+    de: Gelbe Querbinden auf grünem Rücken, roter Kopf
   look: small green beetle with yellow crossbands and a red head
 
 Diabrotica barberi:
@@ -781,6 +871,11 @@ Diabrotica undecimpunctata:
     fr: On dirait une coccinelle verte, mais elle mange les fleurs et les feuilles des concombres et de bien d'autres plantes. Elle en adore les parties les plus amères, qui la rendent amère à son tour.
     es: Parece una mariquita verde, pero come flores y hojas de pepino y de muchas otras plantas. Le encantan las partes más amargas. Así él también sabe amargo.
     de: Er sieht aus wie ein grüner Marienkäfer, frisst aber Blüten und Blätter von Gurken und vielen anderen Pflanzen. Die bittersten Teile mag er am liebsten. So schmeckt er selbst bitter.
+  mark:
+    en: Rows of black spots on a yellow-green back
+    fr: Rangées de points noirs sur un dos vert-jaune
+    es: Filas de puntos negros en el dorso verde amarillento
+    de: Reihen schwarzer Punkte auf gelbgrünem Rücken
   look: yellow-green oval beetle with twelve black spots and a black head
 
 Diabrotica virgifera:
@@ -828,6 +923,11 @@ Disonycha glabrata:
     fr: Ce coléoptère rayé vit sur les amarantes, qu'il crible de trous. Ses grosses pattes arrière le propulsent comme une puce.
     es: Este escarabajo rayado vive en bledos y otros amarantos, que llena de agujeros. Sus gruesas patas traseras lo lanzan como a una pulga.
     de: Dieser gestreifte Käfer lebt auf Amarant, den er durchlöchert. Seine dicken Hinterbeine schleudern ihn fort wie einen Floh.
+  mark:
+    en: Black and cream stripes behind a reddish collar
+    fr: Rayures noires et crème derrière un col rougeâtre
+    es: Rayas negras y crema tras un cuello rojizo
+    de: Schwarze und helle Streifen hinter rötlichem Halsschild
   look: glossy flea beetle with black and cream stripes and a reddish thorax
 
 Disonycha pensylvanica:
@@ -900,6 +1000,11 @@ Galeruca tanaceti:
     fr: Elle mange l'achillée et la tanaisie. En automne, la femelle gonfle bien au-delà de ses élytres et colle ses œufs en haut des tiges sèches pour l'hiver.
     es: Come milenrama y tanaceto. En otoño la hembra se hincha mucho más allá de sus alas y pega sus huevos en lo alto de tallos secos para el invierno.
     de: Er frisst Schafgarbe und Rainfarn. Im Herbst quillt das Weibchen weit unter den Flügeldecken hervor und klebt seine Eier für den Winter hoch an trockene Halme.
+  mark:
+    en: Dull black all over and covered in pits
+    fr: Tout noir mat, criblé de petits creux
+    es: Todo negro mate y lleno de hoyitos
+    de: Ganz mattschwarz und voller Grübchen
   look: dull black coarsely pitted beetle, females with a hugely swollen abdomen
 
 Galerucella:
@@ -948,6 +1053,11 @@ Gastrophysa viridula:
     fr: Elle transforme les feuilles de patience en dentelle. La femelle pleine d'œufs est si gonflée que ses élytres verts reposent dessus comme une petite selle.
     es: Convierte las hojas de acedera en encaje. La hembra llena de huevos se hincha tanto que sus alas verdes quedan encima como una silla de montar.
     de: Er verwandelt Ampferblätter in Spitze. Ein Weibchen voller Eier ist so prall, dass die grünen Flügeldecken wie ein kleiner Sattel obenauf sitzen.
+  mark:
+    en: Shiny golden green; female often has a swollen black belly
+    fr: Vert doré ; femelle souvent à gros ventre noir
+    es: Verde dorado; hembra a menudo con vientre negro hinchado
+    de: Goldgrün; Weibchen oft mit prallem schwarzem Bauch
   look: small golden-green beetle on dock, females with a swollen black abdomen
   forms:
     typical: small oval beetle shining metallic golden green, on a dock leaf
@@ -984,6 +1094,11 @@ Helocassis clavata:
     fr: La tache brune et bosselée de son bouclier transparent ressemble à un ours en peluche. Elle mange les feuilles des morelles, de la tomate et de la pomme de terre.
     es: La mancha parda y rugosa de su escudo transparente parece un osito de peluche. Come hojas de solanáceas, como el tomate.
     de: Der höckerige braune Fleck auf seinem klaren Schild sieht aus wie ein Teddybär. Er frisst die Blätter von Nachtschatten, auch von Tomate und Kartoffel.
+  mark:
+    en: A bumpy brown teddy-bear shape on a see-through shell
+    fr: Un ourson brun bosselé sur une carapace transparente
+    es: Silueta parda de osito en un caparazón transparente
+    de: Höckrige braune Teddyform auf durchsichtigem Panzer
   look: bumpy tortoise beetle with a brown teddy-bear shape on a clear shell
 
 Hemisphaerota cyanea:
@@ -1021,6 +1136,11 @@ Labidomera clivicollis:
     fr: Pareille à une grosse coccinelle, elle vit sur l'asclépiade des prés humides. Elle entaille d'abord les nervures pour faire couler le lait gluant. Elle peut alors manger sans se coller les mâchoires.
     es: Como una mariquita gigante, vive en el algodoncillo de los prados húmedos. Primero muerde las venas de la hoja para que salga la savia pegajosa. Así come sin que se le peguen las mandíbulas.
     de: Wie ein zu großer Marienkäfer sitzt er in feuchten Wiesen auf Seidenpflanzen. Zuerst zwickt er die Blattadern an, damit der klebrige Saft abläuft. Dann frisst er, ohne dass die Kiefer verkleben.
+  mark:
+    en: Big blue-black blotches on orange, behind a dark collar
+    fr: Grosses taches bleu-noir sur orange, col sombre
+    es: Manchas grandes negro azulado sobre naranja, cuello oscuro
+    de: Große blauschwarze Flecken auf Orange, dunkler Halsschild
   look: large domed orange beetle with blue-black blotches and a dark thorax, on milkweed
 
 Labidomera suturella:
@@ -1056,6 +1176,11 @@ Lema daturaphila:
     fr: Elle préfère le tomatillo et le datura, pourtant toxique, à la pomme de terre. Ses larves mangent en rang et entassent leurs crottes sur leur dos.
     es: Le gustan sobre todo el tomatillo y el venenoso toloache. Sus larvas comen en fila y amontonan sus excrementos sobre el dorso.
     de: Tomatillo und den giftigen Stechapfel mag er noch lieber als Kartoffeln. Seine Larven fressen in einer Reihe und häufen sich den eigenen Kot auf den Rücken.
+  mark:
+    en: Three black stripes, usually two dots on an orange collar
+    fr: Trois rayures noires, souvent deux points sur le col orange
+    es: Tres rayas negras; suele tener dos puntos en el cuello
+    de: Drei schwarze Streifen, meist zwei Punkte auf orangem Hals
   look: orange-yellow beetle with three black stripes and two black thorax dots
 
 Lema opulenta:
@@ -1088,6 +1213,11 @@ Leptinotarsa decemlineata:
     fr: Il vivait jadis sur des herbes épineuses d'Amérique du Nord. À l'arrivée de la pomme de terre, il a changé de menu et l'a suivie à travers le monde. Ses larves rouges et dodues peuvent dénuder un plant.
     es: Antes vivía en hierbas espinosas de Norteamérica. Cuando llegó el cultivo de la papa, cambió de dieta y lo siguió por el mundo. Sus larvas rojas y gorditas pueden pelar una planta.
     de: Früher lebte er in Nordamerika auf stacheligen Wildkräutern. Als Bauern Kartoffeln brachten, stieg er um und folgte ihnen um die Welt. Seine dicken roten Larven können eine Pflanze kahl fressen.
+  mark:
+    en: Ten black stripes on cream, with no brown stripes
+    fr: Dix rayures noires sur crème, aucune brune
+    es: Diez rayas negras sobre crema, ninguna marrón
+    de: Zehn schwarze Streifen auf Hellgelb, keine braunen
   look: domed cream-yellow beetle with ten black stripes and a spotted orange thorax
   larvaLook: plump humpbacked red-orange grub with two rows of black side spots
 
@@ -1106,11 +1236,21 @@ Leptinotarsa juncta:
     fr: C'est le sosie du doryphore, mais il préfère une morelle sauvage et épineuse. Pour les distinguer, cherche une rayure brun clair de chaque côté. Ses larves sont pâles et non rouges.
     es: Es el doble del escarabajo de la papa, pero prefiere una hierba silvestre con espinas. Para distinguirlos, busca una raya marrón clara a cada lado. Sus larvas son pálidas en vez de rojas.
     de: Er ist der Doppelgänger des Kartoffelkäfers, frisst aber lieber einen stacheligen wilden Nachtschatten. Du erkennst ihn an einem hellbraunen Streifen auf jeder Seite. Seine Larven sind blass statt rot.
+  mark:
+    en: One brown stripe among the black on each side
+    fr: Une rayure brune parmi les noires, de chaque côté
+    es: Una raya marrón entre las negras, a cada lado
+    de: Auf jeder Seite ein brauner Streif zwischen den schwarzen
   look: domed beetle with cream and black stripes and one brown stripe each side
   larvaLook: plump whitish humpbacked grub with one row of black side spots
 
 Leptinotarsa lineolata:
   regions: [western-north-america, central-america]
+  mark:
+    en: Broken black lines on cream, behind a dark collar
+    fr: Lignes noires brisées sur crème, col sombre
+    es: Líneas negras cortadas sobre crema, cuello oscuro
+    de: Unterbrochene schwarze Linien auf Hellgelb, dunkler Hals
   look: domed leaf beetle with dark bronze thorax and cream wing cases with broken black lines
 
 Leptinotarsa rubiginosa:
@@ -1144,6 +1284,11 @@ Lilioceris lilii:
     fr: Ce coléoptère écarlate mange les feuilles de lis et couine quand il a peur. Pour fuir, il tombe sur le dos, ventre noir en l'air, invisible sur la terre. Ses larves se cachent sous leurs propres crottes.
     es: Este escarabajo escarlata come hojas de lirio y chirría si se asusta. Para escapar cae de espaldas, con su lado negro arriba, y se pierde en la tierra. Sus larvas se esconden bajo su propia caca.
     de: Dieser scharlachrote Käfer frisst Lilienblätter und zirpt, wenn er Angst hat. Er lässt sich auf den Rücken fallen und ist mit dem schwarzen Bauch auf der Erde unsichtbar. Die Larven verstecken sich unter ihrem eigenen Kot.
+  mark:
+    en: Glossy scarlet, with a black head and black legs
+    fr: Écarlate luisant, tête et pattes noires
+    es: Escarlata brillante, con cabeza y patas negras
+    de: Glänzend rot, Kopf und Beine schwarz
   look: glossy scarlet beetle with a black head, legs and antennae, on lilies
   larvaLook: orange grub hidden under a wet black blob of droppings on a lily
 
@@ -1258,6 +1403,11 @@ Omophoita cyanipennis:
     fr: Cette altise des Caraïbes et du golfe du Mexique a des taches blanches sur ses élytres bleu-noir. Dérangée, elle bondit de sa feuille.
     es: Esta pulguilla del Caribe y del golfo de México tiene manchas blancas sobre alas negras azuladas. Si se la molesta, salta de su hoja.
     de: Dieser Flohkäfer der Karibik und der Golfküste hat weiße Flecken auf blauschwarzen Flügeldecken. Bei Störung springt er von seinem Blatt.
+  mark:
+    en: Glossy blue-black back, often white-spotted, and an orange collar
+    fr: Dos bleu-noir souvent taché de blanc, col orange
+    es: Dorso negro azulado, a menudo con blanco; cuello naranja
+    de: Blauschwarzer Rücken, oft weiß gefleckt, oranger Hals
   look: glossy blue-black flea beetle with white spots and an orange thorax
 
 Omophoita octoguttata:
@@ -1280,6 +1430,11 @@ Ophraella communa:
     fr: Elle mange l'ambroisie, dont le pollen donne le rhume des foins. Depuis son arrivée accidentelle en Italie du Nord, l'air y contient bien moins de ce pollen.
     es: Come ambrosía, cuyo polen da alergia a mucha gente. Desde que llegó por accidente al norte de Italia, hay mucho menos de ese polen en el aire.
     de: Er frisst Ambrosia, deren Pollen vielen Menschen Heuschnupfen macht. Seit er zufällig nach Norditalien kam, ist dort viel weniger davon in der Luft.
+  mark:
+    en: Thin dark stripes on a fuzzy yellow-brown back
+    fr: Fines rayures sombres sur un dos brun-jaune duveteux
+    es: Rayas oscuras finas en un dorso ocre con pelusa
+    de: Dünne dunkle Streifen auf flaumig gelbbraunem Rücken
   look: small downy yellow-brown beetle with thin dark stripes, on ragweed
 
 Ophraella conferta:
@@ -1371,6 +1526,11 @@ Plagiodera versicolora:
     fr: Ce petit coléoptère bleu métallique vit sur les saules. Ses larves noires broutent côte à côte jusqu'à ne laisser que les nervures, et mangent parfois les œufs non éclos.
     es: Este pequeño escarabajo azul metálico vive en los sauces. Sus larvas negras comen juntas hasta dejar solo los nervios, y a veces devoran huevos sin abrir.
     de: Dieser kleine metallblaue Käfer lebt auf Weiden. Seine schwarzen Larven weiden Seite an Seite, bis nur die Blattadern bleiben, und fressen manchmal ungeschlüpfte Eier.
+  mark:
+    en: Round, rather flat and plain shiny blue or green
+    fr: Rond, assez plat, bleu ou vert brillant uni
+    es: Redondo, algo plano, azul o verde liso y brillante
+    de: Rund, eher flach, einfarbig glänzend blau oder grün
   look: tiny round metallic blue or green beetle on willow leaves
 
 Plagiosterna aenea:
@@ -1478,6 +1638,11 @@ Timarcha tenebricosa:
     fr: Il ne vole pas et chemine lentement dans l'herbe en quête de gaillet. Inquiet, il crache une goutte de sang rouge et amer.
     es: No vuela y camina despacio por la hierba en busca de galios. Si se alarma, escupe una gota de sangre roja y amarga.
     de: Er kann nicht fliegen und stapft auf der Suche nach Labkraut durchs Gras. Bei Gefahr spuckt er einen Tropfen bitteres rotes Blut.
+  mark:
+    en: Round, smooth matt black, with wide padded feet
+    fr: Rond, noir mat et lisse, aux pieds larges
+    es: Redondo, negro mate y liso, con pies anchos
+    de: Rund, glatt mattschwarz, mit breiten Füßen
   look: large round matt blue-black flightless beetle with broad feet
   larvaLook: fat wrinkled metallic blue-black grub on bedstraw
 
@@ -1492,6 +1657,11 @@ Trachymela sloanei:
     fr: Elle a suivi les eucalyptus d'Australie jusqu'en Californie et en Espagne. Elle se cache le jour sous l'écorce et entaille les feuilles la nuit.
     es: Siguió a los eucaliptos desde Australia hasta California y España. De día se oculta bajo la corteza suelta y de noche recorta las hojas.
     de: Er folgte dem Eukalyptus von Australien nach Kalifornien und Spanien. Tagsüber steckt er unter loser Rinde, nachts nagt er Kerben in die Blätter.
+  mark:
+    en: Domed brown back with fine dark speckles
+    fr: Dos brun bombé, finement moucheté
+    es: Dorso pardo abombado con finas motas oscuras
+    de: Gewölbter brauner Rücken mit feinen dunklen Sprenkeln
   look: domed brown beetle with fine dark mottling, on eucalyptus
 
 Trirhabda:
@@ -1532,6 +1702,11 @@ Xanthogaleruca luteola:
     fr: Elle troue les feuilles d'orme, et ses larves en font de la dentelle. L'orme se défend par un parfum qui appelle de minuscules guêpes contre ses œufs. En automne, elle s'abrite parfois dans les greniers.
     es: Agujerea las hojas del olmo, y sus larvas las dejan como encaje. El olmo se defiende con un olor que llama a avispitas para que ataquen los huevos. En otoño puede refugiarse en desvanes.
     de: Er frisst Löcher in Ulmenblätter, seine Larven schaben sie zu Spitze. Die Ulme wehrt sich mit einem Duft, der winzige Wespen zu den Eiern ruft. Im Herbst suchen die Käfer manchmal Schutz auf Dachböden.
+  mark:
+    en: Olive yellow with a black stripe along each edge
+    fr: Jaune olive, une bande noire à chaque bord
+    es: Amarillo oliva con una franja negra en cada borde
+    de: Olivgelb mit schwarzem Streif an jedem Rand
   look: olive-yellow beetle with a black stripe along each side and spotted thorax
 
 Zygogramma:
@@ -1560,6 +1735,11 @@ Zygogramma signatipennis:
     fr: Des gribouillis sombres couvrent ses élytres clairs. Au Mexique, à la saison des pluies, elle abonde sur les tournesols sauvages et leurs cousins, dont elle mange les feuilles.
     es: Unos garabatos oscuros cubren sus alas claras. En la época de lluvias de México abunda en girasoles silvestres y plantas afines, cuyas hojas come.
     de: Dunkle Kritzel bedecken seine hellen Flügeldecken. In Mexikos Regenzeit ist er häufig auf wilden Sonnenblumen und ihren Verwandten, deren Blätter er frisst.
+  mark:
+    en: Dark curves and spots on a pale domed back
+    fr: Courbes et taches sombres sur un dos pâle bombé
+    es: Curvas y manchas oscuras en un dorso claro abombado
+    de: Dunkle Bögen und Flecken auf hellem, gewölbtem Rücken
   look: domed cream or silvery beetle with dark curved markings and a dark thorax
 
 Zygogramma suturalis:

@@ -110,6 +110,11 @@ Trichodes alvearius:
     fr: Ce coléoptère velu, rouge et bleu, chasse et mange du pollen sur les fleurs. Ses larves grandissent dans les nids des abeilles maçonnes, dont elles dévorent les petits.
     es: Este escarabajo peludo, rojo y azul, caza y come polen en las flores. Sus larvas crecen en nidos de abejas albañiles y se comen a las crías.
     de: Dieser haarige rot-blaue Käfer jagt auf Blüten und frisst Pollen. Seine Larven wachsen in den Nestern von Mauerbienen und fressen deren Brut.
+  mark:
+    en: Red and black bands, ending in a red tip
+    fr: Bandes rouges et noires, bout rouge
+    es: Bandas rojas y negras, con la punta roja
+    de: Rot-schwarze Binden, die Spitze ist rot
   look: very hairy red and blue-black banded beetle with red wing tips
 
 Trichodes apiarius:
@@ -124,6 +129,11 @@ Trichodes apiarius:
     fr: Sur les ombelles ensoleillées, il mange du pollen et croque de petits insectes. Ses larves roses grandissent dans les nids d'abeilles sauvages, parfois dans une ruche. Elles peuvent jeûner des mois.
     es: En las flores soleadas come polen y atrapa insectos pequeños. Sus larvas rosadas crecen en nidos de abejas silvestres y, a veces, en colmenas. Pueden pasar meses sin comer.
     de: Auf sonnigen Dolden frisst er Pollen und schnappt kleine Insekten. Seine rosa Larven wachsen in Wildbienennestern auf, ab und zu auch im Bienenstock. Sie können monatelang hungern.
+  mark:
+    en: Red and black bands, ending in a black tip
+    fr: Bandes rouges et noires, bout noir
+    es: Bandas rojas y negras, con la punta negra
+    de: Rot-schwarze Binden, die Spitze ist schwarz
   look: hairy beetle banded red and blue-black, with dark wing tips
 
 Trichodes bibalteatus:
@@ -157,6 +167,11 @@ Trichodes ornatus:
     fr: Il mange le pollen des fleurs et y pond. La minuscule larve s'agrippe à une abeille de passage, qui l'emporte dans son nid. Elle y dévore les provisions et les petits.
     es: Come polen en las flores y pone allí sus huevos. La diminuta larva se agarra a una abeja y vuela con ella hasta el nido. Allí se come sus provisiones y sus crías.
     de: Er frisst Pollen und legt seine Eier auf Blüten. Die winzige Larve klammert sich an eine Biene und fliegt mit in deren Nest. Dort frisst sie Vorräte und Brut.
+  mark:
+    en: Wavy yellow or red bands on hairy dark blue
+    fr: Bandes ondulées jaunes ou rouges sur bleu foncé velu
+    es: Bandas onduladas amarillas o rojas sobre azul peludo
+    de: Wellige gelbe oder rote Binden auf haarigem Dunkelblau
   look: hairy dark blue beetle with wavy yellow or red bands, on flowers
   forms:
     yellow form: narrow hairy blue-black beetle with wavy bright yellow bands, on a flower

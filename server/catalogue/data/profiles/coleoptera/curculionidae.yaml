@@ -99,6 +99,11 @@ Cactophagus spinolae:
     fr: Ce gros charançon noir, souvent barré d'orange, se nourrit de figuiers de Barbarie. Ses larves creusent les raquettes, d'où suinte de la gomme.
     es: Este gran picudo negro, a menudo con barras naranjas, se alimenta de nopales. Sus larvas excavan las pencas, que sueltan grumos de goma.
     de: Dieser große schwarze Rüsselkäfer, oft mit orangen Binden, frisst an Feigenkakteen. Seine Larven bohren in den Trieben, aus denen dann Gummi quillt.
+  mark:
+    en: Black with a long snout, often two orange-red bands
+    fr: Noir à long museau, souvent deux bandes rouge orangé
+    es: Negro de trompa larga, a menudo con dos bandas rojizas
+    de: Schwarz mit langem Rüssel, oft zwei orangerote Binden
   look: large black weevil, often with orange-red bands, on prickly pear
 
 Calomycterus setarius:
@@ -106,6 +111,11 @@ Calomycterus setarius:
   look: small plump grey-mottled weevil with short bristles and a stubby snout
 
 Ceutorhynchus pallidactylus:
+  mark:
+    en: Mottled grey with a white back spot and reddish feet
+    fr: Gris marbré, point blanc sur le dos, pieds roux
+    es: Gris moteado, punto blanco en el dorso, pies rojizos
+    de: Grau meliert, weißer Rückenfleck, rötliche Füße
   look: tiny round mottled grey weevil with a white back spot and reddish feet
 
 Charagmus gressorius:
@@ -251,6 +261,11 @@ Cyrtepistomus castaneus:
     fr: Ce petit charançon d'Asie ronge le bord des feuilles de chêne et de châtaignier. Ses larves mangent de fines racines. Attiré par les lumières, il entre souvent par erreur dans les maisons en automne.
     es: Este pequeño gorgojo de Asia roe los bordes de las hojas de roble y castaño. Sus larvas comen raíces finas. Vuela hacia las luces y en otoño suele entrar en las casas por error.
     de: Dieser kleine Rüsselkäfer aus Asien benagt die Ränder von Eichen- und Kastanienblättern. Seine Larven fressen feine Wurzeln. Er fliegt ans Licht und verirrt sich im Herbst oft ins Haus.
+  mark:
+    en: Chestnut brown with grey-green dust and a short snout
+    fr: Châtain poudré de gris-vert, museau court
+    es: Castaño con polvillo gris verdoso y trompa corta
+    de: Kastanienbraun, graugrün bestäubt, kurzer Rüssel
   look: small chestnut-brown broad-nosed weevil thinly dusted with greenish-grey scales
 
 Dermatoxenus caesicollis:
@@ -269,6 +284,11 @@ Diaprepes abbreviatus:
     fr: Ce charançon rayé est venu des Caraïbes en Floride. Il colle ses œufs entre deux feuilles, et les larves tombent au sol pour manger les racines des agrumes.
     es: Este picudo rayado llegó a Florida desde el Caribe. Pega sus huevos entre dos hojas, y las larvas caen al suelo para comer raíces de cítricos.
     de: Dieser gestreifte Rüsselkäfer kam aus der Karibik nach Florida. Er klebt seine Eier zwischen zwei Blätter, und die Larven fallen herab und fressen Zitruswurzeln.
+  mark:
+    en: Raised black stripes on an orange, yellow or white back
+    fr: Rayures noires en relief sur dos orange, jaune ou blanc
+    es: Rayas negras en relieve sobre naranja, amarillo o blanco
+    de: Erhabene schwarze Streifen auf Orange, Gelb oder Weiß
   look: large broad-nosed weevil with orange, yellow or white scales and black stripes
 
 Dorytomus longimanus:
@@ -403,6 +423,11 @@ Larinus carlinae:
     fr: La femelle perce un bouton de chardon et y pond un œuf. Sa larve mange les jeunes graines, si bien que la fleur ne s'ouvre souvent jamais.
     es: La hembra perfora un capullo de cardo y pone un huevo dentro. Su larva se come las semillas, y muchas veces la flor no llega a abrirse.
     de: Das Weibchen bohrt eine Distelknospe an und legt ein Ei hinein. Die Larve frisst die jungen Samen, sodass die Blüte oft nie aufgeht.
+  mark:
+    en: Dark oval with patches of grey-yellow fuzz
+    fr: Ovale sombre à plaques de duvet gris-jaune
+    es: Óvalo oscuro con parches de pelusa amarillenta
+    de: Dunkles Oval mit graugelben Flaumflecken
   look: oval dark weevil with patches of grey-yellow down, on thistle buds
 
 Larinus minutus:
@@ -671,6 +696,11 @@ Otiorhynchus sulcatus:
     fr: La nuit, il découpe des encoches au bord des feuilles, comme une poinçonneuse. Ses larves mangent les racines dans les pots. Il n'y a que des femelles, qui pondent sans avoir besoin de mâle.
     es: De noche recorta muescas en el borde de las hojas, como una perforadora. Sus larvas comen raíces en las macetas. Todos son hembras y ponen huevos sin necesitar un macho.
     de: Nachts beißt er Buchten in Blattränder wie eine Lochzange. Seine Larven fressen Wurzeln in Blumentöpfen. Es gibt nur Weibchen, und sie legen Eier ganz ohne Männchen.
+  mark:
+    en: Grooved black back with tiny yellowish flecks
+    fr: Dos noir rainuré à petites touches jaunâtres
+    es: Dorso negro con surcos y motitas amarillentas
+    de: Gefurchter schwarzer Rücken mit gelblichen Tupfen
   look: matt black grooved weevil with tiny yellowish tufts and a broad snout
   larvaLook: plump legless cream C-shaped grub with a brown head among roots
 
@@ -704,6 +734,11 @@ Pantomorus cervinus:
     fr: Il déchiquette le bord des feuilles de rosiers et d'agrumes, surtout la nuit. Il ne sait pas voler. Pourtant, parti d'Amérique du Sud, il a fait le tour du monde, caché dans des plantes.
     es: Deja mordidos los bordes de las hojas de rosales y cítricos, sobre todo de noche. No puede volar. Aun así, desde Sudamérica ha dado la vuelta al mundo, escondido entre plantas.
     de: Meist nachts zerfranst er die Blätter von Rosen und Zitrusbäumen. Fliegen kann er nicht. Trotzdem ist er, in Pflanzen versteckt, von Südamerika aus um die Welt gereist.
+  mark:
+    en: A short slanting white mark on each grey-brown side
+    fr: Un court trait blanc oblique sur chaque flanc gris-brun
+    es: Una rayita blanca oblicua en cada costado pardo
+    de: Ein kurzer weißer Schrägstrich an jeder graubraunen Seite
   look: grey-brown broad-nosed weevil with a short slanting white mark on each side
 
 Parethelcus pollinarius:
@@ -764,6 +799,11 @@ Phyllobius pomaceus:
     fr: À la fin du printemps, les orties scintillent de ces charançons. Ils en croquent les feuilles sans jamais sembler se piquer. Regarde seulement avec les yeux, car l'ortie, elle, te piquera.
     es: A finales de primavera, las ortigas centellean con estos gorgojos. Se comen las hojas sin que parezca picarles. Mira sin tocar, porque a ti la ortiga sí te picará.
     de: Im späten Frühling glitzern Brennnesseln von diesen Käfern. Sie fressen die Blätter und scheinen sich nie zu brennen. Schau nur mit den Augen, denn dich brennt die Nessel schon.
+  mark:
+    en: Long body dusted with glittery blue-green
+    fr: Corps allongé poudré de paillettes bleu-vert
+    es: Cuerpo alargado con polvillo brillante verde azulado
+    de: Langer Körper, blaugrün glitzernd bestäubt
   look: elongate black weevil dusted with metallic blue-green scales, on nettles
 
 Phyllobius pyri:
@@ -802,6 +842,11 @@ Polydrusus formosus:
     fr: Ses paillettes vertes sont des milliers de petites écailles ; dessous, il est noir. Il grignote les feuilles des noisetiers, des bouleaux et des arbres fruitiers. Avec l'âge, les écailles s'usent et laissent des taches sombres.
     es: Su brillo verde está hecho de miles de escamitas, y debajo es negro. Mordisquea hojas de avellanos, abedules y frutales. Con la edad pierde escamas y le salen manchas oscuras.
     de: Sein grüner Glitzer besteht aus Tausenden Schüppchen, darunter ist er schwarz. Er knabbert an Hasel, Birke und Obstbäumen. Ältere Käfer bekommen dunkle Stellen, wo die Schuppen abgerieben sind.
+  mark:
+    en: Shimmering green with fine black lines and yellowish legs
+    fr: Vert scintillant à fines lignes noires, pattes jaunâtres
+    es: Verde reluciente con finas líneas negras, patas amarillentas
+    de: Schimmernd grün, feine schwarze Linien, gelbliche Beine
   look: short-snouted weevil with shining green scales, fine black lines and yellowish legs
 
 Polydrusus impressifrons:
@@ -870,6 +915,11 @@ Rhodobaenus quinquepunctatus:
     fr: Ce charançon rouge a des points noirs sur le thorax. Il se reproduit dans les tiges de lampourde, d'ambroisie et d'autres plantes de la famille des marguerites.
     es: Este picudo rojo tiene puntos negros en el tórax. Cría en los tallos del cadillo, la ambrosía y otras plantas de la familia de las margaritas.
     de: Dieser rote Rüsselkäfer hat schwarze Punkte auf dem Halsschild. Er brütet in den Stängeln von Spitzklette, Ambrosia und anderen Korbblütlern.
+  mark:
+    en: Red with five collar spots and a black rear patch
+    fr: Rouge, cinq points au col, tache noire à l'arrière
+    es: Rojo, con cinco puntos en el cuello y mancha negra detrás
+    de: Rot mit fünf Halspunkten und schwarzem Fleck hinten
   look: red long-snouted weevil with five black thorax spots and a black rear patch
 
 Rhodobaenus sanguineus:
@@ -907,6 +957,11 @@ Rhynchophorus ferrugineus:
     fr: Ses grosses larves dévorent le cœur d'un palmier jusqu'à faire tomber sa couronne. Venu d'Asie tropicale avec des palmiers, il en a tué beaucoup autour de la Méditerranée.
     es: Sus gordas larvas devoran el corazón de la palmera hasta que cae la copa. Salió del Asia tropical con el comercio de palmeras y ha matado muchas en el Mediterráneo.
     de: Seine dicken Larven fressen das Herz einer Palme, bis die Krone fällt. Mit Palmen kam er aus dem tropischen Asien und hat am Mittelmeer viele getötet.
+  mark:
+    en: Rusty red with black collar spots and a long snout
+    fr: Rouille, taches noires au col, long museau
+    es: Rojo óxido, manchas negras en el cuello, trompa larga
+    de: Rostrot mit schwarzen Halsflecken und langem Rüssel
   look: large rusty-red weevil with black thorax spots and a long curved snout
   larvaLook: very fat legless cream grub with a dark brown head, inside a palm
 
@@ -959,6 +1014,11 @@ Scyphophorus acupunctatus:
 
 Scyphophorus yuccae:
   regions: [western-north-america, central-america]
+  mark:
+    en: Flat, grooved black back and a long snout
+    fr: Dos noir plat et rainuré, long museau
+    es: Dorso negro plano con surcos y trompa larga
+    de: Flacher, gefurchter schwarzer Rücken, langer Rüssel
   look: flat-backed black weevil with deeply grooved wing cases and a long snout
 
 Sipalinus gigas:
@@ -1060,6 +1120,11 @@ Strophosoma melanogrammum:
 
 Tachyerges salicis:
   regions: [western-north-america, eastern-north-america, europe, northern-asia]
+  mark:
+    en: Black with two wavy white bands
+    fr: Noir à deux bandes blanches ondulées
+    es: Negro con dos bandas blancas onduladas
+    de: Schwarz mit zwei welligen weißen Binden
   look: tiny black weevil with two wavy white bands and an orange-tinged patch
 
 Tanymecus palliatus:

@@ -97,6 +97,11 @@ Anthrenus verbasci:
     fr: L'adulte mange du pollen et se retrouve souvent aux fenêtres, cherchant à sortir. Sa larve poilue mange laine, plumes et insectes morts. Les musées la redoutent, car elle peut dévorer toute une collection.
     es: El adulto come polen y suele aparecer en las ventanas, intentando salir. Su larva peluda come lana, plumas e insectos muertos. Los museos la temen, porque puede devorar una colección entera.
     de: Der Käfer frisst Pollen und sitzt oft am Fenster, weil er hinauswill. Seine borstige Larve frisst Wolle, Federn und tote Insekten. Museen fürchten sie, denn sie kann ganze Sammlungen zernagen.
+  mark:
+    en: Round, with wavy white, yellow and brown bands
+    fr: Rond, à bandes ondulées blanches, jaunes et brunes
+    es: Redondo, con ondas blancas, amarillas y pardas
+    de: Rund, mit weißen, gelben und braunen Wellenbinden
   look: tiny round beetle with wavy bands of white, yellow and brown scales
 
 Attagenus:
@@ -167,6 +172,11 @@ Dermestes lardarius:
     fr: Avant les réfrigérateurs, il pillait le jambon et le lard des garde-manger. Aujourd'hui, il se contente de croquettes et de mouches mortes. Ses larves peuvent creuser le bois pour s'y faire un lit.
     es: Antes de los refrigeradores saqueaba el jamón y el tocino de las despensas. Hoy se conforma con comida de mascotas y moscas muertas. Sus larvas pueden roer madera para hacerse una cama.
     de: Bevor es Kühlschränke gab, plünderte er Schinken und Speck. Heute begnügt er sich mit Tierfutter und toten Fliegen. Seine Larven können sich ein sicheres Bett ins Holz nagen.
+  mark:
+    en: A wide pale band with six dark dots
+    fr: Une large bande pâle à six points sombres
+    es: Una banda clara ancha con seis puntos oscuros
+    de: Breite helle Binde mit sechs dunklen Punkten
   look: oblong black beetle with a pale tan band bearing six dark spots
   larvaLook: tapering dark brown bristly larva with two curved tail spines
 

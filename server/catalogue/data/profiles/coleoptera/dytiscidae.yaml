@@ -90,10 +90,20 @@ Cybister:
 
 Cybister fimbriolatus:
   regions: [western-north-america, eastern-north-america, central-america]
+  mark:
+    en: Dark green, with yellow only along the sides
+    fr: Vert foncé, jaune seulement sur les côtés
+    es: Verde oscuro, con amarillo solo en los lados
+    de: Dunkelgrün, nur an den Seiten gelb
   look: large smooth dark green diving beetle with yellow sides and thick paddle hind legs
 
 Cybister lateralimarginalis:
   regions: [europe, north-africa-middle-east, northern-asia]
+  mark:
+    en: Widest near the rear, yellow only along the sides
+    fr: Plus large à l'arrière, jaune seulement sur les côtés
+    es: Más ancho por detrás, amarillo solo en los lados
+    de: Hinten am breitesten, nur an den Seiten gelb
   look: large olive diving beetle, widest behind, with yellow side stripes and yellow underside
 
 Dytiscus:
@@ -125,6 +135,11 @@ Dytiscus dimidiatus:
 
 Dytiscus fasciventris:
   regions: [western-north-america, eastern-north-america]
+  mark:
+    en: Yellow sides, but little or none behind the collar
+    fr: Côtés jaunes, mais peu ou pas de jaune derrière le col
+    es: Lados amarillos, pero poco o nada tras el cuello
+    de: Gelbe Seiten, aber kaum Gelb hinten am Halsschild
   look: large dark brown diving beetle with yellow side margins and fringed hind legs
 
 Dytiscus harrisii:
@@ -151,6 +166,11 @@ Dytiscus marginalis:
     fr: Ce chasseur des mares attrape des têtards et même de petits poissons. Les mâles ont des ventouses aux pattes avant. La larve est si vorace qu'on la surnomme tigre d'eau.
     es: Este cazador de charcas atrapa renacuajos y hasta pececillos. Los machos tienen ventosas en las patas delanteras. La larva es tan feroz que la llaman tigre de agua.
     de: Dieser Teichjäger fängt Kaulquappen und sogar kleine Fische. Die Männchen haben Saugnäpfe an den Vorderfüßen. Die Larve ist so gefräßig, dass man sie Wassertiger nennt.
+  mark:
+    en: A yellow border all the way around the collar
+    fr: Une bordure jaune tout autour du col
+    es: Un borde amarillo alrededor de todo el cuello
+    de: Gelber Rand rund um den ganzen Halsschild
   look: large olive-black diving beetle with yellow border around its thorax and along its sides
 
 Dytiscus verticalis:

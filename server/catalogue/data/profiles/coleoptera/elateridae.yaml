@@ -66,6 +66,11 @@ Agrypnus murinus:
     fr: Son habit marbré est gris comme une souris. Il grimpe sur les herbes et les buissons au début de l'été, et ses larves vivent parmi les racines. Sur le dos, il fait le mort, puis saute soudain avec un « clic ».
     es: Su abrigo jaspeado es gris como un ratón. Trepa por hierbas y arbustos a principios del verano, y sus larvas viven entre raíces. De espaldas se hace el muerto y de pronto salta con un «clic».
     de: Sein scheckiges Kleid ist grau wie eine Maus. Im Frühsommer klettert er auf Gräser und Büsche, seine Larven leben zwischen Wurzeln. Auf dem Rücken stellt er sich tot und schnellt dann plötzlich hoch.
+  mark:
+    en: Broad body marbled grey and brown
+    fr: Corps large marbré de gris et de brun
+    es: Cuerpo ancho jaspeado de gris y pardo
+    de: Breiter, grau-braun marmorierter Körper
   look: broad click beetle marbled with grey and brown scales
 
 Agrypnus rectangularis:
@@ -86,6 +91,11 @@ Alaus lusciosus:
     fr: Ce grand taupin du Texas et du Mexique porte deux faux yeux ronds cerclés de blanc. Ses larves chassent d'autres larves dans le bois pourri.
     es: Este gran escarabajo de resorte de Texas y México tiene dos falsos ojos redondos con borde blanco. Sus larvas cazan otras larvas en la madera podrida.
     de: Dieser große Schnellkäfer aus Texas und Mexiko hat zwei runde, weiß umrandete Scheinaugen. Seine Larven jagen in morschem Holz andere Larven.
+  mark:
+    en: Two round false eyes and big white blotches
+    fr: Deux faux yeux ronds et de grosses taches blanches
+    es: Dos ojos falsos redondos y grandes manchas blancas
+    de: Zwei runde Scheinaugen und große weiße Flecken
   look: large black click beetle with white blotches and two round eyespots
 
 Alaus melanops:
@@ -108,6 +118,11 @@ Alaus oculatus:
     fr: Les deux grands yeux de son dos sont faux et peuvent effrayer les oiseaux. Sinon, il se catapulte en l'air avec un grand « clic ». Sa larve chasse d'autres larves dans les troncs pourris.
     es: Los dos ojazos de su espalda son falsos y pueden asustar a las aves. Si no basta, salta por el aire con un fuerte «clic». Su larva caza otras larvas en troncos podridos.
     de: Die zwei riesigen Augen auf seinem Rücken sind unecht und können Vögel erschrecken. Hilft das nicht, schnellt er mit lautem Klick hoch. Seine Larve jagt in morschen Stämmen andere Larven.
+  mark:
+    en: Two big oval false eyes and fine white speckles
+    fr: Deux grands faux yeux ovales, fines mouchetures blanches
+    es: Dos grandes ojos falsos ovalados y motitas blancas
+    de: Zwei große ovale Scheinaugen, feine weiße Sprenkel
   look: long black white-speckled beetle with two big white-ringed eyespots on the thorax
 
 Ampedus:
@@ -119,6 +134,11 @@ Ampedus areolatus:
 
 Ampedus balteatus:
   regions: [europe, northern-asia]
+  mark:
+    en: Red-brown back with a black rear third
+    fr: Dos brun-roux, dernier tiers noir
+    es: Dorso rojizo con el último tercio negro
+    de: Rotbrauner Rücken, das hintere Drittel schwarz
   look: black click beetle with red-brown wing cases blackened on the rear third
 
 Ampedus nigricollis:
@@ -126,6 +146,11 @@ Ampedus nigricollis:
 
 Ampedus sanguineus:
   regions: [europe, northern-asia]
+  mark:
+    en: Back bright red to the tip, front part black
+    fr: Dos rouge vif jusqu'au bout, avant noir
+    es: Dorso rojo vivo hasta la punta, negro por delante
+    de: Rücken bis zur Spitze leuchtend rot, vorn schwarz
 
 Ampedus sanguinolentus:
   regions: [europe, northern-asia]

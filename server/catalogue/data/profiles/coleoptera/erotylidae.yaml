@@ -37,6 +37,11 @@ Cypherotylus californicus:
     fr: Ce coléoptère bleu à points noirs mange les polypores des troncs tombés, en forêt de montagne. Il paraît avec les pluies d'été, et son bleu finit par tourner au gris.
     es: Este escarabajo azul con puntos negros come hongos de repisa en troncos caídos de la sierra. Aparece con las lluvias de verano, y su azul acaba volviéndose gris.
     de: Dieser blaue Käfer mit schwarzen Punkten frisst Baumpilze an liegenden Stämmen im Bergwald. Er erscheint mit dem Sommerregen, und sein Blau verblasst zu Grau.
+  mark:
+    en: Humped blue-grey back with black dimples
+    fr: Dos bossu gris-bleu à fossettes noires
+    es: Dorso jorobado gris azulado con hoyitos negros
+    de: Buckliger blaugrauer Rücken mit schwarzen Grübchen
   look: humped pale blue or lilac-grey beetle with black dimples and a black thorax
 
 Ischyrus quadripunctatus:
@@ -65,6 +70,11 @@ Megalodacne heros:
     fr: Il se rassemble la nuit sur les gros polypores vernis des pruches et d'autres arbres. Ses larves grandissent dans le même champignon.
     es: Se reúne de noche en los grandes hongos de repisa brillantes de las tsugas y otros árboles. Sus larvas crecen dentro del mismo hongo.
     de: Nachts sammelt er sich auf großen Lackporlingen an Hemlocktannen und anderen Bäumen. Seine Larven wachsen im selben Pilz.
+  mark:
+    en: Two jagged orange bands on a smooth, glossy black oval
+    fr: Deux bandes orange dentelées sur un ovale noir luisant
+    es: Dos bandas naranjas dentadas en un óvalo negro brillante
+    de: Zwei gezackte orange Binden auf glänzend schwarzem Oval
   look: glossy black oval beetle with two jagged orange bands, on bracket fungus
 
 Triplax festiva:

@@ -35,6 +35,11 @@ Anoplotrupes stercorosus:
     fr: Tu le croiseras souvent sur un chemin forestier. Il enterre crottes et feuilles pourries pour nourrir ses larves. Son ventre brille en bleu, et de petits acariens y voyagent souvent.
     es: Es fácil encontrarlo andando por un camino del bosque. Entierra estiércol y hojas podridas para sus crías. Su vientre brilla en azul, y a menudo viajan en él pequeños ácaros.
     de: Oft siehst du ihn über einen Waldweg stapfen. Er vergräbt Kot und faules Laub als Futter für seine Jungen. Seine Unterseite glänzt blau, und häufig reisen dort winzige Milben mit.
+  mark:
+    en: Domed black back with fine grooves and a blue rim
+    fr: Dos noir bombé à fins sillons, bord bleu
+    es: Dorso negro abombado con surcos finos y borde azul
+    de: Gewölbt schwarz mit feinen Rillen und blauem Rand
   look: domed black dung beetle with grooved wing cases and a metallic blue rim
 
 Geotrupes:
@@ -104,6 +109,11 @@ Trypocopris vernalis:
     fr: Son dos presque lisse brille de bleu ou de violet. Il parcourt de jour les chemins sableux et enterre pour ses larves des crottes de cerf, de mouton ou de lapin.
     es: Su dorso, casi liso, brilla en azul o violeta. Recorre de día los caminos arenosos y entierra excrementos de ciervo, oveja y conejo para sus crías.
     de: Sein fast glatter Rücken glänzt blau oder violett. Tagsüber läuft er über Sandwege und vergräbt für seine Brut den Kot von Rehen, Schafen und Kaninchen.
+  mark:
+    en: Round, glossy blue-black back with no grooves
+    fr: Dos rond bleu-noir luisant, sans sillons
+    es: Dorso redondo negro azulado brillante, sin surcos
+    de: Runder, glänzend blauschwarzer Rücken ohne Rillen
   look: round smooth glossy blue-black dung beetle without clear grooves
 
 Typhaeus typhoeus:

@@ -45,6 +45,11 @@ Ellychnia corrusca:
     fr: Adulte, cette luciole n'a pas de lampe et trouve son partenaire à l'odeur. Elle passe l'hiver dans les sillons de l'écorce. Au début du printemps, elle boit l'eau d'érable et tombe parfois dans les seaux.
     es: De adulta, esta luciérnaga no tiene luz y encuentra pareja por el olor. Pasa el invierno en los surcos de la corteza. Al empezar la primavera bebe savia de arce, y a veces cae en los cubos.
     de: Dieser Leuchtkäfer hat erwachsen kein Licht und findet seinen Partner am Duft. Den Winter verbringt er in Rindenfurchen. Im Vorfrühling nippt er Ahornsaft und fällt manchmal in die Sammeleimer.
+  mark:
+    en: Dull black with pink brackets on the head shield
+    fr: Noir mat, parenthèses roses sur le bouclier de la tête
+    es: Negra mate con paréntesis rosados en el escudo
+    de: Mattschwarz mit rosa Klammern auf dem Halsschild
   look: dull black oval firefly with pink and yellow brackets on its head shield
 
 Lamprohiza:
@@ -73,6 +78,11 @@ Lampyris noctiluca:
     fr: Les nuits d'été, la femelle sans ailes allume dans l'herbe une lumière verte fixe pour appeler les mâles. Les larves chassent les escargots, et les adultes ne mangent pas.
     es: En las noches de verano, la hembra sin alas enciende en la hierba una luz verde fija para llamar a los machos. Las larvas cazan caracoles y los adultos no comen.
     de: In Sommernächten leuchtet das flügellose Weibchen gleichmäßig grün aus dem Gras, um Männchen anzulocken. Die Larven jagen Schnecken, die Käfer fressen nichts.
+  mark:
+    en: 'Female: dark, ringed and wingless; male: plain brown wings'
+    fr: 'Femelle : sombre, annelée, sans ailes ; mâle : ailes brunes'
+    es: 'Hembra: oscura, anillada, sin alas; macho: alas pardas'
+    de: 'Weibchen: dunkel, geringelt, flügellos; Männchen: braune Flügel'
   look: wingless segmented dark female with a green-glowing tail, or brown winged male
   forms:
     male: narrow dull brown beetle with soft long wing cases and a rounded shield hiding its head
@@ -91,6 +101,11 @@ Lucidota atra:
     fr: Cette luciole vole le jour et ne clignote pas. Le mâle trouve la femelle à l'odeur, grâce à ses larges antennes en dents de scie.
     es: Esta luciérnaga vuela de día y no emite destellos. El macho encuentra a la hembra por el olor, con sus anchas antenas aserradas.
     de: Dieser Leuchtkäfer fliegt am Tag und blinkt nicht. Das Männchen findet das Weibchen am Duft, mit seinen breiten, gesägten Fühlern.
+  mark:
+    en: Wide, flat, saw-like feelers and plain black wings
+    fr: Larges antennes plates en scie, ailes noir uni
+    es: Antenas anchas, planas y aserradas, alas negras lisas
+    de: Breite, flache gesägte Fühler, ganz schwarze Flügel
   look: black day-flying firefly with flat saw-like antennae and a red and yellow shield
 
 Luciola lusitanica:
@@ -119,6 +134,11 @@ Photinus pyralis:
     fr: Au crépuscule, le mâle survole les pelouses en traçant un J de lumière jaune. Dans l'herbe, la femelle attend deux secondes, puis lui répond d'un éclair. Les larves chassent les vers de terre.
     es: Al anochecer, el macho vuela sobre el césped dibujando una J de luz amarilla. En la hierba, la hembra espera unos dos segundos y responde con un destello. Las larvas cazan lombrices bajo tierra.
     de: In der Dämmerung schwebt das Männchen über den Rasen und malt ein J aus gelbem Licht. Ein Weibchen im Gras wartet etwa zwei Sekunden und blinkt zurück. Die Larven jagen im Boden Regenwürmer.
+  mark:
+    en: Yellow-edged wings and a black dot on a pink shield
+    fr: Ailes bordées de jaune, point noir sur bouclier rose
+    es: Alas de borde amarillo, punto negro en escudo rosado
+    de: Gelb gerandete Flügel, schwarzer Punkt auf rosa Schild
   look: dark firefly with yellow edges and a pink head shield with a black dot
 
 Photinus signaticollis:

@@ -65,6 +65,11 @@ Dorcus parallelipipedus:
     fr: Toute noire et mate, elle a l'air d'un lucane qui aurait oublié ses bois. Elle lèche la sève et se cache dans les souches pourries de frêne et de hêtre. Contrairement à son grand cousin, l'adulte peut vivre plus d'un an.
     es: Todo negro mate, parece un ciervo volante que olvidó sus astas. Lame savia y se esconde en tocones podridos de fresno y haya. A diferencia de su primo grande, el adulto puede vivir más de un año.
     de: Ganz mattschwarz sieht er aus wie ein Hirschkäfer, der sein Geweih vergessen hat. Er leckt Baumsaft und versteckt sich in morschen Eschen- und Buchenstümpfen. Anders als sein großer Vetter kann er als Käfer über ein Jahr leben.
+  mark:
+    en: Dull black all over, with short jaws
+    fr: Tout noir mat, mâchoires courtes
+    es: Todo negro mate, con mandíbulas cortas
+    de: Ganz mattschwarz, mit kurzen Kiefern
   look: flat matt black stag beetle with a broad head and short curved jaws
 
 Dorcus parallelus:
@@ -109,6 +114,11 @@ Lucanus capreolus:
     fr: Les nuits d'été, il vient aux lampes près des vieux arbres. Il boit la sève, et les mâles luttent avec leurs mandibules courbes. Repère la tache orange en haut de chaque patte.
     es: En las noches de verano vuela a las luces cerca de árboles viejos. Bebe savia, y los machos luchan con sus mandíbulas curvas. Fíjate en la mancha naranja en lo alto de cada pata.
     de: In Sommernächten fliegt er nahe alter Bäume ans Licht. Er trinkt Baumsaft, und die Männchen ringen mit ihren krummen Kiefern. Achte auf den orangen Fleck oben an jedem Bein.
+  mark:
+    en: Orange patches on the thighs
+    fr: Des taches orange sur les cuisses
+    es: Manchas naranjas en los muslos
+    de: Orange Flecken an den Schenkeln
   look: glossy reddish-brown stag beetle with sickle jaws and orange thigh patches
   forms:
     male: large glossy reddish-brown beetle with long sickle-shaped jaws and orange thigh patches
@@ -128,6 +138,11 @@ Lucanus cervus:
     fr: Les mâles soulèvent leurs rivaux avec leurs « bois » pour les jeter de la branche. Les soirs d'été, ils volent dressés, en vrombissant près des vieux chênes. Après jusqu'à six ans de vie de larve dans les racines pourries, ils ne vivent que quelques semaines.
     es: Los machos usan sus «astas» para tirar a los rivales de la rama. En las tardes de verano vuelan erguidos y zumbando cerca de robles viejos. Tras hasta seis años como larva en raíces podridas, viven solo unas semanas.
     de: Mit dem Geweih heben die Männchen Rivalen vom Ast. An warmen Sommerabenden fliegen sie aufrecht und laut brummend um alte Eichen. Nach bis zu sechs Jahren als Larve in morschen Wurzeln leben sie nur wenige Wochen.
+  mark:
+    en: Black head and collar, chestnut back; male has antlers
+    fr: Tête et col noirs, dos châtain ; mâle à bois de cerf
+    es: Cabeza y cuello negros, dorso castaño; macho con astas
+    de: Kopf und Hals schwarz, Rücken braun; Männchen mit Geweih
   look: huge black beetle with chestnut wing cases, males with antler-like jaws
   forms:
     male: huge beetle with reddish antler-like jaws, a wide black head and chestnut wing cases
@@ -144,6 +159,11 @@ Lucanus elaphus:
     fr: Le mâle a les plus longues mandibules des lucanes d'Amérique du Nord, pour lutter contre ses rivaux. Les larves vivent dans les troncs pourris des forêts de plaine.
     es: El macho tiene las mandíbulas más largas de los ciervos volantes de Norteamérica, para luchar con sus rivales. Las larvas viven en troncos podridos de bosques húmedos.
     de: Das Männchen hat die längsten Kiefer aller Hirschkäfer Nordamerikas und ringt damit gegen Rivalen. Die Larven leben in feuchten, morschen Stämmen im Tiefland.
+  mark:
+    en: 'Male: very long forked jaws on an all-chestnut body'
+    fr: 'Mâle : très longues mâchoires fourchues, corps tout châtain'
+    es: 'Macho: mandíbulas larguísimas y ahorquilladas, todo castaño'
+    de: 'Männchen: sehr lange Gabelkiefer, ganz kastanienbraun'
   look: glossy chestnut stag beetle, males with very long forked jaws and crested head
 
 Lucanus mazama:
@@ -213,6 +233,11 @@ Serrognathus titanus:
     fr: Son corps plat se glisse dans les fentes des arbres, où il garde un écoulement de sève. Il peut vivre plus d'un an, et on l'élève beaucoup au Japon et en Corée.
     es: Su cuerpo plano se cuela en las grietas de los árboles, donde defiende la savia. Puede vivir más de un año y es una mascota popular en Japón y Corea.
     de: Sein flacher Körper passt in Baumspalten, wo er eine Saftstelle bewacht. Er kann über ein Jahr alt werden und ist in Japan und Korea ein beliebtes Haustier.
+  mark:
+    en: 'Male: flat and black, with long, straight, toothed jaws'
+    fr: 'Mâle : plat et noir, longues mâchoires droites dentées'
+    es: 'Macho: plano y negro, con mandíbulas largas, rectas y dentadas'
+    de: 'Männchen: flach, schwarz, lange gerade gezähnte Kiefer'
   look: large flat black stag beetle with long straight toothed jaws
 
 Sinodendron:

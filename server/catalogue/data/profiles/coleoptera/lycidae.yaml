@@ -50,6 +50,11 @@ Calopteron reticulatum:
     fr: Deux bandes noires barrent ses ailes molles et orange, pour prévenir les oiseaux de son mauvais goût. Certains papillons portent le même dessin.
     es: Dos bandas negras cruzan sus blandas alas naranjas y avisan a las aves de su mal sabor. Algunas polillas llevan el mismo dibujo.
     de: Zwei schwarze Binden auf den weichen orangen Flügeln warnen Vögel vor seinem schlechten Geschmack. Manche Falter tragen dasselbe Muster.
+  mark:
+    en: Two black bands across orange, fan-shaped wings
+    fr: Deux bandes noires sur des ailes orange en éventail
+    es: Dos bandas negras en alas naranjas de abanico
+    de: Zwei schwarze Binden auf orangen Fächerflügeln
   look: flat fan-shaped orange beetle with netted wings and two black bands
 
 Calopteron terminale:
@@ -63,6 +68,11 @@ Calopteron terminale:
     fr: Ses ailes orange et côtelées ne sont sombres qu'au bout, avec un reflet bleu. Il vole lentement dans les bois humides, et ses larves vivent dans les troncs pourris.
     es: Sus alas naranjas y acanaladas solo son oscuras en la punta, con brillo azul. Vuela despacio por bosques húmedos, y sus larvas viven en troncos podridos.
     de: Seine gerippten orangen Flügel sind nur am Ende dunkel und schimmern dort blau. Er fliegt langsam durch feuchte Wälder, seine Larven leben in morschen Stämmen.
+  mark:
+    en: Orange fan-shaped wings, black only at the end
+    fr: Ailes orange en éventail, noires au bout seulement
+    es: Alas naranjas de abanico, negras solo al final
+    de: Orange Fächerflügel, nur am Ende schwarz
   look: flat fan-shaped orange beetle with ridged wings and blue-black tips
 
 Dictyoptera aurora:

@@ -67,6 +67,11 @@ Cysteodemus armatus:
     fr: Ses élytres creusés de fossettes sont gonflés comme un ballon, souvent encroûtés de blanc ou de jaune. Il ne vole pas et court entre les fleurs du désert au printemps.
     es: Sus élitros con hoyuelos están inflados como un globo, a menudo con una costra blanca o amarilla. No vuela y corre entre las flores del desierto en primavera.
     de: Seine grubigen Flügeldecken sind wie ein Ballon aufgebläht und oft weiß oder gelb verkrustet. Er fliegt nicht und läuft im Frühling zwischen Wüstenblumen umher.
+  mark:
+    en: Pitted balloon-shaped body, often crusted white or yellow
+    fr: Corps en ballon criblé, souvent à croûte blanche ou jaune
+    es: Cuerpo de globo con hoyos, a menudo con costra blanca o amarilla
+    de: Narbiger Ballonkörper, oft weiß oder gelb verkrustet
   look: balloon-shaped pitted black beetle coated white or yellow, with a tiny head
 
 Cysteodemus wislizeni:
@@ -126,6 +131,11 @@ Epicauta pennsylvanica:
     fr: Ce coléoptère tout noir se presse sur les verges d'or en fin d'été pour en manger les fleurs. Ses larves s'enfoncent dans le sol et mangent des œufs de criquets.
     es: Este escarabajo negro se agolpa en las varas de oro a finales del verano para comer sus flores. Sus larvas se entierran y comen huevos de saltamontes.
     de: Dieser ganz schwarze Käfer drängt sich im Spätsommer auf Goldruten und frisst die Blüten. Seine Larven graben sich ein und fressen Heuschreckeneier.
+  mark:
+    en: Slim and dull black all over, with a narrow neck
+    fr: Mince, tout noir mat, cou étroit
+    es: Delgado, todo negro mate, de cuello estrecho
+    de: Schlank, ganz mattschwarz, mit schmalem Hals
   look: slim matt black soft beetle with a narrow neck, on goldenrod
 
 Epicauta polingi:
@@ -203,6 +213,11 @@ Lytta magister:
     fr: Au printemps, ces gros coléoptères à tête orange dévorent en troupes les fleurs des buissons du désert. Leurs larves vivent dans les nids souterrains des abeilles.
     es: En primavera, enjambres de estos grandes escarabajos de cabeza naranja comen las flores del incienso en el desierto. Sus larvas viven en nidos subterráneos de abejas.
     de: Im Frühling fressen Schwärme dieser großen Käfer mit orangem Kopf die Blüten von Wüstensträuchern. Ihre Larven leben in den Erdnestern von Bienen.
+  mark:
+    en: Orange head, collar and legs, with a black back
+    fr: Tête, col et pattes orange, dos noir
+    es: Cabeza, cuello y patas naranjas, dorso negro
+    de: Kopf, Hals und Beine orange, Rücken schwarz
   look: large beetle with an orange-red head, thorax and legs and black wing cases
 
 Lytta nuttalli:
@@ -275,6 +290,11 @@ Meloe proscarabaeus:
     fr: Au printemps, la femelle gonflée se traîne sur les chemins ensoleillés et enterre des milliers d'œufs. Les larves grimpent sur les fleurs et se font porter au nid d'une abeille.
     es: En primavera, la hembra hinchada se arrastra por caminos soleados y entierra miles de huevos. Las larvas suben a las flores y viajan sobre una abeja hasta su nido.
     de: Im Frühling schleppt sich das pralle Weibchen über sonnige Wege und vergräbt Tausende Eier. Die winzigen Larven klettern auf Blüten und reisen per Anhalter in ein Wildbienennest.
+  mark:
+    en: Swollen black body, short wings and a coarsely pitted collar
+    fr: Corps noir gonflé, ailes courtes, col à gros creux
+    es: Cuerpo negro hinchado, alas cortas, cuello de hoyos gruesos
+    de: Praller schwarzer Körper, kurze Flügel, grob punktierter Hals
   look: black flightless beetle with a swollen abdomen and short gaping wing cases
   larvaLook: tiny yellow-orange louse-like larvae clustered on flowers or stems
 
@@ -299,6 +319,11 @@ Meloe violaceus:
     fr: Ce méloé bleu-violet mâche ficaires et boutons d'or en lisière au printemps. Ses larves noires attendent dans ces mêmes fleurs le passage d'une abeille.
     es: Esta aceitera azul violeta come celidonias y ranúnculos en los linderos en primavera. Sus larvas negras esperan en esas flores a que pase una abeja.
     de: Dieser blauviolette Ölkäfer frisst im Frühling am Waldrand Scharbockskraut und Hahnenfuß. Seine schwarzen Larven warten in denselben Blüten auf eine Sandbiene.
+  mark:
+    en: Swollen violet-blue body, short wings and a finely pitted collar
+    fr: Corps bleu-violet gonflé, ailes courtes, col à creux fins
+    es: Cuerpo violeta hinchado, alas cortas, cuello de hoyos finos
+    de: Prall und blauviolett, kurze Flügel, fein punktierter Hals
   look: violet-blue flightless beetle with a bloated abdomen and short overlapping wing cases
 
 Mylabris:

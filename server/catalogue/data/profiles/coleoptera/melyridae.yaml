@@ -142,6 +142,11 @@ Malachius bipustulatus:
     fr: Deux feux rouges à l'arrière signalent ce coléoptère vert, qui mange le pollen des herbes et des fleurs. Le mâle offre à la femelle une goutte savoureuse sur son front. Effrayé, il gonfle des sacs rouges sur ses flancs.
     es: Dos luces rojas traseras distinguen a este escarabajo verde, que come polen en hierbas y flores. El macho ofrece a la hembra una gota sabrosa de su frente. Si se asusta, infla unos sacos rojos en los costados.
     de: Zwei rote Rücklichter kennzeichnen diesen grünen Käfer, der auf Gräsern und Blüten Pollen frisst. Das Männchen bietet dem Weibchen einen leckeren Tropfen von seiner Stirn an. Bei Gefahr stülpt er rote Blasen aus.
+  mark:
+    en: Shiny green with two red spots at the tail
+    fr: Vert brillant, deux taches rouges au bout
+    es: Verde brillante con dos manchas rojas al final
+    de: Glänzend grün mit zwei roten Flecken am Ende
   look: small soft metallic green beetle with two red spots at the tail
 
 Psilothrix viridicoerulea:

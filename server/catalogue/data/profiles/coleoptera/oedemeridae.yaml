@@ -77,6 +77,11 @@ Oedemera femorata:
     fr: Ce mince coléoptère couleur paille est surtout actif le soir et vient aux lampes. Il mange du pollen, et seul le mâle a les cuisses arrière renflées.
     es: Este escarabajo delgado de color paja está más activo al anochecer y acude a las luces. Come polen, y solo el macho tiene los muslos traseros hinchados.
     de: Dieser schlanke strohfarbene Käfer ist vor allem abends aktiv und kommt ans Licht. Er frisst Pollen, und nur das Männchen hat verdickte Hinterschenkel.
+  mark:
+    en: Narrowing straw-yellow wings and dark legs
+    fr: Ailes jaune paille effilées, pattes sombres
+    es: Alas pajizas que se estrechan y patas oscuras
+    de: Spitz zulaufende strohgelbe Flügel, dunkle Beine
   look: slim dark beetle with narrowing straw-yellow wing cases, males with swollen black thighs
 
 Oedemera flavipes:
@@ -100,6 +105,11 @@ Oedemera nobilis:
     fr: Le mâle a des cuisses de culturiste, la femelle des pattes fines. Tous deux mangent au soleil le pollen des marguerites et d'autres fleurs. Leurs élytres ne ferment jamais tout à fait, comme une queue-de-pie.
     es: El macho tiene muslos de culturista, y la hembra, patas finas. Ambos comen polen al sol en margaritas y otras flores abiertas. Sus cubiertas nunca cierran del todo, como un frac.
     de: Das Männchen hat Hinterbeine wie ein Bodybuilder, das Weibchen schlanke. Beide fressen in der Sonne Pollen auf Margeriten und anderen offenen Blüten. Ihre Flügeldecken klaffen wie ein Frack.
+  mark:
+    en: Shiny green with gaping wings; male has fat thighs
+    fr: Vert brillant, ailes écartées ; mâle à grosses cuisses
+    es: Verde brillante, alas entreabiertas; macho de muslos gordos
+    de: Glänzend grün, klaffende Flügel; Männchen mit dicken Schenkeln
   look: slim metallic green beetle with gaping wing cases, males with swollen hind thighs
   forms:
     male: slim metallic green beetle with hugely swollen hind thighs and gaping wing cases

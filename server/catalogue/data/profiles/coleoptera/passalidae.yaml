@@ -33,6 +33,11 @@ Odontotaenius disjunctus:
     fr: Il vit en famille dans les troncs pourris, où les parents donnent du bois mâché aux larves. Il sait faire plus de douze grincements différents. L'un d'eux ressemble à un bruit de baiser.
     es: Vive en familia en troncos podridos, donde los padres dan madera masticada a las larvas. Sabe hacer más de doce chirridos distintos. Uno suena igual que un beso.
     de: Er lebt als Familie in morschen Stämmen, wo die Eltern ihre Larven mit zerkautem Holz füttern. Er kennt mehr als ein Dutzend Zirplaute. Einer klingt wie ein Kuss.
+  mark:
+    en: Glossy black, with a grooved back and a little horn
+    fr: Noir luisant, dos rainuré, petite corne
+    es: Negro brillante, con dorso surcado y un cuernito
+    de: Glänzend schwarz, gerillter Rücken, kleines Horn
   look: long glossy black grooved beetle with a narrow waist and small head horn
 
 Ptichopus angulatus:

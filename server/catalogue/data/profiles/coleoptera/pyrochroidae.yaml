@@ -51,6 +51,11 @@ Pyrochroa coccinea:
     fr: Sa tête noire le distingue de l'autre grand cardinal. Ses larves plates vivent des années sous l'écorce des chênes et des hêtres morts.
     es: Su cabeza negra lo distingue del otro gran escarabajo cardenal. Sus larvas planas viven años bajo la corteza de robles y hayas muertos.
     de: Der schwarze Kopf unterscheidet ihn vom Rotköpfigen Feuerkäfer. Seine flachen Larven leben jahrelang unter der Rinde toter Eichen und Buchen.
+  mark:
+    en: Scarlet with a black head
+    fr: Écarlate à tête noire
+    es: Escarlata con la cabeza negra
+    de: Scharlachrot mit schwarzem Kopf
   look: flat scarlet beetle with a black head, legs and comb-like antennae
 
 Pyrochroa serraticornis:
@@ -65,6 +70,11 @@ Pyrochroa serraticornis:
     fr: Rouge de la tête au bout des ailes, il prend le soleil sur les haies en mai et juin. Les jardiniers le confondent avec le criocère, mais il ne touche pas aux lis. Ses larves plates vivent sous l'écorce morte.
     es: Rojo de la cabeza a la cola, toma el sol en los setos en mayo y junio. Lo confunden con el escarabajo del lirio, pero no toca los lirios. Sus larvas planas viven bajo la corteza muerta.
     de: Rot von Kopf bis Ende sonnt er sich im Mai und Juni auf Hecken. Gärtner halten ihn für das Lilienhähnchen, doch Lilien lässt er in Ruhe. Seine flachen Larven leben unter toter Rinde.
+  mark:
+    en: Scarlet with a red head
+    fr: Écarlate à tête rouge
+    es: Escarlata con la cabeza roja
+    de: Scharlachrot mit rotem Kopf
   look: flat scarlet beetle with a red head and black toothed antennae
 
 Schizotus pectinicornis:

@@ -51,6 +51,11 @@ Amphimallon solstitiale:
     fr: Vers la Saint-Jean, ils tournoient au crépuscule autour des arbres et des toits. Ils se dirigent si mal qu'ils peuvent te heurter, sans te vouloir de mal. Leurs larves mangent des racines d'herbe pendant deux ou trois ans.
     es: Hacia San Juan revolotean al anochecer en torno a árboles y tejados. Vuelan tan mal que pueden chocar contigo, sin mala intención. Sus larvas comen raíces de hierba durante dos o tres años.
     de: Um die Sommersonnenwende schwärmen sie abends um Bäume und Dächer. Sie lenken so schlecht, dass sie dich anrempeln können, tun dir aber nichts. Ihre Engerlinge fressen zwei bis drei Jahre lang Graswurzeln.
+  mark:
+    en: Hairy and amber brown, with no white side marks
+    fr: Velu, brun ambré, sans marques blanches aux flancs
+    es: Peludo y ámbar, sin marcas blancas en los lados
+    de: Haarig, bernsteinbraun, ohne weiße Seitenflecken
   look: hairy pale amber-brown chafer with faintly ribbed wing cases
 
 Anisoplia austriaca:
@@ -129,6 +134,11 @@ Callistethus marginatus:
     fr: Ce hanneton brun et luisant a un reflet vert et un liseré clair autour du thorax. Il mange des feuilles d'arbres et de vigne, et vole vers les lampes en été.
     es: Este escarabajo pardo y brillante tiene reflejos verdes y un borde claro en el tórax. Come hojas de árboles y de vid, y vuela a las luces en verano.
     de: Dieser glänzend braune Käfer schimmert grün und hat einen hellen Saum am Halsschild. Er frisst Baum- und Weinlaub und fliegt in Sommernächten ans Licht.
+  mark:
+    en: Glossy greenish brown, with pale edges on the collar
+    fr: Brun verdâtre luisant, col à bords pâles
+    es: Pardo verdoso brillante, cuello de bordes claros
+    de: Glänzend grünlich braun, Halsschild hell gerandet
   look: glossy brown chafer with a greenish sheen and pale-edged thorax
 
 Calomacraspis splendens:
@@ -149,6 +159,11 @@ Cetonia aurata:
     fr: Ce bijou volant mange le pollen des roses et du sureau. Elle vole élytres fermés, en glissant ses ailes par les côtés. Ses larves aident à faire le compost et rampent sur le dos.
     es: Esta joya voladora come polen en rosas y flores de saúco. Vuela con las cubiertas cerradas, sacando las alas por los lados. Sus larvas ayudan a hacer compost y se arrastran de espaldas.
     de: Dieses fliegende Juwel frisst Pollen auf Rosen und Holunder. Es fliegt mit geschlossenen Deckeln und schiebt die Flügel seitlich heraus. Seine Engerlinge helfen im Kompost und kriechen auf dem Rücken.
+  mark:
+    en: Shiny green with thin white marks like cracks
+    fr: Vert brillant à fins traits blancs, comme fêlé
+    es: Verde brillante con rayitas blancas como grietas
+    de: Glänzend grün mit feinen weißen Strichen wie Risse
   look: broad metallic golden-green chafer with small white crosswise flecks
 
 Chaetopteroplia segetum:
@@ -252,6 +267,11 @@ Cotinis mutabilis:
     fr: Bruyant et maladroit en vol, il se cogne aux murs et parfois aux gens. Il se régale de figues et de pêches déjà molles ou fendues. Ses grosses larves vivent dans le compost.
     es: Ruidoso y torpe al volar, choca con las paredes y a veces con la gente. Se da banquetes de higos y duraznos ya blandos o abiertos. Sus gordas larvas viven en el compost.
     de: Laut und tollpatschig fliegt er gegen Wände und manchmal gegen Leute. Er schmaust an Feigen und Pfirsichen, die schon weich oder aufgeplatzt sind. Seine dicken Engerlinge leben im Kompost.
+  mark:
+    en: Velvety green, with tan wing edges but an all-green collar
+    fr: Vert velours, ailes bordées de beige, col tout vert
+    es: Verde terciopelo, alas de borde canela, cuello todo verde
+    de: Samtgrün, Flügel gelbbraun gerandet, Halsschild ganz grün
   look: large velvety green chafer with tan edges and a brilliant green underside
 
 Cotinis nitida:
@@ -265,6 +285,11 @@ Cotinis nitida:
     fr: En été, il file au ras des pelouses en vrombissant comme un bourdon. Il adore les fruits bien mûrs. La nuit, ses larves sortent et avancent sur le dos, pattes en l'air.
     es: En verano pasa zumbando sobre el césped como un abejorro. La fruta blanda y madura es su comida favorita. De noche sus larvas salen y avanzan de espaldas, con las patas al aire.
     de: Im Sommer saust er brummend wie eine Hummel dicht über den Rasen. Weiches, reifes Obst mag er am liebsten. Nachts kommen seine Engerlinge heraus und robben auf dem Rücken, die Beine in der Luft.
+  mark:
+    en: Velvety green, with tawny edges on both collar and wings
+    fr: Vert velours, col et ailes bordés de fauve
+    es: Verde terciopelo, con borde canela en cuello y alas
+    de: Samtgrün, Halsschild und Flügel gelbbraun gerandet
   look: velvety green chafer with tawny edges and a shiny metallic underside
 
 Cyclocephala:
@@ -322,6 +347,11 @@ Digitonthophagus gazella:
     fr: Ce bousier africain a été introduit en Australie et en Amérique pour nettoyer les pâturages. Le couple enterre la bouse sur place et pond un œuf dans chaque boulette.
     es: Este escarabajo africano se llevó a Australia y América para limpiar los pastos. La pareja entierra el estiércol bajo la boñiga y pone un huevo en cada bola.
     de: Dieser afrikanische Mistkäfer wurde nach Australien und Amerika gebracht, um Weiden zu säubern. Ein Paar vergräbt Mist unter dem Fladen und legt in jeden Klumpen ein Ei.
+  mark:
+    en: Dark bronze front and a lighter brown back
+    fr: Avant bronze foncé, dos brun plus clair
+    es: Bronce oscuro por delante y dorso pardo más claro
+    de: Vorn dunkel bronzen, der Rücken heller braun
   look: stout dung beetle with a dark bronze thorax and lighter brown wing cases
 
 Diloboderus abderus:
@@ -356,6 +386,11 @@ Dynastes tityus:
     fr: Les mâles luttent en se saisissant entre leurs cornes. Ils boivent la sève, et leurs larves vivent dans les arbres creux. Leur carapace fonce à l'humidité, puis pâlit en séchant.
     es: Los machos luchan agarrándose con los cuernos. Beben savia, y sus larvas viven en árboles huecos. Su caparazón se oscurece con la humedad y se aclara al secarse.
     de: Beim Ringkampf packen sich die Männchen mit den Hörnern. Sie trinken Baumsaft, ihre Engerlinge leben in hohlen Bäumen. Der Panzer wird in feuchter Luft dunkel und beim Trocknen wieder hell.
+  mark:
+    en: Dark blotches on olive-tan; male has horns like pincers
+    fr: Taches sombres sur beige olive ; mâle à cornes en pince
+    es: Manchas oscuras sobre oliva; macho con cuernos en pinza
+    de: Dunkle Flecken auf Olivgelb; Männchen mit Zangenhörnern
   look: huge olive-tan beetle with black spots, males with two pincer-like horns
   forms:
     male: huge black-spotted olive-tan beetle with two long black horns meeting like pincers
@@ -391,6 +426,11 @@ Euphoria basalis:
     fr: Au Mexique, à la saison des pluies, cette cétoine jaune et noire plonge dans les fleurs de courge pour manger pollen et pétales. Ses larves vivent dans le fumier et le terreau.
     es: En la época de lluvias de México, este mayate amarillo y negro se mete en las flores de calabaza a comer polen y pétalos. Sus larvas viven en estiércol y tierra rica.
     de: In Mexikos Regenzeit taucht dieser gelb-schwarze Käfer in Kürbisblüten und frisst Pollen und Blütenblätter. Seine Engerlinge leben in Mist und fetter Erde.
+  mark:
+    en: Black collar and a yellow back with black markings
+    fr: Col noir, dos jaune marqué de noir
+    es: Cuello negro y dorso amarillo con marcas negras
+    de: Schwarzer Halsschild, gelber Rücken mit schwarzem Muster
   look: black chafer with yellow wing cases crossed by black markings, in flowers
 
 Euphoria dimidiata:
@@ -411,6 +451,11 @@ Euphoria inda:
     fr: Aux premiers beaux jours, cette cétoine velue vole bas en bourdonnant comme un bourdon. Elle adore la sève qui suinte et les fruits trop mûrs.
     es: En los primeros días cálidos de primavera, este escarabajo peludo vuela bajo y zumba como un abejorro. Le encantan la savia y la fruta pasada.
     de: An den ersten warmen Frühlingstagen fliegt dieser pelzige Käfer tief und brummt wie eine Hummel. Er liebt Baumsaft und überreifes Obst.
+  mark:
+    en: Furry collar and a yellow-brown back flecked with black
+    fr: Col velu, dos brun-jaune moucheté de noir
+    es: Cuello peludo y dorso ocre con motas negras
+    de: Pelziger Hals, gelbbrauner Rücken mit schwarzen Sprenkeln
   look: furry chafer with yellow-brown wing cases flecked with black
 
 Euphoria kernii:
@@ -424,6 +469,11 @@ Euphoria kernii:
     fr: Dans une fleur de cactus ou de pavot épineux, tu en verras peut-être tout un tas, couverts de pollen. Ils sont noirs, jaunes ou bariolés. On a trouvé leurs larves dans des nids de rats des bois.
     es: En una flor de nopal o de amapola espinosa puedes ver un montón, cubiertos de polen. Los hay negros, amarillos y con dibujos. Sus larvas se han hallado en nidos de ratas de campo.
     de: In einer Kaktus- oder Stachelmohnblüte siehst du manchmal einen ganzen Haufen, voller Pollen. Es gibt schwarze, gelbe und gemusterte. Ihre Larven fand man in den Nestern von Buschratten.
+  mark:
+    en: Stout ridged back, blotched yellow and black or all black
+    fr: Dos trapu côtelé, taché jaune et noir ou tout noir
+    es: Dorso robusto con costillas, amarillo y negro o todo negro
+    de: Gedrungen und gerippt, gelb-schwarz gefleckt oder schwarz
   look: small chafer patterned yellow and black or all black, in cactus flowers
   forms:
     patterned form: small stout chafer beetle with yellow and black blotched back, in a flower
@@ -446,6 +496,11 @@ Euphoria sepulcralis:
     fr: Ce scarabée bronze foncé s'enfonce dans les fleurs pour leur pollen et boit aussi la sève et le jus des fruits. Ses marques blanches ressemblent à des éclaboussures. Il décolle en un instant, en bourdonnant.
     es: Este escarabajo de bronce oscuro se hunde en las flores por su polen y también sorbe savia y fruta madura. Sus marcas blancas parecen salpicaduras. Despega al instante, zumbando como una abeja.
     de: Dieser dunkel bronzene Käfer wühlt in Blüten nach Pollen und nascht auch Baumsaft und Obst. Seine weißen Zeichen sehen aus wie Farbspritzer. Er startet blitzschnell und summt dabei wie eine Biene.
+  mark:
+    en: Dark bronze with many wavy white flecks
+    fr: Bronze foncé à nombreux tirets blancs ondulés
+    es: Bronce oscuro con muchas motas blancas onduladas
+    de: Dunkel bronzen mit vielen welligen weißen Strichen
   look: dark bronze chafer with small wavy white flecks, on flowers
 
 Eupoecila australasiae:
@@ -466,6 +521,11 @@ Exomala orientalis:
     fr: Certains sont couleur paille, d'autres tachetés ou tout noirs. Les adultes grignotent un peu les fleurs, et les larves mangent les racines du gazon. Les mâles ouvrent leurs antennes en éventail pour flairer les femelles.
     es: Unos son de color paja, otros manchados y otros negros. Los adultos mordisquean alguna flor, y las larvas comen raíces de césped. Los machos abren sus antenas en abanico para olfatear a las hembras.
     de: Manche sind strohgelb, manche gescheckt und manche ganz schwarz. Die Käfer knabbern ein wenig an Blüten, die Engerlinge fressen Graswurzeln. Die Männchen spreizen ihre Fächerfühler, um Weibchen im Rasen zu riechen.
+  mark:
+    en: Grooved straw-coloured back, usually with black blotches
+    fr: Dos paille rainuré, souvent taché de noir
+    es: Dorso pajizo con surcos, casi siempre con manchas negras
+    de: Gerillter strohgelber Rücken, meist schwarz gefleckt
   look: small oval straw-coloured chafer with variable black blotches
   forms:
     typical: small oval straw-coloured chafer beetle with black blotches and grooved wing cases
@@ -539,6 +599,11 @@ Hoplia argentea:
 
 Hoplia coerulea:
   regions: [europe]
+  mark:
+    en: 'Male: shimmering sky blue all over the back'
+    fr: 'Mâle : dos tout bleu ciel scintillant'
+    es: 'Macho: todo el dorso azul cielo reluciente'
+    de: 'Männchen: der ganze Rücken schimmert himmelblau'
 
 Hoplia parvula:
   regions: [europe]
@@ -594,6 +659,11 @@ Macrodactylus subspinosus:
     fr: Il escalade rosiers et vignes sur ses longues pattes épineuses au début de l'été. Ses larves vivent en sol sableux, et l'adulte peut empoisonner les poules qui le mangent.
     es: Trepa por rosales y vides con sus largas patas espinosas a principios del verano. Sus larvas viven en suelo arenoso, y el adulto puede envenenar a las gallinas que lo comen.
     de: Im Frühsommer klettert er auf langen, dornigen Beinen über Rosen und Reben. Seine Engerlinge leben in Sandboden, und Hühner können sich an den Käfern vergiften.
+  mark:
+    en: Slim tan body with very long orange legs
+    fr: Corps beige mince, très longues pattes orange
+    es: Cuerpo fino canela con patas naranjas muy largas
+    de: Schlanker hellbrauner Körper, sehr lange orange Beine
   look: slender tan chafer with very long spiny orange legs
 
 Maladera:
@@ -652,6 +722,11 @@ Melolontha:
 
 Melolontha hippocastani:
   regions: [europe, northern-asia]
+  mark:
+    en: Short thin tail tip ending in a little knob
+    fr: Pointe arrière courte et fine, finie en bouton
+    es: Punta trasera corta y fina, acabada en botón
+    de: Kurze dünne Hinterleibsspitze mit Knöpfchen
   look: large chestnut chafer with black-edged wing cases, white side triangles and a short knobbed tail
 
 Melolontha melolontha:
@@ -668,6 +743,11 @@ Melolontha melolontha:
     fr: 'Les soirs de mai, il vrombit autour des arbres dont il mange les feuilles. Il a passé trois ou quatre ans sous terre, en ver blanc. Compte les lamelles de ses antennes : sept chez le mâle, six chez la femelle.'
     es: 'En las tardes de mayo zumba entre las copas, donde come hojas. Ha pasado tres o cuatro años bajo tierra como larva. Cuenta las láminas de sus antenas: el macho tiene siete y la hembra, seis.'
     de: 'An Maiabenden brummt er um Baumkronen und frisst dort Blätter. Drei bis vier Jahre hat er als Engerling im Boden gelebt. Zähl die Blättchen seiner Fühler: Männchen haben sieben, Weibchen sechs.'
+  mark:
+    en: Long tapering tail tip with no knob
+    fr: Longue pointe arrière effilée, sans bouton
+    es: Punta trasera larga y afilada, sin botón
+    de: Lange, schmal auslaufende Spitze ohne Knöpfchen
   look: large chafer with ribbed brown wing cases, white side triangles and fan antennae
 
 Mimela junii:
@@ -724,6 +804,11 @@ Oryctes nasicornis:
     fr: Le mâle écarte ses rivaux avec sa corne recourbée. Il vole les soirs chauds et ne mange presque plus une fois adulte. Ses larves, grosses comme un doigt, vivent des années dans le compost ou les copeaux.
     es: El macho aparta a sus rivales con su cuerno curvo. Vuela en las noches cálidas y de adulto apenas come. Sus larvas, grandes como un dedo, viven años en montones de compost o virutas.
     de: Mit dem krummen Horn schiebt das Männchen Rivalen beiseite. Er fliegt an warmen Abenden und frisst als Käfer kaum noch. Seine fingergroßen Engerlinge leben jahrelang in warmem Kompost oder Holzhäckseln.
+  mark:
+    en: Glossy chestnut; male has one backward-curved horn
+    fr: Châtain luisant ; mâle à une corne courbée en arrière
+    es: Castaño brillante; macho con un cuerno curvado hacia atrás
+    de: Glänzend braun; Männchen mit nach hinten gebogenem Horn
   look: large glossy chestnut beetle, males with a backward-curved head horn
   forms:
     male: large glossy chestnut beetle with a long backward-curved horn and a raised thorax ridge
@@ -770,6 +855,11 @@ Osmoderma scabra:
     fr: Ses larves vivent des années dans le terreau des vieux arbres creux. L'adulte, au dos rugueux, dégage une forte odeur de cuir.
     es: Sus larvas viven años en la madera deshecha de los viejos árboles huecos. El adulto, de dorso rugoso, desprende un fuerte olor a cuero.
     de: Seine Engerlinge leben jahrelang im Mulm alter, hohler Bäume. Der Käfer mit dem rauen Rücken riecht kräftig nach Leder.
+  mark:
+    en: Broad, flat, dark back with rough wrinkles
+    fr: Large dos plat et sombre, très ridé
+    es: Dorso ancho, plano y oscuro, muy rugoso
+    de: Breiter, flacher dunkler Rücken mit groben Runzeln
   look: broad flat-backed dark bronze beetle with roughly wrinkled wing cases
 
 Oxysternon conspicillatum:
@@ -797,6 +887,11 @@ Oxythyrea funesta:
     fr: Il plonge tête la première dans les chardons, les marguerites et les roses pour manger le pollen. Velu quand il est jeune, il devient chauve et brillant avec l'âge. Les étés plus chauds l'aident à gagner le nord.
     es: Se mete de cabeza en cardos, margaritas y rosas para comer polen. De joven es peludo, pero con la edad queda calvo y brillante. Los veranos más cálidos lo ayudan a avanzar hacia el norte.
     de: Kopfüber wühlt er in Disteln, Margeriten und Rosen nach Pollen. Jung ist er behaart, im Alter wird er kahl und glänzend. Wärmere Sommer helfen ihm, sich nach Norden auszubreiten.
+  mark:
+    en: Black with white spots, in two rows on the collar
+    fr: Noir à points blancs, en deux rangs sur le col
+    es: Negro con puntos blancos, en dos filas en el cuello
+    de: Schwarz mit weißen Punkten, am Halsschild in zwei Reihen
   look: black chafer with white spots and sparse hairs, in a flower
 
 Oxythyrea marginalis:
@@ -853,6 +948,11 @@ Pelidnota punctata:
     fr: On dirait une coccinelle géante couleur caramel. Il mange les feuilles de vigne et vient aux lampes les nuits d'été. Ses larves grandissent dans les souches et les racines pourries.
     es: Parece una mariquita gigante de color caramelo. Come hojas de vid y vuela a las luces en las noches de verano. Sus larvas crecen en tocones y raíces podridas.
     de: Er sieht aus wie ein riesiger karamellfarbener Marienkäfer. Er frisst Weinblätter und fliegt in Sommernächten ans Licht. Seine Engerlinge wachsen in morschen Stümpfen und Wurzeln heran.
+  mark:
+    en: Three black dots along each side of a tan back
+    fr: Trois points noirs de chaque côté d'un dos beige
+    es: Tres puntos negros a cada lado del dorso canela
+    de: Drei schwarze Punkte an jeder Seite des hellbraunen Rückens
   look: large glossy tan chafer with three black dots along each side
 
 Pelidnota virescens:
@@ -902,6 +1002,11 @@ Phanaeus vindex:
     fr: L'un des plus éclatants scarabées d'Amérique passe sa vie dans le crottin. Mâle et femelle creusent ensemble un tunnel sous une bouse. Chaque œuf reçoit sa boule de nourriture, enrobée de terre.
     es: Uno de los escarabajos más deslumbrantes de América vive en el estiércol. Macho y hembra cavan juntos un túnel debajo. Cada huevo recibe su propia bola de comida, cubierta de tierra.
     de: Einer der prächtigsten Käfer Amerikas verbringt sein Leben im Mist. Männchen und Weibchen graben gemeinsam einen Gang darunter. Jedes Ei bekommt eine eigene Futterkugel mit Erdmantel.
+  mark:
+    en: Coppery-red shield and green back; male has a horn
+    fr: Bouclier rouge cuivré, dos vert ; mâle cornu
+    es: Escudo rojo cobrizo y dorso verde; macho con cuerno
+    de: Kupferroter Schild, grüner Rücken; Männchen mit Horn
   look: metallic green dung beetle with a coppery-red shield, males with a black horn
   forms:
     male: metallic green dung beetle with a flat coppery-red shield and a long curved black horn
@@ -937,6 +1042,11 @@ Phyllopertha horticola:
     fr: Les matins ensoleillés de juin, ils volent en nombre au ras des pelouses et des prés. Ils grignotent feuilles et fleurs, et leurs larves mangent les racines de l'herbe. Corneilles et blaireaux retournent le gazon pour les trouver.
     es: En las mañanas soleadas de junio vuelan en masa a ras de los prados. Mordisquean hojas y flores, y sus larvas comen raíces de hierba. Cuervos y tejones levantan el césped para buscarlas.
     de: An sonnigen Junivormittagen schwärmen sie dicht über Rasen und Wiesen. Sie knabbern Blätter und Blüten, ihre Engerlinge fressen Graswurzeln. Krähen und Dachse graben danach den Rasen um.
+  mark:
+    en: Hairy, green in front, chestnut behind, no white tufts
+    fr: Velu, vert devant, châtain derrière, sans touffes blanches
+    es: Peludo, verde delante, castaño detrás, sin mechones blancos
+    de: Haarig, vorn grün, hinten braun, ohne weiße Büschel
   look: small hairy chafer with a metallic green thorax and chestnut wing cases
 
 Phyllophaga:
@@ -975,6 +1085,11 @@ Polyphylla decemlineata:
     fr: Dérangé, il siffle en chassant l'air de sous ses ailes, mais ce n'est que du bluff. Les mâles ouvrent d'énormes antennes en éventail pour sentir les femelles. Il mange des aiguilles de pin et vient aux lampes.
     es: Si lo molestan, sisea expulsando aire bajo las alas, pero es puro teatro. Los machos abren enormes antenas de abanico para oler a las hembras. Come agujas de pino y vuela a las luces.
     de: Wird er gestört, faucht er mit Luft unter den Flügeln, doch das ist nur Bluff. Die Männchen öffnen riesige Fächerfühler, um Weibchen zu riechen. Er frisst Kiefernnadeln und fliegt ans Licht.
+  mark:
+    en: Long white stripes on a brown back
+    fr: Longues rayures blanches sur un dos brun
+    es: Largas rayas blancas en el dorso marrón
+    de: Lange weiße Streifen auf braunem Rücken
   look: large brown chafer with white stripes, males with big curved fan antennae
 
 Polyphylla fullo:
@@ -1008,6 +1123,11 @@ Popillia japonica:
     fr: En groupe, ils rongent les feuilles de rosier, de vigne et de tilleul jusqu'à la dentelle. Inquiet, il lève les pattes arrière. En Europe, préviens un adulte si tu en vois un, car il faut le signaler.
     es: En grupo roen hojas de rosal, vid y tilo hasta dejarlas como encaje. Si se asusta, levanta las patas traseras. En Europa, avisa a un adulto si ves uno, porque hay que notificarlo.
     de: In Gruppen fressen sie Rosen-, Wein- und Lindenblätter bis aufs Gerippe. Bei Gefahr streckt er die Hinterbeine in die Luft. Siehst du in Europa einen, sag es einem Erwachsenen, denn er muss gemeldet werden.
+  mark:
+    en: White tufts along the sides of a copper back
+    fr: Touffes blanches le long d'un dos cuivré
+    es: Mechones blancos a los lados del dorso cobrizo
+    de: Weiße Büschel an den Seiten des Kupferrückens
   look: metallic green beetle with copper wing cases and white side tufts
 
 Porphyronota maculatissima:
@@ -1042,6 +1162,11 @@ Protaetia cuprea:
     fr: Cette cétoine cuivrée se nourrit de fleurs, de sève et de fruits mûrs. Dans le Nord, ses larves grandissent souvent dans les dômes des fourmis des bois.
     es: Esta cetonia cobriza se alimenta de flores, savia y fruta madura. En el norte, sus larvas suelen crecer en los hormigueros de la hormiga roja.
     de: Dieser kupferne Rosenkäfer frisst an Blüten, Baumsaft und reifem Obst. Im Norden wachsen seine Engerlinge oft in den Hügeln von Waldameisen auf.
+  mark:
+    en: Smooth olive or coppery shine, often with white knee spots
+    fr: Reflet olive ou cuivré, souvent des points blancs aux genoux
+    es: Brillo oliva o cobrizo, a menudo con puntos blancos en rodillas
+    de: Oliv- oder Kupferglanz, oft weiße Flecken an den Knien
   look: broad metallic olive-green or coppery chafer with a violet underside
 
 Protaetia fusca:
@@ -1120,6 +1245,11 @@ Strategus aloeus:
     fr: Les grands mâles ont trois cornes sur le thorax pour repousser leurs rivaux. Les larves mangent du bois pourri, et les adultes creusent parfois les jeunes palmiers.
     es: Los machos grandes tienen tres cuernos en el tórax para empujar a sus rivales. Las larvas comen madera podrida, y los adultos a veces perforan palmas jóvenes.
     de: Große Männchen tragen drei Hörner auf dem Halsschild, um Rivalen wegzuschieben. Die Engerlinge fressen morsches Holz, die Käfer bohren sich manchmal in junge Palmen.
+  mark:
+    en: 'Male: three horns on the collar; female: a shallow dent'
+    fr: 'Mâle : trois cornes sur le col ; femelle : un léger creux'
+    es: 'Macho: tres cuernos en el cuello; hembra: un leve hoyo'
+    de: 'Männchen: drei Hörner am Halsschild; Weibchen: flache Delle'
   look: large glossy dark chestnut beetle, males with three horns on the thorax
   forms:
     male: large glossy dark chestnut beetle with three horns rising from its thorax
@@ -1160,6 +1290,11 @@ Trichiotinus assimilis:
     fr: Ce petit scarabée velu des forêts du Nord ressemble à une abeille et bourdonne sur les églantines et les marguerites. Ses larves vivent dans les feuillus pourris.
     es: Este pequeño escarabajo peludo de los bosques del norte parece una abeja y zumba en rosas silvestres y margaritas. Sus larvas viven en madera podrida.
     de: Dieser pelzige kleine Käfer der nördlichen Wälder sieht auf Wildrosen und Margeriten aus wie eine Biene und summt auch so. Seine Engerlinge leben in morschem Laubholz.
+  mark:
+    en: Furry like a bee, with slanting white lines on brown
+    fr: Velu comme une abeille, traits blancs obliques sur brun
+    es: Peludo como abeja, con líneas blancas oblicuas sobre pardo
+    de: Pelzig wie eine Biene, schräge weiße Linien auf Braun
   look: furry bee-like scarab with brown and black wing cases and slanting white lines
 
 Trichiotinus lunulatus:
@@ -1181,6 +1316,11 @@ Trichiotinus texanus:
     fr: Au printemps, il plonge la tête la première dans les fleurs sauvages du Texas pour manger du pollen. Ses barres blanches et ses poils le font passer pour une abeille.
     es: En primavera se mete de cabeza en las flores silvestres de Texas para comer polen. Sus barras blancas y su pelo lo hacen pasar por una abeja.
     de: Im Frühling wühlt er sich kopfüber in die Wildblumen von Texas und frisst Pollen. Mit weißen Strichen und haarigem Hinterteil geht er als Biene durch.
+  mark:
+    en: Short dark wings crossed by thin white lines
+    fr: Ailes courtes et sombres à fins traits blancs
+    es: Alas cortas y oscuras cruzadas por líneas blancas
+    de: Kurze dunkle Flügel mit dünnen weißen Querlinien
   look: hairy flower scarab with short dark wing cases crossed by white lines
 
 Trichius:
@@ -1202,6 +1342,11 @@ Trichius fasciatus:
     fr: Velue, rayée et bourdonnante, elle passe pour un bourdon, mais n'a pas de dard. Elle mange le pollen des chardons et des ronces dans les clairières. Ses larves vivent dans le bouleau pourri.
     es: Peludo, rayado y zumbón, pasa por un abejorro, aunque no tiene aguijón. Come polen en cardos y zarzas de los claros del bosque. Sus larvas viven en abedules podridos.
     de: Pelzig, gestreift und brummend geht er als Hummel durch, hat aber keinen Stachel. Auf Lichtungen frisst er Pollen an Disteln und Brombeeren. Seine Larven leben in morschen Birken.
+  mark:
+    en: Furry, with three black bands on a yellow back
+    fr: Velu, trois bandes noires sur un dos jaune
+    es: Peludo, con tres bandas negras en el dorso amarillo
+    de: Pelzig, mit drei schwarzen Binden auf gelbem Rücken
   look: furry chafer with yellow wing cases barred in black, on flowers
 
 Trichius gallicus:
@@ -1224,6 +1369,11 @@ Trigonopeltastes delta:
     fr: Il porte un triangle jaune, comme la lettre grecque delta. Dérangé sur une fleur, il lève ses longues pattes arrière et ressemble à une guêpe.
     es: Lleva un triángulo amarillo, como la letra griega delta. Si lo molestan en una flor, levanta sus largas patas traseras y parece una avispa.
     de: Er trägt ein gelbes Dreieck wie der griechische Buchstabe Delta. Stört man ihn auf einer Blüte, hebt er die langen Hinterbeine und wirkt wie eine Wespe.
+  mark:
+    en: A yellow triangle on the black collar
+    fr: Un triangle jaune sur le col noir
+    es: Un triángulo amarillo en el cuello negro
+    de: Ein gelbes Dreieck auf dem schwarzen Halsschild
   look: small scarab with a yellow triangle on a black thorax and orange wing cases
 
 Tropinota:
@@ -1253,6 +1403,11 @@ Trypoxylus dichotomus:
     fr: Avec sa longue corne fourchue, le mâle fait basculer ses rivaux des chênes où ils boivent la sève la nuit. Au Japon, les enfants l'élèvent en été.
     es: Con su largo cuerno ahorquillado, el macho lanza a sus rivales de los robles donde beben savia de noche. En Japón, los niños lo crían en verano.
     de: Mit seinem langen Gabelhorn hebelt das Männchen Rivalen von den Eichen, an denen sie nachts Saft trinken. In Japan halten Kinder ihn im Sommer als Haustier.
+  mark:
+    en: 'Male: one long head horn, forked twice at the tip'
+    fr: 'Mâle : longue corne deux fois fourchue au bout'
+    es: 'Macho: un cuerno largo con doble horquilla en la punta'
+    de: 'Männchen: langes Kopfhorn, am Ende doppelt gegabelt'
   look: large dark brown beetle, males with a long double-forked head horn
 
 Valgus:
@@ -1273,6 +1428,11 @@ Valgus hemipterus:
     fr: Il avance par saccades sur les fleurs du printemps et le bois mort. La femelle porte une longue pointe à l'arrière. Ce n'est pas un dard, mais une tarière pour pondre dans le bois pourri.
     es: Camina a tropezones por las flores de primavera y la madera muerta. La hembra tiene una larga púa en la cola. No es un aguijón, sino un taladro para poner huevos en madera podrida.
     de: Ruckelnd stolpert er über Frühlingsblüten und Totholz. Das Weibchen trägt hinten einen langen Spieß. Das ist kein Giftstachel, sondern ein Bohrer, mit dem es Eier in morsches Holz legt.
+  mark:
+    en: Flat, short, pale-blotched black back; female has a tail spike
+    fr: Dos noir plat et court, taché de clair ; femelle à pointe
+    es: Dorso negro plano y corto con motas; hembra con púa trasera
+    de: Flach, kurz, schwarz mit hellen Flecken; Weibchen mit Spitze
   look: small flat-backed black scarab with pale scaly patches and short wing cases
 
 Xyloryctes:

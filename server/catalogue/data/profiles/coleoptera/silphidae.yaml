@@ -71,6 +71,11 @@ Necrodes surinamensis:
     fr: Il vole la nuit vers les gros cadavres, où il mange surtout des asticots. Il peut projeter un jet puant dans toutes les directions.
     es: Vuela de noche hacia animales muertos grandes, donde come sobre todo larvas de mosca. Puede lanzar un chorro apestoso en cualquier dirección.
     de: Nachts fliegt er zu großen toten Tieren und frisst dort vor allem Fliegenmaden. Aus dem Hinterleib kann er eine stinkende Flüssigkeit in jede Richtung spritzen.
+  mark:
+    en: Ridged black back, usually with red marks near the end
+    fr: Dos noir côtelé, souvent marqué de rouge au bout
+    es: Dorso negro con costillas, casi siempre con rojo al final
+    de: Gerippter schwarzer Rücken, meist rote Flecken am Ende
   look: flat black ridged beetle with big eyes and red marks near the wing tips
 
 Necrophila americana:
@@ -86,6 +91,11 @@ Necrophila americana:
     fr: En vol, on dirait un bourdon. Il se presse vers les animaux morts et les champignons puants, et y mange les asticots. De petits acariens voyagent sur lui et descendent manger les œufs de mouches.
     es: En vuelo parece un abejorro. Acude a animales muertos y hongos apestosos, y allí come larvas de mosca. Lleva de pasajeros unos ácaros que se bajan a comer huevos de mosca.
     de: Im Flug sieht er aus wie eine Hummel. Er eilt zu toten Tieren und stinkenden Pilzen und frisst dort Maden. Winzige Milben reisen auf ihm mit und steigen ab, um Fliegeneier zu fressen.
+  mark:
+    en: A yellow collar with a black centre
+    fr: Un col jaune à centre noir
+    es: Cuello amarillo con el centro negro
+    de: Gelber Halsschild mit schwarzer Mitte
   look: broad flat black beetle with a yellow thorax bearing a black centre
 
 Nicrophorus:
@@ -136,6 +146,11 @@ Nicrophorus orbicollis:
     fr: La nuit, un couple enterre une souris morte dans le sol de la forêt. Ses larves quémandent comme des oisillons et ne survivent pas si les parents ne les nourrissent pas.
     es: De noche, una pareja entierra un ratón muerto en el bosque. Sus larvas piden comida como polluelos y no sobreviven si los padres no las alimentan.
     de: Nachts vergräbt ein Paar eine tote Maus im Waldboden. Die Larven betteln wie Küken und überleben nur, wenn die Eltern sie füttern.
+  mark:
+    en: Orange feeler tips and a round, bare black collar
+    fr: Bout des antennes orange, col noir rond et nu
+    es: Puntas de antenas naranjas, cuello negro redondo y sin pelo
+    de: Orange Fühlerspitzen, runder kahler schwarzer Halsschild
   look: black burying beetle with orange wing patches, orange antenna clubs and round thorax
 
 Nicrophorus pustulatus:
@@ -157,6 +172,11 @@ Nicrophorus tomentosus:
     fr: Une fourrure dorée sur le thorax le fait ressembler à un bourdon quand il vole, en plein jour. Il cache un petit cadavre dans un creux, sous des feuilles.
     es: El pelo dorado de su tórax lo hace parecer un abejorro cuando vuela de día. Esconde un animalito muerto en un hoyo poco hondo, bajo las hojas.
     de: Mit dem goldenen Pelz am Halsschild sieht er im Flug am Tag wie eine Hummel aus. Ein kleines totes Tier versteckt er in einer flachen Grube unter Laub.
+  mark:
+    en: Golden fur on the collar
+    fr: Une fourrure dorée sur le col
+    es: Pelo dorado en el cuello
+    de: Goldener Pelz auf dem Halsschild
   look: black and orange banded burying beetle with golden fur on its thorax
 
 Nicrophorus vespillo:
@@ -176,6 +196,11 @@ Nicrophorus vespilloides:
     fr: Ses antennes sont noires jusqu'au bout, alors que ses cousins les ont souvent orange. Les parents enterrent une souris, l'enduisent de sucs antiseptiques et nourrissent leurs larves.
     es: Sus antenas son negras hasta la punta, que en casi todos sus parientes es naranja. Los padres entierran un ratón, lo untan con jugos contra los microbios y alimentan a sus larvas.
     de: Seine Fühler sind bis zur Spitze schwarz, bei den meisten Verwandten ist sie orange. Die Eltern vergraben eine Maus, bestreichen sie mit keimtötendem Saft und füttern ihre Larven.
+  mark:
+    en: Feelers black right to the tips
+    fr: Antennes noires jusqu'au bout
+    es: Antenas negras hasta la punta
+    de: Fühler bis zur Spitze schwarz
   look: black burying beetle with two orange bands and all-black antenna clubs
 
 Oiceoptoma:
@@ -203,6 +228,11 @@ Oiceoptoma thoracicum:
     fr: Ce coléoptère plat et noir à col orange visite les cadavres et les crottes en forêt. Le satyre puant l'attire aussi, et il en disperse les spores.
     es: Este escarabajo plano y negro de collar naranja visita cadáveres y excrementos en el bosque. También lo atrae el hongo falo hediondo, cuyas esporas dispersa.
     de: Dieser flache schwarze Käfer mit orangem Halsschild besucht im Wald Aas und Kot. Auch die Stinkmorchel lockt ihn an, und er verbreitet ihre Sporen.
+  mark:
+    en: An orange-red collar on a flat black body
+    fr: Un col rouge orangé sur un corps noir et plat
+    es: Cuello rojo anaranjado en un cuerpo negro y plano
+    de: Orangeroter Halsschild, flacher schwarzer Körper
   look: flat matt black beetle with a silky orange-red thorax
 
 Oxelytrum discicolle:
@@ -222,6 +252,11 @@ Phosphuga atrata:
     fr: Sa tête longue et étroite est parfaite pour entrer dans une coquille d'escargot. Il mord, et ses sucs dissolvent la bave. Cherche-le sous l'écorce et la mousse des bois humides.
     es: Su cabeza larga y estrecha es perfecta para entrar en la concha de un caracol. Muerde, y sus jugos disuelven la baba. Búscalo bajo la corteza y el musgo en bosques húmedos.
     de: Sein langer, schmaler Kopf passt genau in ein Schneckenhaus. Ein Biss, und seine Säfte lösen den Schleim auf. Such ihn in feuchten Wäldern unter Rinde und Moos.
+  mark:
+    en: Flat ridged oval with a long, narrow head
+    fr: Ovale plat et côtelé, tête longue et étroite
+    es: Óvalo plano con costillas, cabeza larga y estrecha
+    de: Flaches geripptes Oval mit langem, schmalem Kopf
   look: flat oval ridged black or brown beetle with a long narrow head
   forms:
     black form: flat oval glossy black beetle with ridged wing cases and a long narrow head

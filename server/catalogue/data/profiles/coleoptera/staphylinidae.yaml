@@ -89,6 +89,11 @@ Ocypus olens:
     fr: Menacé, il ouvre ses mandibules et relève la queue comme un scorpion. Il n'a pas de dard, juste une mauvaise odeur. La nuit, il chasse limaces et cloportes dans les jardins.
     es: Si se ve amenazado, abre las mandíbulas y levanta la cola como un escorpión. No tiene aguijón, solo mal olor. De noche caza babosas y cochinillas en los jardines.
     de: Bei Gefahr öffnet er die Kiefer und krümmt den Hinterleib hoch wie ein Skorpion. Einen Stachel hat er nicht, er stinkt nur. Nachts jagt er im Garten Schnecken und Asseln.
+  mark:
+    en: Long and dull black all over, often raising its tail
+    fr: Long, tout noir mat, relève souvent la queue
+    es: Largo y todo negro mate; suele alzar la cola
+    de: Lang, ganz mattschwarz, hebt oft das Hinterende
   look: long matt black beetle with short wing cases, big jaws and a raised tail
 
 Ocypus ophthalmicus:
@@ -145,6 +150,11 @@ Paederus fuscipes:
     fr: Il chasse les cicadelles dans les rizières d'Asie, ce qui aide les paysans. À la récolte, il vole en foule vers les lumières des maisons voisines.
     es: Caza chicharritas en los arrozales de Asia, lo que ayuda a los agricultores. En la cosecha, vuela en masa hacia las luces de las casas cercanas.
     de: Er jagt in Asiens Reisfeldern Zikaden und hilft so den Bauern. Zur Erntezeit fliegt er in Scharen zu den Lichtern naher Häuser.
+  mark:
+    en: Very slim, orange and black, with blue wing covers
+    fr: Très fin, orange et noir, étuis des ailes bleus
+    es: Muy fino, naranja y negro, con alitas azules
+    de: Sehr schlank, orange-schwarz, mit blauen Flügeldecken
 
 Paederus littoralis:
   regions: [europe, north-africa-middle-east]
@@ -155,6 +165,11 @@ Paederus littoralis:
     fr: Son nom savant veut dire « du rivage », mais il vit souvent dans des prés assez secs. Il ne vole pas et chasse à pied entre les tiges.
     es: Aunque su nombre científico significa «de la orilla», suele vivir en prados bastante secos. No vuela y caza a pie entre los tallos.
     de: Sein wissenschaftlicher Name bedeutet „vom Ufer“, doch er lebt oft auf recht trockenen Wiesen. Er fliegt nicht und jagt zu Fuß zwischen den Halmen.
+  mark:
+    en: Orange and black, with a ball-shaped collar and black jaws
+    fr: Orange et noir, col en boule, mâchoires noires
+    es: Naranja y negro, con cuello de bola y mandíbulas negras
+    de: Orange-schwarz, kugeliger Halsschild, schwarze Kiefer
 
 Paederus riparius:
   regions: [europe, northern-asia]
@@ -165,6 +180,11 @@ Paederus riparius:
     fr: Il escalade les roseaux et les laîches des marais d'Europe pour chasser de petits insectes. L'adulte passe l'hiver dans les touffes et les tas de roseaux morts.
     es: Trepa por carrizos y juncias en los humedales de Europa, cazando insectos pequeños. El adulto pasa el invierno en matas y montones de carrizo seco.
     de: Er klettert in Europas Sümpfen über Schilf und Seggen und jagt kleine Insekten. Den Winter verbringt er als Käfer in Grasbüscheln und totem Schilf.
+  mark:
+    en: Orange and black, with an oval collar and yellowish jaws
+    fr: Orange et noir, col ovale, mâchoires jaunâtres
+    es: Naranja y negro, con cuello ovalado y mandíbulas amarillentas
+    de: Orange-schwarz, ovaler Halsschild, gelbliche Kiefer
 
 Paederus sabaeus:
   name:
@@ -179,6 +199,11 @@ Paederus sabaeus:
     fr: Ce petit coléoptère chasse sur les sols humides d'Afrique tropicale. Après de fortes pluies, il vole en masse vers les lampes et entre dans les maisons.
     es: Este pequeño escarabajo caza en suelos húmedos del África tropical. Tras lluvias fuertes, vuela en masa hacia las luces y entra en las casas.
     de: Dieser kleine Käfer jagt auf feuchten Böden im tropischen Afrika. Nach starkem Regen fliegt er in Massen zu Lampen und in Häuser.
+  mark:
+    en: Black head, middle and tail, with orange in between
+    fr: Tête, milieu et queue noirs, orange entre les deux
+    es: Cabeza, centro y cola negros, con naranja en medio
+    de: Kopf, Mitte und Ende schwarz, dazwischen orange
   look: slender ant-like beetle banded black and orange with short blue-black wing cases, on a wall
 
 Philonthus:

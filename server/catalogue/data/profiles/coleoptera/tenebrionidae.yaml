@@ -54,6 +54,11 @@ Bolitotherus cornutus:
     fr: Il ressemble à un bout d'écorce et vit sur les polypores. Avec leurs deux cornes velues, les mâles délogent leurs rivaux.
     es: Parece un trocito de corteza y vive en los hongos de repisa. Los machos usan sus dos cuernos peludos para apartar a sus rivales.
     de: Er sieht aus wie ein Rindenkrümel und lebt auf Baumpilzen. Mit ihren zwei pelzigen Hörnern hebeln die Männchen Rivalen von den Weibchen weg.
+  mark:
+    en: Knobbly like bark; male has two forward-pointing horns
+    fr: Bosselé comme l'écorce ; mâle à deux cornes en avant
+    es: Rugoso como corteza; macho con dos cuernos hacia delante
+    de: Höckrig wie Rinde; Männchen mit zwei Hörnern nach vorn
   look: knobbly dull brown bark-like beetle, males with two hairy-tipped horns
 
 Coelocnemis dilaticollis:
@@ -154,6 +159,11 @@ Eleodes obscura:
     fr: C'est l'un des plus gros coléoptères du désert qui font le poirier, et son dos est strié. Il erre au crépuscule et mange plantes mortes et graines.
     es: Es uno de los mayores pinacates del desierto y tiene surcos en el dorso. Deambula al anochecer y come plantas secas y semillas.
     de: Er ist einer der größten Kopfstandkäfer der Wüste und hat Rillen auf dem Rücken. In der Dämmerung streift er umher und frisst tote Pflanzen und Samen.
+  mark:
+    en: Grooved black back, often with its rear in the air
+    fr: Dos noir rainuré, souvent l'arrière en l'air
+    es: Dorso negro con surcos, a menudo con la cola en alto
+    de: Gerillter schwarzer Rücken, Hinterteil oft hochgereckt
   look: large black darkling beetle with grooved wing cases, often standing on its head
 
 Eleodes osculans:
@@ -169,6 +179,11 @@ Eleodes osculans:
     fr: Contrairement à ses cousins lisses, il est couvert de poils roux. Il chemine sur les sentiers de Californie et lève l'arrière-train quand il a peur.
     es: A diferencia de sus parientes lisos, está cubierto de pelo rojizo. Camina por los senderos de California y levanta la cola si se asusta.
     de: Anders als seine glatten Verwandten ist er rötlich behaart. Er stapft über Kaliforniens Wanderwege und reckt bei Gefahr das Hinterteil hoch.
+  mark:
+    en: Black body covered in red-brown hair
+    fr: Corps noir couvert de poils roux
+    es: Cuerpo negro cubierto de pelo rojizo
+    de: Schwarzer Körper voller rotbrauner Haare
   look: stout black darkling beetle covered with reddish-brown hair
 
 Eleodes suturalis:
@@ -213,6 +228,11 @@ Lagria hirta:
     fr: Ce coléoptère mou et velu aux élytres fauves se tient sur les feuilles et les fleurs en été. Ses larves passent l'hiver à manger des feuilles mortes.
     es: Este escarabajo blando y peludo, de alas leonadas, se posa en hojas y flores en verano. Sus larvas pasan el invierno comiendo hojarasca.
     de: Dieser weiche, wollige Käfer mit gelbbraunen Flügeldecken sitzt im Sommer auf Blättern und Blüten. Seine Larven fressen den Winter über Falllaub.
+  mark:
+    en: Hairy tawny back and a narrow black front
+    fr: Dos fauve velu, avant noir et étroit
+    es: Dorso canela peludo, negro y estrecho por delante
+    de: Haariger gelbbrauner Rücken, vorn schmal und schwarz
   look: soft hairy beetle with tawny wing cases and a narrow black head and thorax
 
 Meracantha contracta:

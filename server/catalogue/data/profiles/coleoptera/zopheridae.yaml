@@ -54,6 +54,11 @@ Phloeodes diabolicus:
     fr: Ce coléoptère peut survivre au passage d'une voiture. Les deux moitiés de sa carapace s'emboîtent comme des pièces de puzzle. Il ne vole pas et vit tranquillement de champignons sous l'écorce des chênes.
     es: Este escarabajo puede sobrevivir a que le pase un auto por encima. Las dos mitades de su coraza encajan como piezas de rompecabezas. No vuela y vive tranquilo, comiendo hongos bajo la corteza de los robles.
     de: Dieser Käfer kann es überleben, von einem Auto überrollt zu werden. Die Hälften seines Panzers greifen ineinander wie Puzzleteile. Er kann nicht fliegen und lebt still von Pilzen unter Eichenrinde.
+  mark:
+    en: Flat, rough and grey-black, like a chip of bark
+    fr: Plat, rugueux, gris-noir, comme un bout d'écorce
+    es: Plano, áspero y gris negruzco, como un trozo de corteza
+    de: Flach, rau und grauschwarz wie ein Stück Rinde
   look: flat rough dull grey-black beetle that looks like a chip of bark
 
 Phloeodes plicatus:
@@ -81,4 +86,9 @@ Zopherus nodulosus:
     fr: Ce coléoptère bosselé, noir et blanc, ne vole pas et fait le mort si on le dérange. Sa carapace est si dure que les collectionneurs doivent la percer au foret.
     es: Este escarabajo rugoso, blanco y negro, no vuela y se hace el muerto si lo molestan. Su coraza es tan dura que los coleccionistas necesitan un taladro.
     de: Dieser höckerige schwarz-weiße Käfer fliegt nicht und stellt sich bei Störung tot. Sein Panzer ist so hart, dass Sammler einen Bohrer brauchen.
+  mark:
+    en: Knobbly black splashes on chalky white
+    fr: Taches noires bosselées sur blanc de craie
+    es: Manchas negras con bultos sobre blanco tiza
+    de: Höckrige schwarze Kleckse auf Kreideweiß
   look: hard knobbly beetle splashed black on chalky white

@@ -50,6 +50,11 @@ Euborellia annulipes:
     fr: Ce perce-oreille sans ailes a des anneaux sombres sur ses pattes claires. Il a fait le tour du monde avec les marchandises et chasse sous les pots et les pierres.
     es: Esta tijereta sin alas tiene anillos oscuros en sus patas claras. Ha viajado por el mundo con las mercancías y caza bajo macetas y piedras.
     de: Dieser flügellose Ohrwurm hat dunkle Ringe an den hellen Beinen. Mit Fracht reiste er um die Welt, und er jagt unter Töpfen und Steinen kleine Insekten.
+  mark:
+    en: No wings, and dark rings on pale legs
+    fr: Sans ailes, pattes pâles à anneaux sombres
+    es: Sin alas, con anillos oscuros en las patas claras
+    de: Keine Flügel, dunkle Ringe an hellen Beinen
   look: wingless dark earwig with dark-ringed pale legs and white segments near antenna tips
 
 Euborellia moesta:

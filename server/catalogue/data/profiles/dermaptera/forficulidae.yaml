@@ -67,6 +67,11 @@ Forficula auricularia:
     fr: Le jour, il se glisse dans les fleurs et les fentes ; la nuit, il mange pucerons, pétales et fruits. La mère passe l'hiver à lécher ses œufs, puis nourrit ses petits. Les pinces du mâle sont courbes, celles de la femelle presque droites.
     es: De día se mete en flores y grietas, y de noche come pulgones, pétalos y fruta. La madre pasa el invierno lamiendo sus huevos y luego alimenta a las crías. El macho tiene pinzas curvas, y la hembra, casi rectas.
     de: Tagsüber zwängt er sich in Blüten und Ritzen, nachts frisst er Blattläuse, Blütenblätter und Obst. Die Mutter leckt im Winter ihre Eier sauber und füttert dann die Jungen. Männchen haben gebogene Zangen, Weibchen fast gerade.
+  mark:
+    en: Reddish head, pale-edged collar and small wing tips showing
+    fr: Tête rousse, col à bords pâles, bouts d'ailes visibles
+    es: Cabeza rojiza, cuello de borde claro, asoman puntas de alas
+    de: Rötlicher Kopf, hell gerandeter Hals, sichtbare Flügelspitzen
   look: shiny chestnut earwig with a reddish head, yellowish legs and curved pincers
 
 Forficula dentata:

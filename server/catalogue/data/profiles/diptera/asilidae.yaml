@@ -86,6 +86,11 @@ Dioctria hyalipennis:
     fr: Cet asile élancé guette sur les feuilles ensoleillées des haies. Il fonce sur de petites guêpes et des mouches, puis revient les manger sur son perchoir.
     es: Esta delgada cazadora espera en las hojas soleadas de los setos. Se lanza sobre avispitas y moscas y vuelve a su puesto para comérselas.
     de: Diese schlanke Raubfliege wartet an Hecken auf sonnigen Blättern. Sie stürzt sich auf kleine Wespen und Fliegen und frisst sie auf ihrem Ansitz.
+  mark:
+    en: Slim and shiny black, with orange front legs
+    fr: Fine, noir brillant, pattes avant orange
+    es: Fina y negra brillante, con patas delanteras naranjas
+    de: Schlank, glänzend schwarz, mit orangen Vorderbeinen
   look: slim glossy black robber fly with orange-yellow front legs and clear wings, on a leaf
 
 Dioctria linearis:
@@ -137,6 +142,11 @@ Efferia aestuans:
     fr: Cet asile chasse mouches et papillons depuis les clôtures, les troncs ou le sol. La queue du mâle a un anneau d'argent ; celle de la femelle finit en lame, pour glisser les œufs dans les fentes.
     es: Caza moscas y polillas desde cercas, troncos o el suelo. La cola del macho tiene una banda plateada, y la de la hembra acaba en una hoja para meter huevos en grietas.
     de: Von Zäunen, Stämmen und vom Boden aus jagt sie Fliegen und Falter. Das Männchen trägt hinten ein Silberband, das Weibchen eine Klinge, mit der es Eier in Ritzen schiebt.
+  mark:
+    en: Tail ends in white band and bulb, or black spike
+    fr: Queue finie par un anneau blanc et un bulbe, ou une pointe noire
+    es: Cola con banda blanca y bulbo, o con punta negra
+    de: Hinterende mit weißem Ring und Kolben oder schwarzer Spitze
   look: grey robber fly; male with silver band and bulbous black tail, female with sword-like ovipositor
   forms:
     male: bristly grey robber fly with a silver band before its bulbous black tail
@@ -204,6 +214,11 @@ Laphria macquarti:
     fr: Cet asile se fait passer pour un bourdon, avec sa fourrure jaune sur le thorax et l'avant de l'abdomen. Il s'élance d'une feuille au soleil pour attraper des coléoptères en vol.
     es: Esta mosca asesina pasa por un abejorro, con pelo amarillo en el tórax y al inicio del abdomen. Se lanza desde una hoja soleada para atrapar escarabajos al vuelo.
     de: Diese Raubfliege geht mit ihrem gelben Pelz auf Brust und vorderem Hinterleib als Hummel durch. Von einem sonnigen Blatt aus fängt sie Käfer im Flug.
+  mark:
+    en: Like a bumblebee, with yellow tufts on the legs
+    fr: Comme un bourdon, touffes jaunes aux pattes
+    es: Como un abejorro, con mechones amarillos en las patas
+    de: Wie eine Hummel, mit gelben Büscheln an den Beinen
   look: bumblebee-like robber fly with yellow thorax and abdomen base, black tail and yellow-tufted legs
 
 Laphria posticata:
@@ -227,6 +242,11 @@ Laphria thoracica:
     fr: Avec son thorax jaune et sa face noire, il imite un bourdon et chasse même les abeilles. Ses larves traquent d'autres larves dans le bois pourri.
     es: Con su tórax amarillo y su cara negra, imita a un abejorro e incluso caza abejas. Sus larvas cazan larvas de escarabajo en la madera podrida.
     de: Mit gelber Brust und schwarzem Gesicht ahmt sie eine Hummel nach und jagt sogar Bienen. Ihre Larven jagen in morschem Holz Käferlarven.
+  mark:
+    en: Like a bumblebee, with a mostly black beard
+    fr: Comme un bourdon, à barbe surtout noire
+    es: Como un abejorro, con la barba casi toda negra
+    de: Wie eine Hummel, mit überwiegend schwarzem Bart
   look: bumblebee-like robber fly with yellow furry thorax, black beard and mostly black abdomen
 
 Laphria virginica:
@@ -274,6 +294,11 @@ Mallophora fautrix:
     fr: On dirait un bourdon pelucheux, mais c'est une mouche qui chasse les abeilles. Elle guette au bout d'une tige et pivote pour suivre tout ce qui passe.
     es: Parece un abejorro de peluche, pero es una mosca que caza abejas. Espera en la punta de un tallo y gira para seguir todo lo que pasa.
     de: Sie sieht aus wie eine flauschige Hummel, ist aber eine Fliege, die Bienen jagt. Auf einer Stängelspitze wartet sie und dreht sich nach allem, was vorbeifliegt.
+  mark:
+    en: Furry yellow rear and a yellow beard
+    fr: Arrière velu jaune et barbe jaune
+    es: Parte trasera peluda amarilla y barba amarilla
+    de: Gelb pelziger Hinterleib und gelber Bart
   look: furry bumblebee-like robber fly with yellow beard, dark thorax and yellow abdomen
 
 Mallophora leschenaulti:
@@ -287,6 +312,11 @@ Mallophora leschenaulti:
     fr: Cet énorme asile noir et velu vrombit comme un xylocope. Il saisit abeilles et guêpes en plein vol et les vide, accroché à une tige.
     es: Esta enorme mosca asesina, negra y peluda, zumba como un abejorro carpintero. Atrapa abejas y avispas en el aire y las sorbe en un tallo.
     de: Diese riesige, pelzig schwarze Raubfliege brummt wie eine Holzbiene. Sie packt Bienen und Wespen in der Luft und saugt sie an einem Stängel aus.
+  mark:
+    en: Furry and black, with dark wings and a pale band
+    fr: Noire et velue, ailes sombres, une bande pâle
+    es: Negra y peluda, con alas oscuras y una banda clara
+    de: Schwarz und pelzig, dunkle Flügel, eine helle Binde
   look: huge furry black robber fly with dark wings and a pale band across the body
 
 Mallophora orcina:
@@ -311,6 +341,11 @@ Microstylum morosum:
     fr: Le plus grand asile d'Amérique du Nord a des yeux émeraude et des ailes sombres. Il chasse les criquets et même les cigales dans la prairie.
     es: La mayor mosca asesina de Norteamérica tiene ojos esmeralda y alas oscuras. Caza saltamontes y hasta cigarras en la pradera.
     de: Nordamerikas größte Raubfliege hat smaragdgrüne Augen und dunkle Flügel. In der Prärie jagt sie Heuschrecken und sogar Zikaden.
+  mark:
+    en: Emerald eyes on a long dark body with dark wings
+    fr: Yeux émeraude, long corps et ailes sombres
+    es: Ojos esmeralda, cuerpo largo y alas oscuros
+    de: Smaragdgrüne Augen, langer dunkler Körper, dunkle Flügel
   look: enormous long dark robber fly with emerald-green eyes and dark wings
 
 Microstylum oberthurii:
@@ -370,6 +405,11 @@ Promachus hinei:
     fr: À la fin de l'été, on entend ce chasseur tigré vrombir d'une tige à l'autre. Il est assez fort pour capturer bourdons, guêpes et même libellules.
     es: A finales del verano se oye a esta cazadora atigrada zumbar de un tallo a otro. Es tan fuerte que atrapa abejorros, avispas y hasta libélulas.
     de: Im Spätsommer hörst du diese getigerte Jägerin von Halm zu Halm brummen. Sie ist stark genug, um Hummeln, Wespen und sogar Libellen zu fangen.
+  mark:
+    en: Tiger-striped tail and reddish-brown thighs
+    fr: Queue tigrée, cuisses brun-roux
+    es: Cola atigrada y muslos rojizos
+    de: Getigerter Hinterleib, rotbraune Schenkel
   look: very large robber fly with tiger-banded tapering abdomen, dark eyes and reddish-brown legs
 
 Promachus rufipes:
@@ -383,6 +423,11 @@ Promachus rufipes:
     fr: Surnommé la panthère des abeilles, cet asile surprend abeilles et guêpes dans les prés. Ses longues pattes hérissées tiennent la proie de façon que le dard ne l'atteigne pas.
     es: Apodada pantera de las abejas, embosca a abejas y avispas en los prados. Sus largas patas con cerdas sujetan a la presa de modo que el aguijón no la alcance.
     de: Man nennt sie Bienenpanther, denn sie lauert auf Wiesen Bienen und Wespen auf. Ihre langen Borstenbeine halten die Beute so, dass der Stachel sie nicht erreicht.
+  mark:
+    en: Tiger-striped tail, black thighs and orange shins
+    fr: Queue tigrée, cuisses noires, tibias orange
+    es: Cola atigrada, muslos negros y tibias naranjas
+    de: Getigerter Hinterleib, schwarze Schenkel, orange Schienen
   look: very large robber fly with tiger-banded abdomen, black thighs and orange shins
 
 Promachus vertebratus:
@@ -425,4 +470,9 @@ Triorla interrupta:
     fr: Il guette sur le sol nu des champs et des chemins, et attrape souvent des criquets. Le mâle a une bande blanc vif près du bout de l'abdomen.
     es: Acecha en el suelo desnudo de campos y caminos, y suele atrapar saltamontes. El macho tiene una banda muy blanca cerca de la punta del abdomen.
     de: Sie lauert auf kahlem Boden an Feldern und Wegen und fängt oft Heuschrecken. Das Männchen hat eine leuchtend weiße Binde vor der Hinterleibsspitze.
+  mark:
+    en: Dark blocks down the tail, pale near the tip
+    fr: Blocs sombres le long de la queue, pâle vers le bout
+    es: Bloques oscuros por la cola, clara cerca de la punta
+    de: Dunkle Blöcke auf dem Hinterleib, vor der Spitze hell
   look: grey-brown robber fly with paired dark abdominal blocks and a pale band near the tip

@@ -103,4 +103,9 @@ Plecia nearctica:
     fr: Ces mouches volent en couple, attachées par la queue pendant des jours, même pour butiner. Elles sortent en nuées à la fin du printemps et de l'été. Leurs larves recyclent l'herbe morte.
     es: Vuelan en pareja, unidas por la cola durante días, incluso para beber néctar. Salen en nubes al final de la primavera y del verano. Sus larvas reciclan la hierba muerta.
     de: Diese Mücken fliegen tagelang als Paar, am Hinterende verbunden, und trinken sogar so Nektar. Im späten Frühling und Spätsommer erscheinen sie in Wolken. Ihre Larven zersetzen totes Gras.
+  mark:
+    en: All black except an orange-red hump behind the head
+    fr: Toute noire, sauf une bosse rouge orangé derrière la tête
+    es: Toda negra, salvo una joroba rojiza tras la cabeza
+    de: Ganz schwarz bis auf den orangeroten Buckel
   look: slender black fly with an orange-red thorax, usually in pairs joined tail to tail

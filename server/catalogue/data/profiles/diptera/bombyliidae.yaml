@@ -76,6 +76,11 @@ Bombylius major:
     fr: Au printemps, cette boule de poils plane devant les primevères et boit avec sa trompe comme avec une paille. La femelle enrobe ses œufs de poussière et les lance vers les terriers d'abeilles.
     es: En primavera, esta bolita de pelo flota ante las prímulas y bebe con su larga trompa. La hembra reboza sus huevos en polvo y los lanza a los túneles de las abejas mineras.
     de: Im Frühling schwebt diese Fellkugel vor Schlüsselblumen und trinkt wie durch einen Strohhalm. Das Weibchen paniert seine Eier mit Staub und schleudert sie zu den Nestern von Sandbienen.
+  mark:
+    en: Long straight beak and a dark front edge on wings
+    fr: Longue trompe droite, ailes à bord avant sombre
+    es: Trompa larga y recta, alas con borde delantero oscuro
+    de: Langer gerader Rüssel, Flügel mit dunklem Vorderrand
   look: round furry brown fly with long straight proboscis and dark front edges to the wings
 
 Bombylius medius:
@@ -184,6 +189,11 @@ Poecilanthrax lucifer:
     fr: Ce bombyle aux ailes enfumées butine les marguerites en fin d'été et en automne. Ses larves grandissent dans des chenilles de noctuelles.
     es: Esta mosca abeja de alas ahumadas liba en margaritas a finales del verano y en otoño. Sus larvas crecen dentro de orugas como el gusano cogollero.
     de: Dieser Wollschweber mit rauchigen Flügeln saugt im Spätsommer und Herbst an Korbblüten. Seine Larven wachsen in Raupen von Eulenfaltern.
+  mark:
+    en: Smoky brown wings and an orange and black banded rear
+    fr: Ailes brun fumé, arrière rayé orange et noir
+    es: Alas pardas ahumadas, abdomen a bandas naranjas y negras
+    de: Rauchbraune Flügel, orange-schwarz gebänderter Hinterleib
   look: bee fly with orange and black banded abdomen and smoky brown wings held swept back
 
 Poecilanthrax tegminipennis:
@@ -222,4 +232,9 @@ Xenox tigrinus:
     fr: Ses ailes ressemblent à un vitrail noir et transparent. Cette mouche inspecte les vérandas en bois à la recherche de trous d'abeilles charpentières, dont ses larves mangeront les petits.
     es: Sus alas parecen una vidriera negra y transparente. Ronda los porches de madera buscando agujeros de abeja carpintera, donde sus larvas se comerán a las crías.
     de: Ihre Flügel sehen aus wie ein schwarz gemustertes Kirchenfenster. An Holzveranden sucht sie die Löcher von Holzbienen, deren Brut ihre Larven fressen.
+  mark:
+    en: Clear wings with a bold black net pattern
+    fr: Ailes claires à gros filet noir
+    es: Alas transparentes con una red negra marcada
+    de: Klare Flügel mit kräftigem schwarzem Netzmuster
   look: large black fly with white abdominal spots and clear wings heavily patterned with black

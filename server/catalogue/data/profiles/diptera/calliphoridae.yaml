@@ -59,6 +59,11 @@ Calliphora vicina:
     fr: C'est la grosse mouche qui vrombit contre la vitre, même par temps froid. Elle pond sur les animaux morts. Ses asticots indiquent aux enquêteurs à quand remonte une mort.
     es: Es la mosca grande que zumba fuerte en la ventana, incluso con frío. Pone sus huevos en animales muertos. Por sus larvas, los detectives saben cuándo ocurrió una muerte.
     de: Das ist der dicke Brummer am Fenster, selbst bei kühlem Wetter. Er legt seine Eier auf Aas. An den Maden können Ermittler ablesen, wie lange etwas schon tot ist.
+  mark:
+    en: Dull blue rear and orange cheeks
+    fr: Arrière bleu terne, joues orange
+    es: Abdomen azul apagado y mejillas naranjas
+    de: Mattblauer Hinterleib, orange Wangen
   look: stout bristly fly with grey thorax, chequered metallic blue abdomen and orange cheeks
 
 Calliphora vomitoria:
@@ -93,6 +98,11 @@ Chrysomya megacephala:
     fr: Cette mouche bleu-vert aux gros yeux rouges pullule sur les marchés aux poissons et les ordures des pays chauds. À Taïwan, on l'élève pour polliniser les manguiers.
     es: Esta mosca verde azulada de grandes ojos rojos abunda en pescaderías y basureros de países cálidos. En Taiwán la crían para polinizar los mangos.
     de: Diese blaugrüne Fliege mit großen roten Augen umschwärmt in warmen Ländern Fischmärkte und Abfall. In Taiwan züchtet man sie, damit sie Mangobäume bestäubt.
+  mark:
+    en: Shiny blue-green, with huge red eyes and orange cheeks
+    fr: Bleu-vert brillant, énormes yeux rouges, joues orange
+    es: Verde azulada, con enormes ojos rojos y mejillas naranjas
+    de: Glänzend blaugrün, riesige rote Augen, orange Wangen
   look: stout metallic blue-green fly with very large bright red eyes and orange cheeks
 
 Chrysomya rufifacies:
@@ -136,6 +146,11 @@ Cochliomyia hominivorax:
     fr: 'Ses asticots grandissent dans les plaies du bétail et d''autres animaux vivants. La femelle ne s''accouple qu''une fois : on la combat donc en lâchant des millions de mâles stériles.'
     es: Sus larvas crecen en las heridas del ganado y de otros animales vivos. La hembra se aparea una sola vez, por eso se combate soltando millones de machos estériles.
     de: Ihre Maden wachsen in den Wunden lebender Rinder und anderer Tiere. Das Weibchen paart sich nur einmal, darum bekämpft man sie mit Millionen unfruchtbarer Männchen.
+  mark:
+    en: Shiny blue, with three black stripes and an orange face
+    fr: Bleu brillant, trois rayures noires, face orange
+    es: Azul brillante, con tres rayas negras y cara naranja
+    de: Glänzend blau, drei schwarze Streifen, oranges Gesicht
   look: metallic dark blue fly with three black thorax stripes, orange face and red eyes
   larvaLook: tapering cream maggot with screw-like rings of tiny spines and two dark breathing tubes
 
@@ -232,6 +247,11 @@ Lucilia sericata:
     fr: Cette mouche brillante visite fleurs, poubelles et animaux morts. Ses asticots mangent si bien la chair morte que les médecins en utilisent, élevés très proprement, pour soigner des plaies.
     es: Esta mosca reluciente visita flores, basura y animales muertos. Sus larvas comen tan bien la carne muerta que los médicos usan algunas, criadas muy limpias, para curar heridas.
     de: Diese glänzende Fliege besucht Blüten, Mülltonnen und Aas. Ihre Maden fressen totes Gewebe so gründlich, dass Ärzte mit keimfrei gezüchteten Wunden säubern.
+  mark:
+    en: Shiny green or coppery, with silver cheeks and no stripes
+    fr: Vert ou cuivré brillant, joues argentées, sans rayures
+    es: Verde o cobriza brillante, mejillas plateadas, sin rayas
+    de: Grün oder kupfern glänzend, Silberwangen, keine Streifen
   look: brilliant metallic green or coppery fly with red eyes, silvery cheeks and black bristles
 
 Phormia regina:

@@ -43,6 +43,11 @@ Asphondylia auripila:
     fr: Ce moucheron du désert fait pousser des pompons feuillus sur les buissons de créosote. Dedans, chaque larve a une chambrette tapissée d'un champignon qu'elle mange.
     es: Este mosquito del desierto hace crecer pompones de hojas en la gobernadora. Dentro, cada larva tiene un cuartito forrado de un hongo del que se alimenta.
     de: Diese Wüstenmücke lässt an Kreosotbüschen blättrige Bommeln wachsen. Darin hat jede Larve eine Kammer, ausgekleidet mit einem Pilz, den sie frisst.
+  mark:
+    en: A leafy pompom on a creosote bush twig
+    fr: Un pompon feuillu sur un rameau de créosotier
+    es: Un pompón de hojitas en una rama de gobernadora
+    de: Ein Blätterbommel am Zweig des Kreosotbuschs
   look: round leafy green or brown pompom gall on a creosote bush stem
 
 Asphondylia floccosa:
@@ -362,6 +367,11 @@ Rabdophaga strobiloides:
     fr: Une pomme de pin sur un saule ? C'est en fait un bourgeon que ce moucheron a transformé en écailles serrées. Une larve passe l'hiver au centre, même par grand gel.
     es: ¿Una piña en un sauce? En realidad es una yema que este mosquito ha convertido en escamas apretadas. Una larva pasa el invierno en el centro, aunque hiele mucho.
     de: Ein Zapfen an einer Weide? In Wahrheit hat diese Mücke eine Knospe zu dichten Schuppen wachsen lassen. In der Mitte überwintert eine Larve, selbst bei hartem Frost.
+  mark:
+    en: A scaly pine-cone shape at a willow twig's tip
+    fr: Une fausse pomme de pin au bout d'un rameau de saule
+    es: Como una piña de pino en la punta de una rama de sauce
+    de: Ein schuppiger Zapfen an der Spitze eines Weidenzweigs
   look: grey-green scaly pinecone-shaped gall at the tip of a willow twig
 
 Resseliella liriodendri:
@@ -388,6 +398,11 @@ Rhopalomyia californica:
     fr: Les bosses au bout des rameaux de baccharis sont les berceaux de ce moucheron. Les larves y mangent des semaines, mais les adultes ne vivent guère qu'un jour.
     es: Los bultos en las puntas del arbusto coyote son las cunas de este mosquito. Las larvas comen allí durante semanas, pero los adultos viven apenas un día.
     de: Knubbelige Schwellungen an den Triebspitzen des Kojotenstrauchs sind die Kinderstuben dieser Mücke. Die Larven fressen dort wochenlang, die Mücken leben nur etwa einen Tag.
+  mark:
+    en: A lumpy, fleshy ball at a shrub's shoot tip
+    fr: Une boule charnue bosselée au bout d'une pousse d'arbuste
+    es: Una bola carnosa con bultos en un brote de arbusto
+    de: Knubbelige, fleischige Kugel an der Triebspitze eines Strauchs
   look: lumpy fleshy green or reddish gall at a coyote brush shoot tip
 
 Rhopalomyia capitata:
@@ -419,6 +434,11 @@ Rhopalomyia solidaginis:
     fr: Sa larve empêche la tige de verge d'or de s'allonger, et les feuilles se serrent en un bouquet vert. Des araignées et d'autres petites bêtes viennent aussi s'y loger.
     es: Su larva impide que el tallo de la vara de oro se alargue, y las hojas se apiñan en un ramo verde. Allí se instalan también arañas y otros animalitos.
     de: Ihre Larve bremst das Wachstum eines Goldrutenstängels, sodass sich die Blätter zu einem grünen Strauß drängen. Auch Spinnen und andere kleine Tiere ziehen dort ein.
+  mark:
+    en: A tight bunch of leaves topping a goldenrod stem
+    fr: Un bouquet serré de feuilles en haut d'une verge d'or
+    es: Un ramillete apretado de hojas sobre una vara de oro
+    de: Dichtes Blattbüschel oben auf einer Goldrute
   look: dense bunched rosette of leaves at the top of a goldenrod stem
 
 Rhopalomyia tanaceticola:

@@ -77,6 +77,11 @@ Physocephala tibialis:
     fr: Quand elle butine, cette mouche a tout d'une guêpe potière. La femelle pond dans un bourdon, et plus tard la larve le pousse à s'enterrer.
     es: Mientras bebe néctar parece una avispa alfarera. La hembra pone un huevo dentro de un abejorro, y más tarde la larva hace que este se entierre.
     de: Beim Nektartrinken sieht sie genau wie eine Töpferwespe aus. Das Weibchen legt ein Ei in eine Hummel, und später bringt die Larve diese dazu, sich einzugraben.
+  mark:
+    en: Black and wasp-waisted, with a big pale-faced head
+    fr: Noire à taille de guêpe, grosse tête à face pâle
+    es: Negra con cintura de avispa, cabeza grande de cara clara
+    de: Schwarz mit Wespentaille, großer Kopf mit hellem Gesicht
   look: black wasp-like fly with thin waist, pale face, dark wing fronts and narrow pale rings
 
 Physocephala vittata:

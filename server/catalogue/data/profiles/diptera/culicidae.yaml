@@ -57,6 +57,11 @@ Aedes aegypti:
     fr: Il vit près des maisons des pays chauds et s'approche des chevilles en plein jour. Ses œufs peuvent attendre des mois dans un pot sec, puis éclore à la première pluie.
     es: Vive junto a las casas en países cálidos y se acerca a los tobillos de día. Sus huevos pueden esperar meses en un recipiente seco y abrirse cuando llueve.
     de: Sie lebt in warmen Ländern an Häusern und schleicht sich tagsüber an Knöchel heran. Ihre Eier können monatelang in einem trockenen Topf warten, bis Regen kommt.
+  mark:
+    en: Two curved silver lines on the back, like a lyre
+    fr: Deux lignes argentées courbes sur le dos, en lyre
+    es: Dos líneas plateadas curvas en el dorso, como una lira
+    de: Zwei gebogene Silberlinien am Rücken, wie eine Leier
   look: dark mosquito with white-banded legs and a silver lyre-shaped pattern on the thorax
 
 Aedes alboannulatus:
@@ -86,6 +91,11 @@ Aedes albopictus:
     fr: 'Ce moustique rayé pique le jour et a fait le tour du monde dans de vieux pneus. Un bouchon plein d''eau suffit à ses larves : vider soucoupes et seaux le tient à distance.'
     es: Este mosquito rayado pica de día y ha recorrido el mundo en neumáticos usados. A sus larvas les basta un tapón con agua, así que vaciar platos y cubos lo mantiene lejos.
     de: Diese gestreifte Mücke sticht tagsüber und ist in Altreifen um die Welt gereist. Ihren Larven genügt ein Flaschendeckel voll Wasser, darum hilft es, Untersetzer und Eimer zu leeren.
+  mark:
+    en: One white stripe down the black head and back
+    fr: Une seule ligne blanche sur la tête et le dos noirs
+    es: Una sola línea blanca por la cabeza y el dorso negros
+    de: Ein weißer Streif über schwarzen Kopf und Rücken
   look: black mosquito with white-banded legs and a single white stripe down the thorax
 
 Aedes alternans:
@@ -119,6 +129,11 @@ Aedes camptorhynchus:
     fr: Il se reproduit dans les marais salés du sud de l'Australie et peut transmettre le virus Ross River. Arrivé un jour en Nouvelle-Zélande, il y a été éliminé.
     es: Cría en las marismas del sur de Australia y puede transmitir el virus del río Ross. Llegó a Nueva Zelanda, pero allí lograron eliminarlo.
     de: Sie brütet in den Salzwiesen Südaustraliens und kann das Ross-River-Virus übertragen. Einst erreichte sie Neuseeland, wurde dort aber wieder ausgerottet.
+  mark:
+    en: Brown, with speckled legs and white-ringed feet
+    fr: Brun, pattes mouchetées, pieds annelés de blanc
+    es: Pardo, con patas moteadas y pies con anillos blancos
+    de: Braun, gesprenkelte Beine, weiß geringelte Füße
 
 Aedes canadensis:
   regions: [western-north-america, eastern-north-america]
@@ -158,6 +173,11 @@ Aedes japonicus:
     fr: Il est venu du Japon et de Corée, sans doute avec des pneus usagés. Il supporte bien le froid et pond dans les creux de rocher, les tonneaux et les vases des cimetières.
     es: Llegó de Japón y Corea, probablemente en neumáticos usados. Aguanta bien el frío y cría en huecos de rocas, bidones y floreros de cementerios.
     de: Sie kam aus Japan und Korea, wohl mit gebrauchten Reifen. Kälte verträgt sie gut, und sie brütet in Felstümpeln, Regentonnen und Friedhofsvasen.
+  mark:
+    en: Golden stripes on the back and white-ringed legs
+    fr: Rayures dorées sur le dos, pattes annelées de blanc
+    es: Rayas doradas en el dorso y patas con anillos blancos
+    de: Goldene Rückenstreifen, weiß geringelte Beine
   look: dark mosquito with golden thorax stripes and white-banded legs
 
 Aedes notoscriptus:
@@ -182,6 +202,11 @@ Aedes notoscriptus:
     fr: Ce moustique australien pond dans les soucoupes et les gouttières, et porte une lyre argentée sur le dos. Il peut transmettre le ver du cœur aux chiens.
     es: Este mosquito australiano cría en platos de macetas y canalones, y lleva una lira plateada en el dorso. Puede transmitir el gusano del corazón a los perros.
     de: Diese australische Mücke brütet in Untersetzern und Dachrinnen und trägt eine silberne Leier auf dem Rücken. Sie kann Hunden den Herzwurm übertragen.
+  mark:
+    en: Thin pale back lines and a white-ringed beak
+    fr: Fines lignes pâles sur le dos, anneau blanc à la trompe
+    es: Líneas claras en el dorso y anillo blanco en la trompa
+    de: Feine helle Rückenlinien, weißer Ring am Rüssel
   look: dark mosquito with a silvery lyre pattern, banded legs and white-ringed proboscis
 
 Aedes sierrensis:
@@ -218,6 +243,11 @@ Aedes triseriatus:
     fr: Ses larves grandissent dans l'eau de pluie des creux d'arbres et des vieux pneus. Il pique les tamias et les écureuils, et c'est le principal vecteur du virus de La Crosse.
     es: Sus larvas crecen en el agua de lluvia de huecos de árboles y neumáticos viejos. Pica a las ardillas y es el principal transmisor del virus de La Crosse.
     de: Ihre Larven wachsen im Regenwasser von Baumhöhlen und alten Reifen. Sie sticht Streifen- und Eichhörnchen und ist die Hauptüberträgerin des La-Crosse-Virus.
+  mark:
+    en: Silver-white sides and dark legs with no rings
+    fr: Flancs blanc argenté, pattes sombres sans anneaux
+    es: Costados plateados y patas oscuras sin anillos
+    de: Silberweiße Seiten, dunkle Beine ohne Ringe
   look: dark mosquito with silvery-white thorax sides and plain dark legs
 
 Aedes trivittatus:
@@ -243,6 +273,11 @@ Aedes vexans:
     fr: Ses œufs peuvent attendre des années sur le sol sec qu'une rivière déborde. Ils éclosent alors en masse, et les moustiques font des kilomètres pour trouver du sang.
     es: Sus huevos pueden esperar años en suelo seco hasta que un río se desborda. Entonces nacen en masa y vuelan muchos kilómetros en busca de sangre.
     de: Ihre Eier können jahrelang auf trockenem Boden auf ein Hochwasser warten. Dann schlüpfen riesige Mengen zugleich und fliegen auf Blutsuche viele Kilometer weit.
+  mark:
+    en: Pale tail bands notched like a B, thin leg rings
+    fr: Bandes pâles en forme de B, fins anneaux aux pattes
+    es: Bandas claras en forma de B, anillos finos en las patas
+    de: Helle Binden in B-Form, schmale Ringe an den Beinen
   look: brown mosquito with narrow pale leg rings and notched pale bands on the abdomen
 
 Aedes vigilax:
@@ -267,6 +302,11 @@ Aedes vigilax:
     fr: Ses œufs attendent dans la vase des mangroves et des marais salés qu'une grande marée les inonde. Les adultes volent ensuite à des kilomètres dans les terres.
     es: Sus huevos esperan en el lodo de manglares y marismas hasta que los cubre una marea muy alta. Luego los adultos vuelan muchos kilómetros tierra adentro.
     de: Ihre Eier warten im Schlamm von Mangroven und Salzwiesen, bis eine Springflut sie überspült. Die Mücken fliegen dann viele Kilometer landeinwärts.
+  mark:
+    en: Dark, with white-ringed legs and no lines on the back
+    fr: Sombre, pattes annelées de blanc, dos sans lignes
+    es: Oscuro, con anillos blancos en las patas y dorso sin líneas
+    de: Dunkel, weiß geringelte Beine, Rücken ohne Linien
 
 Aedes vittiger:
   regions: [australia]
@@ -303,6 +343,11 @@ Anopheles darlingi:
     fr: C'est le principal vecteur du paludisme en Amazonie. Ses larves vivent au bord des rivières calmes et dans les mares des zones déboisées.
     es: Es el principal transmisor de la malaria en la Amazonia. Sus larvas viven en orillas tranquilas de ríos y en charcas de zonas taladas.
     de: Sie ist die wichtigste Malariaüberträgerin am Amazonas. Ihre Larven leben an ruhigen Flussufern und in Teichen auf gerodetem Land.
+  mark:
+    en: Rests tail up, with white back feet
+    fr: Se pose queue levée, pieds arrière blancs
+    es: Se posa con la cola alzada; pies traseros blancos
+    de: Sitzt schräg aufgerichtet, weiße Hinterfüße
   look: slender dark mosquito with pale-patched wings and white hind feet, resting tail-up
 
 Anopheles funestus:
@@ -316,6 +361,11 @@ Anopheles funestus:
     fr: Il se reproduit dans les marais permanents pleins de plantes et pique donc même en saison sèche. C'est l'un des principaux vecteurs du paludisme en Afrique.
     es: Cría en pantanos permanentes llenos de plantas, así que sigue picando en la estación seca. Es uno de los principales transmisores de la malaria en África.
     de: Sie brütet in dauerhaften, pflanzenreichen Sümpfen und sticht darum auch in der Trockenzeit. Sie ist eine der wichtigsten Malariaüberträgerinnen Afrikas.
+  mark:
+    en: Rests tail up, with spotted wings and plain dark legs
+    fr: Se pose queue levée, ailes tachées, pattes sombres unies
+    es: Se posa con la cola alzada; alas manchadas, patas oscuras
+    de: Sitzt schräg, gefleckte Flügel, einfarbig dunkle Beine
   look: small dark mosquito with pale-spotted wings and plain dark legs, resting tail-up
 
 Anopheles gambiae:
@@ -327,6 +377,11 @@ Anopheles gambiae:
     fr: 'Il pond dans les flaques ensoleillées, même dans les traces de sabots, et préfère les humains aux animaux. Il pique la nuit dans les maisons : les moustiquaires sauvent donc bien des vies en Afrique.'
     es: Cría en charcos soleados, incluso en huellas de pezuñas, y prefiere a las personas. Pica de noche dentro de las casas, por eso los mosquiteros salvan tantas vidas en África.
     de: Sie brütet in sonnigen Pfützen, sogar in Hufspuren, und zieht Menschen jedem Tier vor. Sie sticht nachts im Haus, darum retten Moskitonetze in Afrika so viele Leben.
+  mark:
+    en: Rests tail up, with cream-patched wings and speckled legs
+    fr: Se pose queue levée, ailes tachées de crème, pattes mouchetées
+    es: Se posa con la cola alzada; alas con crema, patas moteadas
+    de: Sitzt schräg, hell gefleckte Flügel, gesprenkelte Beine
   look: pale brown mosquito with cream and black spotted wings, resting tail up
 
 Anopheles maculipennis:
@@ -340,6 +395,11 @@ Anopheles maculipennis:
     fr: Il préfère le bétail aux humains et se repose souvent dans les étables. Avec ses proches cousins, il a transmis le paludisme en Europe jusqu'au siècle dernier.
     es: Prefiere el ganado a las personas y suele descansar en los establos. Junto con sus parientes cercanos, transmitió la malaria en Europa hasta el siglo pasado.
     de: Sie zieht Rinder den Menschen vor und ruht oft in Ställen. Mit ihren nächsten Verwandten übertrug sie bis ins letzte Jahrhundert in Europa die Malaria.
+  mark:
+    en: Rests tail up, with a few dark dots per wing
+    fr: Se pose queue levée, quelques points sombres par aile
+    es: Se posa con la cola alzada; unos puntos oscuros por ala
+    de: Sitzt schräg, wenige dunkle Punkte auf jedem Flügel
   look: long-legged brown mosquito with several dark spots on each wing, resting tail-up
 
 Anopheles punctipennis:
@@ -351,6 +411,11 @@ Anopheles punctipennis:
     fr: Ce moustique nord-américain a des taches claires sur ses ailes sombres et pique dehors au crépuscule. Les femelles hivernent dans les caves, les grottes et les arbres creux.
     es: Este mosquito norteamericano tiene manchas claras en sus alas oscuras y pica al aire libre al anochecer. Las hembras invernan en sótanos, cuevas y árboles huecos.
     de: Diese nordamerikanische Mücke hat helle Flecken auf den dunklen Flügeln und sticht abends im Freien. Die Weibchen überwintern in Kellern, Höhlen und hohlen Bäumen.
+  mark:
+    en: Rests tail up, with cream patches on dark wing edges
+    fr: Se pose queue levée, taches crème au bord des ailes sombres
+    es: Se posa con la cola alzada; alas oscuras con manchas crema
+    de: Sitzt schräg, helle Flecken am dunklen Flügelrand
   look: brown long-legged mosquito with cream patches on dark wings, resting tail up
 
 Anopheles stephensi:
@@ -362,6 +427,11 @@ Anopheles stephensi:
     fr: Contrairement à la plupart des moustiques du paludisme, il prospère en ville, dans les citernes et les puits. Il est récemment passé d'Asie en Afrique.
     es: A diferencia de casi todos los mosquitos de la malaria, prospera en las ciudades, en depósitos de agua y pozos. Hace poco pasó de Asia a África.
     de: Anders als die meisten Malariamücken gedeiht sie in Städten, wo sie in Wassertanks und Brunnen brütet. Seit Kurzem breitet sie sich von Asien nach Afrika aus.
+  mark:
+    en: Rests tail up; greyish, with spotted wings and speckled legs
+    fr: Se pose queue levée ; grisâtre, ailes et pattes tachetées
+    es: Se posa con la cola alzada; grisáceo, alas y patas moteadas
+    de: Sitzt schräg; gräulich, Flügel und Beine gesprenkelt
   look: slender grey-brown mosquito with spotted wings, speckled legs and tilted stance
 
 Armigeres subalbatus:
@@ -399,6 +469,11 @@ Culex erraticus:
     fr: Ce petit moustique sombre pond parmi les plantes au bord des lacs et des marais. Il pique les hérons et d'autres oiseaux, mais aussi les cerfs et même les reptiles.
     es: Este mosquito pequeño y oscuro cría entre las plantas de las orillas de lagos y pantanos. Pica a garzas y otras aves, a ciervos y hasta a reptiles.
     de: Diese kleine dunkle Mücke brütet zwischen den Uferpflanzen von Seen und Sümpfen. Sie sticht Reiher und andere Vögel, dazu Hirsche und sogar Reptilien.
+  mark:
+    en: Dark brown, with plain dark legs and thin tail bands
+    fr: Brun foncé, pattes sombres unies, fines bandes à l'arrière
+    es: Marrón oscuro, patas lisas y bandas finas en el abdomen
+    de: Dunkelbraun, einfarbige Beine, dünne Binden am Hinterleib
   look: small dark brown mosquito with plain dark legs and thin pale abdominal bands
 
 Culex pipiens:
@@ -416,6 +491,11 @@ Culex pipiens:
     fr: C'est le moustique qui siffle la nuit dans les chambres, même s'il préfère souvent les oiseaux. Il pond sur l'eau calme de minuscules radeaux d'œufs.
     es: Es el mosquito que zumba de noche en los dormitorios, aunque suele preferir a las aves. Pone sus huevos en agua quieta, en diminutas balsas flotantes.
     de: Diese Mücke sirrt nachts im Schlafzimmer, obwohl sie oft Vögel bevorzugt. Ihre Eier legt sie als winzige Schiffchen auf stilles Wasser.
+  mark:
+    en: Light brown, with a blunt pale-banded tail and plain legs
+    fr: Brun clair, arrière arrondi à bandes pâles, pattes unies
+    es: Pardo claro, abdomen romo con bandas claras, patas lisas
+    de: Hellbraun, stumpfer hell gebänderter Leib, Beine ohne Ringe
   look: plain light brown mosquito with a pale-banded blunt abdomen and unbanded legs
 
 Culex quinquefasciatus:
@@ -430,6 +510,11 @@ Culex quinquefasciatus:
     fr: Il pond dans les eaux sales et siffle autour des lits dans les pays chauds. Des bateaux l'ont amené à Hawaï, où le paludisme des oiseaux qu'il transmet a décimé les passereaux.
     es: Cría en desagües sucios y zumba junto a las camas en los países cálidos. Los barcos lo llevaron a Hawái, donde la malaria aviar que transmite ha matado a muchos pájaros nativos.
     de: Sie brütet in schmutzigen Gräben und sirrt in warmen Ländern ums Bett. Schiffe brachten sie nach Hawaii, wo ihre Vogelmalaria viele heimische Singvögel getötet hat.
+  mark:
+    en: Light brown, with half-moon tail bands and plain legs
+    fr: Brun clair, bandes en demi-lune à l'arrière, pattes unies
+    es: Pardo claro, abdomen con medias lunas, patas lisas
+    de: Hellbraun, Halbmonde am Hinterleib, Beine ohne Ringe
   look: plain light brown mosquito with unbanded legs and a blunt pale-banded abdomen
 
 Culex tarsalis:
@@ -441,6 +526,11 @@ Culex tarsalis:
     fr: Il se reproduit dans les champs irrigués de l'Ouest américain et porte un anneau blanc sur la trompe. Il pique surtout les oiseaux au printemps, et davantage les mammifères en fin d'été.
     es: Cría en los campos de riego del oeste de Norteamérica y tiene un anillo blanco en la trompa. En primavera pica sobre todo a aves, y a finales de verano, a más mamíferos.
     de: Sie brütet im bewässerten Farmland des amerikanischen Westens und hat einen weißen Ring am Rüssel. Im Frühling sticht sie meist Vögel, im Spätsommer öfter Säugetiere.
+  mark:
+    en: Brown, with white rings on the beak and legs
+    fr: Brun, anneaux blancs à la trompe et aux pattes
+    es: Pardo, con anillos blancos en la trompa y las patas
+    de: Braun, mit weißen Ringen an Rüssel und Beinen
   look: brown mosquito with a white-ringed proboscis and white-banded legs
 
 Culiseta:
@@ -486,6 +576,11 @@ Psorophora ciliata:
     fr: Ce moustique géant aux pattes hirsutes apparaît quand de fortes pluies ont inondé les champs. Ses larves mangent celles des autres moustiques.
     es: Este mosquito gigante de patas peludas aparece cuando las lluvias fuertes inundan los campos. Sus larvas se comen a las de otros mosquitos.
     de: Diese Riesenmücke mit zottigen Beinen erscheint, wenn Starkregen die Felder überflutet hat. Ihre Larven fressen die Larven anderer Stechmücken.
+  mark:
+    en: Shaggy banded legs and a golden back stripe
+    fr: Pattes annelées hirsutes, bande dorée sur le dos
+    es: Patas peludas con bandas y franja dorada en el dorso
+    de: Zottige geringelte Beine, goldener Rückenstreif
   look: very large yellowish-brown mosquito with shaggy banded legs and a golden thorax stripe
 
 Psorophora columbiae:

@@ -38,6 +38,11 @@ Glossina morsitans:
     fr: Cette tsé-tsé des savanes boisées suit les animaux en marche, et même les voitures. Elle pique phacochères et buffles, et transmet au bétail une maladie mortelle.
     es: Esta tsetsé de la sabana arbolada sigue a los animales en movimiento, e incluso a los vehículos. Pica a facóqueros y búfalos, y transmite al ganado una enfermedad mortal.
     de: Diese Tsetsefliege der Baumsavanne folgt laufenden Tieren und sogar Autos. Sie saugt an Warzenschweinen und Büffeln und überträgt Rindern eine tödliche Krankheit.
+  mark:
+    en: Beak pointing forward, overlapping wings and a banded rear
+    fr: Trompe en avant, ailes superposées, arrière rayé
+    es: Trompa hacia delante, alas superpuestas, abdomen con bandas
+    de: Rüssel nach vorn, Flügel übereinander, Leib gebändert
   look: grey-brown biting fly with forward-pointing proboscis, banded abdomen and wings closed like scissors
 
 Glossina palpalis:
@@ -51,4 +56,9 @@ Glossina palpalis:
     fr: 'Cette tsé-tsé reste sur les rives ombragées d''Afrique de l''Ouest et centrale, et pique là où l''on puise l''eau. Le bleu l''attire : les pièges sont donc en tissu bleu.'
     es: Esta tsetsé vive en riberas sombreadas de África occidental y central, y pica donde la gente va por agua. La atrae el azul, por eso las trampas son de tela azul.
     de: Diese Tsetsefliege lebt an schattigen Ufern West- und Zentralafrikas und sticht, wo Menschen Wasser holen. Blau lockt sie an, darum sind die Fallen aus blauem Stoff.
+  mark:
+    en: Beak pointing forward, overlapping wings and a dark rear
+    fr: Trompe en avant, ailes superposées, arrière sombre
+    es: Trompa hacia delante, alas superpuestas, abdomen oscuro
+    de: Rüssel nach vorn, Flügel übereinander, Leib dunkel
   look: dark grey-brown fly with a forward-pointing proboscis and wings closed like scissors

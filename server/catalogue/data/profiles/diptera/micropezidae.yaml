@@ -51,6 +51,11 @@ Rainieria antennaepes:
     fr: Elle se promène sur les feuilles en agitant ses pattes avant à bout blanc. On dirait les antennes d'une petite guêpe, d'où son nom.
     es: Se pasea por las hojas agitando sus patas delanteras de punta blanca. Parecen las antenas de una avispita, y de ahí viene su nombre.
     de: Sie stolziert über Blätter und schwenkt ihre Vorderbeine mit den weißen Spitzen. Sie wirken wie die Fühler einer Schlupfwespe, daher ihr Name.
+  mark:
+    en: Stilt legs, with white front feet held out like feelers
+    fr: Pattes en échasses, pieds avant blancs tendus en antennes
+    es: Patas de zanco, pies delanteros blancos a modo de antenas
+    de: Stelzenbeine, weiße Vorderfüße wie Fühler vorgestreckt
   look: slender dark stilt-legged fly with banded legs, waving white-tipped front feet
 
 Rainieria calceata:

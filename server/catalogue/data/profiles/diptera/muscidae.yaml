@@ -71,6 +71,11 @@ Mesembrina meridiana:
     fr: Cette grosse mouche noire, orange à la base des ailes, se chauffe sur les clôtures près des vaches. La femelle ne pond qu'un gros œuf à la fois, dans une bouse fraîche.
     es: Esta gran mosca negra, con la base de las alas naranja, toma el sol en cercas junto al ganado. La hembra pone un solo huevo grande cada vez, en una boñiga fresca.
     de: Diese große schwarze Fliege mit orangen Flügelwurzeln sonnt sich auf Zäunen bei Rindern. Das Weibchen legt immer nur ein großes Ei in einen frischen Kuhfladen.
+  mark:
+    en: Shiny black, with orange where the wings begin
+    fr: Noir brillant, base des ailes orange
+    es: Negra brillante, con la base de las alas naranja
+    de: Glänzend schwarz mit orangem Flügelansatz
   look: large glossy black fly with orange wing bases and golden cheeks
 
 Mesembrina mystacea:
@@ -99,6 +104,11 @@ Musca domestica:
     fr: La mouche domestique a suivi les humains partout dans le monde. Incapable de mâcher, elle bave sur sa nourriture, puis l'éponge. Elle voit si vite que ta main lui semble bouger au ralenti.
     es: La mosca doméstica ha seguido a la gente por todo el mundo. No puede masticar, así que moja la comida con saliva y la absorbe. Ve tan rápido que tu mano le parece ir a cámara lenta.
     de: Die Stubenfliege ist den Menschen in alle Welt gefolgt. Kauen kann sie nicht, also speichelt sie ihr Futter ein und tupft es auf. Sie sieht so schnell, dass deine Hand für sie in Zeitlupe kommt.
+  mark:
+    en: Four dark back stripes and yellowish sides
+    fr: Quatre rayures sombres sur le dos, flancs jaunâtres
+    es: Cuatro rayas oscuras en el dorso y lados amarillentos
+    de: Vier dunkle Rückenstreifen, gelbliche Seiten
   look: grey fly with four dark thorax stripes, red eyes and yellowish abdomen sides
 
 Musca vetustissima:
@@ -175,6 +185,11 @@ Stomoxys calcitrans:
     fr: Elle ressemble à une mouche domestique, mais boit le sang des vaches et des chevaux avec sa trompe rigide. Ses larves grandissent dans la paille humide et le fumier.
     es: Parece una mosca doméstica, pero bebe sangre de vacas y caballos con su pico rígido. Sus larvas crecen en paja húmeda y estiércol.
     de: Sie sieht aus wie eine Stubenfliege, saugt aber mit ihrem Stechrüssel Blut von Rindern und Pferden. Ihre Larven wachsen in feuchtem Stroh und Mist.
+  mark:
+    en: A stiff needle-like beak pointing forward
+    fr: Une trompe raide en aiguille, pointée en avant
+    es: Una trompa rígida como aguja, hacia delante
+    de: Steifer, nadelartiger Rüssel, der nach vorn zeigt
   look: grey fly with a stiff forward-pointing proboscis, spread wings and spotted abdomen
 
 Thricops semicinereus:

@@ -41,6 +41,11 @@ Mydas clavatus:
     fr: Cette grande mouche noire à ceinture orange imite un pompile, mais n'a pas de dard. Ses larves chassent des vers blancs dans les souches pourries.
     es: Esta gran mosca negra con cinturón naranja imita a una avispa cazadora de arañas, pero no tiene aguijón. Sus larvas cazan larvas de escarabajo en tocones podridos.
     de: Diese große schwarze Fliege mit orangem Gürtel ahmt eine Wegwespe nach, hat aber keinen Stachel. Ihre Larven jagen Engerlinge in morschen Stümpfen.
+  mark:
+    en: Velvet black with one orange band
+    fr: Noir velours à une bande orange
+    es: Negro terciopelo con una banda naranja
+    de: Samtschwarz mit einer orangen Binde
   look: very large velvet-black fly with one orange abdominal band, dark wings and clubbed antennae
 
 Mydas maculiventris:

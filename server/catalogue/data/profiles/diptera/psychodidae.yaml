@@ -37,6 +37,11 @@ Clogmia albipunctata:
     fr: Ce petit cœur poilu sur le mur de la salle de bains est un moucheron qui ne pique pas. Il a grandi dans le siphon, en mangeant le dépôt du tuyau.
     es: Ese corazoncito peludo en la pared del baño es una mosca que no pica. Creció en el desagüe, comiendo el limo de la tubería.
     de: Das pelzige Herzchen an der Badezimmerwand ist eine Mücke, die nicht sticht. Aufgewachsen ist sie im Abfluss, wo sie den Schleim im Rohr gefressen hat.
+  mark:
+    en: Furry grey heart shape with white dots along the wings
+    fr: Cœur gris velu, points blancs au bord des ailes
+    es: Corazón gris peludo con puntos blancos en las alas
+    de: Pelziges graues Herz mit weißen Punkten am Flügelrand
   look: tiny furry grey heart-shaped fly with white dots on the wing edges, on a wall
 
 Lutzomyia longipalpis:
@@ -61,6 +66,11 @@ Lutzomyia longipalpis:
     fr: Il se rassemble la nuit près des poulaillers et des chiens, où les mâles chantent en vibrant des ailes. C'est le principal vecteur de la plus grave leishmaniose d'Amérique latine.
     es: Se reúne de noche junto a gallineros y perros, donde los machos cantan vibrando las alas. Es el principal transmisor de la leishmaniasis más grave de América Latina.
     de: Nachts sammelt sie sich bei Hühnerställen und Hunden, wo die Männchen mit den Flügeln singen. In Lateinamerika ist sie die wichtigste Überträgerin der schwersten Leishmaniose.
+  mark:
+    en: Hairy, straw-brown and humped, with narrow raised wings
+    fr: Velu, brun paille, bossu, ailes étroites dressées
+    es: Peludo, pardo pajizo y jorobado, con alas estrechas alzadas
+    de: Haarig, strohbraun, bucklig, schmale erhobene Flügel
   look: tiny hairy straw-coloured humpbacked fly with black eyes and narrow raised wings, on skin
 
 Phlebotomus:
@@ -97,6 +107,11 @@ Phlebotomus papatasi:
     fr: Dans les régions sèches, il vit dans les terriers des gerbilles et entre aussi dans les maisons. Il transmet la fièvre de trois jours, dite fièvre à pappataci.
     es: En tierras secas vive en madrigueras de jerbos y también entra en las casas. Transmite la fiebre de los tres días, o fiebre papataci.
     de: In trockenen Ländern lebt sie in den Bauen von Rennmäusen und kommt auch in Häuser. Sie überträgt das dreitägige Pappataci-Fieber.
+  mark:
+    en: Pale sandy and hairy, with wings raised in a V
+    fr: Velu, sable pâle, ailes dressées en V
+    es: Peludo, color arena, con las alas alzadas en V
+    de: Haarig, hell sandfarben, Flügel zum V erhoben
   look: tiny hairy straw-coloured sand fly with black eyes and wings raised in a V
 
 Phlebotomus perniciosus:
@@ -110,6 +125,11 @@ Phlebotomus perniciosus:
     fr: Il vole les nuits d'été autour de la Méditerranée occidentale et se repose dans les vieux murs. Il y est le principal vecteur de la leishmaniose du chien.
     es: Vuela en las noches de verano en el Mediterráneo occidental y descansa en muros viejos. Allí es el principal transmisor de la leishmaniasis de los perros.
     de: Sie fliegt in Sommernächten am westlichen Mittelmeer und ruht in alten Mauern. Dort ist sie die wichtigste Überträgerin der Leishmaniose bei Hunden.
+  mark:
+    en: Hairy yellowish grey, with black eyes and raised pointed wings
+    fr: Velu, gris jaunâtre, yeux noirs, ailes pointues dressées
+    es: Peludo, gris amarillento, ojos negros, alas agudas alzadas
+    de: Haarig gelbgrau, schwarze Augen, spitze erhobene Flügel
   look: tiny hairy yellowish-grey long-legged fly with black eyes and pointed wings held up
 
 Psychoda:

@@ -33,6 +33,11 @@ Bittacomorpha clavipes:
     fr: Elle dérive dans les marais ombragés, ses pattes noires et blanches écartées comme des rayons. Ses pieds renflés, pleins d'air, l'aident à flotter dans la brise.
     es: Flota por los pantanos sombríos con sus patas blancas y negras abiertas como radios. Sus pies hinchados, llenos de aire, la ayudan a dejarse llevar.
     de: Sie schwebt durch schattige Sümpfe, die schwarz-weißen Beine wie Speichen gespreizt. Ihre verdickten, luftgefüllten Füße helfen ihr, im Wind zu treiben.
+  mark:
+    en: Long black and white legs with swollen feet
+    fr: Longues pattes noir et blanc aux pieds renflés
+    es: Largas patas blancas y negras con pies hinchados
+    de: Lange schwarz-weiße Beine mit verdickten Füßen
   look: delicate crane fly with long black and white banded legs and swollen feet
 
 Ptychoptera contaminata:

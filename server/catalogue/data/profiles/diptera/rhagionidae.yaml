@@ -61,6 +61,11 @@ Chrysopilus thoracicus:
     fr: À la fin du printemps, cette mouche se repose bien en vue sur les feuilles basses des bois humides. La tache de son dos semble en or, mais elle est faite de poils minuscules.
     es: A finales de la primavera descansa bien visible en hojas bajas de bosques húmedos. La mancha de su lomo parece de oro, pero está hecha de pelitos.
     de: Im späten Frühling sitzt sie gut sichtbar auf niedrigen Blättern in feuchten Wäldern. Der Fleck auf ihrem Rücken sieht aus wie echtes Gold, besteht aber aus Härchen.
+  mark:
+    en: A bright golden patch on the back
+    fr: Une tache dorée éclatante sur le dos
+    es: Una mancha dorada brillante en el dorso
+    de: Ein leuchtend goldener Fleck auf dem Rücken
   look: black fly with a bright golden thorax patch, smoky wings and silver abdominal spots
 
 Chrysopilus velutinus:

@@ -46,4 +46,9 @@ Sarcophaga carnaria:
     fr: Elle se chauffe sur les clôtures et les fleurs en montrant son dos en damier. La femelle pond des larves déjà vivantes, qui mangent surtout des vers de terre.
     es: Toma el sol en vallas y flores, luciendo su dorso de ajedrez. La hembra pone larvas vivas, que comen sobre todo lombrices.
     de: Sie sonnt sich auf Zäunen und Blüten und zeigt ihr Schachbrettmuster. Das Weibchen setzt lebende Larven ab, die vor allem Regenwürmer fressen.
+  mark:
+    en: Three black back stripes and a chequered grey rear
+    fr: Trois rayures noires sur le dos, arrière en damier gris
+    es: Tres rayas negras en el dorso, abdomen a cuadros grises
+    de: Drei schwarze Rückenstreifen, grau gewürfelter Hinterleib
   look: large bristly grey fly with red eyes, three black thorax stripes and a chequered abdomen

@@ -41,6 +41,11 @@ Scathophaga stercoraria:
     fr: Les mâles dorés attendent les femelles, plus vertes, sur les bouses fraîches, et attrapent d'autres mouches. Les œufs ont des ailerons qui les empêchent de se noyer dans la bouse.
     es: Los machos dorados esperan a las hembras, más verdosas, en el estiércol fresco, y cazan otras moscas. Los huevos tienen unas aletas que evitan que se ahoguen.
     de: Die goldgelben Männchen warten auf frischen Kuhfladen auf die grünlichen Weibchen und fangen andere Fliegen. Die Eier haben Flügelchen, damit sie im Dung nicht ersticken.
+  mark:
+    en: 'Male: golden fur on body and legs; female: olive grey'
+    fr: 'Mâle : corps et pattes à poils dorés ; femelle : gris olive'
+    es: 'Macho: pelo dorado en cuerpo y patas; hembra: gris oliva'
+    de: 'Männchen: goldener Pelz, auch an den Beinen; Weibchen: olivgrau'
   look: furry golden-yellow long-legged fly with red-brown eyes, often on dung; female greenish
   forms:
     male: furry bright golden-yellow fly with long bristly legs and red-brown eyes

@@ -68,6 +68,11 @@ Simulium damnosum:
     fr: Elle se reproduit dans les rapides des fleuves africains. Ses piqûres transmettent le ver de la cécité des rivières, qui a chassé des villages entiers de vallées fertiles.
     es: Cría en los rápidos de los ríos africanos. Transmite el gusano de la ceguera de los ríos, que obligó a aldeas enteras a dejar valles fértiles.
     de: Sie brütet in den Stromschnellen afrikanischer Flüsse. Sie überträgt den Wurm der Flussblindheit, die einst ganze Dörfer aus fruchtbaren Tälern vertrieb.
+  mark:
+    en: Stout, dark and humped, with broad clear wings
+    fr: Trapue, sombre et bossue, larges ailes claires
+    es: Robusta, oscura y jorobada, con alas anchas transparentes
+    de: Gedrungen, dunkel, bucklig, mit breiten klaren Flügeln
 
 Simulium posticatum:
   name:

@@ -56,6 +56,11 @@ Exaireta spinigera:
     fr: Cette fine mouche noire d'Australie a le bout des ailes sombre et ressemble à une guêpe. Elle rôde autour des composts, où ses larves mangent les déchets.
     es: Esta mosca negra y delgada de Australia tiene las puntas de las alas oscuras y parece una avispa. Ronda el compost, donde sus larvas comen los restos.
     de: Diese schlanke schwarze Fliege aus Australien hat dunkle Flügelspitzen und ähnelt einer Wespe. Sie hält sich am Kompost auf, wo ihre Larven die Abfälle fressen.
+  mark:
+    en: Slim and shiny black, with dark wingtips and white-banded legs
+    fr: Fine, noir brillant, bout des ailes sombre, du blanc aux pattes
+    es: Fina y negra, puntas de alas oscuras, patas con blanco
+    de: Schlank, schwarz, dunkle Flügelspitzen, Beine mit Weiß
   look: slender glossy black fly with dark-tipped wings, white leg bands and spines behind the thorax
 
 Hermetia illucens:
@@ -72,6 +77,11 @@ Hermetia illucens:
     fr: Ses larves affamées changent si vite les épluchures en compost qu'on en fait l'élevage. Les adultes ne mangent presque rien. Deux fenêtres transparentes sur leur corps leur donnent une fausse taille de guêpe.
     es: Sus larvas hambrientas convierten las sobras en abono tan rápido que se crían en granjas. Los adultos casi no comen. Dos ventanitas transparentes en el cuerpo les dan una falsa cintura de avispa.
     de: Ihre hungrigen Larven machen aus Küchenabfall so schnell Kompost, dass man sie züchtet. Die Fliegen selbst fressen kaum. Zwei durchsichtige Fenster im Körper täuschen eine Wespentaille vor.
+  mark:
+    en: Long black body with white feet
+    fr: Long corps noir aux pieds blancs
+    es: Cuerpo largo y negro con pies blancos
+    de: Langer schwarzer Körper mit weißen Füßen
   look: long black wasp-like fly with white feet, long antennae and two translucent abdominal windows
   larvaLook: flattened leathery cream to dark brown segmented maggots in compost
 
@@ -134,6 +144,11 @@ Ptecticus trivittatus:
     fr: Cette mouche jaunâtre aux yeux verts vole au-dessus du compost et des fruits pourris. Les mâles se chassent les uns les autres des meilleurs tas.
     es: Esta mosca amarillenta de ojos verdes revolotea sobre el compost y la fruta podrida. Los machos se echan unos a otros de los mejores montones.
     de: Diese gelbliche Fliege mit grünen Augen schwirrt über Kompost und faulem Obst. Die Männchen vertreiben einander von den besten Haufen.
+  mark:
+    en: Yellowish with green eyes and dark bars on the rear
+    fr: Jaunâtre, yeux verts, barres sombres à l'arrière
+    es: Amarillenta, con ojos verdes y barras oscuras detrás
+    de: Gelblich, grüne Augen, dunkle Balken am Hinterleib
   look: slender yellowish fly with green eyes, faintly striped thorax and dark abdominal bars
 
 Sargus:

@@ -47,6 +47,11 @@ Allograpta obliqua:
     fr: 'Les mâles flottent dans les rayons de soleil, comme pendus à un fil. Les femelles pondent près des pucerons : leurs larves vertes naissent à côté de leur dîner.'
     es: Los machos flotan en los rayos de sol como colgados de un hilo. Las hembras ponen sus huevos entre pulgones, y las larvas verdes nacen junto a su cena.
     de: Die Männchen stehen im Sonnenstrahl, als hingen sie an einem Faden. Die Weibchen legen ihre Eier zu Blattläusen, sodass die grünen Larven neben dem Essen schlüpfen.
+  mark:
+    en: Two straight and two slanting yellow dashes at the tail
+    fr: Deux traits jaunes droits et deux obliques au bout
+    es: Dos rayitas amarillas rectas y dos oblicuas en la cola
+    de: Am Hinterende zwei gerade und zwei schräge gelbe Striche
   look: slim yellow-banded hoverfly with two straight and two slanting yellow stripes at the tail
 
 Anasimyia:
@@ -182,6 +187,11 @@ Copestylum mexicanum:
     fr: Grosse, noire et luisante, elle passe pour une abeille charpentière sur les fleurs du désert. Ses larves grandissent dans la chair détrempée des cactus pourris.
     es: Grande, negra y brillante, pasa por abeja carpintera en las flores del desierto. Sus larvas crecen en el interior blando de los cactus podridos.
     de: Groß, schwarz und glänzend geht sie auf Wüstenblumen als Holzbiene durch. Ihre Larven wachsen im matschigen Inneren faulender Kakteen.
+  mark:
+    en: Glossy purple-black, with wings black at the base
+    fr: Noir violacé luisant, ailes noires à la base
+    es: Negro violáceo brillante, con alas negras en la base
+    de: Glänzend violettschwarz, Flügel am Ansatz schwarz
   look: large glossy purplish-black fly with wings black at the base and clear at the tips
 
 Copestylum satur:
@@ -242,6 +252,11 @@ Dioprosopa clavata:
     fr: Avec sa taille fine, cette mouche passe pour une petite guêpe quand elle plane près des fleurs. Ses larves débarrassent orangers et asclépiades de leurs pucerons.
     es: Con su cintura fina, esta mosca pasa por una avispita cuando flota junto a las flores. Sus larvas limpian de pulgones los naranjos y los algodoncillos.
     de: Mit ihrer dünnen Taille geht diese Fliege vor Blüten als kleine Wespe durch. Ihre Larven befreien Orangenbäume und Seidenpflanzen von Blattläusen.
+  mark:
+    en: Thin waist and club-shaped rear with small white marks
+    fr: Taille fine, arrière en massue à petites marques blanches
+    es: Cintura fina y abdomen de maza con marquitas blancas
+    de: Dünne Taille, Keulenleib mit kleinen weißen Flecken
   look: dark wasp-waisted hoverfly with a club-shaped abdomen bearing four small white marks
 
 Epistrophe:
@@ -266,6 +281,11 @@ Episyrphus balteatus:
     fr: On croise ce syrphe au jardin presque toute l'année. Chaque larve mange des centaines de pucerons. En automne, des millions d'adultes filent vers le sud avec le vent, par-dessus mers et montagnes.
     es: Este sírfido se ve en los jardines casi todo el año. Cada larva come cientos de pulgones. En otoño, millones de adultos viajan al sur con el viento, cruzando mares y montañas.
     de: Diese Schwebfliege triffst du fast das ganze Jahr im Garten. Jede Larve frisst Hunderte Blattläuse. Im Herbst ziehen Millionen mit dem Wind nach Süden, sogar über Meere und Gebirge.
+  mark:
+    en: Thick and thin black bands in pairs on orange
+    fr: Bandes noires par paires, épaisse et fine, sur orange
+    es: Pares de bandas negras, gruesa y fina, sobre naranja
+    de: Je eine dicke und eine dünne schwarze Binde auf Orange
   look: slim orange hoverfly with paired thick and thin black bands and red-brown eyes
   larvaLook: translucent whitish slug-like maggot with visible dark gut, among aphids
 
@@ -291,6 +311,11 @@ Eristalinus aeneus:
     fr: Son corps brille comme du bronze et ses yeux sont couverts de taches de rousseur. Cette mouche vit souvent près de la mer, où ses larves grandissent dans les flaques d'algues pourries.
     es: Su cuerpo brilla como el bronce y tiene los ojos llenos de pecas. Suele vivir junto al mar, donde sus larvas crecen en charcos de algas podridas.
     de: Ihr Körper glänzt wie Bronze, und ihre Augen sind voller Sommersprossen. Oft lebt sie am Meer, wo ihre Larven in Tümpeln mit faulem Tang wachsen.
+  mark:
+    en: Spotted eyes and a plain, shiny bronze-black rear
+    fr: Yeux tachetés, arrière bronze-noir brillant uni
+    es: Ojos moteados y abdomen liso negro bronceado
+    de: Gepunktete Augen, einfarbig bronzeschwarzer Hinterleib
   look: shiny bronze-black fly with yellowish eyes peppered with dark spots
 
 Eristalinus megacephalus:
@@ -317,6 +342,11 @@ Eristalinus taeniops:
     fr: Même ses yeux sont rayés ! Déguisée en abeille, cette mouche butine dans les pays chauds, et ses larves vivent dans l'eau stagnante.
     es: ¡Tiene rayados hasta los ojos! Visita flores en países cálidos disfrazada de abeja, y sus larvas viven en aguas estancadas.
     de: Sogar ihre Augen sind gestreift! Als Honigbiene verkleidet besucht sie Blüten in warmen Ländern, ihre Larven leben in Tümpeln.
+  mark:
+    en: Eyes with dark and yellow stripes
+    fr: Yeux rayés de sombre et de jaune
+    es: Ojos con rayas oscuras y amarillas
+    de: Augen mit dunklen und gelben Streifen
   look: bee-like orange fly with vertically striped eyes and dull lines on the thorax
 
 Eristalis:
@@ -341,6 +371,11 @@ Eristalis arbustorum:
     fr: Cette petite imitatrice d'abeille butine les fleurs plates, et ses larves vivent dans l'eau boueuse. Les mâles portent un sablier noir entre deux taches orange.
     es: Esta pequeña imitadora de abejas come en flores planas, y sus larvas viven en agua fangosa. Los machos lucen un reloj de arena negro entre dos manchas naranjas.
     de: Diese kleine Bienen-Doppelgängerin besucht flache Blütenstände, ihre Larven leben in schlammigem Wasser. Die Männchen tragen eine schwarze Sanduhr zwischen zwei orangen Flecken.
+  mark:
+    en: Bee-like, with a pale face and no dark face stripe
+    fr: Comme une abeille, face pâle sans bande sombre
+    es: Como una abeja, con cara clara sin franja oscura
+    de: Bienenartig, helles Gesicht ohne dunklen Streif
   look: small bee-like fly with an all-pale face and orange patches beside a black hourglass
   forms:
     male: small bee-like fly with broad orange abdomen patches beside a black hourglass
@@ -364,6 +399,11 @@ Eristalis dimidiata:
     fr: Cette sombre imitatrice d'abeille vole des premiers chatons de saule aux derniers asters. Ses larves à longue queue filtrent leur nourriture dans l'eau trouble.
     es: Esta oscura imitadora de abejas vuela desde las primeras flores del sauce hasta los últimos ásteres. Sus larvas de cola larga filtran su comida del agua turbia.
     de: Diese dunkle Bienen-Doppelgängerin fliegt von den ersten Weidenkätzchen bis zu den letzten Astern. Ihre langschwänzigen Larven sieben Futter aus trübem Wasser.
+  mark:
+    en: Glossy black rear with very thin white rings
+    fr: Arrière noir luisant à très fins anneaux blancs
+    es: Abdomen negro brillante con anillos blancos muy finos
+    de: Glänzend schwarzer Hinterleib mit feinen weißen Ringen
   look: glossy dark bee-like fly with thin white abdominal rings and dull yellow side patches
 
 Eristalis flavipes:
@@ -377,6 +417,11 @@ Eristalis flavipes:
     fr: La plupart des éristales imitent l'abeille, mais celui-ci, tout velu, imite le bourdon. Sa larve vit dans l'eau trouble et respire par une longue queue.
     es: Casi todas sus parientes imitan a la abeja, pero esta, muy peluda, imita a un abejorro. Su larva vive en agua turbia y respira por una larga cola.
     de: Die meisten Mistbienen ahmen Honigbienen nach, diese pelzige aber eine Hummel. Ihre Larve lebt in trübem Wasser und atmet durch einen langen Schwanz.
+  mark:
+    en: Furry like a bumblebee, with orange back feet
+    fr: Velue comme un bourdon, pieds arrière orange
+    es: Peluda como un abejorro, con pies traseros naranjas
+    de: Pelzig wie eine Hummel, mit orangen Hinterfüßen
   look: furry bumblebee-like fly with yellow thorax, black abdomen and orange hind feet
 
 Eristalis hirta:
@@ -416,6 +461,11 @@ Eristalis pertinax:
     fr: Dès le début du printemps, les mâles planent au-dessus des chemins et chassent tout ce qui passe. Les larves vivent dans les fossés et les flaques. Ses pieds avant jaunes la distinguent de ses cousines.
     es: Desde el inicio de la primavera, los machos flotan sobre los senderos y persiguen todo lo que pasa. Las larvas viven en zanjas y charcos. Sus pies delanteros amarillos la distinguen de sus primas.
     de: Ab dem Vorfrühling stehen die Männchen über sonnigen Wegen und verjagen alles, was vorbeifliegt. Die Larven leben in Gräben und Pfützen. Gelbe Vorderfüße unterscheiden sie von ihren Verwandten.
+  mark:
+    en: Bee-like, with yellow front feet and a tapering rear
+    fr: Comme une abeille, pieds avant jaunes, arrière effilé
+    es: Como una abeja, con pies delanteros amarillos y abdomen cónico
+    de: Bienenartig, gelbe Vorderfüße, keilförmiger Hinterleib
   look: dark bee-like fly with a tapering abdomen and yellow-orange front and middle feet
 
 Eristalis rupium:
@@ -437,6 +487,11 @@ Eristalis stipator:
     fr: Tournesols et asters attirent cette mouche trapue, qui transporte le pollen comme une abeille. Elle commence sa vie dans la boue, en respirant par la queue.
     es: Los girasoles y ásteres atraen a esta mosca robusta, que transporta polen igual que las abejas. Empieza su vida en el barro, respirando por la cola.
     de: Sonnenblumen und Astern locken diese kräftige Fliege an, die Pollen trägt wie eine Biene. Ihr Leben beginnt im nassen Schlamm, wo sie durch den Schwanz atmet.
+  mark:
+    en: Thin white rings and pale fuzz near the tail
+    fr: Fins anneaux blancs, duvet pâle vers le bout
+    es: Anillos blancos finos y pelusa clara cerca de la cola
+    de: Dünne weiße Ringe und heller Flaum am Hinterende
   look: bee-like fly with yellowish-haired thorax and black abdomen with thin white rings and pale tip
 
 Eristalis tenax:
@@ -454,6 +509,11 @@ Eristalis tenax:
     fr: Cette mouche ressemble tant à une abeille qu'elle trompe oiseaux et humains quand elle butine. Sa larve vit dans l'eau sale et respire par une queue qui s'allonge comme un télescope.
     es: Se parece tanto a una abeja que engaña a aves y personas mientras come en las flores. Su larva vive en agua sucia y respira por una cola que se estira como un telescopio.
     de: Beim Blütenbesuch ähnelt sie einer Honigbiene so sehr, dass Vögel und Menschen darauf hereinfallen. Ihre Larve lebt in Schmutzwasser und atmet durch einen Schwanz, der sich wie ein Fernrohr ausziehen lässt.
+  mark:
+    en: Bee-like, with a wide dark stripe down the face
+    fr: Comme une abeille, large bande sombre sur la face
+    es: Como una abeja, con ancha franja oscura en la cara
+    de: Bienenartig, mit breitem dunklem Gesichtsstreif
   look: stout brown honey-bee-like fly with orange abdominal patches, dark face stripe and thick dark hind legs
   forms:
     typical: stout honey-bee-like fly with big dark eyes and orange patches on a dark brown abdomen
@@ -471,6 +531,11 @@ Eristalis transversa:
     fr: Cette mouche aime les fleurs jaunes en forme de marguerite, assorties à ses couleurs. Avant de savoir voler, elle vivait dans l'eau stagnante et respirait avec un tuba.
     es: Le gustan las flores amarillas tipo margarita, a juego con sus colores. Antes de poder volar, vivía en agua estancada y respiraba por un tubo.
     de: Sie mag gelbe Korbblüten, die zu ihren Farben passen. Bevor sie fliegen konnte, lebte sie in stehendem Wasser und atmete durch einen Schnorchel.
+  mark:
+    en: Grey bands and a bright yellow half-moon on the back
+    fr: Bandes grises et demi-lune jaune vif sur le dos
+    es: Bandas grises y media luna amarilla en el dorso
+    de: Graue Binden und leuchtend gelber Halbmond am Rücken
   look: bee-like fly with grey-banded thorax, bright yellow scutellum and yellow abdominal patches
 
 Eupeodes:
@@ -495,6 +560,11 @@ Eupeodes corollae:
     fr: Tout petit qu'il est, ce syrphe traverse des mers en migrant. On le lâche dans les serres, où les adultes pollinisent les fleurs et les larves mangent les pucerons.
     es: Aunque es pequeño, este sírfido cruza mares al migrar. Lo sueltan en invernaderos, donde los adultos polinizan y las larvas comen pulgones.
     de: So klein sie ist, überquert diese Schwebfliege auf Wanderungen ganze Meere. Gärtner setzen sie in Gewächshäusern aus, wo sie bestäubt und ihre Larven Blattläuse fressen.
+  mark:
+    en: Wide yellow commas that reach the body's edges
+    fr: Larges virgules jaunes qui touchent les bords du corps
+    es: Comas amarillas anchas que llegan al borde del cuerpo
+    de: Breite gelbe Kommas, die bis zum Körperrand reichen
   look: oval hoverfly with three pairs of broad yellow crescents reaching the abdomen's edge
 
 Eupeodes fumipennis:
@@ -525,6 +595,11 @@ Eupeodes volucris:
     fr: Ce syrphe vit dans les champs et jardins secs de l'Ouest américain, où ses larves se gavent de pucerons. Le mâle a pour queue un petit tube noir, qui n'a du dard que l'apparence.
     es: Este sírfido vive en campos y jardines secos del oeste americano, donde sus larvas devoran pulgones. El macho tiene por cola un tubito negro que solo parece un aguijón.
     de: Diese Schwebfliege lebt auf trockenen Feldern im Westen Amerikas, wo ihre Larven Blattläuse vertilgen. Das Männchen trägt hinten ein schwarzes Röhrchen, das nur wie ein Stachel aussieht.
+  mark:
+    en: Curved whitish bars; male has a narrow tail stub
+    fr: Barres blanchâtres courbes ; mâle à petit bout étroit
+    es: Barras blancuzcas curvas; macho con colita estrecha
+    de: Gebogene weißliche Balken; Männchen mit schmalem Endzapfen
   look: black hoverfly with three pairs of curved whitish bars; male with a narrow projecting tail
 
 Ferdinandea:
@@ -561,6 +636,11 @@ Helophilus fasciatus:
     fr: Ses rayures sont en long à l'avant et en travers à l'arrière. Ce syrphe butine du début du printemps à la fin de l'automne, et ses larves vivent parmi les plantes pourries des mares.
     es: Sus rayas van a lo largo por delante y a lo ancho por detrás. Visita flores de primavera a finales de otoño, y sus larvas viven entre plantas podridas de las charcas.
     de: Ihre Streifen laufen vorn längs und hinten quer. Sie besucht Blüten vom Frühling bis zum Spätherbst, ihre Larven leben zwischen faulenden Pflanzen in Teichen.
+  mark:
+    en: Stripes along the back, lemon bands across the rear
+    fr: Dos rayé en long, bandes citron en travers de l'arrière
+    es: Rayas a lo largo del dorso, bandas limón en el abdomen
+    de: Längsstreifen am Rücken, zitronengelbe Querbinden hinten
   look: hoverfly with pale lengthwise thorax stripes and bright lemon-yellow bands across the abdomen
 
 Helophilus hybridus:
@@ -593,6 +673,11 @@ Helophilus pendulus:
     fr: Ce syrphe semble porter un maillot de foot rayé. Cherche-le qui bourdonne au soleil sur les feuilles, près des mares où ses larves vivent dans la vase.
     es: Parece llevar una camiseta de fútbol a rayas. Búscalo zumbando al sol en las hojas junto a las charcas, donde sus larvas viven en el fango.
     de: Sie scheint ein gestreiftes Fußballtrikot zu tragen. Du findest sie summend beim Sonnenbad an Teichen, wo ihre Larven im Schlamm leben.
+  mark:
+    en: Striped back and a black stripe down the face
+    fr: Dos rayé, bande noire sur la face
+    es: Dorso rayado y franja negra en la cara
+    de: Gestreifter Rücken, schwarzer Gesichtsstreif
   look: hoverfly with lengthwise yellow thorax stripes, black face stripe and yellow abdominal patches
 
 Helophilus seelandicus:
@@ -612,6 +697,11 @@ Helophilus trivittatus:
     fr: Ce syrphe rayé de jaune citron est un grand voyageur, qu'on trouve sur les fleurs loin de l'eau. Ses larves ont besoin de la vase des marais et des fossés.
     es: Este sírfido de rayas limón es un gran viajero y aparece en flores lejos del agua. Sus larvas necesitan el fango de pantanos y zanjas.
     de: Diese zitronengelb gestreifte Schwebfliege wandert weit und taucht auch fern vom Wasser auf Blüten auf. Ihre Larven brauchen den Schlamm von Sümpfen und Gräben.
+  mark:
+    en: Striped back, lemon patches and no black face stripe
+    fr: Dos rayé, taches citron, face sans bande noire
+    es: Dorso rayado, manchas limón, cara sin franja negra
+    de: Gestreifter Rücken, Zitronenflecken, Gesicht ohne Schwarz
   look: large hoverfly with striped thorax, lemon-yellow patches, whitish rear markings and no black face stripe
 
 Ischiodon:
@@ -679,6 +769,11 @@ Melangyna novaezelandiae:
     fr: Ce syrphe sombre ne vit qu'en Nouvelle-Zélande, où il pollinise bien des fleurs et des cultures. Ses larves mangent des pucerons et de petites chenilles.
     es: Este sírfido oscuro solo vive en Nueva Zelanda, donde poliniza muchas flores y cultivos. Sus larvas comen pulgones y orugas pequeñas.
     de: Diese dunkle Schwebfliege lebt nur in Neuseeland, wo sie viele Blumen und Nutzpflanzen bestäubt. Ihre Larven fressen Blattläuse und kleine Raupen.
+  mark:
+    en: Three pairs of narrow pale bars on black
+    fr: Trois paires de fines barres pâles sur noir
+    es: Tres pares de barras claras estrechas sobre negro
+    de: Drei Paar schmale helle Balken auf Schwarz
   look: dark hoverfly with red-brown eyes and three pairs of narrow pale yellow bars
 
 Melangyna viridiceps:
@@ -731,6 +826,11 @@ Merodon equestris:
     fr: Cette mouche velue existe en plusieurs robes, chacune imitant un bourdon différent. Sa larve passe l'hiver à manger l'intérieur d'un bulbe de narcisse.
     es: Esta mosca peluda tiene varias combinaciones de color, y cada una imita a un abejorro distinto. Su larva pasa el invierno comiéndose por dentro un bulbo de narciso.
     de: Diese pelzige Fliege gibt es in mehreren Farben, und jede ahmt eine andere Hummel nach. Ihre Larve frisst im Winter eine Narzissenzwiebel von innen leer.
+  mark:
+    en: Furry like a bumblebee, with big eyes and all-black legs
+    fr: Velue comme un bourdon, gros yeux, pattes toutes noires
+    es: Peluda como un abejorro, ojos grandes, patas todas negras
+    de: Pelzig wie eine Hummel, große Augen, ganz schwarze Beine
   look: furry bumblebee-like fly with all-black legs and thick hind thighs, in ginger, buff or black
   forms:
     ginger form: stout bumblebee-like fly covered in tawny ginger fur, with big eyes and black legs
@@ -760,6 +860,11 @@ Milesia virginiensis:
     fr: Cette grosse mouche bruyante fait du surplace devant les gens, comme pour leur parler. On dit qu'elle apporte de bonnes nouvelles. Ses larves vivent dans les creux humides des vieux arbres.
     es: Esta mosca grande y ruidosa se queda flotando ante la gente como si quisiera contarle algo. Dicen que trae buenas noticias. Sus larvas viven en huecos húmedos de árboles viejos.
     de: Diese große, laute Fliege schwebt vor Menschen, als hätte sie etwas zu erzählen. Darum heißt es, sie bringe gute Nachrichten. Ihre Larven leben in nassen, morschen Baumhöhlen.
+  mark:
+    en: Hornet-like, with bold yellow lines across the shoulders
+    fr: Comme un frelon, gros traits jaunes en travers des épaules
+    es: Como un avispón, con líneas amarillas cruzando los hombros
+    de: Hornissenartig, kräftige gelbe Querlinien auf den Schultern
   look: very large hornet-like fly with bold yellow thorax markings, yellow bands and yellow legs
 
 Myathropa florea:
@@ -775,6 +880,11 @@ Myathropa florea:
     fr: Cherche derrière sa tête une marque noire qui rappelle le signe de Batman. Cette mouche butine la berce et le lierre, et ses larves grandissent dans l'eau des arbres creux.
     es: Busca tras su cabeza una marca negra como el símbolo de Batman. Come en la hiedra y otras flores, y sus larvas crecen en el agua de lluvia de los huecos de los árboles.
     de: Hinter ihrem Kopf siehst du einen schwarzen Fleck wie das Zeichen von Batman. Sie besucht Bärenklau und Efeu, ihre Larven wachsen im Regenwasser von Baumhöhlen.
+  mark:
+    en: A black bat shape on the back
+    fr: Une chauve-souris noire dessinée sur le dos
+    es: Una silueta negra de murciélago en el dorso
+    de: Eine schwarze Fledermausform auf dem Rücken
   look: yellow and black hoverfly with yellow hair fringe and a bat-shaped mark on the thorax
 
 Ocyptamus dimidiatus:
@@ -791,6 +901,11 @@ Ocyptamus fuscipennis:
     fr: Cette mouche élancée aux ailes fumées glisse lentement entre les plantes du jardin. La femelle cherche des pucerons, que ses larves videront un à un.
     es: Esta mosca esbelta de alas ahumadas se desliza despacio entre las plantas del jardín. La hembra busca pulgones, que sus larvas sorberán uno a uno.
     de: Diese schlanke Fliege mit rauchigen Flügeln gleitet langsam zwischen Gartenpflanzen umher. Das Weibchen sucht Blattläuse, die seine Larven einzeln aussaugen.
+  mark:
+    en: Long slim rear and dark wings with clear tips
+    fr: Arrière long et fin, ailes sombres à bout clair
+    es: Abdomen largo y fino, alas oscuras de punta transparente
+    de: Langer dünner Hinterleib, dunkle Flügel mit klarer Spitze
   look: slender hoverfly with a long reddish-brown abdomen and mostly dark wings with clear tips
 
 Ornidia obesa:
@@ -842,6 +957,11 @@ Palpada vinetorum:
     fr: Cette mouche bourdonne de fleur en fleur dans les régions chaudes d'Amérique, pareille à une abeille. Ses grosses pattes arrière rappellent même des corbeilles à pollen.
     es: Zumba de flor en flor en las zonas cálidas de América, muy parecida a una abeja. Sus gruesas patas traseras hasta recuerdan a las cestas de polen.
     de: In Amerikas warmen Gegenden summt sie wie eine Honigbiene von Blüte zu Blüte. Ihre dicken Hinterbeine erinnern sogar an Pollenhöschen.
+  mark:
+    en: Grey bands across the back and thick reddish back legs
+    fr: Bandes grises sur le dos, grosses pattes arrière rousses
+    es: Bandas grises en el dorso, patas traseras gruesas y rojizas
+    de: Graue Querbinden am Rücken, dicke rötliche Hinterbeine
   look: bee-like fly with grey bands across the thorax, orange abdominal patches and thick reddish hind legs
 
 Paragus haemorrhous:
@@ -855,6 +975,11 @@ Paragus haemorrhous:
     fr: C'est l'un des plus petits syrphes ; il se faufile entre les herbes des lieux secs et ensoleillés. Le bout de son corps noir est souvent rouge.
     es: Es uno de los sírfidos más pequeños y vuela bajo entre la hierba de lugares secos y soleados. La punta de su cuerpo negro suele ser roja.
     de: Sie ist eine der kleinsten Schwebfliegen und fliegt an trockenen, sonnigen Stellen tief zwischen Halmen. Das Ende ihres schwarzen Körpers ist oft rot.
+  mark:
+    en: Dark with a pale face, often with a red rear
+    fr: Sombre à face pâle, arrière souvent rouge
+    es: Oscura de cara clara, a menudo con abdomen rojo
+    de: Dunkel mit hellem Gesicht, Hinterleib oft rot
   look: tiny dark hoverfly with a pale face and often a red-tipped abdomen
 
 Parhelophilus:
@@ -937,6 +1062,11 @@ Scaeva affinis:
     fr: Ce grand syrphe a trois paires de virgules blanches sur son dos noir. On l'a longtemps pris pour son jumeau européen, et sa larve verte mange des centaines de pucerons.
     es: Este gran sírfido tiene tres pares de curvas blancas en su dorso negro. Mucho tiempo se confundió con su gemelo europeo, y su larva verde come cientos de pulgones.
     de: Diese große Schwebfliege hat drei Paar weiße Bögen auf schwarzem Grund. Lange hielt man sie für ihren europäischen Zwilling, und ihre grüne Larve frisst Hunderte Blattläuse.
+  mark:
+    en: Six curved white bars on black, and a bulging forehead
+    fr: Six barres blanches courbes sur noir, front bombé
+    es: Seis barras blancas curvas sobre negro, frente abultada
+    de: Sechs gebogene weiße Balken auf Schwarz, gewölbte Stirn
   look: large black hoverfly with three pairs of curved white bars and a swollen forehead
 
 Scaeva pyrastri:
@@ -952,6 +1082,11 @@ Scaeva pyrastri:
     fr: Six virgules blanches décorent ce bon voilier, qui migre vers le nord en été. Sa larve verte, rayée de blanc sur le dos, mange des centaines de pucerons.
     es: Seis comas blancas adornan a este gran volador, que migra al norte en verano. Su larva verde, con una raya blanca en el lomo, come cientos de pulgones.
     de: Sechs weiße Kommas schmücken diese starke Fliegerin, die im Sommer nach Norden wandert. Ihre grüne Larve mit weißem Rückenstreifen frisst Hunderte Blattläuse.
+  mark:
+    en: Three pairs of slanting white commas on black
+    fr: Trois paires de virgules blanches obliques sur noir
+    es: Tres pares de comas blancas oblicuas sobre negro
+    de: Drei Paar schräge weiße Kommas auf Schwarz
   look: large black hoverfly with three pairs of slanting white commas and a bulging forehead
 
 Scaeva selenitica:
@@ -1040,6 +1175,11 @@ Sphaerophoria scripta:
     fr: Le mâle est fin comme une allumette, et son corps dépasse de ses ailes. Ce syrphe vole bas dans les herbes fleuries, où ses larves mangent des pucerons.
     es: El macho es fino como un fósforo y el cuerpo le sobresale de las alas. Vuela bajo entre la hierba florida, donde sus larvas comen pulgones.
     de: Das Männchen ist dünn wie ein Streichholz, und sein Körper ragt über die Flügel hinaus. Es fliegt tief durch Blumenwiesen, wo die Larven Blattläuse fressen.
+  mark:
+    en: 'Male: stick-thin yellow-banded body, longer than the wings'
+    fr: 'Mâle : corps en bâton rayé de jaune, dépassant les ailes'
+    es: 'Macho: cuerpo de palito con amarillo, más largo que las alas'
+    de: 'Männchen: gelb gebänderter Stiftleib, länger als die Flügel'
   look: very slim hoverfly with yellow-banded stick-like abdomen longer than the wings and yellow-edged thorax
   forms:
     male: very slim hoverfly with a yellow-banded stick-like abdomen reaching well beyond the wings
@@ -1079,6 +1219,11 @@ Spilomyia longicornis:
     fr: Il imite si bien une guêpe qu'il agite ses pattes avant sombres comme des antennes. Ses larves vivent dans les creux d'arbres remplis d'eau.
     es: Imita tan bien a una avispa que agita sus patas delanteras oscuras como si fueran antenas. Sus larvas viven en huecos de árboles llenos de agua.
     de: Sie ahmt eine Wespe so gut nach, dass sie ihre dunklen Vorderbeine wie Fühler schwenkt. Ihre Larven leben in wassergefüllten Baumhöhlen.
+  mark:
+    en: Wasp-like, with blotchy eyes and a yellow V on top
+    fr: Comme une guêpe, yeux tachés, V jaune sur le dos
+    es: Como una avispa, con ojos manchados y V amarilla en el dorso
+    de: Wespenartig, gefleckte Augen, gelbes V am Rücken
   look: yellowjacket-like fly with blotch-patterned eyes, yellow V on the thorax and dark wing fronts
 
 Spilomyia sayi:
@@ -1101,6 +1246,11 @@ Syritta pipiens:
     fr: Cette fine butineuse a des cuisses de culturiste, et ses larves vivent dans le compost. Les mâles savent voler de côté sans quitter une femelle des yeux.
     es: Esta delgada visitante de las flores tiene muslos de culturista, y sus larvas viven en el compost. Los machos vuelan de lado sin perder de vista a la hembra.
     de: Dieser schlanke Blütengast hat Schenkel wie ein Bodybuilder, und seine Larven leben im Kompost. Die Männchen können seitwärts fliegen, ohne ein Weibchen aus den Augen zu lassen.
+  mark:
+    en: Thin body with very fat back thighs
+    fr: Corps fin, cuisses arrière très épaisses
+    es: Cuerpo fino con muslos traseros muy gruesos
+    de: Dünner Körper mit sehr dicken Hinterschenkeln
   look: small narrow dark hoverfly with hugely swollen hind thighs and pale paired abdominal spots
 
 Syrphus:
@@ -1178,6 +1328,11 @@ Toxomerus geminatus:
     fr: Le dessin de son dos semble tracé à la plume. Ce syrphe visite les petites fleurs des lisières et des jardins, tandis que ses larves chassent les pucerons.
     es: El dibujo de su lomo parece trazado con una pluma fina. Visita florecitas de jardines y bordes del bosque, mientras sus larvas cazan pulgones.
     de: Das Muster auf ihrem Rücken sieht aus wie mit feiner Feder gezeichnet. Sie besucht kleine Blüten an Waldrändern und in Gärten, ihre Larven jagen Blattläuse.
+  mark:
+    en: Black bands reach the body's edges, with keyhole marks
+    fr: Bandes noires jusqu'aux bords, motifs en trou de serrure
+    es: Bandas negras hasta el borde, con marcas de cerradura
+    de: Schwarze Binden bis zum Rand, mit Schlüssellochmuster
   look: small slim hoverfly with keyhole-like yellow and black abdominal markings and dark reaching the edges
 
 Toxomerus marginatus:
@@ -1191,6 +1346,11 @@ Toxomerus marginatus:
     fr: Ce minuscule syrphe plane sur les pelouses et se pose parfois sur toi pour goûter ta peau salée. Ses larves mangent des pucerons. Celles qui grandissent au frais donnent des mouches plus foncées.
     es: Este sírfido diminuto flota sobre el césped y puede posarse en ti para probar tu piel salada. Sus larvas comen pulgones. Las que crecen con frío dan moscas más oscuras.
     de: Diese winzige Schwebfliege steht über Rasenflächen und landet manchmal auf dir, um Salz zu kosten. Ihre Larven fressen Blattläuse. Wachsen sie bei Kühle auf, werden dunklere Fliegen daraus.
+  mark:
+    en: An unbroken yellow rim around the striped rear
+    fr: Un liseré jaune continu autour de l'arrière rayé
+    es: Un borde amarillo continuo rodea el abdomen rayado
+    de: Durchgehender gelber Rand um den gestreiften Hinterleib
   look: tiny slim hoverfly with a fine dark pattern on an abdomen edged all round in yellow
 
 Toxomerus mutuus:
@@ -1207,6 +1367,11 @@ Toxomerus occidentalis:
     fr: Ce minuscule syrphe de la côte ouest américaine a sur le dos un dessin fin comme tracé à la plume. Il visite les fleurs basses, et ses larves mangent des pucerons.
     es: Este sírfido diminuto de la costa oeste de Norteamérica lleva un dibujo como hecho a pluma. Visita flores bajas, y sus larvas comen pulgones.
     de: Diese winzige Schwebfliege der amerikanischen Westküste trägt ein Muster wie feine Federstriche. Sie besucht niedrige Blüten, ihre Larven fressen Blattläuse.
+  mark:
+    en: Paired yellow marks beside a dark-edged middle line
+    fr: Marques jaunes par paires, ligne centrale bordée de sombre
+    es: Pares de marcas amarillas, línea central de borde oscuro
+    de: Gelbe Fleckenpaare neben dunkel gesäumter Mittellinie
   look: small slim hoverfly with paired yellow abdominal marks split by a dark-edged central line
 
 Toxomerus pictus:
@@ -1223,6 +1388,11 @@ Toxomerus politus:
     fr: Ce syrphe abonde parfois dans les champs de maïs. Alors que ses cousins grandissent en chassant les pucerons, ses larves sont végétariennes et mangent le pollen du maïs.
     es: Puede ser muy abundante en los maizales. Casi todos sus parientes crecen cazando pulgones, pero sus larvas son vegetarianas y comen polen de maíz.
     de: In Maisfeldern kann sie sehr häufig sein. Während ihre Verwandten als Larven Blattläuse jagen, leben ihre Larven vegetarisch von Maispollen.
+  mark:
+    en: Thin yellow and brown lines across the rear
+    fr: Fines lignes jaunes et brunes en travers de l'arrière
+    es: Finas líneas amarillas y pardas cruzan el abdomen
+    de: Dünne gelbe und braune Querlinien am Hinterleib
   look: small slim hoverfly with thin yellow and brown lines across the abdomen, on maize or grass
 
 Tropidia:
@@ -1254,6 +1424,11 @@ Volucella bombylans:
     fr: Elle existe en deux formes, à bout rouge ou blanc, qui imitent chacune un bourdon différent. La femelle se glisse dans les nids de bourdons, où ses larves mangent les déchets.
     es: Tiene una forma de cola roja y otra de cola blanca, y cada una imita a un abejorro distinto. La hembra se cuela en nidos de abejorros, donde sus larvas comen los desechos.
     de: Es gibt sie mit rotem und mit weißem Hinterende, jede Form ahmt eine andere Hummel nach. Das Weibchen schlüpft in Hummelnester, wo die Larven den Abfall fressen.
+  mark:
+    en: Like a bumblebee, with feathery feelers and dark wing smudges
+    fr: Comme un bourdon, antennes plumeuses, ailes à tache sombre
+    es: Como un abejorro, con antenas plumosas y mancha en las alas
+    de: Wie eine Hummel, gefiederte Fühler, dunkler Flügelfleck
   look: furry bumblebee-like fly with feathery antennae, dark wing cloud and a white or red tail
 
 Volucella elegans:
@@ -1277,6 +1452,11 @@ Volucella inanis:
     fr: La femelle pond dans les nids de guêpes et de frelons. Ses larves plates se glissent dans les alvéoles et se nourrissent des larves de guêpes.
     es: La hembra pone sus huevos en nidos de avispas y avispones. Sus larvas planas se meten en las celdas y se alimentan de las larvas de avispa.
     de: Das Weibchen legt seine Eier in die Nester von Wespen und Hornissen. Die flachen Larven zwängen sich in die Zellen und fressen an der Wespenbrut.
+  mark:
+    en: Yellow rear with black bands and no chestnut
+    fr: Arrière jaune à bandes noires, sans châtain
+    es: Abdomen amarillo con bandas negras, sin castaño
+    de: Gelber Hinterleib mit schwarzen Binden, ohne Rotbraun
   look: large wasp-like fly with yellow abdomen crossed by black bands and a dull dark thorax
 
 Volucella inflata:
@@ -1295,6 +1475,11 @@ Volucella pellucens:
     fr: Les mâles planent au-dessus des chemins forestiers, et le soleil traverse leur ceinture blanche. Les adultes adorent les fleurs de ronce, et les larves vivent dans les nids de guêpes.
     es: Los machos flotan sobre los senderos del bosque y el sol atraviesa su cinturón blanco. A los adultos les encanta la flor de la zarza, y las larvas viven en avisperos.
     de: Die Männchen schweben über Waldwegen, und die Sonne scheint durch ihren weißen Gürtel hindurch. Die Fliegen lieben Brombeerblüten, die Larven leben in Wespennestern.
+  mark:
+    en: Black with one wide ivory-white band
+    fr: Noire à une large bande ivoire
+    es: Negra con una ancha banda marfil
+    de: Schwarz mit einer breiten elfenbeinweißen Binde
   look: large glossy black fly with a broad ivory band and a dark spot on each wing
 
 Volucella zonaria:
@@ -1307,6 +1492,11 @@ Volucella zonaria:
     fr: Cet énorme syrphe déguisé en frelon butine le lierre et le buddleia. Ses larves vivent dans les nids de guêpes et de frelons, où elles mangent les déchets sans être attaquées.
     es: Este enorme sírfido va disfrazado de avispón y bebe en la hiedra y la budelia. Sus larvas viven en nidos de avispas y avispones, comiendo restos sin que las ataquen.
     de: Diese riesige Schwebfliege ist als Hornisse verkleidet und trinkt an Efeu und Sommerflieder. Ihre Larven leben unbehelligt in Wespen- und Hornissennestern und fressen Abfälle.
+  mark:
+    en: Shiny chestnut back and two black bands on orange-yellow
+    fr: Dos châtain brillant, deux bandes noires sur jaune orangé
+    es: Dorso castaño brillante, dos bandas negras sobre amarillo
+    de: Glänzend rotbrauner Rücken, zwei schwarze Binden auf Gelb
   look: very large hornet-like fly with glossy chestnut thorax, yellow face and two black abdominal bands
 
 Xanthandrus comtus:

@@ -128,6 +128,11 @@ Tabanus atratus:
     fr: Cette énorme mouche noire vrombit autour des vaches et des chevaux, dont les femelles boivent le sang. Les mâles butinent, et leurs yeux se touchent sur la tête. Les larves chassent dans la vase.
     es: Esta enorme mosca negra zumba entre vacas y caballos, cuya sangre beben las hembras. Los machos toman néctar y sus ojos se juntan sobre la cabeza. Las larvas cazan en el fango.
     de: Diese riesige schwarze Fliege umbrummt Rinder und Pferde, deren Blut die Weibchen trinken. Die Männchen nippen Nektar, und ihre Augen stoßen oben zusammen. Die Larven jagen im Teichschlamm.
+  mark:
+    en: Black all over, even the wings
+    fr: Tout noir, même les ailes
+    es: Todo negro, incluso las alas
+    de: Ganz schwarz, sogar die Flügel
   look: very large all-black horse fly with dark wings and huge eyes
   larvaLook: long whitish maggot with dark rings, tapered at both ends, in wet mud
 

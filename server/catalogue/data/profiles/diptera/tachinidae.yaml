@@ -99,6 +99,11 @@ Hystricia abrupta:
     fr: Son abdomen rond, rouge orangé, est hérissé d'épines noires. Elle butine les fleurs de fin d'été, et ses larves grandissent dans des chenilles d'écailles.
     es: Su abdomen redondo, rojo anaranjado, está erizado de cerdas negras. Liba en flores de finales del verano, y sus larvas crecen dentro de orugas peludas.
     de: Ihr runder, orangeroter Hinterleib starrt vor schwarzen Borsten. Sie saugt an Spätsommerblüten, und ihre Larven wachsen in Raupen von Bärenspinnern.
+  mark:
+    en: Round orange rear covered in long black spines
+    fr: Arrière orange rond, hérissé de longues épines noires
+    es: Abdomen naranja redondo con largas púas negras
+    de: Runder oranger Hinterleib voller langer schwarzer Borsten
   look: stout fly with a round orange-red abdomen covered in long black spines
 
 Istocheta aldrichi:
@@ -176,6 +181,11 @@ Tachina fera:
     fr: Hérissée de poils raides, elle butine la menthe et d'autres fleurs de fin d'été. Ses minuscules larves attendent sur les feuilles qu'une chenille passe, puis grandissent dedans.
     es: Erizada de cerdas, come en la menta y otras flores de finales del verano. Sus larvas diminutas esperan en las hojas a que pase una oruga y crecen dentro de ella.
     de: Stachelig wie ein Igel besucht sie Minze und andere Spätsommerblüten. Ihre winzigen Larven warten auf Blättern, bis eine Raupe vorbeikommt, und wachsen dann in ihr heran.
+  mark:
+    en: Bristly orange rear with a black middle stripe
+    fr: Arrière orange hérissé, bande noire au milieu
+    es: Abdomen naranja con cerdas y franja central negra
+    de: Borstiger oranger Hinterleib mit schwarzem Mittelstreif
   look: stout spiny fly with orange abdomen bearing a black central stripe and yellowish wing bases
 
 Tachina grossa:
@@ -210,6 +220,11 @@ Trichopoda pennipes:
     fr: Cette butineuse porte une frange en forme de plume à chaque patte arrière. Elle colle ses œufs sur des punaises, qu'elle repère à l'odeur.
     es: Esta visitante de las flores lleva un fleco como una pluma en cada pata trasera. Pega sus huevos sobre chinches, a las que encuentra por el olor.
     de: Dieser Blütengast trägt an jedem Hinterbein eine Franse wie eine Feder. Seine Eier klebt er auf Wanzen, die er am Geruch findet.
+  mark:
+    en: A feathery fringe on the back legs, orange rear
+    fr: Frange plumeuse aux pattes arrière, ventre orange
+    es: Fleco de pluma en las patas traseras, abdomen naranja
+    de: Federsaum an den Hinterbeinen, oranger Hinterleib
   look: fly with orange abdomen, dark wings and a feather-like fringe on the hind legs
   forms:
     male: fly with a bright orange abdomen, amber-patched dark wings and feather-fringed hind legs
@@ -230,6 +245,11 @@ Trigonospila brevifacies:
     fr: Cette mouche australienne zébrée pond sur les chenilles qui enroulent les feuilles. On l'a introduite en Nouvelle-Zélande pour protéger les pommiers.
     es: Esta mosca australiana, rayada como una cebra, pone sus huevos en orugas enrolladoras de hojas. Se llevó a Nueva Zelanda para proteger los manzanos.
     de: Diese zebragestreifte australische Fliege legt ihre Eier auf Wicklerraupen. Sie wurde nach Neuseeland gebracht, um Apfelplantagen zu schützen.
+  mark:
+    en: Black and white bands across the body, like a zebra
+    fr: Bandes noires et blanches, comme un zèbre
+    es: Bandas negras y blancas, como una cebra
+    de: Schwarz-weiße Querbinden wie ein Zebra
   look: small slender fly with bold black and whitish bands across thorax and abdomen
 
 Voria ruralis:

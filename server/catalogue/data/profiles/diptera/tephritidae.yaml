@@ -137,6 +137,11 @@ Eurosta solidaginis:
     fr: Sa larve vit dans une boule sur une tige de verge d'or. Elle peut geler en hiver et se réveiller intacte au printemps, si un pic ne l'a pas trouvée avant.
     es: Su larva vive en una bola en el tallo de la vara de oro. Puede congelarse en invierno y despertar ilesa en primavera, si antes no la encuentra un pájaro carpintero.
     de: Ihre Larve lebt in einer Kugel an einem Goldrutenstängel. Im Winter kann sie durchfrieren und im Frühling unversehrt erwachen, falls kein Specht sie vorher findet.
+  mark:
+    en: Mottled brown wings, or a round ball on goldenrod stems
+    fr: Ailes brunes marbrées, ou boule sur une tige de verge d'or
+    es: Alas pardas moteadas, o una bola en un tallo de vara de oro
+    de: Braun gefleckte Flügel oder eine Kugel am Goldrutenstängel
   look: round ball gall on a goldenrod stem; plump brown fly with mottled brown wings
 
 Eutreta noveboracensis:

@@ -134,6 +134,11 @@ Tipula abdominalis:
     fr: Cette très grande tipule a des taches noir velours sur son thorax gris. Ses larves dodues vivent dans les ruisseaux des bois et déchiquettent les feuilles noyées.
     es: Esta típula enorme tiene manchas negras aterciopeladas en el tórax gris. Sus larvas rollizas viven en arroyos de bosque y trituran hojas hundidas.
     de: Diese sehr große Schnake hat samtschwarze Flecken auf der grauen Brust. Ihre dicken Larven leben in Waldbächen und zerkleinern versunkenes Laub.
+  mark:
+    en: Velvety black spots on a grey back, blotched wings
+    fr: Taches noir velours sur dos gris, ailes tachées
+    es: Manchas negras en el dorso gris, alas manchadas
+    de: Samtschwarze Flecken auf grauem Rücken, gefleckte Flügel
   look: very large crane fly with black-spotted grey thorax, orange-striped abdomen and blotched wings
 
 Tipula furca:

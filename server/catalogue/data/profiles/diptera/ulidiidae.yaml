@@ -51,6 +51,11 @@ Delphinia picta:
     fr: Elle se promène sur les feuilles et le compost en ramant de ses ailes brunes et blanches. Ses larves mangent des plantes pourries. Pendant la parade, elle fait parfois des bulles avec la bouche.
     es: Pasea por hojas y compost moviendo sus alas pardas y blancas como remos. Las larvas comen plantas podridas. Durante el cortejo, a veces hace burbujas con la boca.
     de: Sie spaziert über Blätter und Kompost und rudert mit ihren braun-weißen Flügeln. Die Larven fressen faule Pflanzen. Bei der Balz macht sie manchmal Blasen mit dem Mund.
+  mark:
+    en: Two white triangles on each dark wing's front edge
+    fr: Deux triangles blancs au bord avant de chaque aile sombre
+    es: Dos triángulos blancos al frente de cada ala oscura
+    de: Zwei weiße Dreiecke vorn an jedem dunklen Flügel
   look: reddish-brown fly with a long snout and dark wings bearing two white triangles
 
 Diacrita costalis:

@@ -62,4 +62,9 @@ Hexagenia limbata:
     fr: Ses larves vivent dans des terriers en U, dans la vase des lacs et des rivières. Les adultes s'envolent en nuées si grandes que les radars météo les voient.
     es: Sus crías viven en túneles en forma de U en el lodo de lagos y ríos. Los adultos salen en enjambres tan grandes que aparecen en el radar del tiempo.
     de: Ihre Larven leben in U-förmigen Röhren im Schlamm von Seen und Flüssen. Die Fliegen steigen in so großen Schwärmen auf, dass das Wetterradar sie zeigt.
+  mark:
+    en: Yellow and brown, with two tails and dark-edged back wings
+    fr: Jaune et brun, deux queues, ailes arrière à bord sombre
+    es: Amarilla y parda, dos colas, alas traseras de borde oscuro
+    de: Gelb-braun, zwei Schwanzfäden, Hinterflügel dunkel gerandet
   look: large yellow and brown mayfly with upright wings and two very long tails

@@ -34,6 +34,11 @@ Acanalonia bivittata:
     fr: On dirait une minuscule feuille verte à deux rayures brunes, mais quelques-unes sont roses. Ses jeunes portent une touffe de cire blanche.
     es: Parece una hojita verde con dos rayas pardas por arriba, aunque algunas son rosas. Sus crías llevan un penacho de cera blanca.
     de: Sie sieht aus wie ein grünes Blättchen mit zwei braunen Rückenstreifen, manche sind aber rosa. Ihre Jungen tragen ein Büschel aus weißem Wachs.
+  mark:
+    en: Leaf-like, with two brown stripes along the back
+    fr: Comme une feuille, deux bandes brunes sur le dos
+    es: Como una hoja, con dos franjas pardas en el dorso
+    de: Blattartig, mit zwei braunen Rückenstreifen
   look: small green or pink leaf-like planthopper with two brown stripes along its back
   forms:
     green form: small green leaf-like planthopper with a brown stripe along the top of each side
@@ -50,6 +55,11 @@ Acanalonia conica:
     fr: Posé sur une tige comme une petite feuille pointue, il boit la sève de toutes sortes d'arbustes. Si tu approches, il passe derrière, puis disparaît d'un bond.
     es: Se posa en un tallo como una hojita puntiaguda y chupa savia de muchos arbustos. Si te acercas, se desliza hacia atrás del tallo y desaparece de un salto.
     de: Wie ein spitzes Blättchen sitzt sie am Stängel und saugt an allerlei Sträuchern. Kommst du zu nah, rückt sie auf die Rückseite und verschwindet mit einem Satz.
+  mark:
+    en: Plain green like a leaf, with a pointed head
+    fr: Vert uni comme une feuille, tête pointue
+    es: Verde liso como una hoja, con cabeza puntiaguda
+    de: Einfarbig grün wie ein Blatt, mit spitzem Kopf
   look: bright green leaf-like planthopper with a pointed head and net-veined upright wings
   larvaLook: humped mottled grey-brown nymph with a tuft of white wax at its tail
 

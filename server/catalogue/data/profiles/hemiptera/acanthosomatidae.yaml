@@ -42,6 +42,11 @@ Acanthosoma haemorrhoidale:
     fr: Rouge et verte comme l'aubépine où elle vit, elle suce le jus des baies. Elle dort tout l'hiver dans l'écorce ou l'herbe, et vole parfois vers les fenêtres éclairées.
     es: Roja y verde como el espino donde vive, chupa el jugo de sus bayas. Duerme todo el invierno en cortezas o hierbas, y a veces vuela a las ventanas iluminadas.
     de: Rot und grün wie der Weißdorn, auf dem sie lebt, saugt sie an dessen Beeren. Den Winter verschläft sie in Rinde oder Gras, und manchmal fliegt sie an helle Fenster.
+  mark:
+    en: Green with dark red wings and pointed red shoulders
+    fr: Verte, ailes rouge sombre, épaules rouges pointues
+    es: Verde, con alas rojo oscuro y hombros rojos en punta
+    de: Grün mit dunkelroten Flügeln und spitzen roten Schultern
   look: elongated glossy green shield bug with a dark red triangle and red-tipped shoulders
 
 Acanthosoma labiduroides:
@@ -63,6 +68,11 @@ Elasmostethus cruciatus:
     fr: Un X rougeâtre barre son dos vert-jaune. Elle pique les feuilles et les chatons des aulnes dans les bois humides d'Amérique du Nord.
     es: Una X rojiza cruza su dorso verde amarillento. Chupa hojas y amentos de alisos en los bosques húmedos de Norteamérica.
     de: Ein rötliches X kreuzt ihren gelbgrünen Rücken. Sie saugt in Nordamerikas feuchten Wäldern an Blättern und Kätzchen von Erlen.
+  mark:
+    en: A reddish X across a yellow-green back
+    fr: Un X rougeâtre sur un dos vert-jaune
+    es: Una X rojiza en el dorso verde amarillento
+    de: Ein rötliches X auf gelbgrünem Rücken
   look: yellow-green shield bug with a reddish X across its back
 
 Elasmostethus interstinctus:
@@ -78,6 +88,11 @@ Elasmostethus interstinctus:
     fr: Cette punaise verte et rouge se nourrit des chatons du bouleau. Contrairement à la punaise grise du même arbre, la mère ne garde pas ses œufs.
     es: Esta chinche verde y roja se alimenta de amentos de abedul. A diferencia de otra chinche del mismo árbol, la madre no se queda a cuidar sus huevos.
     de: Diese grün-rote Wanze saugt an Birkenkätzchen. Anders als die Brutwanze auf demselben Baum bewacht die Mutter ihre Eier nicht.
+  mark:
+    en: Green with red wing marks and blunt shoulders
+    fr: Verte, ailes marquées de rouge, épaules émoussées
+    es: Verde, con marcas rojas en las alas y hombros romos
+    de: Grün mit roter Flügelzeichnung und stumpfen Schultern
   look: glossy yellow-green shield bug with red wing markings and blunt shoulders
 
 Elasmostethus nubilus:
@@ -106,6 +121,11 @@ Elasmucha grisea:
     fr: La mère couvre ses œufs pendant des semaines sur une feuille de bouleau et s'incline comme un bouclier face aux ennemis. Une fois éclos, les petits la suivent pour se nourrir sur les chatons.
     es: La madre cubre sus huevos durante semanas en una hoja de abedul y se inclina como un escudo ante cualquier atacante. Al nacer, las crías la siguen para comer de las semillas del árbol.
     de: Die Mutter sitzt wochenlang auf einem Birkenblatt über ihrer Brut und kippt ihren Körper Angreifern wie einen Schild entgegen. Später folgen ihr die Jungen zum Saugen an die Kätzchen.
+  mark:
+    en: Grey or reddish, with chequered edges, often guarding young
+    fr: Grise ou rousse à bords en damier, souvent sur ses petits
+    es: Gris o rojiza, bordes a cuadros, a menudo sobre sus crías
+    de: Grau oder rötlich, gewürfelter Rand, oft über ihren Jungen
   look: small grey to reddish-brown punctured shield bug with black and white chequered edges
   larvaLook: huddle of small yellow-green nymphs with dark stripes on a birch leaf
 

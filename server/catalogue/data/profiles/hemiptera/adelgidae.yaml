@@ -39,4 +39,9 @@ Adelges tsugae:
     fr: 'Cherche des flocons de laine blanche à la base des aiguilles de pruche : chacun cache un insecte qui boit la sève. Venu du Japon par accident, il a tué des millions d''arbres dans l''est de l''Amérique du Nord.'
     es: 'Busca copos de lana blanca en la base de las agujas de las tsugas: cada uno oculta un insecto que chupa savia. Llegado de Japón por accidente, ha matado millones de árboles en el este de Norteamérica.'
     de: 'Such nach weißen Wollflöckchen am Grund von Hemlocktannen-Nadeln: In jedem saugt ein Insekt. Aus Japan eingeschleppt, hat es im Osten Nordamerikas Millionen Bäume getötet.'
+  mark:
+    en: White woolly balls at the base of evergreen needles
+    fr: Boules de laine blanche à la base des aiguilles
+    es: Bolitas de lana blanca en la base de las agujas
+    de: Weiße Wollkügelchen am Ansatz von Nadeln
   look: small white cottony balls lined up at the bases of hemlock needles

@@ -69,6 +69,11 @@ Hyalymenus tarsatus:
     fr: Le mâle a des pattes arrière épaisses, épineuses et arquées. Les jeunes ont l'allure et la démarche des fourmis, et piquent des graines comme les adultes.
     es: El macho tiene las patas traseras gruesas, espinosas y arqueadas. Las crías parecen hormigas y se mueven como ellas, y chupan semillas como los adultos.
     de: Das Männchen hat dicke, dornige, krumme Hinterbeine. Die Jungen sehen aus und laufen wie Ameisen und saugen wie die Erwachsenen an Samen.
+  mark:
+    en: Spiny shoulders and thick back legs with curved shins
+    fr: Épaules épineuses, grosses pattes arrière à tibias courbes
+    es: Hombros con espina, patas traseras gruesas de tibia curva
+    de: Schulterdornen, dicke Hinterbeine mit krummen Schienen
   look: slender reddish-brown bug with spined shoulders and thick bowed hind legs
   larvaLook: dark ant-like nymph with a narrow waist, long antennae and a beak
 
@@ -113,6 +118,11 @@ Riptortus pedestris:
     fr: Elle pique les gousses de soja en Asie de l'Est. Ses jeunes, pareils à des fourmis, prennent dans le sol des bactéries utiles qu'ils gardent dans leur intestin.
     es: Chupa las vainas de la soja en Asia oriental. Sus crías, parecidas a hormigas, toman del suelo bacterias útiles y las guardan en el intestino.
     de: Sie saugt in Ostasien an Sojahülsen. Ihre ameisenähnlichen Jungen nehmen aus dem Boden nützliche Bakterien auf und behalten sie im Darm.
+  mark:
+    en: Slim brown body with a waist and spiny back thighs
+    fr: Corps brun à taille fine, cuisses arrière épineuses
+    es: Cuerpo pardo con cintura y muslos traseros espinosos
+    de: Schlank und braun, mit Taille und dornigen Hinterschenkeln
   look: slim brown narrow-waisted bug with pointed shoulders and thick spiny hind thighs
   larvaLook: dark brown ant-like nymph with long legs on a bean plant
 

@@ -43,6 +43,11 @@ Glycaspis brimblecombei:
     fr: Chaque jeune bâtit un petit cône de sucre blanc sur une feuille d'eucalyptus et vit dessous. Parti d'Australie, il a suivi les gommiers rouges presque partout.
     es: Cada cría construye un conito blanco de azúcar en una hoja de eucalipto y vive debajo. Desde Australia ha llegado a casi todos los lugares con eucalipto rojo.
     de: Jedes Jungtier baut auf einem Eukalyptusblatt ein weißes Zuckerhütchen und lebt darunter. Von Australien aus folgte er dem Roten Eukalyptus fast überallhin.
+  mark:
+    en: White sugary cones on eucalyptus leaves
+    fr: Cônes de sucre blancs sur des feuilles d'eucalyptus
+    es: Conos blancos de azúcar en hojas de eucalipto
+    de: Weiße Zuckerhütchen auf Eukalyptusblättern
   look: small white sugary cones on eucalyptus leaves, or a slim pale green psyllid
 
 Pachypsylla:
@@ -65,6 +70,11 @@ Pachypsylla celtidismamma:
     fr: Chaque petite bosse sous une feuille de micocoulier est une chambre où un jeune boit la sève. En automne, les adultes sortent, pareils à des cigales miniatures, et cherchent un abri près des fenêtres.
     es: Cada bultito bajo una hoja de almez es un cuarto donde una cría chupa savia. En otoño salen los adultos, como cigarras en miniatura, y se juntan en las ventanas buscando refugio.
     de: Jeder kleine Höcker unter einem Zürgelbaumblatt ist ein Kinderzimmer, in dem ein Jungtier saugt. Im Herbst schlüpfen die Erwachsenen, winzigen Zikaden gleich, und suchen an Fenstern Unterschlupf.
+  mark:
+    en: Dimpled green knobs under a hackberry leaf
+    fr: Boutons verts à fossette sous une feuille de micocoulier
+    es: Botones verdes con hoyuelo bajo una hoja de almez
+    de: Grüne Knubbel mit Delle unter einem Zürgelbaumblatt
   look: nipple-shaped green galls under hackberry leaves, or a tiny mottled cicada-like insect
 
 Pachypsylla celtidisumbilicus:
@@ -84,4 +94,9 @@ Pachypsylla venusta:
     fr: Ses jeunes font gonfler la queue d'une feuille de micocoulier en une boule dure à plusieurs chambres. La boule reste sur l'arbre tout l'hiver, et les adultes en sortent au printemps.
     es: Sus crías hinchan el rabillo de una hoja de almez hasta formar una bola leñosa con varios cuartos. La bola sigue en el árbol todo el invierno, y los adultos salen en primavera.
     de: Seine Jungen lassen den Stiel eines Zürgelbaumblatts zu einer holzigen Kugel mit mehreren Kammern anschwellen. Sie bleibt den Winter über am Baum, und im Frühling klettern die Erwachsenen heraus.
+  mark:
+    en: A woody ball on a hackberry leaf's stalk
+    fr: Une boule dure sur la queue d'une feuille de micocoulier
+    es: Una bola leñosa en el rabillo de una hoja de almez
+    de: Eine holzige Kugel am Stiel eines Zürgelbaumblatts
   look: round woody gall on a hackberry leaf stalk, or a small mottled cicada-like insect

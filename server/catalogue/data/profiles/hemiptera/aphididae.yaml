@@ -103,6 +103,11 @@ Aphis nerii:
     fr: Ces pucerons jaune vif se pressent sur les lauriers-roses et les asclépiades, dont ils stockent le poison contre les oiseaux. Presque tous sont des femelles qui donnent naissance à leurs copies. Dérangée, toute la colonie peut gigoter en même temps.
     es: Estos pulgones amarillos se amontonan en adelfas y algodoncillos y guardan su veneno para ahuyentar a las aves. Casi todos son hembras que paren copias de sí mismas. Si la molestan, toda la colonia puede patalear a la vez.
     de: Diese knallgelben Läuse drängen sich an Oleander und Seidenpflanzen und speichern deren Gift gegen Vögel. Fast alle sind Weibchen, die Kopien von sich gebären. Bei Störung zuckt oft die ganze Kolonie zugleich.
+  mark:
+    en: Bright yellow with black legs and two black tubes
+    fr: Jaune vif, pattes noires et deux tubes noirs
+    es: Amarillo vivo, con patas negras y dos tubitos negros
+    de: Leuchtend gelb, schwarze Beine, zwei schwarze Röhrchen
   look: clusters of bright yellow aphids with black legs and tail tubes on stems
 
 Aphis sambuci:
@@ -188,6 +193,11 @@ Hormaphis hamamelidis:
     fr: Au printemps, une mère fait pousser autour d'elle, sur une feuille d'hamamélis, une maison en chapeau de sorcière. Ses filles y boivent la sève, puis s'envolent vers les bouleaux.
     es: En primavera, una madre hace que una hoja de hamamelis forme a su alrededor una casa como un sombrero de bruja. Sus hijas chupan savia dentro y luego vuelan a los abedules.
     de: Im Frühling lässt eine Mutter auf einem Zaubernussblatt ein Haus um sich wachsen, spitz wie ein Hexenhut. Ihre Töchter saugen darin Saft und fliegen später zu Birken.
+  mark:
+    en: Pointed cones like witches' hats on top of a leaf
+    fr: Cônes en chapeau de sorcière sur une feuille
+    es: Conos como sombreros de bruja sobre una hoja
+    de: Spitze Kegel wie Hexenhüte oben auf einem Blatt
   look: pointed green or red cone-shaped galls on top of witch-hazel leaves
 
 Hyalopterus pruni:
@@ -251,6 +261,11 @@ Melaphis rhois:
     fr: Il fait pousser sur les feuilles de sumac des poches creuses, comme de petites tomates, pleines de pucerons. En automne, les ailés partent vivre sur la mousse.
     es: Hace que las hojas del zumaque formen bolsas huecas, como tomatitos, llenas de pulgones. En otoño, los alados se van a vivir al musgo.
     de: Sie lässt an Sumachblättern hohle Beutel wachsen, wie kleine Tomaten voller Läuse. Im Herbst fliegen die Geflügelten fort und leben auf Moos.
+  mark:
+    en: Green and red pouches hanging under sumac leaves
+    fr: Poches vertes et rouges sous des feuilles de sumac
+    es: Bolsas verdes y rojas bajo hojas de zumaque
+    de: Grün-rote Beutel unter Sumachblättern
   look: swollen pale green and red pouch-like galls hanging under sumac leaves
 
 Mordwilkoja vagabunda:
@@ -343,4 +358,9 @@ Tuberolachnus salignus:
     fr: Ce puceron géant a sur le dos une bosse en aileron de requin et se presse sur les rameaux de saule. On n'a jamais trouvé de mâle.
     es: Este pulgón gigante tiene en el dorso un bulto como una aleta de tiburón y se apiña en ramas de sauce. Nunca se ha encontrado un macho.
     de: Diese Riesenblattlaus hat einen Höcker wie eine Haiflosse und drängt sich auf Weidenzweigen. Ein Männchen hat man noch nie gefunden.
+  mark:
+    en: A spike like a shark's fin on the back
+    fr: Une pointe en aileron de requin sur le dos
+    es: Una punta como aleta de tiburón en el dorso
+    de: Ein Zacken wie eine Haiflosse auf dem Rücken
   look: large grey-brown black-dotted aphid with a shark-fin spike on its back, on willow

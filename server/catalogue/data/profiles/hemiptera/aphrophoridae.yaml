@@ -79,6 +79,11 @@ Philaenus spumarius:
     fr: 'Au printemps, les « crachats de coucou » des prés cachent souvent ses larves, occupées à boire la sève. L''adulte est un champion du saut : il bondit à cent fois sa longueur.'
     es: 'La espuma que ves en primavera en las plantas del prado suele esconder a sus crías, que beben savia. El adulto es un campeón de salto: brinca cien veces su propio largo.'
     de: Im „Kuckucksspeichel“ auf Frühlingswiesen stecken oft ihre Larven und trinken Pflanzensaft. Die erwachsene Zikade ist eine Meisterspringerin. Sie schafft das Hundertfache ihrer Länge.
+  mark:
+    en: Blunt frog-like face and wings held like a roof
+    fr: Face ronde de grenouille, ailes en toit
+    es: Cara roma de rana y alas en tejado
+    de: Stumpfes Froschgesicht, Flügel wie ein Dach
   look: small blunt frog-faced hopper, mottled brown, straw or black and white
   forms:
     mottled form: small blunt frog-faced hopper mottled brown with pale patches along the wing edges

@@ -52,6 +52,11 @@ Lethocerus americanus:
     fr: Elle guette dans les étangs d'Amérique du Nord et saisit têtards et petits poissons. Le mâle garde les œufs sur une tige hors de l'eau, et la nuit les adultes volent vers les lampes.
     es: Acecha en los estanques de Norteamérica y atrapa renacuajos y pececillos. El macho cuida los huevos en un tallo sobre el agua, y de noche los adultos vuelan a las luces.
     de: Sie lauert in Nordamerikas Teichen und packt Kaulquappen und kleine Fische. Das Männchen bewacht die Eier an einem Halm über dem Wasser, und nachts fliegt sie ans Licht.
+  mark:
+    en: Flat brown oval with hooked arms and paddle-like back legs
+    fr: Ovale brun plat, bras en crochets, pattes arrière en rames
+    es: Óvalo pardo plano, brazos de gancho, patas traseras de remo
+    de: Flaches braunes Oval mit Fangarmen und Paddelbeinen
   look: huge flat brown oval water bug with hooked front legs and flattened hind legs
 
 Lethocerus medius:

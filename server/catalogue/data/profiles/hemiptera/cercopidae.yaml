@@ -52,6 +52,11 @@ Cercopis vulnerata:
     fr: À la fin du printemps, ce sauteur coloré se voit sur les hautes herbes des lisières. Il suce la sève et s'enfuit d'un bond sec. Ses larves vivent sous terre, dans de la mousse autour des racines.
     es: A finales de primavera se ve en las hierbas altas del borde del bosque. Chupa savia y huye de un salto seco. Sus crías viven bajo tierra, en espuma alrededor de las raíces.
     de: Im späten Frühling sitzt sie gut sichtbar im hohen Gras am Waldrand. Sie saugt Pflanzensaft und springt mit einem Knips davon. Ihre Larven leben unter der Erde in Schaum an Wurzeln.
+  mark:
+    en: Red patches on black, the rear band deeply curved
+    fr: Taches rouges sur noir, bande arrière très courbée
+    es: Manchas rojas sobre negro, la banda trasera muy curva
+    de: Rote Flecken auf Schwarz, hintere Binde tief gebuchtet
   look: glossy black hopper with red patches and a deeply curved red rear band
 
 Cosmoscarta abdominalis:
@@ -85,6 +90,11 @@ Prosapia bicincta:
     fr: Dans les pelouses, les larves se cachent dans la mousse au pied de l'herbe. Les adultes sucent aussi le houx. Saisi par un oiseau, il laisse couler de ses pattes un liquide au mauvais goût.
     es: En el césped, las crías se esconden en espuma al pie de la hierba. Los adultos también chupan hojas de acebo. Si un ave lo atrapa, suelta por las patas un líquido de mal sabor.
     de: Im Rasen verstecken sich die Larven in Schaum am Fuß der Gräser. Die erwachsenen Tiere saugen auch an Stechpalmen. Packt ein Vogel zu, tritt an den Füßen eine eklige Flüssigkeit aus.
+  mark:
+    en: Usually two thin orange lines across black wings
+    fr: Souvent deux fines lignes orange en travers d'ailes noires
+    es: Suele tener dos líneas naranjas cruzando las alas negras
+    de: Meist zwei dünne orange Querlinien auf schwarzen Flügeln
   look: black wedge-shaped hopper with two orange-red crossbands and red eyes
 
 Prosapia simulans:

@@ -81,6 +81,11 @@ Cicadella viridis:
     fr: Dans les prés humides, ces cicadelles jaillissent devant tes pas. Elles sucent la sève des joncs et des laîches. Les femelles sont vertes, mais les mâles, plus petits, sont souvent bleu foncé.
     es: En los prados húmedos salen disparadas a tu paso. Chupan la savia de juncos y plantas parecidas. Las hembras son verdes, pero los machos, más pequeños, suelen ser azul oscuro.
     de: Auf feuchten Wiesen spritzen diese Zikaden vor deinen Füßen davon. Sie saugen an Binsen und Seggen. Die Weibchen sind grün, die kleineren Männchen oft dunkelblau.
+  mark:
+    en: Plain green or blue wings, two black head spots
+    fr: Ailes vert ou bleu uni, deux points noirs sur la tête
+    es: Alas lisas verdes o azules, dos puntos negros en la cabeza
+    de: Einfarbig grüne oder blaue Flügel, zwei schwarze Kopfpunkte
   look: turquoise-green or dark blue leafhopper with two black spots on a yellow head
   forms:
     female: turquoise-green leafhopper with a yellow head bearing two black spots and pale legs
@@ -97,6 +102,11 @@ Colladonus clitellarius:
     fr: Cette petite cicadelle sombre porte une selle jaune vif sur le dos. Elle suce la sève des saules et de bien d'autres arbres et arbustes.
     es: Esta chicharrita oscura lleva en el dorso una silla de montar amarilla. Chupa savia de sauces y de muchos otros árboles y arbustos.
     de: Diese kleine dunkle Zikade trägt einen leuchtend gelben Sattel. Sie saugt an Weiden und vielen anderen Bäumen und Sträuchern.
+  mark:
+    en: A bright yellow saddle on a dark back
+    fr: Une selle jaune vif sur un dos sombre
+    es: Una silla de montar amarilla en el dorso oscuro
+    de: Ein leuchtend gelber Sattel auf dunklem Rücken
   look: dark brown leafhopper with a bright yellow oval saddle and yellow collar
 
 Cuerna:
@@ -114,6 +124,11 @@ Cuerna costalis:
     fr: Cette cicadelle rouge et noire a une ligne claire sur chaque flanc. Elle vit près du sol dans les herbes et passe l'hiver à l'état adulte.
     es: Esta chicharrita roja y negra tiene una línea clara a cada lado. Vive cerca del suelo entre hierbas y pasa el invierno como adulto.
     de: Diese rot-schwarze Zikade hat an jeder Seite eine helle Linie. Sie lebt tief zwischen Gräsern und Kräutern und überwintert als erwachsenes Tier.
+  mark:
+    en: Red and black, with a white line along each side
+    fr: Rouge et noire, une ligne blanche sur chaque flanc
+    es: Roja y negra, con una línea blanca en cada costado
+    de: Rot-schwarz mit weißer Linie an jeder Seite
   look: dark red and black striped leafhopper with a white line along its side
 
 Cuerna striata:
@@ -215,6 +230,11 @@ Excultanus excultus:
   regions: [western-north-america, eastern-north-america, central-america]
   habitats: [meadows, scrub]
   danger: harmless
+  mark:
+    en: Finely netted brown wings with pale spots on top
+    fr: Ailes brunes à fin réseau, taches pâles dessus
+    es: Alas pardas con red fina y manchas claras encima
+    de: Fein genetzte braune Flügel, oben mit hellen Flecken
   look: finely netted brown leafhopper with a yellowish head and pale back spots
 
 Exitianus exitiosus:
@@ -256,6 +276,11 @@ Graphocephala atropunctata:
     fr: Elle vit sur les plantes au bord des ruisseaux de Californie. Au printemps, elle gagne les vignobles, où elle peut transmettre une maladie mortelle pour la vigne.
     es: Vive en las plantas de las orillas de los arroyos de California. En primavera pasa a los viñedos, donde puede transmitir una enfermedad que mata las vides.
     de: Sie lebt auf üppigen Pflanzen an Kaliforniens Bächen. Im Frühling zieht sie in Weinberge, wo sie eine für Reben tödliche Krankheit verbreiten kann.
+  mark:
+    en: Blue-green wings and black spots on a pale head
+    fr: Ailes bleu-vert, points noirs sur une tête pâle
+    es: Alas verde azulado y puntos negros en la cabeza clara
+    de: Blaugrüne Flügel, schwarze Punkte auf hellem Kopf
   look: blue-green leafhopper with black spots on a yellowish head and thorax
 
 Graphocephala aurora:
@@ -274,6 +299,11 @@ Graphocephala coccinea:
     fr: Rayée comme un berlingot, cette cicadelle se pose sur les ronces et les arbustes des jardins. Elle boit tant de sève qu'elle doit catapulter les gouttes en trop.
     es: Rayada como un caramelo, esta chicharrita se posa en zarzas y arbustos de jardín. Bebe tanta savia que tiene que disparar por la cola las gotas que le sobran.
     de: Gestreift wie eine Zuckerstange sitzt diese Zikade auf Brombeeren und Gartensträuchern. Sie trinkt so viel Saft, dass sie die übrigen Tropfen hinten wegschleudern muss.
+  mark:
+    en: Wide red stripes on blue or green, yellow head
+    fr: Larges rayures rouges sur bleu ou vert, tête jaune
+    es: Anchas rayas rojas sobre azul o verde, cabeza amarilla
+    de: Breite rote Streifen auf Blau oder Grün, gelber Kopf
   look: slim leafhopper striped red and blue-green with a yellow head and legs
 
 Graphocephala confluens:
@@ -295,6 +325,11 @@ Graphocephala fennahi:
     fr: Cette cicadelle verte rayée de rouge est venue d'Amérique en Europe avec les rhododendrons. Elle se chauffe sur leurs feuilles et pond dans les boutons.
     es: Esta chicharrita verde con rayas rojas llegó de América a Europa con los rododendros. Toma el sol en sus hojas y pone los huevos en los capullos.
     de: Diese grüne Zikade mit roten Streifen kam mit Rhododendren aus Amerika nach Europa. Sie sonnt sich auf den Blättern und legt ihre Eier in die Knospen.
+  mark:
+    en: Thin red stripes on green, often on rhododendron
+    fr: Fines rayures rouges sur vert, souvent sur rhododendron
+    es: Finas rayas rojas sobre verde, a menudo en rododendros
+    de: Dünne rote Streifen auf Grün, oft auf Rhododendron
   look: green leafhopper with thin red stripes and a yellow head on rhododendron
 
 Graphocephala gothica:
@@ -314,6 +349,11 @@ Graphocephala versuta:
     fr: Minuscule et finement rayée, elle boit la sève des ronces, des vignes et des plantes du jardin. Observée, elle glisse de l'autre côté de la feuille. Les nuits d'été, elle vient souvent aux lampes.
     es: Diminuta y de rayas finas, bebe savia de zarzas, vides y plantas de jardín. Si la miras, se desliza al otro lado de la hoja. En las noches de verano suele acudir a las luces.
     de: Winzig und fein gestreift saugt sie an Brombeeren, Reben und Gartenpflanzen. Fühlt sie sich beobachtet, rutscht sie auf die andere Blattseite. In Sommernächten kommt sie oft ans Licht.
+  mark:
+    en: Thin black lines on top of the yellow head
+    fr: Fines lignes noires sur le dessus de la tête jaune
+    es: Finas líneas negras sobre la cabeza amarilla
+    de: Dünne schwarze Linien oben auf dem gelben Kopf
   look: small green leafhopper with thin blue and orange stripes and black-lined yellow head
 
 Gyponana:
@@ -359,6 +399,11 @@ Homalodisca vitripennis:
     fr: Chaque jour, elle boit des centaines de fois son poids en sève de vigne, d'agrumes et d'autres plantes. Elle catapulte l'eau en trop en gouttelettes. Sous un arbre bien peuplé, on croirait qu'il bruine.
     es: Cada día bebe cientos de veces su peso en savia de vides, cítricos y otras plantas. Catapulta en gotitas el agua que le sobra. Bajo un árbol con muchas, parece que llovizna.
     de: Täglich trinkt sie das Hundertfache ihres Gewichts an Saft aus Reben, Zitrusbäumen und anderen Pflanzen. Übriges Wasser schleudert sie in Tröpfchen fort. Unter einem vollen Baum scheint es zu nieseln.
+  mark:
+    en: Glassy red-veined wings and a flat speckled head
+    fr: Ailes vitreuses à nervures rouges, tête plate mouchetée
+    es: Alas cristalinas de venas rojas, cabeza plana moteada
+    de: Glasige, rot geäderte Flügel, flacher gesprenkelter Kopf
   look: large dark leafhopper with an ivory-speckled flat head and glassy red-veined wings
 
 Hortensia similis:
@@ -401,6 +446,11 @@ Jikradia olitoria:
     fr: Cherche cette buveuse de sève sur les arbustes des lisières. Les mâles sont unis, les femelles souvent barrées de clair. Les larves se promènent le derrière relevé.
     es: Busca a esta bebedora de savia en los arbustos del borde del bosque. Los machos son lisos y las hembras suelen tener bandas claras. Las crías caminan con la cola levantada.
     de: Diese Saftsaugerin findest du auf Sträuchern am Waldrand. Die Männchen sind einfarbig, die Weibchen oft hell gebändert. Die Larven laufen mit hochgebogenem Hinterleib herum.
+  mark:
+    en: Blunt head, coppery or dark wings, sometimes with pale bands
+    fr: Tête arrondie, ailes cuivrées ou sombres, parfois à bandes pâles
+    es: Cabeza roma, alas cobrizas u oscuras, a veces con bandas
+    de: Stumpfer Kopf, kupferne oder dunkle Flügel, teils hell gebändert
   look: coppery or dark brown leafhopper with a blunt head, females with pale bands
   forms:
     male: plain dark brown or slate leafhopper with a blunt pale head and large eyes
@@ -460,6 +510,11 @@ Oncometopia orbona:
     fr: Cette grande cicadelle perce les tiges des tournesols, des arbustes et des arbres. Les femelles portent souvent une tache crayeuse sur chaque aile. Elles en poudrent leurs œufs pour les protéger.
     es: Esta gran chicharrita chupa tallos de girasoles, arbustos y árboles. Las hembras suelen llevar una mancha como de tiza en cada ala. Con ese polvo cubren sus huevos para protegerlos.
     de: Diese große Zikade zapft Sonnenblumen, Sträucher und Bäume an. Die Weibchen tragen oft einen kreideweißen Klecks auf jedem Flügel. Mit dem Puder bestäuben sie zum Schutz ihre Eier.
+  mark:
+    en: Speckled blue wings and an orange head with black scribbles
+    fr: Ailes bleues mouchetées, tête orange griffonnée de noir
+    es: Alas azules moteadas, cabeza naranja con garabatos negros
+    de: Blau gesprenkelte Flügel, oranger Kopf mit schwarzem Gekritzel
   look: large speckled blue leafhopper with an orange-yellow head scribbled with black
 
 Opsius stactogalus:
@@ -480,6 +535,11 @@ Orientus ishidae:
     fr: Ses ailes sont ornées comme une fine mosaïque. Venue d'Asie de l'Est, elle vit sur les noisetiers, les pommiers et d'autres arbres d'Europe et d'Amérique du Nord.
     es: Sus alas parecen un fino mosaico. Vino de Asia oriental y hoy vive en avellanos, manzanos y otros árboles de Europa y Norteamérica.
     de: Ihre Flügel sind gemustert wie ein feines Mosaik. Sie kam aus Ostasien und lebt heute auf Hasel, Apfel und anderen Bäumen in Europa und Nordamerika.
+  mark:
+    en: A mosaic of white and orange patches with dark outlines
+    fr: Mosaïque de taches blanches et orange cernées de sombre
+    es: Mosaico de manchas blancas y naranjas de contorno oscuro
+    de: Mosaik aus dunkel umrandeten weißen und orangen Flecken
   look: small leafhopper with a mosaic of dark lines, orange and milky patches
 
 Osbornellus clarus:
@@ -502,6 +562,11 @@ Paraulacizes irrorata:
     fr: Saupoudrée de points clairs, cette cicadelle s'accroche aux chardons et aux grandes herbes pour boire. Elle pond dans les rameaux et les tiges dures. Les adultes peuvent passer tout l'hiver.
     es: Salpicada de puntos claros, se agarra a cardos y otras hierbas altas para beber. Pone los huevos dentro de ramitas y tallos duros. Los adultos pueden sobrevivir todo el invierno.
     de: Hell gesprenkelt klammert sich diese Zikade zum Trinken an Disteln und andere hohe Kräuter. Ihre Eier legt sie in Zweige und harte Stängel. Die erwachsenen Tiere können überwintern.
+  mark:
+    en: Dark and sprinkled with tiny pale yellow dots
+    fr: Sombre, semée de tout petits points jaune pâle
+    es: Oscura y salpicada de puntitos amarillo pálido
+    de: Dunkel, mit winzigen hellgelben Punkten übersät
   look: large dark leafhopper densely sprinkled with tiny pale yellow dots
 
 Pawiloma victima:
@@ -591,6 +656,11 @@ Tylozygus bifidus:
     fr: Cette petite cicadelle verte a des lignes sombres sur les ailes et des bandes noires et blanches à l'avant. Elle suce la sève près du sol dans les herbes humides.
     es: Esta chicharrita verde tiene líneas oscuras en las alas y bandas blancas y negras por delante. Chupa savia cerca del suelo en herbazales húmedos.
     de: Diese kleine grüne Zikade hat dunkle Linien auf den Flügeln und vorn schwarz-weiße Binden. Sie saugt bodennah an feuchten, grasigen Stellen.
+  mark:
+    en: Green with black wing veins and black collar bands
+    fr: Verte, nervures noires, bandes noires au col
+    es: Verde, con venas negras y bandas negras en el cuello
+    de: Grün mit schwarzen Flügeladern und schwarzen Halsbinden
   look: small green leafhopper with black wing veins and black crossbands on the thorax
 
 Tylozygus fasciatus:

@@ -53,6 +53,11 @@ Amphipsalta zelandica:
     fr: La plus grande cigale de Nouvelle-Zélande chante en chœurs assourdissants en fin d'été. Les mâles ajoutent des claquements en frappant la branche de leurs ailes.
     es: La mayor cigarra de Nueva Zelanda canta en coros ensordecedores a finales del verano. Los machos añaden chasquidos golpeando la rama con las alas.
     de: Neuseelands größte Zikade singt im Spätsommer in ohrenbetäubenden Chören. Die Männchen klicken dazu, indem sie mit den Flügeln auf den Ast schlagen.
+  mark:
+    en: Green back with black markings and long clear wings
+    fr: Dos vert marqué de noir, longues ailes claires
+    es: Dorso verde con marcas negras, largas alas transparentes
+    de: Grüner Rücken mit schwarzem Muster, lange klare Flügel
   look: green and black patterned cicada with long clear wings
 
 Arunta perulata:
@@ -104,6 +109,11 @@ Cicada orni:
     fr: C'est le son de l'été méditerranéen. Les mâles chantent sur les pins et les oliviers dont ils boivent la sève, mais seulement quand il fait chaud. Ils imitent si bien l'écorce qu'on les entend sans les voir.
     es: Es el sonido del verano mediterráneo. Los machos cantan en pinos y olivos mientras beben savia, pero solo si hace calor. Se parecen tanto a la corteza que puedes oírlos sin llegar a verlos.
     de: So klingt der Sommer am Mittelmeer. Die Männchen singen auf Pinien und Ölbäumen und trinken dabei Saft, aber nur bei Hitze. Sie gleichen der Rinde so sehr, dass du sie hörst und doch nicht siehst.
+  mark:
+    en: Bark grey, with black spots on clear wings
+    fr: Gris écorce, points noirs sur des ailes claires
+    es: Gris corteza, con puntos negros en alas transparentes
+    de: Rindengrau, schwarze Punkte auf klaren Flügeln
   look: grey-brown cicada with black spots on clear wings, on tree bark
 
 Cicadatra atra:
@@ -140,6 +150,11 @@ Cyclochila australasiae:
     fr: 'C''est l''un des insectes les plus bruyants du monde. Les enfants australiens donnent un surnom à chacune de ses couleurs : verte, jaune ou, rarement, bleue.'
     es: 'Es uno de los insectos más ruidosos del mundo. Los niños australianos tienen un apodo para cada uno de sus colores: verde, amarillo y el raro azul.'
     de: 'Sie ist eines der lautesten Insekten der Welt. Australische Kinder haben für jede ihrer Farben einen Spitznamen: für Grün, Gelb und das seltene Blau.'
+  mark:
+    en: Usually plain leaf green or yellow, with a wide collar
+    fr: Souvent vert feuille ou jaune uni, large col
+    es: Suele ser verde hoja o amarilla lisa, de cuello ancho
+    de: Meist einfarbig blattgrün oder gelb, mit breitem Kragen
   look: large leaf-green or yellow cicada with clear green-veined wings
 
 Cystosoma saundersii:
@@ -198,6 +213,11 @@ Graptopsaltria nigrofuscata:
     fr: Contrairement à la plupart des cigales, elle a des ailes brunes et opaques. Au Japon, on l'appelle cigale de l'huile, et son chant évoque une friture.
     es: A diferencia de casi todas las cigarras, tiene alas pardas y opacas. En Japón la llaman cigarra del aceite, y su canto suena a fritura.
     de: Anders als die meisten Zikaden hat sie braune, undurchsichtige Flügel. In Japan heißt sie Ölzikade, und ihr Gesang klingt wie brutzelndes Öl.
+  mark:
+    en: Mottled brown wings that are not see-through
+    fr: Ailes brunes marbrées, non transparentes
+    es: Alas pardas moteadas, no transparentes
+    de: Braun gefleckte, undurchsichtige Flügel
   look: dark cicada with opaque mottled brown wings
 
 Guyalna bonaerensis:
@@ -295,6 +315,11 @@ Magicicada septendecim:
     fr: Pendant dix-sept ans, elle boit aux racines des arbres, dans le noir. Puis, un printemps, des millions sortent ensemble et font retentir les bois. Elles sont trop nombreuses pour que les oiseaux les mangent toutes.
     es: Durante diecisiete años bebe de las raíces, a oscuras. Luego, una primavera, salen millones a la vez y llenan el bosque de cantos. Son tantas que las aves no pueden comérselas todas.
     de: Siebzehn Jahre lang saugt sie im Dunkeln an Baumwurzeln. Dann klettern in einem Frühling Millionen zugleich heraus und erfüllen den Wald mit Gesang. Es sind so viele, dass die Vögel nie alle fressen können.
+  mark:
+    en: Red eyes, with an orange patch between eye and wing
+    fr: Yeux rouges, tache orange entre l'œil et l'aile
+    es: Ojos rojos y mancha naranja entre el ojo y el ala
+    de: Rote Augen, oranger Fleck zwischen Auge und Flügel
   look: black cicada with red eyes, orange wing veins and orange-banded belly
   forms:
     typical: black cicada with bright red eyes and clear wings with orange veins
@@ -323,6 +348,11 @@ Megatibicen auletes:
     fr: La plus grande cigale de l'est de l'Amérique du Nord vit dans les chênaies sur sol sableux. Les mâles ne chantent qu'un court moment, au coucher du soleil.
     es: La mayor cigarra del este de Norteamérica vive en robledales de suelo arenoso. Los machos solo cantan un rato, hacia la puesta del sol.
     de: Die größte Zikade im Osten Nordamerikas lebt in Eichenwäldern auf Sandboden. Die Männchen singen nur kurze Zeit, um den Sonnenuntergang.
+  mark:
+    en: Olive brown, dusted all over with grey-white powder
+    fr: Brun olive, toute poudrée de gris-blanc
+    es: Pardo oliva, toda cubierta de polvillo blancuzco
+    de: Olivbraun, überall grauweiß bepudert
   look: very large olive and brown cicada dusted with greyish-white powder
 
 Megatibicen cultriformis:
@@ -339,6 +369,11 @@ Megatibicen dealbatus:
     fr: Une cire blanche lui donne l'air saupoudrée de farine. Elle chante dans les peupliers, le long des rivières et des rues des Grandes Plaines.
     es: Una cera blanca la hace parecer enharinada. Canta en los álamos de los ríos y las calles de las Grandes Llanuras.
     de: Weißes Wachs lässt sie wie mit Mehl bestäubt aussehen. Sie singt in den Pappeln an Flüssen und Straßen der Great Plains.
+  mark:
+    en: Chalky white sides and white spots down the back
+    fr: Flancs blanc de craie, taches blanches le long du dos
+    es: Costados blanco tiza y manchas blancas por el dorso
+    de: Kreideweiße Seiten und weiße Flecken längs des Rückens
   look: large tan or greenish cicada heavily marked with chalky white
 
 Megatibicen dorsatus:
@@ -366,6 +401,11 @@ Megatibicen resh:
     fr: Au coucher du soleil, les mâles vrombissent en chœur dans les chênes et les grands arbres dont ils boivent la sève. Cette cigale doit son nom à un dessin sur son dos, en forme de lettre hébraïque, le resh.
     es: Al ponerse el sol, los machos rugen a coro en robles y otros árboles altos, donde beben savia. Debe su nombre a una marca del lomo con forma de la letra hebrea resh.
     de: Bei Sonnenuntergang dröhnen die Männchen im Chor aus Eichen und anderen hohen Bäumen, an denen sie saugen. Benannt ist die Art nach einem Zeichen auf dem Rücken, das dem hebräischen Buchstaben Resch gleicht.
+  mark:
+    en: Two pale hook shapes framed in black on the back
+    fr: Deux crochets pâles cernés de noir sur le dos
+    es: Dos ganchos claros rodeados de negro en el dorso
+    de: Zwei helle, schwarz umrahmte Haken auf dem Rücken
   look: large olive-green and brown cicada with black hook-shaped marks on its back
 
 Megatibicen resonans:
@@ -405,6 +445,11 @@ Neotibicen canicularis:
     fr: Aux jours les plus chauds, son chant siffle dans les cimes comme une scie électrique. Elle boit la sève des pins et d'autres arbres. Tu trouveras plus souvent sa peau vide que la chanteuse.
     es: En los días más calurosos, su canto chilla en las copas como una sierra eléctrica. Bebe savia de pinos y otros árboles. Es más fácil encontrar su piel vacía que a la cantante.
     de: An den heißesten Tagen sirrt ihr Lied aus den Wipfeln wie eine Kreissäge. Sie saugt an Kiefern und anderen Bäumen. Ihre leere Haut findest du eher als das Tier selbst.
+  mark:
+    en: Black with green markings and a green collar
+    fr: Noire à dessins verts, col vert
+    es: Negra con dibujos verdes y cuello verde
+    de: Schwarz mit grünem Muster und grünem Kragen
   look: black cicada with green and brown thorax marks and green-veined clear wings
   forms:
     typical: stout black cicada with green and brown thorax marks and clear green-veined wings
@@ -434,6 +479,11 @@ Neotibicen lyricen:
     fr: Cette cigale sombre a un col noir et des taches marron sur le dos. Son chant est un long bourdonnement régulier, sans les pulsations de ses cousines.
     es: Esta cigarra oscura tiene un collar negro y manchas castañas en el dorso. Su canto es un zumbido largo y uniforme, sin los pulsos de sus parientes.
     de: Diese dunkle Zikade hat einen schwarzen Kragen und kastanienbraune Rückenflecken. Ihr Lied ist ein langes, gleichmäßiges Surren ohne das Pulsieren ihrer Verwandten.
+  mark:
+    en: A black collar and rusty brown back patches
+    fr: Col noir, taches rouille sur le dos
+    es: Cuello negro y manchas color óxido en el dorso
+    de: Schwarzer Kragen und rostbraune Rückenflecken
   look: dark cicada with a black collar and rusty brown thorax markings
 
 Neotibicen pruinosus:
@@ -447,6 +497,11 @@ Neotibicen pruinosus:
     fr: Son chant monte et descend sans cesse, comme une lame qu'on aiguise sur une meule. Écoute-la les soirs de fin d'été dans les parcs et les jardins. Ses larves boivent des années aux racines des arbres.
     es: Su canto sube y baja sin parar, como una cuchilla en la rueda del afilador. Escúchala al atardecer, a finales del verano, en parques y jardines. Las crías pasan años bebiendo de las raíces.
     de: Ihr Lied schwillt immer wieder an und ab wie eine Klinge am Schleifstein. Du hörst es an Spätsommerabenden in Parks und Gärten. Die Larven saugen jahrelang an Baumwurzeln.
+  mark:
+    en: Green collar and two white spots at the waist
+    fr: Col vert, deux taches blanches à la taille
+    es: Cuello verde y dos manchas blancas en la cintura
+    de: Grüner Kragen, zwei weiße Flecken an der Taille
   look: green, brown and black cicada with two white spots at the abdomen base
 
 Neotibicen robinsonianus:
@@ -464,6 +519,11 @@ Neotibicen superbus:
     fr: Même la pire chaleur du Texas ne fait pas taire cette cigale verte. Elle boit la sève des arbres des villes et des genévriers. Son chant saccadé rappelle un arroseur de jardin.
     es: Ni el peor calor de Texas hace callar a esta cigarra verde. Bebe savia en árboles urbanos y enebros. Su canto entrecortado recuerda a un aspersor de jardín.
     de: Selbst die größte Hitze in Texas bringt diese grüne Zikade nicht zum Schweigen. Sie saugt an Stadtbäumen und Wacholder. Ihr stotterndes Lied klingt ein wenig wie ein Rasensprenger.
+  mark:
+    en: Mostly plain bright green back with a black mask
+    fr: Dos presque tout vert vif, masque noir
+    es: Dorso casi todo verde vivo, con antifaz negro
+    de: Rücken fast ganz leuchtend grün, schwarze Maske
   look: cicada with a bright green thorax, black mask and tawny abdomen
 
 Neotibicen tibicen:
@@ -477,6 +537,11 @@ Neotibicen tibicen:
     fr: Contrairement à la plupart de ses cousines, cette cigale chante le matin. Elle boit la sève des buissons et des hautes herbes, souvent près de l'eau. Son ventre semble trempé dans la farine.
     es: A diferencia de casi todas sus primas, esta cigarra canta por la mañana. Bebe savia en arbustos y hierbas altas, a menudo cerca del agua. Su vientre parece enharinado.
     de: Anders als die meisten Verwandten singt diese Zikade morgens. Sie saugt an Büschen und hohen Stauden, oft nah am Wasser. Ihr Bauch sieht aus wie in Mehl getaucht.
+  mark:
+    en: Humped black back with green patches behind the head
+    fr: Dos noir bossu, taches vertes derrière la tête
+    es: Dorso negro jorobado con manchas verdes tras la cabeza
+    de: Buckliger schwarzer Rücken, grüne Flecken hinterm Kopf
   look: humped black cicada with green head patches, clear wings and white underside
   forms:
     typical: humped black cicada with green patches behind the head and long clear wings
@@ -524,6 +589,11 @@ Pacarina puella:
     fr: C'est l'une des plus petites cigales d'Amérique du Nord. Elle chante dans les mesquites des régions chaudes et sèches, cachée par ses tons gris-brun.
     es: Es una de las cigarras más pequeñas de Norteamérica. Canta en los mezquites de tierras cálidas y secas, oculta por sus tonos pardos.
     de: Sie ist eine der kleinsten Zikaden Nordamerikas. Sie singt in heißem, trockenem Land aus Mesquite-Büschen, in denen ihr Graubraun sie tarnt.
+  mark:
+    en: Wide head, grey-brown body and dark marks on clear wings
+    fr: Tête large, corps gris-brun, ailes claires tachées
+    es: Cabeza ancha, cuerpo pardo, alas transparentes con manchas
+    de: Breiter Kopf, graubraun, dunkle Flecken auf klaren Flügeln
   look: tiny grey-brown cicada with a broad head and dark-spotted clear wings
 
 Pauropsalta mneme:
@@ -586,6 +656,11 @@ Psaltoda plaga:
     fr: Cette cigale sombre se rassemble en foules bruyantes sur les filaos et les eucalyptus de la côte est australienne. Les mâles plient l'abdomen pour moduler le son.
     es: Esta cigarra oscura se reúne en grupos ruidosos en casuarinas y eucaliptos de la costa este de Australia. Los machos mueven el abdomen para variar el sonido.
     de: Diese dunkle Zikade sammelt sich an Australiens Ostküste in lärmenden Scharen auf Kasuarinen und Eukalyptus. Die Männchen biegen den Hinterleib, um den Ton zu ändern.
+  mark:
+    en: Dark, with a silver patch on each side
+    fr: Sombre, une tache argentée sur chaque flanc
+    es: Oscura, con una mancha plateada en cada costado
+    de: Dunkel, mit einem Silberfleck an jeder Seite
   look: black cicada with brown or green markings and silver patches on its sides
 
 Quesada:

@@ -62,6 +62,11 @@ Sehirus cinctus:
     fr: Cette petite punaise se nourrit de graines de lamiers et de menthes, dans les pelouses et les champs. La mère garde ses œufs dans un creux du sol. Après l'éclosion, elle rapporte des graines à ses petits.
     es: Esta chinchita come semillas de ortigas muertas y mentas en jardines y campos. La madre vigila sus huevos en un hueco del suelo. Cuando nacen las crías, les trae semillas.
     de: Diese kleine Wanze saugt in Rasen und Feldern an den Samen von Taubnesseln und Minzen. Die Mutter bewacht ihre Eier in einer Erdmulde. Nach dem Schlüpfen holt sie Samen für die Jungen.
+  mark:
+    en: Glossy black oval with a thin white rim
+    fr: Ovale noir luisant à fin liseré blanc
+    es: Óvalo negro brillante con fino borde blanco
+    de: Glänzend schwarzes Oval mit dünnem weißem Rand
   look: small glossy blue-black oval bug with a thin white rim
 
 Sehirus luctuosus:

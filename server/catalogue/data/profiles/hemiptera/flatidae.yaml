@@ -47,6 +47,11 @@ Flatormenis proxima:
     fr: Immobile sur une tige, il passe pour une jeune feuille pâle pendant qu'il boit la sève. Cherche-le dans les haies et sur les lianes en fin d'été. Approche trop, et la feuille bondit.
     es: Quieto en un tallo, pasa por una hojita pálida mientras bebe savia. Búscalo en setos y enredaderas a finales del verano. Si te acercas mucho, la hoja salta.
     de: Reglos am Stängel wirkt sie beim Saugen wie ein blasses junges Blatt. Such sie im Spätsommer in Hecken und an Ranken. Kommst du zu nah, springt das Blatt davon.
+  mark:
+    en: Pale powdery green wings, cut square at the end
+    fr: Ailes vert pâle poudré, coupées droit au bout
+    es: Alas verde pálido empolvado, de final recto
+    de: Blassgrün bepuderte Flügel, hinten gerade abgeschnitten
   look: pale powdery green planthopper with square-ended wings held like a tent
 
 Flatormenis saucia:
@@ -79,6 +84,11 @@ Metcalfa pruinosa:
     fr: Un duvet blanc sur une tige est souvent l'œuvre de ses larves. Elle suce la sève de centaines de plantes. Les abeilles récoltent ses gouttes sucrées et en font un miel foncé.
     es: La pelusa blanca de un tallo suele ser obra de sus crías. Chupa la savia de cientos de plantas distintas. Las abejas recogen sus gotas dulces y hacen con ellas una miel oscura.
     de: Weißer Flaum an einem Stängel stammt oft von ihren Larven. Sie saugt an Hunderten Pflanzenarten. Bienen sammeln ihre süßen Tropfen und machen daraus dunklen Honig.
+  mark:
+    en: Powdery grey with dark wing spots and orange eyes
+    fr: Gris poudré, points sombres aux ailes, yeux orange
+    es: Gris empolvado, con puntos oscuros y ojos naranjas
+    de: Grau bepudert, dunkle Flügelpunkte, orange Augen
   look: powdery grey wedge-shaped planthopper with orange eyes and dark wing spots
 
 Ormenaria rufifascia:
@@ -96,6 +106,11 @@ Ormenoides venusta:
     fr: Ce petit insecte vert pâle a des ailes arrondies finement bordées d'orange. Il s'aligne sur les tiges des arbustes, où ses jeunes laissent un duvet blanc.
     es: Este saltaplantas verde claro tiene alas redondeadas con un fino borde naranja. Se alinea en los tallos de los arbustos, donde sus crías dejan pelusa blanca.
     de: Diese blassgrüne Zikade hat runde Flügel mit feinem orangem Saum. Sie reiht sich an Zweigen von Sträuchern auf, wo ihre Jungen weißen Flaum hinterlassen.
+  mark:
+    en: Rounded pale green wings with a thin orange edge
+    fr: Ailes rondes vert pâle à fin bord orange
+    es: Alas redondeadas verde pálido con fino borde naranja
+    de: Runde blassgrüne Flügel mit dünnem orangem Saum
   look: pale green planthopper with rounded wings thinly edged in orange
 
 Salurnis marginella:
@@ -112,4 +127,9 @@ Siphanta acuta:
     fr: Cet insecte australien ressemble à une petite feuille verte et pointue. Il reste immobile sur une tige, puis file d'un seul grand bond.
     es: Este saltaplantas australiano parece una hojita verde y puntiaguda. Se queda quieto en un tallo y de pronto sale disparado de un salto.
     de: Diese australische Zikade sieht aus wie ein spitzes grünes Blättchen. Sie sitzt still am Stängel und schießt dann mit einem großen Satz davon.
+  mark:
+    en: A bright green triangle with a pointed head
+    fr: Un triangle vert vif à tête pointue
+    es: Un triángulo verde vivo con cabeza puntiaguda
+    de: Ein leuchtend grünes Dreieck mit spitzem Kopf
   look: bright green triangular leaf-like planthopper with a pointed head

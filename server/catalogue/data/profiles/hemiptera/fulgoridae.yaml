@@ -75,6 +75,11 @@ Lycorma delicatula:
     fr: Ils sucent en foule la sève des vignes et des arbres, surtout de l'ailante. Leurs ailes rouges éclatent quand ils sautent. Leurs pontes ressemblent à de la boue et voyagent sur les voitures et les trains.
     es: Chupan en multitud la savia de vides y árboles, sobre todo del ailanto. Al saltar enseñan sus alas rojas. Sus huevos parecen manchas de barro y viajan en autos y trenes a nuevos lugares.
     de: In Scharen saugt sie an Reben und Bäumen, vor allem am Götterbaum. Beim Sprung blitzen rote Flügel auf. Ihre Gelege sehen aus wie Schlammspritzer und reisen auf Autos und Zügen mit.
+  mark:
+    en: Black spots on pinkish-grey wings, with red underneath
+    fr: Points noirs sur ailes gris rosé, du rouge dessous
+    es: Puntos negros en alas gris rosado, con rojo debajo
+    de: Schwarze Punkte auf rosagrauen Flügeln, darunter Rot
   look: planthopper with pinkish-grey black-spotted forewings and scarlet hindwings
   forms:
     wings folded: large planthopper with tented pinkish-grey wings, black spots and finely speckled tips
@@ -112,6 +117,11 @@ Pyrops candelaria:
     fr: Il se tient sur les troncs des longaniers et des litchis, dont il suce la sève. On croyait que son long nez rouge brillait, mais il n'émet aucune lumière.
     es: Se posa en los troncos de longanes y lichis y chupa su savia. Antes se creía que su largo morro rojo brillaba, pero no da luz.
     de: Sie sitzt an den Stämmen von Longan- und Litschibäumen und saugt Saft. Früher glaubte man, ihre lange rote Nase leuchte, doch sie gibt kein Licht.
+  mark:
+    en: Long upturned red snout and yellow-spotted green wings
+    fr: Long nez rouge relevé, ailes vertes tachées de jaune
+    es: Larga trompa roja alzada, alas verdes con amarillo
+    de: Lange aufgebogene rote Nase, grüne Flügel mit Gelb
   look: planthopper with a long upturned red snout and green wings with yellow spots
 
 Pyrops sultanus:

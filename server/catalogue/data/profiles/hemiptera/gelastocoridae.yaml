@@ -38,4 +38,9 @@ Gelastocoris oculatus:
     fr: Elle ressemble à un bébé crapaud et saute comme lui au bord des ruisseaux et des mares. Mouchetée comme le sable, elle bondit sur de petits insectes.
     es: Parece un sapito y salta como él en las orillas de arroyos y charcas. Moteada como la arena, se abalanza sobre insectos pequeños.
     de: Sie sieht aus wie ein Krötenbaby und hüpft auch so an Bach- und Teichufern. Gesprenkelt wie der Sand, springt sie kleine Insekten an.
+  mark:
+    en: Squat and warty with bulging eyes, like a toad
+    fr: Trapue, verruqueuse, yeux saillants, comme un crapaud
+    es: Rechoncha y verrugosa, de ojos saltones, como un sapo
+    de: Gedrungen und warzig mit Glupschaugen, wie eine Kröte
   look: squat warty sand-coloured bug with bulging eyes on a shore

@@ -46,6 +46,11 @@ Aquarius remigis:
     fr: Sur les ruisseaux calmes, ces gerris rament en groupe à contre-courant en attendant qu'un insecte tombe. Leurs pattes creusent l'eau et font des ombres rondes sur le fond. Ils se parlent par vaguelettes.
     es: En arroyos tranquilos reman en grupo contra la corriente, esperando que caiga un insecto. Sus patas hunden el agua y dibujan sombras redondas en el fondo. Se mandan mensajes con ondas.
     de: Auf ruhigen Bächen rudern sie in Gruppen gegen die Strömung und warten auf hineinfallende Insekten. Ihre Füße dellen das Wasser ein und werfen runde Schatten auf den Grund. Mit Wellen schicken sie sich Botschaften.
+  mark:
+    en: Sturdy dark body, usually with no wings
+    fr: Corps sombre et robuste, souvent sans ailes
+    es: Cuerpo oscuro y robusto, casi siempre sin alas
+    de: Kräftiger dunkler Körper, meist ohne Flügel
   look: dark, usually wingless water strider standing on a stream on long legs
 
 Gerris lacustris:
@@ -63,6 +68,11 @@ Gerris lacustris:
     fr: C'est souvent le premier insecte à trouver une nouvelle mare. Il rame avec les pattes du milieu, se dirige avec celles de derrière et saisit les mouches avec celles de devant. L'hiver, il s'abrite à terre.
     es: Suele ser el primer insecto en encontrar un estanque nuevo. Rema con las patas del medio, gira con las traseras y atrapa moscas con las delanteras. En invierno se refugia en tierra.
     de: Oft findet er als erstes Insekt einen neuen Gartenteich. Er rudert mit den Mittelbeinen, lenkt mit den hinteren und packt Fliegen mit den vorderen. Den Winter verbringt er an Land.
+  mark:
+    en: Pale front legs with black stripes
+    fr: Pattes avant pâles rayées de noir
+    es: Patas delanteras claras con rayas negras
+    de: Helle Vorderbeine mit schwarzen Streifen
   look: small dark brown pond skater with long splayed legs and pale black-lined forelegs
 
 Limnoporus:
@@ -75,6 +85,11 @@ Limnoporus canaliculatus:
 
 Limnoporus dissortis:
   regions: [western-north-america, eastern-north-america]
+  mark:
+    en: Slim red-brown body with very long back legs
+    fr: Corps fin brun-roux, très longues pattes arrière
+    es: Cuerpo fino rojizo con patas traseras muy largas
+    de: Schlanker rotbrauner Körper, sehr lange Hinterbeine
   look: long slim reddish-brown water strider with very long hind legs
 
 Limnoporus notabilis:
@@ -90,6 +105,11 @@ Metrobates hesperius:
 
 Neogerris hesione:
   regions: [eastern-north-america, central-america]
+  mark:
+    en: One orange spot just behind the head
+    fr: Une tache orange juste derrière la tête
+    es: Una mancha naranja justo tras la cabeza
+    de: Ein oranger Fleck gleich hinter dem Kopf
   look: small dark water strider with an orange spot just behind its head
 
 Ptilomera tigrina:

@@ -40,6 +40,11 @@ Largus californicus:
     fr: L'adulte, noir bordé d'orange, pique les lupins et bien d'autres plantes. Ses jeunes sont des billes bleu métallique marquées d'un point rouge.
     es: El adulto, negro con borde naranja, se alimenta de lupinos y muchas otras plantas. Sus crías son bolitas azules brillantes con un punto rojo.
     de: Die schwarze Wanze mit orangem Rand saugt an Lupinen und vielen anderen Pflanzen. Ihre Jungen sind glänzend blaue Kugeln mit einem roten Fleck.
+  mark:
+    en: A black oval with an orange border
+    fr: Un ovale noir bordé d'orange
+    es: Un óvalo negro con borde naranja
+    de: Ein schwarzes Oval mit orangem Rand
   look: oval black bug with an orange border round thorax and abdomen
   larvaLook: round metallic blue-black nymph with one red spot on its back
 
@@ -68,6 +73,11 @@ Largus succinctus:
     fr: Une fine ligne orange fait le tour de son corps sombre, comme une ceinture. Elle marche lentement sur les herbes et les arbustes, et pique tiges et baies.
     es: Una fina línea naranja rodea su cuerpo oscuro como un cinturón. Camina despacio por hierbas y arbustos, chupando savia y bayas.
     de: Eine dünne orange Linie läuft wie ein Gürtel um ihren dunklen Körper. Sie wandert langsam über Kräuter und Sträucher und saugt an Trieben und Beeren.
+  mark:
+    en: Speckled dark back with an orange rim and leg bases
+    fr: Dos sombre moucheté, bord et base des pattes orange
+    es: Dorso oscuro moteado, borde y base de patas naranjas
+    de: Dunkel gesprenkelt, Rand und Beinansätze orange
   look: oval speckled brown-black bug edged with orange, with orange leg bases
 
 Physopelta:
@@ -95,4 +105,9 @@ Stenomacra marginella:
     fr: Dans les parcs de Mexico, ses jeunes noirs et rouges se rassemblent par centaines sur les troncs. Ils sucent la sève, mais aussi des insectes morts et des fientes.
     es: En los parques de la Ciudad de México, sus crías negras y rojas se juntan por cientos en los troncos. Chupan savia, pero también insectos muertos y excrementos de aves.
     de: In den Parks von Mexiko-Stadt sammeln sich ihre schwarz-roten Jungen zu Hunderten an Stämmen. Sie saugen Pflanzensaft, aber auch an toten Insekten und Vogelkot.
+  mark:
+    en: Narrow, orange-edged body with long orange and black legs
+    fr: Corps étroit bordé d'orange, longues pattes orange et noir
+    es: Cuerpo estrecho de borde naranja, largas patas naranjas y negras
+    de: Schmal, orange gerandet, lange orange-schwarze Beine
   look: narrow dark bug with orange margins and long orange and black legs

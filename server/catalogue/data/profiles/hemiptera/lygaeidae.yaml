@@ -77,6 +77,11 @@ Kleidocerys resedae:
     fr: Des centaines de ces petites punaises peuvent vivre sur un seul bouleau, à sucer les graines des chatons. En automne, elles tombent sur les bancs et les balcons. Elles s'appellent par de très faibles grincements.
     es: Cientos de estas chinchitas pueden vivir en un solo abedul, chupando sus semillas. En otoño caen sobre bancos y balcones. Se llaman con chirridos muy débiles.
     de: Hunderte dieser Winzlinge können auf einer Birke leben und an den Samen der Kätzchen saugen. Im Herbst landen sie auf Bänken und Balkonen. Sie rufen einander mit ganz leisem Zirpen.
+  mark:
+    en: Rusty brown oval with see-through wingtips
+    fr: Ovale brun rouille, bout des ailes transparent
+    es: Óvalo color óxido con puntas de alas transparentes
+    de: Rostbraunes Oval mit durchsichtigen Flügelspitzen
   look: tiny rusty-brown oval bug with clear wing tips on birch catkins
 
 Lygaeosoma sardeum:
@@ -109,6 +114,11 @@ Lygaeus equestris:
     fr: Son dessin rappelle la croix d'une cape de chevalier. Elle suce les graines toxiques du dompte-venin sur les pentes ensoleillées. En hiver, elle dort en groupe dans les fentes des rochers.
     es: Su dibujo recuerda la cruz de la capa de un caballero. Chupa las semillas venenosas del vencetósigo en laderas soleadas. En invierno duerme en grupo en las grietas de las rocas.
     de: Ihr Muster erinnert an das Kreuz auf einem Rittermantel. An sonnigen Hängen saugt sie an den Samen der giftigen Schwalbenwurz. Im Winter schläft sie in Scharen in Felsspalten.
+  mark:
+    en: A black cross on red, and round white tail spot
+    fr: Croix noire sur rouge, rond blanc à l'arrière
+    es: Cruz negra sobre rojo y punto blanco redondo detrás
+    de: Schwarzes Kreuz auf Rot, hinten ein runder weißer Fleck
   look: red bug with a black cross pattern and a round white wing spot
 
 Lygaeus kalmii:
@@ -125,6 +135,11 @@ Lygaeus kalmii:
     fr: Repère le X rouge et le petit cœur noir sur son dos. Elle boit les graines d'asclépiade et le nectar dans les champs et au bord des routes. Faute de graines, elle se contente d'insectes morts.
     es: Busca la X roja y el corazoncito negro de su espalda. Sorbe semillas de algodoncillo y néctar en campos y caminos. Si faltan semillas, come insectos muertos.
     de: Such das rote X und das kleine schwarze Herz auf ihrem Rücken. Auf Feldern und an Wegen saugt sie Nektar und Samen der Seidenpflanze. Werden Samen knapp, nimmt sie auch tote Insekten.
+  mark:
+    en: A red X around a black heart, red head spot
+    fr: Un X rouge autour d'un cœur noir, point rouge sur la tête
+    es: X roja en torno a un corazón negro, punto rojo en la cabeza
+    de: Rotes X um ein schwarzes Herz, roter Kopfpunkt
   look: black and grey bug with a red X and a red head spot
 
 Lygaeus reclivatus:
@@ -146,6 +161,11 @@ Lygaeus turcicus:
     fr: Elle s'habille comme une punaise de l'asclépiade, mais se nourrit des graines de l'héliopsis. Cherche-la en été sur ces fleurs jaunes. Un Y rouge sur la tête la distingue de son sosie.
     es: Se viste como una chinche del algodoncillo, pero come semillas del falso girasol. Búscala en verano sobre esas flores amarillas. Una Y roja en la cabeza la distingue de su doble.
     de: Sie sieht aus wie eine Seidenpflanzenwanze, saugt aber an den Samen des Sonnenauges. Such sie im Sommer auf diesen gelben Blüten. Ein rotes Y auf dem Kopf unterscheidet sie von ihrer Doppelgängerin.
+  mark:
+    en: A red Y on the head, no white on wings
+    fr: Un Y rouge sur la tête, ailes sans blanc
+    es: Una Y roja en la cabeza, alas sin blanco
+    de: Rotes Y auf dem Kopf, Flügel ohne Weiß
   look: red and black bug with overlapping red Vs and a red Y on its head
 
 Melacoryphus lateralis:
@@ -159,6 +179,11 @@ Melacoryphus lateralis:
     fr: Cette punaise grise bordée de rouge mange des graines dans les déserts de l'Ouest américain. Certains étés, elle vole par millions vers les lumières des villes.
     es: Esta chinche gris de bordes rojos come semillas en los desiertos del oeste de Norteamérica. Algunos veranos, millones vuelan a las luces de los pueblos.
     de: Diese graue Wanze mit roten Rändern saugt in den Wüsten des amerikanischen Westens an Samen. In manchen Sommern fliegen Millionen zu den Lichtern der Städte.
+  mark:
+    en: Charcoal grey with thin red edges
+    fr: Gris charbon à fins bords rouges
+    es: Gris carbón con finos bordes rojos
+    de: Kohlegrau mit dünnen roten Rändern
   look: charcoal-grey bug with thin red edges to wings and shoulders
 
 Melacoryphus rubicollis:
@@ -193,6 +218,11 @@ Neacoryphus bicrucis:
     fr: Un fin X blanc marque son dos rouge et noir. Elle se nourrit de séneçon et en garde le poison, si bien que les lézards la recrachent.
     es: Una fina X blanca marca su dorso rojo y negro. Se alimenta de senecios y guarda su veneno, así que las lagartijas la escupen.
     de: Ein feines weißes X ziert ihren rot-schwarzen Rücken. Sie saugt an Greiskraut und speichert dessen Gift, darum spucken Echsen sie aus.
+  mark:
+    en: A thin white X on a red back
+    fr: Un fin X blanc sur un dos rouge
+    es: Una X blanca fina en el dorso rojo
+    de: Ein dünnes weißes X auf rotem Rücken
   look: red bug with a thin white X and black head and wing tips
 
 Nithecus jacobaeae:
@@ -228,6 +258,11 @@ Oncopeltus fasciatus:
     fr: Des familles entières se pressent sur les fruits de l'asclépiade pour en boire les graines. Le poison de la plante les protège des oiseaux. Comme les monarques, celles du nord migrent vers le sud en hiver.
     es: Familias enteras se amontonan en las vainas del algodoncillo para sorber las semillas. Guardan el veneno de la planta, y las aves las evitan. Como las monarcas, las del norte vuelan al sur en invierno.
     de: Ganze Familien drängen sich auf den Früchten der Seidenpflanze und saugen an den Samen. Das Gift der Pflanze schützt sie vor Vögeln. Wie Monarchfalter ziehen die Tiere aus dem Norden im Winter nach Süden.
+  mark:
+    en: One wide black band across the orange middle
+    fr: Une large bande noire en travers du milieu orange
+    es: Una ancha banda negra cruza el centro naranja
+    de: Eine breite schwarze Querbinde über der orangen Mitte
   look: orange-red bug with a broad black band and black wing tips, on milkweed
   larvaLook: clusters of bright orange-red nymphs with black wing pads on milkweed pods
 
@@ -262,6 +297,11 @@ Spilostethus pandurus:
     fr: Dans les lieux chauds et secs, cette punaise suce les graines du laurier-rose et de bien d'autres plantes. Les plus toxiques ne lui font rien. Elle garde leur poison pour dégoûter ses ennemis.
     es: En lugares cálidos y secos chupa las semillas de la adelfa y de muchas otras plantas. Las venenosas no le hacen daño. Guarda su veneno para espantar a sus enemigos.
     de: An heißen, trockenen Orten saugt diese Wanze an den Samen von Oleander und vielen anderen Pflanzen. Giftige schaden ihr nicht. Sie speichert das Gift und verdirbt Feinden damit den Appetit.
+  mark:
+    en: Red and black with a white spot near the tail
+    fr: Rouge et noire, un point blanc vers l'arrière
+    es: Roja y negra con un punto blanco cerca de la cola
+    de: Rot-schwarz mit weißem Punkt nahe dem Hinterende
   look: red and grey-black bug with wavy thorax stripes and a white wing spot
 
 Spilostethus rivularis:
@@ -279,6 +319,11 @@ Spilostethus saxatilis:
     fr: Cette punaise rouge et noire se nourrit souvent du colchique, une plante toxique. Elle garde ce poison dans son corps pour se défendre.
     es: Esta chinche roja y negra se alimenta a menudo del venenoso cólquico. Guarda el veneno en su cuerpo como defensa.
     de: Diese rot-schwarze Wanze saugt oft an der giftigen Herbstzeitlose. Das Gift speichert sie zum Schutz in ihrem Körper.
+  mark:
+    en: Red and black patchwork with no white spot
+    fr: Mosaïque rouge et noire, sans point blanc
+    es: Mosaico rojo y negro, sin punto blanco
+    de: Rot-schwarzes Flickenmuster ohne weißen Punkt
   look: red and black chequered bug with plain black wing tips without white
 
 Tropidothorax:

@@ -93,6 +93,11 @@ Entylia carinata:
     fr: L'encoche de sa crête lui donne l'air d'un bout de feuille grignoté. Il suce la sève sous les feuilles des chardons et des tournesols. La mère couvre ses œufs, et des fourmis l'aident souvent à garder les petits.
     es: La muesca de su cresta lo hace parecer un trocito de hoja mordida. Chupa savia bajo las hojas de cardos y girasoles. La madre se posa sobre sus huevos, y las hormigas suelen ayudar a cuidar las crías.
     de: Mit der Kerbe im Kamm sieht sie aus wie ein angefressenes Blattstück. Sie saugt unter den Blättern von Disteln und Sonnenblumen. Die Mutter sitzt auf ihren Eiern, und oft bewachen Ameisen die Jungen mit.
+  mark:
+    en: A tall crest with a round notch cut out
+    fr: Une haute crête à encoche ronde
+    es: Una cresta alta con una muesca redonda
+    de: Ein hoher Kamm mit runder Kerbe
   look: tiny brown treehopper with a tall crest cut by a round notch
 
 Glossonotus acuminatus:
@@ -124,6 +129,11 @@ Membracis mexicana:
     fr: Son dos se dresse en une fine crête ronde, noire tachée d'orange et de jaune. Il suce la sève des rameaux, souvent entouré de fourmis.
     es: Su dorso se alza en una cresta fina y redonda, negra con manchas naranjas y amarillas. Chupa savia de las ramitas, a menudo rodeado de hormigas.
     de: Ihr Rücken ragt als dünner, runder Kamm auf, schwarz mit orangen und gelben Flecken. Sie saugt an Zweigen, oft von Ameisen umsorgt.
+  mark:
+    en: A tall, round black crest with orange spots
+    fr: Haute crête noire et ronde à taches orange
+    es: Cresta negra alta y redonda con manchas naranjas
+    de: Hoher runder schwarzer Kamm mit orangen Flecken
   look: black treehopper with a tall rounded leaf-like crest spotted orange and yellow
 
 Micrutalis calva:

@@ -45,6 +45,11 @@ Adelphocoris lineolatus:
     fr: Cette punaise pâle habite les champs de trèfle et de luzerne, où elle suce boutons et jeunes graines. Elle s'envole à la moindre secousse. Ses œufs passent l'hiver à l'intérieur des tiges.
     es: Esta chinche pálida vive en campos de trébol y alfalfa, donde chupa capullos y semillas tiernas. Sale volando a la menor sacudida. Sus huevos pasan el invierno dentro de los tallos.
     de: Diese blasse Wanze lebt in Klee- und Luzernefeldern und saugt an Knospen und jungen Samen. Beim kleinsten Wackeln fliegt sie auf. Ihre Eier überwintern im Inneren von Stängeln.
+  mark:
+    en: Pale green with two fine brown lines on the triangle
+    fr: Vert pâle, deux fins traits bruns sur le triangle
+    es: Verde pálido, con dos rayitas pardas en el triángulo
+    de: Blassgrün, zwei feine braune Striche auf dem Dreieck
   look: pale grey-green bug with two fine brown lines on the triangle and speckled thighs
 
 Adelphocoris quadripunctatus:
@@ -137,6 +142,11 @@ Closterotomus norwegicus:
     fr: Cette punaise verte pique les boutons et les fleurs des orties, des trèfles et des marguerites, parfois des pommes de terre. Elle a souvent deux points noirs derrière la tête.
     es: Esta chinche verde chupa capullos y flores de ortigas, tréboles y margaritas, y a veces cultivos. Suele tener dos puntitos negros detrás de la cabeza.
     de: Diese grüne Wanze saugt an Knospen und Blüten von Nesseln, Klee und Korbblütlern, manchmal an Kartoffeln. Hinter dem Kopf hat sie oft zwei schwarze Pünktchen.
+  mark:
+    en: Green, often with two tiny black dots behind the head
+    fr: Verte, souvent deux petits points noirs derrière la tête
+    es: Verde, a menudo con dos puntitos negros tras la cabeza
+    de: Grün, oft zwei schwarze Pünktchen hinterm Kopf
   look: dull green oblong bug with two tiny black dots behind the head
 
 Closterotomus trivialis:
@@ -178,6 +188,11 @@ Deraeocoris ruber:
     fr: En été, cette punaise luisante chasse les pucerons sur les orties et les buissons. Elle peut être orange, brune ou presque noire. Dans tous les cas, elle a deux taches rouges vers l'arrière.
     es: En verano, esta chinche brillante caza pulgones en ortigas y arbustos. Puede ser naranja, marrón o casi negra. Sea cual sea su color, tiene dos manchas rojas cerca de la cola.
     de: Diese glänzende Wanze jagt im Sommer Blattläuse auf Brennnesseln und Büschen. Sie kann orange, braun oder fast schwarz sein. Immer trägt sie hinten zwei rote Flecken.
+  mark:
+    en: Glossy, with a red patch near each wingtip
+    fr: Luisante, une tache rouge près du bout de chaque aile
+    es: Brillante, con una mancha roja cerca de cada punta del ala
+    de: Glänzend, ein roter Fleck vor jeder Flügelspitze
   look: glossy oval bug, orange-brown to black, with red patches near the wing tips
   forms:
     pale form: small glossy orange-brown oval bug with red patches near the dark wing tips
@@ -265,6 +280,11 @@ Leptopterna dolabrata:
     fr: Elle pique les graines vertes des hautes herbes des prés. Les mâles ont de longues ailes et deviennent orange avec l'âge, tandis que la plupart des femelles ont des ailes courtes.
     es: Chupa las semillas verdes de las hierbas altas de los prados. Los machos tienen alas largas y se vuelven naranjas con la edad; casi todas las hembras las tienen cortas.
     de: Sie saugt an unreifen Samen hoher Wiesengräser. Die Männchen sind voll geflügelt und werden im Alter orange, die meisten Weibchen sind kurzflügelig.
+  mark:
+    en: Narrow, with black and yellow stripes and hairy legs
+    fr: Étroite, rayée de noir et de jaune, pattes velues
+    es: Estrecha, con rayas negras y amarillas y patas peludas
+    de: Schmal, schwarz-gelb gestreift, mit haarigen Beinen
   look: narrow hairy grass bug striped black and yellow or rusty orange
   forms:
     male: narrow long-winged grass bug with rusty-orange wings and a black and yellow striped thorax
@@ -310,6 +330,11 @@ Lygus lineolaris:
     fr: 'Peu d''insectes sont moins difficiles : elle boit aux bourgeons et aux fruits de centaines de plantes. Repère le petit V jaune de son dos. Une fraise au bout dur et bosselé est peut-être son œuvre.'
     es: 'Pocos insectos son menos exigentes: sorbe brotes y frutos de cientos de plantas. Fíjate en la pequeña V amarilla de su espalda. Una fresa con la punta dura y deforme puede ser obra suya.'
     de: 'Kaum ein Insekt ist weniger wählerisch: Sie saugt an Knospen und Früchten Hunderter Pflanzen. Achte auf das kleine gelbe V am Rücken. Eine Erdbeere mit harter, knubbeliger Spitze kann ihr Werk sein.'
+  mark:
+    en: A yellow V on a mottled bronze back
+    fr: Un V jaune sur un dos bronze marbré
+    es: Una V amarilla en el dorso bronce moteado
+    de: Ein gelbes V auf bronzen geflecktem Rücken
   look: small mottled bronze bug with a yellow V on its back
 
 Lygus pratensis:
@@ -415,6 +440,11 @@ Poecilocapsus lineatus:
     fr: De petites taches rondes et brunes sur la menthe ou le basilic montrent où elle a bu. Très vive, elle file sous la feuille dès que tu regardes. Ses larves sont rouge vif.
     es: Unas manchitas redondas y marrones en la menta o la albahaca muestran dónde ha bebido. Es rápida y se mete bajo la hoja cuando la miras. Sus crías son de un rojo vivo.
     de: Kleine runde braune Flecken auf Minze oder Basilikum zeigen, wo sie gesaugt hat. Flink huscht sie unters Blatt, sobald du hinsiehst. Ihre Larven sind knallrot.
+  mark:
+    en: Four black stripes on lime yellow, orange head
+    fr: Quatre rayures noires sur jaune-vert, tête orange
+    es: Cuatro rayas negras sobre amarillo lima, cabeza naranja
+    de: Vier schwarze Streifen auf Grüngelb, oranger Kopf
   look: lime-yellow bug with four black stripes and an orange head
 
 Polymerus basalis:
@@ -479,6 +509,11 @@ Stenotus binotatus:
     fr: Elle se nourrit des épis en fleur de graminées comme la fléole. Elle a deux taches noires derrière la tête, et les mâles sont plus jaunes que les femelles.
     es: Se alimenta de las espigas en flor de hierbas como el fleo. Tiene dos manchas negras tras la cabeza, y los machos son más amarillos que las hembras.
     de: Sie saugt an den blühenden Ähren von Gräsern wie Lieschgras. Hinter dem Kopf sitzen zwei schwarze Flecken, und die Männchen sind gelber als die grünen Weibchen.
+  mark:
+    en: Yellow-green, with two black collar spots and dark wing streaks
+    fr: Vert-jaune, deux taches noires au col, ailes à traits sombres
+    es: Verde amarillenta, dos manchas negras y rayas oscuras
+    de: Gelbgrün, zwei schwarze Halsflecken, dunkle Flügelstreifen
   look: slim yellow-green grass bug with two black thorax spots and dark wing streaks
 
 Taylorilygus apicalis:

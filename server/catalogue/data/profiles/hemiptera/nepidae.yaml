@@ -44,6 +44,11 @@ Nepa cinerea:
     fr: Elle attend dans l'eau peu profonde, pareille à une feuille morte, et saisit les têtards avec ses pattes avant. Sa queue n'est pas un dard, mais un tuba.
     es: Espera en agua poco honda como una hoja muerta y atrapa renacuajos con las patas delanteras. Su cola no es un aguijón, sino un tubo para respirar.
     de: Er liegt wie ein totes Blatt im flachen Wasser und packt Kaulquappen mit den Vorderbeinen. Sein Schwanz ist kein Stachel, sondern ein Schnorchel.
+  mark:
+    en: Flat like a dead leaf, with pincers and thin tail
+    fr: Plate comme une feuille morte, pinces et queue fine
+    es: Plano como hoja seca, con pinzas y cola fina
+    de: Flach wie ein welkes Blatt, mit Fangarmen und dünnem Schwanz
   look: flat leaf-like dark brown water bug with pincer forelegs and a thin tail
 
 Ranatra:

@@ -49,6 +49,11 @@ Oxycarenus lavaterae:
     fr: En automne, elles se serrent par milliers sur les troncs des tilleuls pour passer l'hiver. Venue de Méditerranée, l'espèce gagne le Nord et pique aussi les mauves.
     es: En otoño se apiñan por miles en los troncos de los tilos para pasar el invierno. Se ha extendido al norte desde el Mediterráneo y también vive en las malvas.
     de: Im Herbst drängen sich Tausende zum Überwintern an Lindenstämmen. Sie hat sich vom Mittelmeer nach Norden ausgebreitet und saugt auch an Malven.
+  mark:
+    en: Black front, brick-red wings and silvery wingtips
+    fr: Avant noir, ailes rouge brique à bout argenté
+    es: Negra por delante, alas rojo ladrillo de punta plateada
+    de: Vorn schwarz, ziegelrote Flügel mit Silberspitzen
   look: small black and brick-red bug with silvery wings, massed on lime trunks
 
 Oxycarenus pallens:

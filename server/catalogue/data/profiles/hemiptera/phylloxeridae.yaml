@@ -37,6 +37,11 @@ Daktulosphaira vitifoliae:
     fr: Tu verras ses galles sur les feuilles de vigne bien avant de voir l'insecte. Il suce aussi les racines et a jadis détruit la plupart des vignobles français. On a sauvé la vigne en la greffant sur des racines américaines.
     es: Verás sus agallas en las hojas de la vid mucho antes que al insecto. También chupa las raíces, y llegó a destruir casi todos los viñedos de Francia. Las vides se salvaron injertándolas en raíces americanas.
     de: Ihre Gallen an Weinblättern siehst du lange vor dem Tier. Sie saugt auch an den Wurzeln und zerstörte einst die meisten Weinberge Frankreichs. Die Winzer retteten ihre Reben, indem sie sie auf amerikanische Wurzeln setzten.
+  mark:
+    en: Warty bumps under a grape leaf
+    fr: Des verrues sous une feuille de vigne
+    es: Verrugas bajo una hoja de vid
+    de: Warzige Beulen unter einem Weinblatt
   look: warty green or reddish galls covering the underside of a grape leaf
 
 Phylloxera:

@@ -52,6 +52,11 @@ Megacopta cribraria:
     fr: Ces petites punaises carrées s'entassent sur les tiges du kudzu et du soja pour boire la sève. Elles adorent les couleurs claires. En automne, elles se posent en foule sur les murs, les voitures et les habits blancs.
     es: Estas chinchitas cuadradas llenan los tallos del kudzu y la soja para beber savia. Les encantan los colores claros. En otoño se posan en masa en paredes, autos y camisas blancas.
     de: Diese eckigen Wänzchen sitzen dicht an dicht an Kudzu und Soja und saugen. Sie lieben helle Farben. Im Herbst landen sie scharenweise auf weißen Wänden, Autos und Hemden.
+  mark:
+    en: Squarish speckled olive dome, widest at the rear
+    fr: Dôme olive moucheté, presque carré, plus large à l'arrière
+    es: Cúpula oliva moteada, casi cuadrada, más ancha detrás
+    de: Fast eckige, oliv gesprenkelte Kuppel, hinten am breitesten
   look: small squarish glossy olive-brown speckled bug, clustered on stems
 
 Megacopta punctatissima:

@@ -53,6 +53,11 @@ Dindymus versicolor:
     fr: Cette punaise australienne rouge et noire a le ventre vert ou jaune. Elle se groupe sur les clôtures et les troncs, et pique mauves, tomates et fruits.
     es: Esta chinche australiana roja y negra es verde o amarilla por debajo. Se agrupa en vallas y troncos, y chupa malvas, tomates y frutas.
     de: Diese rot-schwarze australische Wanze ist unten grün oder gelb. Sie sammelt sich an Zäunen und Stämmen und saugt an Malven, Tomaten und Obst.
+  mark:
+    en: Orange-red and black above, yellow-green underneath
+    fr: Rouge orangé et noire dessus, vert-jaune dessous
+    es: Roja y negra por arriba, verde amarillenta por debajo
+    de: Oben orangerot und schwarz, unten gelbgrün
   look: orange-red and black bug with a black head and yellow-green underside
 
 Dysdercus:
@@ -77,6 +82,11 @@ Dysdercus cingulatus:
     fr: Cette punaise rouge à col blanc pique les graines du coton, du gombo et de l'hibiscus en Asie. Ses piqûres tachent de jaune le coton blanc.
     es: Esta chinche roja de collar blanco chupa semillas de algodón, okra e hibisco en Asia. Al comer, mancha de amarillo el algodón.
     de: Diese rote Wanze mit weißem Kragen saugt in Asien an den Samen von Baumwolle, Okra und Hibiskus. Dabei färbt sie die weiße Baumwolle gelb.
+  mark:
+    en: A white collar and two black spots on orange-red
+    fr: Col blanc et deux points noirs sur rouge orangé
+    es: Collar blanco y dos puntos negros sobre rojo anaranjado
+    de: Weißer Kragen und zwei schwarze Punkte auf Orangerot
   look: red-orange bug with a white collar, two black spots and black wing tips
 
 Dysdercus concinnus:
@@ -110,6 +120,11 @@ Pyrrhocoris apterus:
     fr: Aux premiers beaux jours, ils se chauffent en foule au pied des tilleuls. Ils sucent les graines tombées des tilleuls et des mauves, et la plupart ne volent pas. Le dessin de leur dos ressemble à un masque.
     es: Con los primeros días de sol se amontonan al pie de los tilos. Chupan semillas caídas de tilo y malva, y casi ninguno vuela. El dibujo de su espalda parece una máscara pintada.
     de: An den ersten warmen Tagen sonnen sie sich in Scharen am Fuß von Linden. Sie saugen an Linden- und Malvensamen, und die meisten können nicht fliegen. Das Muster auf dem Rücken sieht aus wie eine Maske.
+  mark:
+    en: Two big round black spots, usually on short red wings
+    fr: Deux gros ronds noirs sur des ailes rouges souvent courtes
+    es: Dos grandes puntos negros en alas rojas, casi siempre cortas
+    de: Zwei große runde schwarze Punkte auf meist kurzen roten Flügeln
   look: red bug with two round black spots and a black head, in clusters
   larvaLook: bright red wingless nymph with black wing pads and small black dots
 
@@ -128,6 +143,11 @@ Scantius aegyptius:
     fr: Elle ressemble au gendarme et se rassemble en foule sur le sol sec pour piquer les graines de mauve. On l'a remarquée en Californie en 2009.
     es: Se parece al zapatero y se reúne en masa en suelo seco para chupar semillas de malva. Se detectó en California en 2009.
     de: Sie ähnelt der Feuerwanze und sammelt sich auf trockenem Boden in Scharen, um an Malvensamen zu saugen. 2009 fiel sie erstmals in Kalifornien auf.
+  mark:
+    en: Two small black spots on red wings, usually full length
+    fr: Deux petits points noirs sur ailes rouges souvent longues
+    es: Dos puntos negros pequeños en alas rojas, casi siempre largas
+    de: Zwei kleine schwarze Punkte auf meist langen roten Flügeln
   look: red and black fully winged bug with two small round black spots
 
 Scantius forsteri:

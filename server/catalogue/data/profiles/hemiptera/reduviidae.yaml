@@ -46,6 +46,11 @@ Apiomerus californicus:
     fr: Ce chasseur rouge et noir guette les abeilles sur les fleurs de Californie. Il enduit ses pattes avant velues de résine collante pour les retenir.
     es: Este cazador rojo y negro espera a las abejas en las flores de California. Se unta las patas delanteras con resina pegajosa para sujetarlas.
     de: Dieser rot-schwarze Jäger lauert auf Kaliforniens Wildblumen Bienen auf. Um sie festzuhalten, bestreicht er seine haarigen Vorderbeine mit klebrigem Harz.
+  mark:
+    en: Stout, red and black, with thick hairy front legs
+    fr: Trapue, rouge et noire, grosses pattes avant velues
+    es: Robusta, roja y negra, con patas delanteras gruesas y peludas
+    de: Gedrungen, rot-schwarz, dicke haarige Vorderbeine
   look: stout hairy black and red assassin bug with pale-marked edges, on flowers
 
 Apiomerus crassipes:
@@ -76,6 +81,11 @@ Apiomerus spissipes:
     fr: Il guette les abeilles sur les fleurs des Grandes Plaines. La femelle récolte de la résine et en enduit ses œufs.
     es: Acecha a las abejas en las flores de las Grandes Llanuras. La hembra recoge resina de las plantas y cubre con ella sus huevos.
     de: Sie lauert auf den Prärieblumen der Great Plains Bienen auf. Das Weibchen sammelt Pflanzenharz und überzieht damit seine Eier.
+  mark:
+    en: Red-brown back, pale chequered edges and hairy front legs
+    fr: Dos brun-roux, bords en damier pâle, pattes avant velues
+    es: Dorso rojizo, bordes a cuadros, patas delanteras peludas
+    de: Rotbrauner Rücken, gewürfelter Rand, haarige Vorderbeine
   look: stout hairy reddish-brown and black assassin bug with pale-chequered edges, on flowers
 
 Arilus:
@@ -103,6 +113,11 @@ Arilus cristatus:
     fr: Personne ne sait vraiment pourquoi ce lent chasseur porte une demi-roue dentée sur le dos. Il traque chenilles et coléoptères sur les arbres et les fleurs. Ses petits naissent avec un ventre rouge vif.
     es: Nadie sabe bien por qué esta lenta cazadora lleva media rueda dentada en la espalda. Acecha orugas y escarabajos en árboles y flores. Sus crías empiezan la vida con la cola roja.
     de: Niemand weiß genau, warum diese langsame Jägerin ein halbes Zahnrad auf dem Rücken trägt. Sie beschleicht Raupen und Käfer auf Bäumen und Blüten. Ihre Jungen haben anfangs einen knallroten Hinterleib.
+  mark:
+    en: A crest like half a cogwheel on the back
+    fr: Une crête en demi-roue dentée sur le dos
+    es: Una cresta como media rueda dentada en el dorso
+    de: Ein Kamm wie ein halbes Zahnrad auf dem Rücken
   look: large grey bug with a toothed cogwheel crest and a stout curved beak
   larvaLook: spidery black or grey nymph with a raised red abdomen and orange-tipped antennae
 
@@ -142,6 +157,11 @@ Melanolestes picipes:
     fr: Ce chasseur noir se cache sous les pierres et les troncs, et tient ses proies grâce aux coussinets de ses pattes. Les mâles volent vers les lampes ; les femelles ont souvent des ailes réduites.
     es: Este cazador negro se oculta bajo piedras y troncos, y sujeta a sus presas con almohadillas en las patas. Los machos vuelan a las luces; las hembras suelen tener alas diminutas.
     de: Dieser schwarze Jäger steckt unter Steinen und Holz und hält Beute mit Haftpolstern fest. Die Männchen fliegen ans Licht, die Weibchen haben oft nur Flügelstummel.
+  mark:
+    en: Black, with short, thick front legs; sometimes red-edged
+    fr: Noire, pattes avant courtes et épaisses ; parfois bord rouge
+    es: Negra, patas delanteras cortas y gruesas; a veces borde rojo
+    de: Schwarz, kurze dicke Vorderbeine; manchmal rot gerandet
   look: sturdy black assassin bug with thick front legs, sometimes red-edged or short-winged
 
 Microtomus purcis:
@@ -183,6 +203,11 @@ Panstrongylus geniculatus:
     fr: Elle se cache d'ordinaire dans les terriers des tatous, dont elle boit le sang. La nuit, les lampes attirent les adultes dans les maisons.
     es: Suele esconderse en las madrigueras de los armadillos y bebe su sangre. De noche, las luces atraen a los adultos a las casas.
     de: Meist versteckt sie sich in Gürteltierbauen und saugt das Blut der Bewohner. Nachts locken Lampen die erwachsenen Wanzen in Häuser.
+  mark:
+    en: Tan, with dark knees and chequered edges
+    fr: Beige, genoux sombres, bords en damier
+    es: Canela, con rodillas oscuras y bordes a cuadros
+    de: Hellbraun, dunkle Knie, gewürfelter Rand
   look: large flat tan cone-headed bug with black thorax marks, dark knees and chequered edges
 
 Panstrongylus megistus:
@@ -196,6 +221,11 @@ Panstrongylus megistus:
     fr: Elle vit dans les forêts humides du Brésil, souvent dans les nids d'opossums, et s'installe aussi dans les maisons. En 1909, Carlos Chagas a décrit le microbe qu'elle transmet.
     es: Vive en los bosques húmedos de Brasil, a menudo en nidos de zarigüeyas, y también entra en las casas. En 1909, Carlos Chagas describió el microbio que transmite.
     de: Sie lebt in Brasiliens feuchten Wäldern, oft in Opossumnestern, und zieht auch in Häuser. 1909 beschrieb Carlos Chagas den Erreger, den sie überträgt.
+  mark:
+    en: Black, with red collar spots and red-barred edges
+    fr: Noire, taches rouges au col, bords barrés de rouge
+    es: Negra, con manchas rojas en el cuello y los bordes
+    de: Schwarz, rote Halsflecken, rot gebänderter Rand
   look: large flat black cone-headed bug with red marks on thorax and red-barred abdomen edges
 
 Peirates:
@@ -226,6 +256,11 @@ Phymata americana:
     fr: Jaune et bosselée, elle passe inaperçue sur la verge d'or. Avec ses pattes avant crochues, elle saisit des abeilles et des papillons bien plus gros qu'elle.
     es: Amarilla y rugosa, pasa inadvertida en la vara de oro. Con sus patas en gancho atrapa abejas y mariposas mucho mayores que ella.
     de: Gelb und höckerig sitzt sie unbemerkt auf Goldruten. Mit ihren Fangbeinen packt sie Bienen und Falter, die viel größer sind als sie.
+  mark:
+    en: Jagged yellow body with a dark band and thick arms
+    fr: Corps jaune anguleux à bande sombre, gros bras
+    es: Cuerpo amarillo anguloso con banda oscura y brazos gruesos
+    de: Kantiger gelber Körper, dunkle Binde, dicke Fangarme
   look: chunky jagged yellow and dark brown bug with thick grasping forelegs, in flowers
 
 Phymata crassipes:
@@ -265,6 +300,11 @@ Pselliopus barberi:
     fr: Ce chasseur orange a des anneaux noirs aux pattes, comme des chaussettes rayées. Les adultes passent l'hiver en groupe sous les écorces.
     es: Este cazador naranja tiene anillos negros en las patas, como calcetines de rayas. Los adultos pasan el invierno en grupo bajo la corteza suelta.
     de: Dieser orange Jäger hat schwarze Ringe an den Beinen wie Ringelsocken. Die Erwachsenen überwintern in Gruppen unter loser Rinde.
+  mark:
+    en: Bright orange with black-ringed legs
+    fr: Orange vif, pattes annelées de noir
+    es: Naranja vivo con anillos negros en las patas
+    de: Leuchtend orange mit schwarz geringelten Beinen
   look: bright orange assassin bug with black-ringed legs and antennae
 
 Pselliopus cinctus:
@@ -293,6 +333,11 @@ Rasahus hamatus:
     fr: Une tache jaune et ronde brille sur ses ailes sombres. Il se cache le jour sous les pierres, poursuit les insectes la nuit et vient souvent aux lampes.
     es: Una mancha amarilla redonda destaca en sus alas oscuras. De día se oculta bajo piedras, de noche persigue insectos y suele acudir a las luces.
     de: Auf ihren dunklen Flügeln leuchtet ein runder gelber Fleck. Tagsüber steckt sie unter Steinen, nachts jagt sie Insekten und kommt oft ans Licht.
+  mark:
+    en: One round yellow spot on the dark wingtips
+    fr: Un rond jaune sur le bout sombre des ailes
+    es: Una mancha amarilla redonda en el final oscuro de las alas
+    de: Ein runder gelber Fleck auf den dunklen Flügelenden
   look: dark assassin bug with orange-brown wing bases and one round yellow spot
 
 Rasahus thoracicus:
@@ -314,6 +359,11 @@ Reduvius personatus:
     fr: La nuit, il chasse de petits insectes, même des punaises de lit, dans les greniers et les remises. Ses larves se déguisent en se couvrant de poussière. On dirait des moutons de poussière à pattes.
     es: De noche caza insectos pequeños, incluso chinches de cama, en desvanes y cobertizos. Sus crías se disfrazan cubriéndose de polvo. Parecen pelusas con patas.
     de: Nachts jagt sie auf Dachböden und in Schuppen kleine Insekten, sogar Bettwanzen. Ihre Larven tarnen sich mit Staub. Sie sehen aus wie Fusseln mit Beinen.
+  mark:
+    en: Plain brown-black, with a short head and curved beak
+    fr: Brun-noir uni, tête courte, bec courbe
+    es: Pardo negruzco liso, con cabeza corta y pico curvo
+    de: Einfarbig braunschwarz, kurzer Kopf, gebogener Rüssel
   look: uniformly dark brown-black assassin bug with a small head and short beak
   larvaLook: nymph completely coated in grey dust, lint or sand
 
@@ -328,6 +378,11 @@ Repipta taurus:
     fr: Ce mince chasseur rouge et noir a deux épines sur la tête, comme des cornes de taureau. Il traque de petits insectes sur les feuilles.
     es: Este esbelto cazador rojo y negro tiene dos espinas en la cabeza, como cuernos de toro. Acecha a insectos pequeños en las hojas.
     de: Dieser schlanke rot-schwarze Jäger hat zwei Dornen auf dem Kopf wie Stierhörner. Auf Blättern beschleicht er kleine Insekten.
+  mark:
+    en: Red with black wings, two horns and long back spines
+    fr: Rouge à ailes noires, deux cornes, longues épines au dos
+    es: Roja de alas negras, con dos cuernos y espinas largas
+    de: Rot mit schwarzen Flügeln, zwei Hörnern und langen Dornen
   look: slender red assassin bug with black wings and legs, horns and long thorax spines
 
 Rhiginia cinctiventris:
@@ -369,6 +424,11 @@ Rhodnius prolixus:
     fr: Ce buveur de sang nocturne vit dans les palmiers et les toits de palmes. Un jeune peut avaler jusqu'à dix fois son poids en un seul repas.
     es: Esta bebedora nocturna de sangre vive en palmeras y techos de palma. Una cría puede tragar hasta diez veces su peso en una sola comida.
     de: Diese nächtliche Blutsaugerin lebt in Palmen und Palmblattdächern. Eine Larve kann bei einer Mahlzeit bis zum Zehnfachen ihres Gewichts trinken.
+  mark:
+    en: Brown with pale lines, feelers near the long head's tip
+    fr: Brune à lignes pâles, antennes au bout de la longue tête
+    es: Parda con líneas claras, antenas al final de la larga cabeza
+    de: Braun mit hellen Linien, Fühler vorn am langen Kopf
   look: light brown kissing bug with pale lines and a very long narrow head
 
 Rhynocoris:
@@ -472,6 +532,11 @@ Triatoma dimidiata:
     fr: C'est le principal vecteur de la maladie de Chagas en Amérique centrale, dans les grottes et les forêts comme dans les maisons. Les jeunes se cachent en se couvrant de poussière.
     es: Es la principal transmisora del mal de Chagas en Centroamérica, y vive en cuevas, bosques y casas. Las crías se camuflan cubriéndose de polvo.
     de: Sie ist in Mittelamerika die Hauptüberträgerin der Chagas-Krankheit und lebt in Höhlen, Wäldern und Häusern. Die Jungen tarnen sich mit Staub.
+  mark:
+    en: Yellow-orange wings with black spots, and barred edges
+    fr: Ailes jaune orangé à taches noires, bords barrés
+    es: Alas anaranjadas con manchas negras y bordes con barras
+    de: Gelborange Flügel mit schwarzen Flecken, gebänderter Rand
   look: large cone-headed bug with yellow-orange wings, black spots and barred edges
 
 Triatoma gerstaeckeri:
@@ -485,6 +550,11 @@ Triatoma gerstaeckeri:
     fr: C'est le triatome que l'on trouve le plus souvent au Texas. Il vit dans les nids de rats des bois et les chenils, et vole vers les lampes les nuits d'été.
     es: Es la chinche besucona más frecuente en Texas. Vive en nidos de ratas de campo y en perreras, y vuela a las luces en las noches de verano.
     de: Sie ist die Raubwanze ihrer Gruppe, die man in Texas am häufigsten findet. Sie lebt in Buschrattennestern und Hundezwingern und fliegt in Sommernächten ans Licht.
+  mark:
+    en: Black and cone-headed, with thin yellow bars along the edges
+    fr: Noire, tête en cône, fines barres jaunes aux bords
+    es: Negra, cabeza cónica, finas barras amarillas en los bordes
+    de: Schwarz, Kegelkopf, dünne gelbe Striche am Rand
   look: long flat black cone-headed bug with narrow yellow bars on the abdomen edge
 
 Triatoma infestans:
@@ -501,6 +571,11 @@ Triatoma infestans:
     fr: Il vit dans les fissures des murs de terre, les toits de chaume et les poulaillers, et boit du sang la nuit. C'est le principal porteur de la maladie de Chagas dans le sud de l'Amérique du Sud. Des murs bien lisses le privent de cachettes.
     es: Vive en grietas de paredes de adobe, techos de paja y gallineros, y bebe sangre de noche. Es la principal transmisora del Chagas en el sur de Sudamérica. Las paredes lisas la dejan sin escondites.
     de: Sie lebt in Lehmwänden, Strohdächern und Hühnerställen und saugt nachts Blut. Im Süden Südamerikas ist sie die wichtigste Überträgerin der Chagas-Krankheit. Glatt verputzte Wände nehmen ihr die Verstecke.
+  mark:
+    en: Dark, with yellow-barred edges and yellow leg bases
+    fr: Sombre, bords barrés de jaune, base des pattes jaune
+    es: Oscura, con barras amarillas al borde y base de patas amarilla
+    de: Dunkel, gelb gebänderter Rand, gelbe Beinansätze
   look: dark cone-headed bug with yellow-barred abdomen edges and yellow leg bases
 
 Triatoma protracta:
@@ -515,6 +590,11 @@ Triatoma protracta:
     fr: Cette punaise toute noire partage les nids de brindilles des rats des bois, en Californie et dans les déserts voisins. Sa piqûre est indolore, mais certains y sont très allergiques.
     es: Esta chinche negra comparte los nidos de ramitas de las ratas de campo en California y los desiertos cercanos. Su picadura no duele, pero hay gente muy alérgica a ella.
     de: Diese ganz schwarze Wanze bewohnt die Reisignester von Buschratten in Kalifornien und nahen Wüsten. Ihr Stich tut nicht weh, doch manche Menschen reagieren stark allergisch.
+  mark:
+    en: Plain brown-black and flat, with a long cone-shaped head
+    fr: Plate, brun-noir uni, longue tête en cône
+    es: Plana, pardo negruzco liso, con larga cabeza cónica
+    de: Flach, einfarbig braunschwarz, langer Kegelkopf
   look: flat plain brown-black bug with a cone-shaped head and thin straight beak
 
 Triatoma rubida:
@@ -528,6 +608,11 @@ Triatoma rubida:
     fr: Elle vit avec les rats des bois dans le désert de Sonora. Pendant les semaines chaudes avant les pluies d'été, les adultes s'envolent le soir vers les maisons éclairées.
     es: Vive con las ratas de campo en el desierto de Sonora. En las semanas calurosas antes de las lluvias, los adultos vuelan al anochecer hacia las casas iluminadas.
     de: Sie lebt bei Buschratten in der Sonora-Wüste. In den heißen Wochen vor dem Sommerregen fliegt sie abends los und landet an beleuchteten Häusern.
+  mark:
+    en: Dark and cone-headed, with an unbroken reddish rim
+    fr: Sombre, tête en cône, bord rougeâtre continu
+    es: Oscura, de cabeza cónica, con borde rojizo continuo
+    de: Dunkel, Kegelkopf, durchgehender rötlicher Rand
   look: dark brown cone-headed bug with a continuous reddish rim round the abdomen
 
 Triatoma sanguisuga:
@@ -543,6 +628,11 @@ Triatoma sanguisuga:
     fr: Dans les bois du sud-est des États-Unis, elle se cache dans les arbres creux près des ratons laveurs et des opossums. Elle boit même le sang des rainettes.
     es: En los bosques del sureste de Estados Unidos se oculta en árboles huecos, cerca de mapaches y zarigüeyas. Bebe incluso sangre de ranas arborícolas.
     de: In den Wäldern im Südosten der USA versteckt sie sich in hohlen Bäumen bei Waschbären und Opossums. Sie saugt sogar an Laubfröschen.
+  mark:
+    en: Black and cone-headed, with orange-red bars along the edges
+    fr: Noire, tête en cône, barres rouge orangé aux bords
+    es: Negra, cabeza cónica, barras rojizas en los bordes
+    de: Schwarz, Kegelkopf, orangerote Balken am Rand
   look: flat black cone-headed bug with red-orange bars round the abdomen edge
 
 Velinus nodipes:
@@ -576,6 +666,11 @@ Zelus longipes:
     fr: 'Ne le confonds pas avec les punaises de l''asclépiade, qui mangent des graines : lui est un chasseur. Tapi dans les jardins chauds, il prend mouches et chenilles avec ses longues pattes collantes.'
     es: 'No la confundas con las chinches del algodoncillo, que comen semillas: esta es cazadora. Acecha en jardines cálidos y atrapa moscas y orugas con sus largas patas pegajosas.'
     de: 'Verwechsle sie nicht mit den Seidenpflanzenwanzen, die Samen fressen: Sie ist eine Jägerin. In warmen Gärten fängt sie Fliegen und Raupen mit ihren langen, klebrigen Vorderbeinen.'
+  mark:
+    en: Slim, orange and black, with very long black legs
+    fr: Fine, orange et noire, très longues pattes noires
+    es: Fina, naranja y negra, con patas negras muy largas
+    de: Schlank, orange-schwarz, sehr lange schwarze Beine
   look: slender orange and black assassin bug with very long black legs
   larvaLook: orange wingless nymph with very long black legs and white dots
 
@@ -590,6 +685,11 @@ Zelus luridus:
     fr: Il attend sur une feuille d'arbre, les pattes avant levées. Elles sont enduites d'une colle qu'il fabrique lui-même. Le moucheron qui les frôle reste pris.
     es: Espera en la hoja de un árbol con las patas delanteras en alto. Las lleva untadas de un pegamento que fabrica ella misma. La mosquita que las roza se queda pegada.
     de: Mit erhobenen Vorderbeinen wartet sie auf einem Baumblatt. Die Beine sind mit selbst gemachtem Leim bestrichen. Jede kleine Fliege, die sie streift, klebt fest.
+  mark:
+    en: Slim and green, with a small spine on each shoulder
+    fr: Fine et verte, une petite épine à chaque épaule
+    es: Fina y verde, con una espinita en cada hombro
+    de: Schlank und grün, ein kleiner Dorn an jeder Schulter
   look: slender pale green assassin bug with brownish wings and small shoulder spines
   larvaLook: very slender bright green nymph with red eyes and long thin legs
 
@@ -604,6 +704,11 @@ Zelus renardii:
     fr: Il chasse cicadelles et pucerons dans les jardins et les vergers. À peine nés, ses petits s'enduisent les pattes de la colle qui entoure leurs œufs. Parti d'Amérique, il a gagné la Méditerranée.
     es: Caza chicharritas y pulgones en jardines y huertos. Sus crías recién nacidas se untan las patas con el pegamento que cubre los huevos. Desde América ha llegado al Mediterráneo.
     de: In Gärten und Obsthainen jagt sie Zikaden und Blattläuse. Frisch geschlüpft bestreichen die Jungen ihre Beine mit Leim vom eigenen Gelege. Aus Amerika ist sie bis ans Mittelmeer gereist.
+  mark:
+    en: Slim and yellow-green, with red-brown wings
+    fr: Fine, vert-jaune, ailes brun-roux
+    es: Fina, verde amarillenta, con alas rojizas
+    de: Schlank, gelbgrün, mit rotbraunen Flügeln
   look: slender yellow-green assassin bug with reddish-brown wings and long legs
 
 Zelus tetracanthus:
@@ -617,4 +722,9 @@ Zelus tetracanthus:
     fr: Une rangée de quatre petites pointes barre ses épaules gris-brun. Il attrape de petits insectes avec ses pattes avant enduites de sa propre colle.
     es: Una fila de cuatro púas cruza sus hombros pardos. Atrapa insectos pequeños con las patas delanteras, cubiertas de su propio pegamento.
     de: Quer über ihre graubraunen Schultern stehen vier kleine Dornen. Sie fängt kleine Insekten mit Vorderbeinen, die mit eigenem Leim überzogen sind.
+  mark:
+    en: A row of four small spines across the shoulders
+    fr: Un rang de quatre petites épines sur les épaules
+    es: Una fila de cuatro espinitas sobre los hombros
+    de: Vier kleine Dornen quer über den Schultern
   look: slender grey-brown assassin bug with four small spines across the thorax

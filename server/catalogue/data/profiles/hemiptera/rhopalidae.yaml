@@ -33,6 +33,11 @@ Boisea rubrolineata:
     fr: À l'ouest des Rocheuses, elle se nourrit de graines d'érable et parfois de fruits mûrs. De fines nervures rouges parcourent ses ailes. Par les douces journées d'hiver, des tas entiers se réveillent pour prendre le soleil.
     es: Al oeste de las Rocosas come semillas de arce y, a veces, fruta madura. Unas finas venas rojas cruzan sus alas. En días templados de invierno despiertan a montones para tomar el sol.
     de: Westlich der Rocky Mountains saugt sie an Ahornsamen und manchmal an reifem Obst. Feine rote Adern durchziehen ihre Flügel. An milden Wintertagen erwachen ganze Haufen zum Sonnenbad.
+  mark:
+    en: Fine red veins across grey-black wings
+    fr: Fines nervures rouges sur des ailes gris-noir
+    es: Finas venas rojas en alas gris negruzco
+    de: Feine rote Adern auf grauschwarzen Flügeln
   look: grey-black bug with fine red wing veins and three red thorax lines
 
 Boisea trivittata:
@@ -49,6 +54,11 @@ Boisea trivittata:
     fr: Elle suce les graines ailées du négondo et d'autres érables. En automne, des centaines se massent sur les murs ensoleillés et entrent pour l'hiver. Elles n'abîment pas la maison et n'y pondent pas.
     es: Chupa las semillas aladas del negundo y otros arces. En otoño se juntan cientos en paredes soleadas y entran a pasar el invierno. No se comen la casa ni crían en ella.
     de: Sie saugt an den geflügelten Samen von Eschenahorn und anderen Ahornen. Im Herbst sammeln sich Hunderte an sonnigen Wänden und schlüpfen zum Überwintern ins Haus. Dort fressen und brüten sie nicht.
+  mark:
+    en: Three red collar stripes and red-edged plain dark wings
+    fr: Trois traits rouges au col, ailes sombres bordées de rouge
+    es: Tres rayas rojas en el cuello, alas oscuras de borde rojo
+    de: Drei rote Halsstreifen, dunkle Flügel mit rotem Rand
   look: dark grey-black bug with three red thorax stripes and red wing edges
   larvaLook: bright red wingless nymphs with dark wing pads, in clusters
 
@@ -72,6 +82,11 @@ Corizus hyoscyami:
     fr: Elle ressemble à un gendarme, mais ses ailes sont complètes et elle vole bien. Souvent seule, elle suce des graines sur les talus et les dunes. On dit qu'elle sent un peu la cannelle.
     es: Se parece a un zapatero rojo, pero tiene alas completas y vuela bien. Chupa semillas en taludes y dunas soleadas, casi siempre sola. Dicen que huele un poco a canela.
     de: Sie ähnelt der Feuerwanze, hat aber ganze Flügel und fliegt gut. Meist allein saugt sie an sonnigen Böschungen und Dünen an Samen. Sie soll leicht nach Zimt riechen.
+  mark:
+    en: Red and black, with a red diamond on the head
+    fr: Rouge et noire, un losange rouge sur la tête
+    es: Roja y negra, con un rombo rojo en la cabeza
+    de: Rot-schwarz, mit roter Raute auf dem Kopf
   look: hairy red and black bug with a red-centred head and full wings
 
 Harmostes:
@@ -100,6 +115,11 @@ Jadera haematoloma:
     fr: Elles courent en foule sous les savonniers pour boire les graines tombées. Là où l'on a planté de nouveaux arbres, la longueur de leur rostre s'y est adaptée en quelques dizaines d'années.
     es: Corren en multitud bajo jaboncillos y árboles parecidos, sorbiendo las semillas caídas. Donde se plantaron árboles nuevos, el largo de su pico se adaptó a ellos en pocas décadas.
     de: Scharenweise läuft sie unter Blasen- und Seifenbäumen umher und saugt an den Samen. Wo Menschen neue Baumarten pflanzten, passte sich ihre Rüssellänge in wenigen Jahrzehnten an.
+  mark:
+    en: Slate black with red eyes and red shoulders
+    fr: Noir ardoise, yeux et épaules rouges
+    es: Negro pizarra, con ojos y hombros rojos
+    de: Schieferschwarz mit roten Augen und roten Schultern
   look: slate-black bug with red eyes and red shoulder edges
 
 Leptocoris:

@@ -118,6 +118,11 @@ Myodocha serripes:
     fr: Sa tête est perchée sur un cou si long qu'on dirait une girafe miniature. Elle cherche des graines au sol et raffole de celles des fraises. La nuit, elle vient aux lumières.
     es: Tiene un cuello tan largo que parece una jirafa diminuta. Busca semillas por el suelo y le encantan las de las fresas. De noche acude a las luces.
     de: Ihr Kopf sitzt auf einem so langen Hals, dass sie wie eine Minigiraffe aussieht. Sie sucht am Boden nach Samen und mag besonders die von Erdbeeren. Nachts kommt sie ans Licht.
+  mark:
+    en: A tiny head on a very long, thin neck
+    fr: Une petite tête sur un très long cou fin
+    es: Una cabecita sobre un cuello muy largo y fino
+    de: Ein winziger Kopf auf sehr langem, dünnem Hals
   look: slender brown bug with a tiny black head on a very long neck
 
 Naphius apicalis:
@@ -195,6 +200,11 @@ Rhyparochromus vulgaris:
     fr: Cette coureuse cherche des graines tombées en lisière des bois et dans les jardins. Elle reste rarement à découvert. En automne, des groupes se glissent sous l'écorce ou dans les tas de bois pour l'hiver.
     es: Esta veloz corredora busca semillas caídas en jardines y bordes de bosque. Rara vez se queda quieta al descubierto. En otoño se mete en grupo bajo la corteza o entre la leña para invernar.
     de: Diese flinke Läuferin sucht an Waldrändern und in Gärten nach Samen. Im Freien sitzt sie selten still. Im Herbst zwängen sich Gruppen zum Überwintern unter Rinde oder in Holzstapel.
+  mark:
+    en: Tan wings with black patches and a white tail spot
+    fr: Ailes beiges à taches noires, point blanc au bout
+    es: Alas canela con manchas negras y punto blanco al final
+    de: Hellbraune Flügel, schwarze Flecken, weißer Endfleck
   look: black and tan ground bug with black wing patches and a white tail spot
 
 Scolopostethus:

@@ -58,5 +58,10 @@ Scolypopa australis:
     fr: Elle s'aligne sur les tiges, ses ailes de dentelle étalées, et ses jeunes ont une queue en plumeau. En Nouvelle-Zélande, son miellat pris sur l'arbuste tutu peut rendre le miel toxique.
     es: Se alinea en los tallos con sus alas de encaje abiertas, y sus crías tienen cola de plumero. En Nueva Zelanda, su melaza del arbusto tutu puede volver tóxica la miel.
     de: Sie reiht sich mit ausgebreiteten Spitzenflügeln an Stängeln auf, ihre Jungen haben Puschelschwänze. In Neuseeland kann ihr Honigtau vom Tutu-Strauch Honig giftig machen.
+  mark:
+    en: Clear triangular wings with brown edges and bars
+    fr: Ailes claires en triangle, bordées et barrées de brun
+    es: Alas triangulares transparentes con bordes y barras pardos
+    de: Klare Dreiecksflügel mit braunen Rändern und Binden
   look: moth-like hopper with clear triangular wings bordered and barred in brown
   larvaLook: small pale nymph with an upright fluffy fan of wax at its tail

@@ -52,6 +52,11 @@ Cantao ocellatus:
     fr: Cette grosse punaise orange a des points noirs cerclés de jaune. La mère couvre ses œufs sur une feuille et les garde jusqu'à l'éclosion.
     es: Esta gran chinche naranja tiene puntos negros con aro amarillo. La madre se coloca sobre sus huevos en una hoja y los cuida hasta que nacen.
     de: Diese große orange Wanze hat gelb umringte schwarze Flecken. Die Mutter steht auf einem Blatt über ihren Eiern und bewacht sie bis zum Schlüpfen.
+  mark:
+    en: Long orange or cream shield with pale-ringed spots
+    fr: Long bouclier orange ou crème à taches cerclées de clair
+    es: Largo escudo naranja o crema con manchas de aro claro
+    de: Langer oranger oder heller Schild mit hell umringten Flecken
   look: long orange or cream shield-backed bug with pale-ringed black spots
 
 Cantao parentum:
@@ -146,6 +151,11 @@ Poecilocoris lewisi:
     fr: L'adulte, vert métallique à lignes roses, pique les fruits des cornouillers et d'autres arbres. Les jeunes, noirs et blancs, hivernent dans les feuilles mortes.
     es: El adulto, verde metálico con líneas rosadas, chupa frutos de cornejos y otros árboles. Las crías, blancas y negras, invernan en la hojarasca.
     de: Die metallgrüne Wanze mit rosaroten Linien saugt an Früchten von Hartriegel und anderen Bäumen. Die schwarz-weißen Jungen überwintern im Falllaub.
+  mark:
+    en: Shiny green with looping pink-red lines
+    fr: Vert brillant à boucles rouge rosé
+    es: Verde brillante con líneas curvas rojo rosado
+    de: Glänzend grün mit geschwungenen rosaroten Linien
   look: metallic green domed bug with looping pinkish-red lines
 
 Poecilocoris splendidulus:
@@ -182,6 +192,11 @@ Tectocoris diophthalmus:
     fr: Les femelles sont surtout orange, les mâles rouges et bleu métallique. La mère pond un manchon d'œufs autour d'un rameau d'hibiscus et le garde des semaines.
     es: Las hembras son casi todas naranjas, y los machos, rojos y azul metálico. La madre pone un collar de huevos en una ramita de hibisco y lo cuida semanas.
     de: Die Weibchen sind meist orange, die Männchen rot und metallblau. Die Mutter legt einen Eierkragen um einen Hibiskuszweig und bewacht ihn wochenlang.
+  mark:
+    en: Orange or red dome, often with shiny blue-green patches
+    fr: Dôme orange ou rouge, souvent taché de bleu-vert brillant
+    es: Cúpula naranja o roja, a menudo con manchas verde azulado
+    de: Orange oder rote Kuppel, oft mit blaugrünen Glanzflecken
   look: domed orange bug, or red with metallic blue-green patches
 
 Tetyra bipunctata:

@@ -56,5 +56,10 @@ Tessaratoma papillosa:
     fr: Elle pique les pousses et les fleurs des litchis et des longaniers. La femelle pond presque toujours quatorze œufs, et les jeunes sont des rectangles plats et orange.
     es: Chupa brotes y flores de lichis y longanes. La hembra pone casi siempre catorce huevos, y las crías son rectángulos planos y naranjas.
     de: Sie saugt an Trieben und Blüten von Litschi und Longan. Das Weibchen legt fast immer genau vierzehn Eier, und die Jungen sind flache orange Rechtecke.
+  mark:
+    en: Plain yellow-brown above, powdery white underneath
+    fr: Brun-jaune uni dessus, poudrée de blanc dessous
+    es: Ocre liso por arriba, con polvillo blanco por debajo
+    de: Oben einfarbig gelbbraun, unten weiß bepudert
   look: large yellow-brown shield bug with a white powdery underside
   larvaLook: flat rectangular orange-red nymph with grey-white and dark lines

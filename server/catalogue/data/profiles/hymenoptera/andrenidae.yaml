@@ -65,6 +65,11 @@ Andrena cineraria:
     fr: Cette abeille printanière grise et noire creuse les chemins et les pelouses ensoleillés. Elle ferme sa porte avec de la terre la nuit et quand il pleut.
     es: Esta abeja primaveral, gris y negra, cava en caminos y céspedes soleados. Cierra su puerta con tierra de noche y cuando llueve.
     de: Diese grauschwarze Frühlingsbiene gräbt in sonnigen Wegen und Rasenflächen. Nachts und bei Regen verschließt sie ihre Haustür mit Erde.
+  mark:
+    en: 'Female: two ash-grey fur bands and a shiny black rear'
+    fr: 'Femelle : deux bandes de poils cendrés, arrière noir brillant'
+    es: 'Hembra: dos bandas de pelo ceniza y abdomen negro brillante'
+    de: 'Weibchen: zwei aschgraue Pelzbinden, Hinterleib glänzend schwarz'
   look: bee with two ash-grey bands on the thorax and a glossy blue-black abdomen
   forms:
     female: black bee with two ash-grey furry thorax bands and a glossy blue-black abdomen
@@ -112,6 +117,11 @@ Andrena fulva:
     fr: Rousse comme un renard, elle visite au printemps groseilliers et arbres fruitiers. Son terrier s'ouvre au sommet d'un petit volcan de terre dans la pelouse.
     es: Peluda y roja como un zorro, visita groselleros y frutales en primavera. Su túnel se abre en lo alto de un volcancito de tierra en el césped.
     de: Pelzig und rot wie ein Fuchs besucht sie im Frühling Johannisbeeren und Obstblüten. Ihr Gang öffnet sich auf einem winzigen Erdvulkan im Rasen.
+  mark:
+    en: 'Female: fox-red fur on top, black head and legs'
+    fr: 'Femelle : fourrure roux renard dessus, tête et pattes noires'
+    es: 'Hembra: pelo rojo zorro encima, cabeza y patas negras'
+    de: 'Weibchen: oben fuchsroter Pelz, Kopf und Beine schwarz'
   look: bee with dense fox-red fur on thorax and abdomen, black head and legs
   forms:
     female: plump bee with dense fox-red fur on its back and black head and legs
@@ -190,6 +200,11 @@ Andrena wilkella:
     fr: Cette andrène récolte le pollen des trèfles, des vesces et d'autres légumineuses. Elle est passée d'Europe en Amérique du Nord, peut-être dans le lest des navires.
     es: Esta abeja minera recoge polen de tréboles, vezas y otras leguminosas. Llegó de Europa a Norteamérica, quizá en la tierra de lastre de los barcos.
     de: Diese Sandbiene sammelt Pollen an Klee, Wicken und anderen Schmetterlingsblütlern. Sie kam aus Europa nach Nordamerika, vielleicht in der Ballasterde von Schiffen.
+  mark:
+    en: Thin, broken pale bands; female has orange back shins
+    fr: Fines bandes pâles coupées ; femelle à tibias arrière orange
+    es: Finas bandas claras cortadas; hembra de tibias traseras naranjas
+    de: Dünne unterbrochene Binden; Weibchen mit orangen Hinterschienen
   look: dark bee with tawny thorax hair, thin broken pale abdominal bands and orange hind shins
 
 Calliopsis:

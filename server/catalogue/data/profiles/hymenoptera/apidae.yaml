@@ -84,6 +84,11 @@ Anthophora californica:
     fr: Cette abeille trapue et rapide a des bandes ivoire qui font partie de sa carapace et ne sont pas des poils. Elle creuse son nid en sol sec et butine les fleurs du désert.
     es: Esta abeja robusta y veloz tiene bandas de marfil que son parte de su coraza y no pelos. Excava su nido en suelo seco y visita flores del desierto.
     de: Diese flinke, gedrungene Biene hat Elfenbeinbinden, die zum Panzer gehören und keine Haare sind. Sie gräbt ihr Nest in trockenen Boden und schwirrt vor Wüstenblüten.
+  mark:
+    en: Stocky, with buff fur and smooth ivory bands
+    fr: Trapue, fourrure beige, bandes ivoire lisses
+    es: Robusta, con pelo beige y bandas marfil lisas
+    de: Gedrungen, beiger Pelz, glatte elfenbeinweiße Binden
   look: stocky buff-grey furry bee with smooth ivory bands on the abdomen and pale green eyes
 
 Anthophora curta:
@@ -119,6 +124,11 @@ Anthophora urbana:
     fr: Avec un sifflement aigu, cette abeille rapide file et fait du surplace entre les fleurs. Chaque femelle creuse son terrier dans la terre sèche, souvent entourée de voisines.
     es: Con un zumbido agudo, esta abeja veloz va y viene entre las flores. Cada hembra cava su túnel en tierra seca, a menudo con muchas vecinas.
     de: Mit hohem Sirren saust und schwebt diese flinke Biene zwischen Blüten. Jedes Weibchen gräbt seinen Gang in trockene Erde, oft mit vielen Nachbarinnen.
+  mark:
+    en: Grey fur and crisp white bands on a black rear
+    fr: Fourrure grise, bandes blanches nettes sur l'arrière noir
+    es: Pelo gris y bandas blancas nítidas en el abdomen negro
+    de: Grauer Pelz, scharfe weiße Binden auf schwarzem Hinterleib
   look: stocky bee with grey furry thorax, crisp white bands on a black abdomen and greenish eyes
 
 Anthophora villosula:
@@ -152,6 +162,11 @@ Apis cerana:
     fr: Cette abeille d'Asie niche dans les arbres creux et les ruches. Quand un frelon attaque, des centaines d'ouvrières l'enferment dans une boule vibrante jusqu'à ce qu'il surchauffe.
     es: Esta abeja de Asia anida en árboles huecos y colmenas. Si ataca un avispón, cientos de obreras lo envuelven en una bola hasta sofocarlo de calor.
     de: Asiens eigene Honigbiene nistet in hohlen Bäumen und Stöcken. Greift eine Hornisse an, hüllen Hunderte sie in eine summende Kugel, bis sie überhitzt.
+  mark:
+    en: Even, crisp pale bands right to the tail
+    fr: Bandes pâles nettes et régulières jusqu'au bout
+    es: Bandas claras nítidas y parejas hasta la cola
+    de: Gleichmäßige, scharfe helle Binden bis zum Ende
   look: small dark honey bee with even, distinct pale bands along the whole abdomen
 
 Apis dorsata:
@@ -179,6 +194,11 @@ Apis dorsata:
     fr: Sa colonie vit sur un seul rayon géant, suspendu en plein air à une branche ou une falaise. Pour effrayer les frelons, les abeilles se soulèvent tour à tour, comme une ola.
     es: Su colonia vive en un único panal enorme, colgado al aire de una rama o un risco. Para asustar a los avispones, las abejas se levantan por turnos, como la ola de un estadio.
     de: Ihr Volk lebt auf einer einzigen Riesenwabe, die frei an einem Ast oder Felsen hängt. Um Hornissen abzuschrecken, machen die Bienen eine Welle wie im Stadion.
+  mark:
+    en: Smoky wings and a long rear, orange then dark
+    fr: Ailes fumées, long arrière orange puis sombre
+    es: Alas ahumadas y abdomen largo, naranja y luego oscuro
+    de: Rauchige Flügel, langer Hinterleib, erst orange, dann dunkel
   look: large long honey bee with smoky wings and abdomen orange in front, dark behind; huge open comb
 
 Apis florea:
@@ -196,6 +216,11 @@ Apis florea:
     fr: Cette petite abeille bâtit un seul rayon autour d'une brindille, en plein air. Elle enduit la branche d'anneaux collants pour arrêter les fourmis.
     es: Esta pequeña abeja construye un solo panal alrededor de una ramita, al aire libre. Unta anillos pegajosos en la rama para frenar a las hormigas.
     de: Diese kleine Honigbiene baut im Freien eine einzige Wabe um einen Zweig. Gegen Ameisen bestreicht sie den Zweig mit Leimringen.
+  mark:
+    en: Brick red behind the waist, then black and white bands
+    fr: Rouge brique après la taille, puis bandes noires et blanches
+    es: Rojo ladrillo tras la cintura, luego bandas blancas y negras
+    de: Hinter der Taille ziegelrot, dann schwarz-weiße Binden
   look: tiny honey bee with red-orange abdomen base followed by black and white bands
 
 Apis mellifera:
@@ -215,6 +240,11 @@ Apis mellifera:
     fr: Des dizaines de milliers d'abeilles partagent des rayons de cire, où elles changent le nectar en miel pour l'hiver. Une ouvrière qui trouve de bonnes fleurs danse pour montrer le chemin à ses sœurs. De toute sa vie, elle fait moins d'une cuillerée de miel.
     es: Decenas de miles de abejas comparten panales de cera, donde convierten el néctar en miel para el invierno. La obrera que encuentra buenas flores baila para indicar el camino a sus hermanas. En toda su vida hace menos de una cucharadita de miel.
     de: Zehntausende Honigbienen teilen sich Waben aus Wachs und machen dort aus Nektar Honig für den Winter. Findet eine Arbeiterin gute Blüten, zeigt sie ihren Schwestern tanzend den Weg. In ihrem ganzen Leben macht sie weniger als einen Teelöffel Honig.
+  mark:
+    en: Fuzzy brown back, amber and dark bands behind
+    fr: Dos brun duveteux, arrière à bandes ambre et sombres
+    es: Dorso pardo con pelusa, abdomen a bandas ámbar y oscuras
+    de: Flaumig brauner Rücken, hinten bernsteingelbe und dunkle Binden
   look: slim golden-brown bee with fuzzy thorax, amber and dark banded abdomen and pollen baskets
   forms:
     golden form: slim bee with a fuzzy tan thorax and amber abdomen ringed with black
@@ -266,6 +296,11 @@ Bombus auricomus:
     fr: C'est l'un des plus gros bourdons des prairies, et il plonge sa langue dans la monarde et le trèfle. Ses colonies ne comptent souvent que quelques dizaines d'ouvrières.
     es: Es uno de los mayores abejorros de la pradera y bebe en la monarda y el trébol. Sus colonias suelen tener solo unas decenas de obreras.
     de: Sie ist eine der größten Hummeln der Prärie und trinkt tief aus Indianernesseln und Klee. Ihre Völker haben oft nur wenige Dutzend Arbeiterinnen.
+  mark:
+    en: 'Female: yellow on the head, dark wings, wide yellow belt'
+    fr: 'Femelle : du jaune sur la tête, ailes sombres, large bande jaune'
+    es: 'Hembra: amarillo en la cabeza, alas oscuras, ancha faja amarilla'
+    de: 'Weibchen: Gelb am Scheitel, dunkle Flügel, breiter gelber Gürtel'
   look: very large short-haired bumblebee with dark wings, yellow crown and broad yellow abdominal band
 
 Bombus bellicosus:
@@ -288,6 +323,11 @@ Bombus bimaculatus:
     fr: Ses reines s'éveillent tôt au printemps pour butiner les saules et les fleurs des bois. Cherche sur son dos deux taches jaunes, souvent réunies en W.
     es: Sus reinas despiertan al empezar la primavera y comen en sauces y flores del bosque. Busca en su lomo dos manchas amarillas, a menudo unidas como una W.
     de: Ihre Königinnen erwachen früh im Jahr und besuchen Weiden und Waldblumen. Achte auf zwei gelbe Flecken am Rücken, die oft ein W bilden.
+  mark:
+    en: A small yellow W just behind the yellow waist
+    fr: Un petit W jaune juste après la taille jaune
+    es: Una pequeña W amarilla justo tras la cintura amarilla
+    de: Ein kleines gelbes W gleich hinter der gelben Taille
   look: bumblebee with yellow thorax and a small yellow W on the second segment of the black abdomen
 
 Bombus bohemicus:
@@ -309,6 +349,11 @@ Bombus borealis:
     fr: Vêtu d'ambre, il visite vesces et chardons dans les prés du nord. Ses reines font la grasse matinée et sortent des semaines après les premiers bourdons.
     es: Vestido de ámbar, visita vezas y cardos en los prados del norte. Sus reinas son dormilonas y salen semanas después que los primeros abejorros.
     de: Im bernsteingelben Pelz besucht sie Wicken und Disteln auf nördlichen Wiesen. Ihre Königinnen sind Langschläfer und erscheinen Wochen nach den ersten Hummeln.
+  mark:
+    en: Golden, with pale face and black band between the wings
+    fr: Doré, face pâle, bande noire entre les ailes
+    es: Dorado, con cara clara y banda negra entre las alas
+    de: Golden, helles Gesicht, schwarze Binde zwischen den Flügeln
   look: amber-yellow bumblebee with pale face, black band between the wings and dark thorax sides
 
 Bombus californicus:
@@ -322,6 +367,11 @@ Bombus californicus:
     fr: Sa longue langue convient aux sauges et aux autres fleurs profondes des collines de l'Ouest. Il ressemble à son voisin à face jaune, mais sa face à lui est noire.
     es: Su larga lengua es ideal para salvias y otras flores hondas de las colinas del oeste. Es igual que su vecino de cara amarilla, pero con la cara negra.
     de: Ihre lange Zunge passt zu Salbei und anderen tiefen Blüten in Amerikas Westen. Sie gleicht ihrer gelbgesichtigen Nachbarin, hat aber ein schwarzes Gesicht.
+  mark:
+    en: Black face, yellow shoulders and one yellow tail band
+    fr: Face noire, épaules jaunes, bande jaune vers le bout
+    es: Cara negra, hombros amarillos y banda amarilla junto a la cola
+    de: Schwarzes Gesicht, gelbe Schultern, gelbe Binde vorm Ende
   look: black bumblebee with black face, yellow shoulders and one yellow band near the tail
 
 Bombus campestris:
@@ -343,6 +393,11 @@ Bombus citrinus:
     fr: Ce bourdon coucou boit du nectar, mais ne récolte jamais de pollen. La femelle s'empare du nid d'un autre bourdon et fait élever ses petits par les ouvrières.
     es: Este abejorro cuco bebe néctar, pero nunca recoge polen. La hembra se apodera del nido de otro abejorro y hace que las obreras críen a sus hijos.
     de: Diese Kuckuckshummel trinkt Nektar, sammelt aber nie Pollen. Das Weibchen erobert ein fremdes Hummelnest und lässt die Arbeiterinnen seine Brut aufziehen.
+  mark:
+    en: 'Female: lemon-yellow back and a shiny, thinly haired black rear'
+    fr: 'Femelle : dos jaune citron, arrière noir brillant peu velu'
+    es: 'Hembra: dorso limón y abdomen negro brillante con poco pelo'
+    de: 'Weibchen: zitronengelber Rücken, Hinterleib fast kahl und schwarz'
   look: bumblebee with lemon-yellow thorax, sparsely haired shiny black abdomen and no pollen baskets
   forms:
     female: bumblebee with a dense lemon-yellow thorax and a shiny sparsely haired black abdomen
@@ -393,6 +448,11 @@ Bombus fervidus:
     fr: Presque tout jaune, il butine le trèfle des prés avec sa longue langue. Il défend son nid en barbouillant de miel les bourdons intrus.
     es: Casi todo amarillo, recorre el trébol de los prados con su larga lengua. Defiende el nido embadurnando de miel a los abejorros intrusos.
     de: Fast ganz gelb besucht sie mit langer Zunge den Klee auf Wiesen. Ihr Nest verteidigt sie, indem sie fremde Hummeln mit Honig beschmiert.
+  mark:
+    en: Yellow, with black face and black bar between the wings
+    fr: Jaune, face noire, barre noire entre les ailes
+    es: Amarillo, con cara negra y barra negra entre las alas
+    de: Gelb, schwarzes Gesicht, schwarzer Balken zwischen den Flügeln
   look: mostly yellow bumblebee with a narrow black bar between the wings and a black tail tip
 
 Bombus flavidus:
@@ -410,6 +470,11 @@ Bombus flavifrons:
     fr: Dans les prés de montagne, il plonge sa longue langue dans les pieds-d'alouette et les clochettes. Il refait souvent la même tournée de fleurs, comme un facteur.
     es: En los prados de montaña mete su larga lengua en espuelas de caballero y campanillas. Suele repetir la misma ruta de flores, como un cartero.
     de: Auf Bergwiesen steckt sie ihre lange Zunge in Rittersporn und andere tiefe Blüten. Oft fliegt sie immer dieselbe Runde, wie ein Briefträger.
+  mark:
+    en: Shaggy, with a yellow face, cloudy shoulders and yellow waist
+    fr: Hirsute, face jaune, épaules grisées, taille jaune
+    es: Greñudo, cara amarilla, hombros grisáceos, cintura amarilla
+    de: Struppig, gelbes Gesicht, grau melierte Schultern, gelbe Taille
   look: shaggy bumblebee with yellow face, cloudy thorax and yellow abdomen base with orange or black rear
   forms:
     orange form: shaggy bumblebee with cloudy yellow thorax, yellow abdomen base and orange rear
@@ -440,6 +505,11 @@ Bombus griseocollis:
     fr: Il adore l'asclépiade et l'échinacée, dans les prés comme en ville. Les mâles aux gros yeux guettent du haut des tiges et foncent sur tout ce qui ressemble à une reine.
     es: Le encantan el algodoncillo y la equinácea de prados y ciudades. Los machos, de ojos grandes, vigilan desde tallos altos y persiguen todo lo que parezca una reina.
     de: Sie liebt Seidenpflanzen und Sonnenhut auf Wiesen und in Städten. Die großäugigen Männchen spähen von hohen Stängeln und jagen allem nach, was eine Königin sein könnte.
+  mark:
+    en: Short neat fur and a brown belt behind the waist
+    fr: Poil ras, ceinture brune après la taille
+    es: Pelo corto y faja marrón tras la cintura
+    de: Kurzer Pelz, brauner Gürtel hinter der Taille
   look: short-haired bumblebee with yellow thorax, a brown crescent on the black abdomen and dark wings
   forms:
     female: short-haired bumblebee with black head, yellow thorax and brown crescent on a black abdomen
@@ -471,6 +541,11 @@ Bombus huntii:
     fr: Ce bourdon à ceinture orange habite les hautes plaines et les broussailles de l'Ouest américain. En automne, il se presse sur les buissons jaunes pour le dernier nectar de l'année.
     es: Este abejorro de cinturón naranja vive en altiplanos y matorrales del oeste americano. En otoño llena los arbustos amarillos buscando el último néctar del año.
     de: Diese Hummel mit orangem Gürtel lebt auf den Hochebenen des amerikanischen Westens. Im Herbst holt sie an gelb blühenden Büschen den letzten Nektar des Jahres.
+  mark:
+    en: Yellow face, straight black back band and bright orange belt
+    fr: Face jaune, bande noire droite sur le dos, ceinture orange
+    es: Cara amarilla, banda dorsal negra recta y faja naranja
+    de: Gelbes Gesicht, gerade schwarze Rückenbinde, oranger Gürtel
   look: bumblebee with yellow face, neat black thorax band and a bright orange abdominal belt
 
 Bombus hypnorum:
@@ -486,6 +561,11 @@ Bombus hypnorum:
     fr: Il niche en hauteur, dans les arbres creux, les toits et les nichoirs, et adore les fleurs de framboisier. Au début de l'été, les mâles dansent devant le nid en attendant les jeunes reines.
     es: Anida en alto, en huecos de árboles, tejados y cajas nido, y adora las flores del frambueso. Al empezar el verano, los machos bailan ante el nido esperando a las reinas jóvenes.
     de: Sie nistet hoch oben in Baumhöhlen, Dächern und Nistkästen und liebt Himbeerblüten. Im Frühsommer tanzen Männchen vor dem Nest und warten auf junge Königinnen.
+  mark:
+    en: Ginger back, black middle and white tail
+    fr: Dos roux, milieu noir, bout blanc
+    es: Dorso rojizo, centro negro y cola blanca
+    de: Rotbrauner Rücken, schwarze Mitte, weißes Ende
   look: bumblebee with ginger thorax, black abdomen and white tail
 
 Bombus ignitus:
@@ -505,6 +585,11 @@ Bombus impatiens:
     fr: Ce bourdon niche sous terre et visite les jardins du printemps à la fin de l'automne. Il fait tomber le pollen des tomates en vibrant, si bien qu'on l'élève dans les serres.
     es: Este abejorro anida bajo tierra y visita jardines de primavera a finales de otoño. Sacude el polen del tomate con su zumbido, por eso lo crían en invernaderos.
     de: Diese Hummel nistet im Boden und besucht Gärten vom Frühling bis zum Spätherbst. Sie schüttelt brummend den Pollen aus Tomatenblüten, darum hält man sie in Gewächshäusern.
+  mark:
+    en: Only one pale yellow band on the black rear
+    fr: Une seule bande jaune pâle sur l'arrière noir
+    es: Una sola banda amarillo pálido en el abdomen negro
+    de: Nur eine blassgelbe Binde am schwarzen Hinterleib
   look: bumblebee with pale yellow thorax and first abdominal segment, the rest of the abdomen black
 
 Bombus insularis:
@@ -532,6 +617,11 @@ Bombus lapidarius:
     fr: Noir au derrière de feu, il niche sous les pierres et dans les vieux murs. Il aime les fleurs jaunes et celles, bien plates, où il peut marcher.
     es: Negro y con la cola de fuego, anida bajo piedras y en muros viejos. Le gustan las flores amarillas y las planas, por las que puede caminar.
     de: Schwarz mit feuerrotem Ende nistet sie unter Steinen und in alten Mauern. Sie mag gelbe Blüten und flache, auf denen sie herumlaufen kann.
+  mark:
+    en: Velvet black with a red tail; male has yellow too
+    fr: Noir velours à bout rouge ; mâle avec du jaune en plus
+    es: Negro terciopelo con cola roja; el macho lleva también amarillo
+    de: Samtschwarz mit rotem Ende; Männchen auch mit Gelb
   look: velvet-black bumblebee with an orange-red tail; males with yellow face and collar
   forms:
     female: velvety jet-black bumblebee with a bright orange-red tail and no yellow
@@ -560,6 +650,11 @@ Bombus melanopygus:
     fr: Il vole dès la fin de l'hiver et s'installe souvent dans de vieux nichoirs. Au nord, il porte une ceinture orange, mais en Californie elle est le plus souvent noire.
     es: Vuela desde finales del invierno y suele instalarse en casitas de pájaros. En el norte lleva un cinturón naranja, pero en casi toda California lo lleva negro.
     de: Sie fliegt schon im Spätwinter und zieht oft in alte Nistkästen. Im Norden trägt sie einen orangen Gürtel, in Kalifornien meist einen schwarzen.
+  mark:
+    en: Cloudy grey-yellow shoulders and an orange or black belt
+    fr: Épaules gris-jaune, ceinture orange ou noire
+    es: Hombros gris amarillento y faja naranja o negra
+    de: Graugelb melierte Schultern, oranger oder schwarzer Gürtel
   look: bumblebee with cloudy yellow-grey thorax and an orange or black band across the mid abdomen
   forms:
     orange form: bumblebee with cloudy yellow-grey thorax and a broad bright orange band across the abdomen
@@ -576,6 +671,11 @@ Bombus mixtus:
     fr: Petit et duveteux, il visite les fleurs des petits fruits en montagne et dans les jardins frais. Les mâles ont de minuscules franges de poils aux antennes.
     es: Pequeño y esponjoso, visita flores de bayas en montañas y jardines frescos. Los machos tienen flequitos de pelo en las antenas.
     de: Klein und flauschig besucht sie Beerenblüten in Bergen und kühlen Gärten. Die Männchen haben winzige Haarfransen an den Fühlern.
+  mark:
+    en: Fluffy, with a black belt and a pale orange tail
+    fr: Ébouriffé, ceinture noire, bout orange pâle
+    es: Esponjoso, con faja negra y cola naranja pálido
+    de: Flauschig, schwarzer Gürtel, blassoranges Ende
   look: small fluffy bumblebee with cloudy yellow thorax, black mid abdomen and pale orange tail
 
 Bombus monticola:
@@ -603,6 +703,11 @@ Bombus nevadensis:
     fr: Ce gros bourdon de velours vrombit sur les prairies de l'Ouest, entre vesces et chardons. Les mâles ont des yeux énormes pour repérer les reines dans le ciel.
     es: Este gran abejorro aterciopelado zumba por las praderas del oeste entre vezas y cardos. Los machos tienen ojos enormes para distinguir a las reinas en el cielo.
     de: Diese große, samtige Hummel brummt über Amerikas westliche Grasländer zu Wicken und Disteln. Die Männchen haben riesige Augen, um Königinnen am Himmel zu erspähen.
+  mark:
+    en: 'Female: short golden fur, all-black head and dark wings'
+    fr: 'Femelle : poil ras doré, tête toute noire, ailes sombres'
+    es: 'Hembra: pelo corto dorado, cabeza toda negra, alas oscuras'
+    de: 'Weibchen: kurzer Goldpelz, ganz schwarzer Kopf, dunkle Flügel'
   look: very large short-haired golden bumblebee with black head, dark wings and black tail
   forms:
     female: very large golden bumblebee with an all-black head, dark wings and black tail
@@ -633,6 +738,11 @@ Bombus pascuorum:
     fr: Ce bourdon roux visite trèfles et lamiers jusqu'à la fin de l'automne. Il peigne mousse et herbe sèche pour faire un toit douillet à son nid.
     es: Este abejorro pelirrojo visita tréboles y ortigas muertas hasta finales de otoño. Peina musgo y hierba seca para hacerle un techo abrigado al nido.
     de: Diese fuchsrote Hummel besucht bis in den Spätherbst Klee und Taubnesseln. Aus Moos und trockenem Gras kämmt sie ein warmes Dach für ihr Nest.
+  mark:
+    en: Shaggy ginger back and no white tail
+    fr: Dos roux hirsute, pas de bout blanc
+    es: Dorso rojizo greñudo, sin cola blanca
+    de: Struppiger rotbrauner Rücken, kein weißes Ende
   look: shaggy bumblebee with ginger thorax and dull buff and dark abdomen without a white tail
 
 Bombus patagiatus:
@@ -655,6 +765,11 @@ Bombus pensylvanicus:
     fr: Il niche dans les touffes de hautes herbes et butine les fleurs profondes avec sa longue langue. Autrefois commun dans les prairies, il a disparu de bien des régions du nord.
     es: Anida entre matas de hierba alta y alcanza flores profundas con su larga lengua. Antes era común en praderas y granjas, pero ha desaparecido de muchos lugares del norte.
     de: Sie nistet in hohen Grasbüscheln und reicht mit ihrer langen Zunge in tiefe Blüten. Früher war sie in Prärien häufig, doch im Norden ist sie vielerorts verschwunden.
+  mark:
+    en: 'Female: yellow shoulders, black behind them, then wide yellow belt'
+    fr: 'Femelle : épaules jaunes, puis du noir, large ceinture jaune'
+    es: 'Hembra: hombros amarillos, luego negro y ancha faja amarilla'
+    de: 'Weibchen: gelbe Schultern, dann Schwarz, breiter gelber Gürtel'
   look: large dark-winged bumblebee with thorax yellow in front, black behind, and a broad yellow abdominal band
   forms:
     female: large dark-winged bumblebee with yellow collar, black rear thorax and broad yellow abdominal band
@@ -671,6 +786,11 @@ Bombus perplexus:
     fr: Ce bourdon ébouriffé visite les ronces et d'autres fleurs près des bois. Sa robe varie tant qu'elle laisse même les experts perplexes.
     es: Este abejorro despeinado visita zarzas y otras flores cerca del bosque. Su pelaje varía tanto que deja perplejos hasta a los expertos.
     de: Diese zottelige Hummel besucht Brombeeren und andere Blüten am Wald. Ihr Pelz ist so wandelbar, dass selbst Fachleute rätseln.
+  mark:
+    en: Bright yellow back with no black spot, usually dark sides
+    fr: Dos jaune vif sans tache noire, flancs souvent sombres
+    es: Dorso amarillo sin mancha negra, costados a menudo oscuros
+    de: Leuchtend gelber Rücken ohne Fleck, Seiten meist dunkel
   look: shaggy bumblebee with bright yellow thorax top, dark sides and yellow front of abdomen
   forms:
     female: bumblebee with a bright yellow thorax top, black sides and mostly black abdomen
@@ -689,6 +809,11 @@ Bombus pratorum:
     fr: Ce petit bourdon agile est l'un des premiers à nicher au printemps. Il se suspend aux fleurs de groseillier, et bien des colonies s'éteignent dès le milieu de l'été.
     es: Este abejorro pequeño y ágil es de los primeros en anidar en primavera. Se cuelga de las flores del grosellero, y muchas colonias terminan a mitad del verano.
     de: Diese wendige kleine Hummel nistet im Frühling als eine der ersten. Sie hängt kopfüber an Johannisbeerblüten, und viele Völker enden schon im Hochsommer.
+  mark:
+    en: Yellow collar and a small orange tail tip
+    fr: Collier jaune, petit bout orange
+    es: Collar amarillo y puntita de la cola naranja
+    de: Gelber Kragen und kleine orange Hinterleibsspitze
   look: small fluffy bumblebee with lemon-yellow collar, often a yellow abdominal band, and orange tail tip
   forms:
     female: small black bumblebee with a yellow collar, black face and dull orange tail tip
@@ -726,6 +851,11 @@ Bombus rufocinctus:
     fr: Ce petit bourdon butine des fleurs peu profondes, comme le trèfle et les asters. Il existe en des dizaines de robes, parfois sans aucune ceinture rouge.
     es: Este pequeño abejorro bebe en flores poco profundas, como tréboles y ásteres. Tiene decenas de combinaciones de color, algunas sin cinturón rojo.
     de: Diese kleine Hummel trinkt an flachen Blüten wie Klee und Astern. Es gibt sie in Dutzenden Farbmustern, manche ganz ohne roten Gürtel.
+  mark:
+    en: Yellow crescent behind the waist, often with a red belt
+    fr: Croissant jaune après la taille, souvent une ceinture rousse
+    es: Media luna amarilla tras la cintura, a menudo faja rojiza
+    de: Gelber Halbmond hinter der Taille, oft ein roter Gürtel
   look: small short-faced bumblebee with yellow thorax and variable red, yellow and black abdominal bands
   forms:
     red form: small bumblebee with yellow thorax, black central patch and a rusty-red abdominal belt
@@ -759,6 +889,11 @@ Bombus sonorus:
     fr: Ce bourdon doré vit dans les déserts et les vallées sèches, où il visite tournesols et chardons. Il niche dans des terriers vides, à l'abri de la chaleur.
     es: Este abejorro dorado vive en desiertos y valles secos, donde visita girasoles y cardos. Anida en madrigueras vacías, a salvo del calor.
     de: Diese goldgelbe Hummel lebt in Wüsten und trockenen Tälern und besucht Sonnenblumen und Disteln. Sie nistet in leeren Nagerbauen, geschützt vor der Hitze.
+  mark:
+    en: Deep yellow, black between the wings and at the tail
+    fr: Jaune vif, noir entre les ailes et au bout
+    es: Amarillo intenso, negro entre las alas y en la cola
+    de: Sattgelb, zwischen den Flügeln und am Ende schwarz
   look: large deep yellow bumblebee with a black band between dark wings and a black tail
 
 Bombus soroeensis:
@@ -796,6 +931,11 @@ Bombus ternarius:
     fr: Une ceinture orange vif signale ce bourdon du nord sur les bleuets et les verges d'or. Seules les jeunes reines passent l'hiver, endormies dans le sol.
     es: Un cinturón naranja distingue a este abejorro norteño en las flores de arándano y vara de oro. Solo las reinas jóvenes pasan el invierno, dormidas bajo tierra.
     de: Ein leuchtend oranger Gürtel verrät diese Hummel des Nordens an Blaubeeren und Goldruten. Nur die jungen Königinnen überstehen den Winter, schlafend im Boden.
+  mark:
+    en: Wide orange belt and a black wedge on the back
+    fr: Large ceinture orange, pointe noire sur le dos
+    es: Ancha faja naranja y cuña negra en el dorso
+    de: Breiter oranger Gürtel, schwarzer Keil auf dem Rücken
   look: small bumblebee with a broad orange abdominal belt between yellow bands and a black thorax wedge
 
 Bombus terrestris:
@@ -811,6 +951,11 @@ Bombus terrestris:
     fr: Ils peuvent vivre par centaines dans un vieux trou de souris. Quand une fleur est trop profonde pour sa courte langue, ce bourdon la perce sur le côté et vole le nectar.
     es: Cientos pueden vivir en una vieja madriguera de ratón. Si una flor es demasiado honda para su lengua corta, este abejorro la agujerea por un lado y roba el néctar.
     de: Hunderte können in einem alten Mauseloch wohnen. Ist eine Blüte zu tief für ihre kurze Zunge, beißt diese Hummel seitlich ein Loch und stiehlt den Nektar.
+  mark:
+    en: Two dark yellow bands and a white or buff tail
+    fr: Deux bandes jaune foncé, bout blanc ou beige
+    es: Dos bandas amarillo oscuro y cola blanca o beige
+    de: Zwei dunkelgelbe Binden, weißes oder beiges Ende
   look: black bumblebee with dark yellow collar, one yellow abdominal band and a white or buff tail
   forms:
     worker: black bumblebee with two deep yellow bands and a whitish tail
@@ -829,6 +974,11 @@ Bombus terricola:
     fr: 'Il vit dans les bois frais et les tourbières du nord, où il fait vibrer les fleurs de bleuet. Il s''est beaucoup raréfié dans les années 1990 : chaque observation compte.'
     es: Vive en bosques frescos y turberas del norte, donde sacude el polen de los arándanos. Se volvió mucho más raro en los años noventa, así que cada observación cuenta.
     de: Sie lebt in kühlen Wäldern und Mooren des Nordens und schüttelt Pollen aus Blaubeerblüten. Seit den 1990er-Jahren ist sie viel seltener, darum zählt jede Beobachtung.
+  mark:
+    en: Wide yellow belt and a pale fringe at the tail
+    fr: Large ceinture jaune, frange pâle au bout
+    es: Ancha faja amarilla y fleco claro en la cola
+    de: Breiter gelber Gürtel, heller Saum am Hinterende
   look: stout bumblebee with yellow collar, wide yellow mid-abdomen band and a pale fringe at the tail
 
 Bombus vagans:
@@ -842,6 +992,11 @@ Bombus vagans:
     fr: Jaune devant et noir derrière, il semble avoir été trempé dans l'encre. Contrairement à bien des bourdons, il butine volontiers à l'ombre des bois.
     es: Amarillo por delante y negro por detrás, parece mojado en tinta. A diferencia de muchos abejorros, busca flores a gusto en el bosque sombrío.
     de: Vorn gelb und hinten schwarz sieht sie aus wie in Tinte getaucht. Anders als viele Hummeln sucht sie gern im schattigen Wald nach Blüten.
+  mark:
+    en: Shaggy; rear is yellow in front and black behind
+    fr: Hirsute ; arrière moitié jaune, puis moitié noir
+    es: Greñudo; abdomen mitad amarillo y luego mitad negro
+    de: Struppig; Hinterleib vorn gelb, hinten schwarz
   look: small shaggy bumblebee with yellow thorax and first two abdominal segments, the rear half black
 
 Bombus vancouverensis:
@@ -855,6 +1010,11 @@ Bombus vancouverensis:
     fr: C'est l'un des bourdons les plus communs des prés de montagne de l'Ouest américain. Sa bande du milieu est rousse dans certaines régions et noire dans d'autres.
     es: Es uno de los abejorros más comunes de los prados de montaña del oeste de Norteamérica. Su banda central es roja en unas regiones y negra en otras.
     de: Sie ist eine der häufigsten Hummeln auf den Bergwiesen im Westen Nordamerikas. Ihre mittlere Binde ist in manchen Gegenden rot, in anderen schwarz.
+  mark:
+    en: Pale face and a black V behind the wings
+    fr: Face pâle, V noir derrière les ailes
+    es: Cara clara y una V negra tras las alas
+    de: Helles Gesicht, schwarzes V hinter den Flügeln
   look: small bumblebee with pale face, black V on the rear thorax and black or orange abdominal band
 
 Bombus vandykei:
@@ -880,6 +1040,11 @@ Bombus vosnesenskii:
     fr: Sur la côte pacifique de l'Amérique du Nord, c'est le bourdon le plus courant sur les pavots et les lupins. Ses colonies habitent de vieux terriers de rongeurs.
     es: En la costa norteamericana del Pacífico es el abejorro más fácil de ver en amapolas y lupinos. Sus colonias viven en viejas madrigueras de roedores.
     de: An Nordamerikas Pazifikküste triffst du auf Mohn und Lupinen meist diese Hummel. Ihre Völker wohnen in alten Bauen von Taschenratten.
+  mark:
+    en: Black, with yellow face, shoulders and one tail band
+    fr: Noir ; face, épaules et une bande arrière jaunes
+    es: Negro, con cara, hombros y una banda trasera amarillos
+    de: Schwarz; Gesicht, Schultern und eine hintere Binde gelb
   look: black bumblebee with yellow face, yellow shoulders and one yellow band near the tail
 
 Bombus wurflenii:
@@ -993,6 +1158,11 @@ Euglossa:
 
 Euglossa dilemma:
   regions: [eastern-north-america, central-america]
+  mark:
+    en: Chunky and shiny green, with wide flat back legs
+    fr: Trapue, vert brillant, pattes arrière larges et plates
+    es: Robusta, verde brillante, patas traseras anchas y planas
+    de: Gedrungen, glänzend grün, breite flache Hinterbeine
   look: brilliant metallic green bee with very long tongue and swollen hind legs
 
 Eulaema:
@@ -1091,6 +1261,11 @@ Melissodes bimaculatus:
     fr: Cette abeille noire niche dans le sol et visite les courges et bien d'autres fleurs. Les mâles aux longues antennes dorment en groupe, accrochés aux tiges par les mandibules.
     es: Esta abeja negra anida en el suelo y visita calabazas y muchas flores de jardín. Los machos, de antenas largas, duermen en grupo sujetos a los tallos con las mandíbulas.
     de: Diese schwarze Biene nistet im Boden und besucht Kürbis und viele Gartenblumen. Die Männchen mit den langen Fühlern schlafen in Gruppen, an Stängeln festgebissen.
+  mark:
+    en: Black with white-haired back legs; female has two white spots
+    fr: Noire, pattes arrière à poils blancs ; femelle à deux taches
+    es: Negra, patas traseras de pelo blanco; hembra con dos manchas
+    de: Schwarz, Hinterbeine weiß behaart; Weibchen mit zwei Flecken
   look: jet-black bee with two white spots near the tail and pale shaggy hind legs; male long-horned
   forms:
     female: stocky jet-black bee with shaggy white hind legs and two white spots near the tail
@@ -1284,6 +1459,11 @@ Tetragonisca angustula:
     fr: Cette minuscule abeille sans dard entre dans son nid par un tube de cire, devant lequel volent des gardiennes. On l'élève pour son miel très apprécié.
     es: Esta abejita sin aguijón entra en su nido por un tubo de cera, ante el que vuelan las guardianas. Se cría por su apreciada miel.
     de: Diese winzige stachellose Biene betritt ihr Nest durch eine Wachsröhre, vor der Wächterinnen schweben. Man hält sie wegen ihres begehrten Honigs.
+  mark:
+    en: Slim golden rear and long dangling back legs
+    fr: Arrière fin et doré, longues pattes arrière pendantes
+    es: Abdomen fino y dorado, largas patas traseras colgantes
+    de: Schlanker goldener Hinterleib, lange hängende Hinterbeine
   look: tiny slender golden bee with dark thorax and dangling hind legs, at a wax entrance tube
 
 Tetragonisca fiebrigi:
@@ -1389,6 +1569,11 @@ Trigona fulviventris:
     fr: Cette abeille noire sans dard, au ventre orange, niche entre les racines des grands arbres. Elle perce souvent les fleurs pour voler leur nectar.
     es: Esta abeja negra sin aguijón, de abdomen naranja, anida entre las raíces de árboles grandes. A menudo agujerea las flores para robar el néctar.
     de: Diese schwarze stachellose Biene mit orangem Hinterleib nistet zwischen den Wurzeln großer Bäume. Oft beißt sie Blüten auf, um den Nektar zu stehlen.
+  mark:
+    en: Black with an orange rear
+    fr: Noire à l'arrière orange
+    es: Negra con el abdomen naranja
+    de: Schwarz mit orangem Hinterleib
   look: small black bee with an orange abdomen and long dangling hind legs
 
 Trigona spinipes:
@@ -1446,6 +1631,11 @@ Xylocopa californica:
     fr: Cette grosse abeille bleu-noir creuse les hampes sèches de yucca et d'agave, ou le bois tendre. Elle fend la base des fleurs d'ocotillo pour boire leur nectar.
     es: Esta gran abeja negra azulada perfora tallos secos de yuca y agave, o madera blanda. Corta la base de las flores del ocotillo para beber su néctar.
     de: Diese große blauschwarze Biene nagt Gänge in tote Yucca- und Agavenstängel oder weiches Holz. Ocotillo-Blüten schlitzt sie unten auf, um den Nektar zu trinken.
+  mark:
+    en: Nearly hairless, with a blue-green shine and dark wings
+    fr: Presque sans poils, reflet bleu-vert, ailes sombres
+    es: Casi sin pelo, con brillo verde azulado y alas oscuras
+    de: Fast kahl, blaugrüner Glanz, dunkle Flügel
   look: large nearly hairless black bee with a blue-green metallic sheen and dark wings
 
 Xylocopa cantabrita:
@@ -1490,6 +1680,11 @@ Xylocopa micans:
     fr: Au soleil, cette abeille sombre devient bleue et violette. Elle niche dans les branches mortes et secoue le pollen des fleurs en vrombissant.
     es: Con el sol, esta abeja oscura se vuelve azul y morada. Anida en ramas muertas y sacude el polen de las flores con un fuerte zumbido.
     de: In der Sonne schimmert diese dunkle Biene blau und violett. Sie nistet in toten Ästen und schüttelt mit lautem Brummen Pollen aus Blüten.
+  mark:
+    en: Blue-purple shine on the body; male has green eyes
+    fr: Corps à reflet bleu-violet ; mâle aux yeux verts
+    es: Cuerpo con brillo azul violeta; macho de ojos verdes
+    de: Blauvioletter Körperglanz; Männchen mit grünen Augen
   look: large bee with blue-purple metallic black body; male with yellowish thorax and green eyes
   forms:
     female: large glossy black bee with a blue-purple sheen and dark wings
@@ -1524,6 +1719,11 @@ Xylocopa sonorina:
     fr: Les femelles, noir brillant, creusent les branches mortes. Les mâles, dorés et pelucheux, ont les yeux verts et dégagent un parfum de fleur.
     es: Las hembras, de un negro brillante, excavan en ramas muertas. Los machos son dorados y peludos, de ojos verdes, y despiden un perfume floral.
     de: Die glänzend schwarzen Weibchen nagen Gänge in tote Äste. Die Männchen sind golden und flauschig, haben grüne Augen und duften nach Blumen.
+  mark:
+    en: 'Female: glossy black, bronze wings; male: golden fur'
+    fr: 'Femelle : noir luisant, ailes bronze ; mâle : fourrure dorée'
+    es: 'Hembra: negra brillante, alas bronce; macho: pelo dorado'
+    de: 'Weibchen: schwarz, Bronzeflügel; Männchen: goldener Pelz'
   look: large glossy all-black bee with bronze wings; male golden and furry with green eyes
   forms:
     female: very large glossy all-black bee with smoky bronze wings
@@ -1543,6 +1743,11 @@ Xylocopa tabaniformis:
     fr: Ce xylocope assez petit doit son nom à sa ressemblance avec un taon. Il vole de l'aube au crépuscule et dérobe souvent le nectar des sauges.
     es: Esta abeja carpintera, más bien pequeña, debe su nombre a su parecido con un tábano. Vuela del alba al anochecer y suele robar néctar de las salvias.
     de: Diese eher kleine Holzbiene ist nach ihrer Ähnlichkeit mit einer Bremse benannt. Sie fliegt von früh bis zur Dämmerung und stiehlt oft Nektar aus Salbeiblüten.
+  mark:
+    en: Stocky and black; male has grey-blue eyes and pale fur
+    fr: Trapue et noire ; mâle aux yeux gris-bleu et poils pâles
+    es: Robusta y negra; macho de ojos gris azulado y pelo claro
+    de: Gedrungen, schwarz; Männchen mit graublauen Augen, hellem Pelz
   look: stocky black carpenter bee with pale tufts on the abdomen sides; male with grey-blue eyes
 
 Xylocopa tenuiscapa:
@@ -1568,6 +1773,11 @@ Xylocopa violacea:
     fr: C'est l'une des plus grosses abeilles d'Europe, et ses ailes violettes vrombissent autour des glycines. La femelle creuse le bois mort et sépare ses berceaux par des cloisons de sciure.
     es: Es una de las mayores abejas de Europa y ronda las glicinias con sus alas violetas. La hembra perfora madera muerta y separa las cunas con tabiques de serrín.
     de: Sie ist eine der größten Bienen Europas und brummt mit violetten Flügeln um den Blauregen. Das Weibchen nagt Gänge in totes Holz und trennt die Kinderzimmer mit Wänden aus Spänen.
+  mark:
+    en: Glossy black, with wings that shine violet-blue
+    fr: Noir luisant, ailes à reflets bleu-violet
+    es: Negro brillante, con alas de reflejos violeta
+    de: Glänzend schwarz, Flügel schillern blauviolett
   look: very large glossy black bee with dark wings shining violet-blue
 
 Xylocopa virginica:
@@ -1583,6 +1793,11 @@ Xylocopa virginica:
     fr: La femelle ronge dans le bois une porte toute ronde et élève ses petits dans la galerie. Les mâles à face blanche font du surplace et dévisagent les passants, mais n'ont pas de dard.
     es: La hembra roe en la madera una puerta perfectamente redonda y cría en el túnel. Los machos, de cara blanca, vuelan cerca y miran fijamente a quien pasa, pero no tienen aguijón.
     de: Das Weibchen nagt eine kreisrunde Tür ins Holz und zieht im Gang dahinter die Brut auf. Die weißgesichtigen Männchen mustern im Schwebflug jeden Vorbeigehenden, haben aber keinen Stachel.
+  mark:
+    en: Yellow fur with a black bald spot, shiny black rear
+    fr: Poils jaunes à tache noire nue, arrière noir brillant
+    es: Pelo amarillo con calva negra, abdomen negro brillante
+    de: Gelber Pelz mit schwarzer Glatze, Hinterleib glänzend schwarz
   look: large bee with yellow furry thorax, central black spot and a bare shiny black abdomen
   forms:
     female: large bee with a broad black head, yellow furry thorax and shiny black abdomen

@@ -57,6 +57,11 @@ Cotesia congregata:
     fr: Des dizaines de ses larves grandissent dans une seule chenille de sphinx. Puis elles en sortent et tissent sur son dos des cocons blancs comme des grains de riz.
     es: Decenas de sus larvas crecen dentro de un solo gusano cornudo. Luego salen y tejen sobre su lomo capullos blancos como granos de arroz.
     de: Dutzende ihrer Larven wachsen in einer einzigen Schwärmerraupe. Dann bohren sie sich heraus und spinnen auf deren Rücken weiße Kokons wie Reiskörner.
+  mark:
+    en: White cocoons like rice grains on a caterpillar
+    fr: Cocons blancs en grains de riz sur une chenille
+    es: Capullos blancos como granos de arroz sobre una oruga
+    de: Weiße Kokons wie Reiskörner auf einer Raupe
   look: tiny black wasp with yellowish legs, or white rice-like cocoons covering a green hornworm
   larvaLook: many small white oval cocoons standing on the back of a large green caterpillar
 

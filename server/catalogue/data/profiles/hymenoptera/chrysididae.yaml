@@ -38,6 +38,11 @@ Chrysis angolensis:
     fr: Ce bijou vivant rôde près des nids de boue des guêpes maçonnes. La femelle y pond un œuf, et sa larve mange les araignées en réserve. Cachée dans des nids collés aux bateaux, l'espèce a fait le tour du monde.
     es: Esta joya viviente ronda los nidos de las avispas del barro. Pone un huevo dentro y su larva se come las arañas almacenadas. Oculta en nidos pegados a los barcos, la especie ha dado la vuelta al mundo.
     de: Dieser lebende Edelstein treibt sich an den Lehmnestern von Mörtelwespen herum. Das Weibchen legt ein Ei hinein, und die Larve frisst die eingelagerten Spinnen. In Nestern an Schiffen ist die Art um die Welt gereist.
+  mark:
+    en: Pitted, shiny blue-green body with no red
+    fr: Corps bleu-vert brillant criblé de creux, sans rouge
+    es: Cuerpo verde azulado brillante con hoyitos, sin rojo
+    de: Narbiger, blaugrün glänzender Körper ohne Rot
   look: deeply pitted metallic green-blue wasp with dusky wings and a toothed abdomen tip
 
 Chrysis fulgida:

@@ -59,6 +59,11 @@ Cimbex americanus:
     fr: La plus grande tenthrède d'Amérique du Nord ressemble à un frelon, mais n'a pas de dard. Sa larve pâle, rayée de noir sur le dos, s'enroule sur les feuilles d'orme et de saule.
     es: La mayor mosca de sierra de Norteamérica parece un avispón, pero no tiene aguijón. Su larva pálida, con una raya negra, se enrosca en hojas de olmo y sauce.
     de: Nordamerikas größte Blattwespe sieht aus wie eine Hornisse, hat aber keinen Stachel. Ihre helle Larve mit schwarzem Rückenstreif rollt sich auf Ulmen- und Weidenblättern ein.
+  mark:
+    en: Orange knobbed feelers, smoky wings and no thin waist
+    fr: Antennes orange en massue, ailes fumées, pas de taille fine
+    es: Antenas naranjas con maza, alas ahumadas, sin cintura fina
+    de: Orange Keulenfühler, rauchige Flügel, keine Wespentaille
   look: very large blue-black sawfly with orange clubbed antennae, smoky wings and pale or red abdominal marks
   forms:
     female: large stout dark sawfly with pale yellow abdominal side bars and orange clubbed antennae

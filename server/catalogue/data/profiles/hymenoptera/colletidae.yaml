@@ -53,6 +53,11 @@ Colletes inaequalis:
     fr: Parmi les premières du printemps, cette abeille visite érables et saules et niche dans le sable. Elle tapisse chaque berceau d'un film transparent et étanche, comme un sachet.
     es: Es de las primeras abejas de la primavera, visita arces y sauces y anida en suelo arenoso. Forra cada cuna con una película transparente e impermeable, como una bolsita.
     de: Als eine der ersten Frühlingsbienen besucht sie Ahorn und Weiden und nistet im Sand. Jede Brutkammer kleidet sie mit klarer, wasserdichter Folie aus.
+  mark:
+    en: Heart-shaped face and neat pale bands on black
+    fr: Face en cœur, bandes pâles nettes sur noir
+    es: Cara de corazón y bandas claras nítidas sobre negro
+    de: Herzförmiges Gesicht, saubere helle Binden auf Schwarz
   look: bee with tan furry thorax, heart-shaped face and neat pale bands on a black abdomen
 
 Colletes thoracicus:
@@ -99,6 +104,11 @@ Hylaeus modestus:
     fr: Cette abeille minuscule et presque sans poils a des marques jaunes sur la face. Elle transporte le pollen dans son jabot et niche dans des tiges creuses, comme celles du sumac.
     es: Esta abejita casi sin pelo tiene marcas amarillas en la cara. Lleva el polen en el buche y anida en ramitas huecas, como las del zumaque.
     de: Diese winzige, fast kahle Biene hat gelbe Flecken im Gesicht. Sie trägt Pollen im Kropf und nistet in hohlen Zweigen, etwa von Sumach.
+  mark:
+    en: Hairless black, with yellow on the face, collar and legs
+    fr: Noire sans poils, du jaune à la face, au col et aux pattes
+    es: Negra sin pelo, con amarillo en cara, cuello y patas
+    de: Kahl und schwarz, Gelb an Gesicht, Kragen und Beinen
   look: tiny hairless black wasp-like bee with yellow marks on the face, collar and legs
 
 Hylaeus punctatus:

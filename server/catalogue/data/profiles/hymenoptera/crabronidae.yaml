@@ -50,6 +50,11 @@ Bembix americana:
     fr: La femelle creuse le sable comme un chien, en le projetant derrière elle. Jour après jour, elle apporte des mouches fraîches à sa larve.
     es: La hembra cava en la arena como un perro, lanzándola hacia atrás. Día tras día lleva moscas frescas a su larva mientras crece.
     de: Das Weibchen gräbt im lockeren Sand wie ein Hund und schleudert ihn nach hinten. Tag für Tag bringt es seiner Larve frische Fliegen.
+  mark:
+    en: Wavy whitish bands, green eyes and yellow legs
+    fr: Bandes blanchâtres ondulées, yeux verts, pattes jaunes
+    es: Bandas blancuzcas onduladas, ojos verdes, patas amarillas
+    de: Wellige weißliche Binden, grüne Augen, gelbe Beine
   look: stout sand wasp with green eyes, yellow legs and wavy bluish-white abdominal bands
 
 Bembix oculata:
@@ -74,6 +79,11 @@ Bicyrtes quadrifasciatus:
     fr: Elle creuse son terrier dans le sable en le rejetant derrière elle comme un chien. Puis elle le remplit de jeunes punaises pour sa larve. Leur odeur ne la dérange pas du tout.
     es: Cava su túnel en arena suelta, echándola hacia atrás como un perro. Luego lo llena de chinches apestosas jóvenes para su larva. El olor no le molesta nada.
     de: Sie gräbt ihren Gang in lockeren Sand und scharrt ihn wie ein Hund nach hinten. Dann füllt sie ihn mit jungen Stinkwanzen für ihre Larve. Der Geruch stört sie kein bisschen.
+  mark:
+    en: Pale bands split in the middle, and a black tail
+    fr: Bandes pâles coupées au milieu, bout noir
+    es: Bandas claras partidas en medio y cola negra
+    de: In der Mitte geteilte helle Binden, schwarzes Ende
   look: black sand wasp with four pairs of pale bands broken in the middle and greenish eyes
 
 Bicyrtes variegatus:
@@ -161,6 +171,11 @@ Philanthus gibbosus:
     fr: Cette petite guêpe chasse les halictes sur les fleurs et près de leurs nids. Elle les emporte sous son ventre jusqu'à un terrier dans le sable. Des sœurs partagent parfois le terrier où elles ont grandi.
     es: Esta avispita caza abejas del sudor en las flores y junto a sus nidos. Las lleva volando bajo el cuerpo hasta un túnel en la arena. A veces las hermanas comparten el túnel donde crecieron.
     de: Diese kleine Wespe jagt Furchenbienen auf Blüten und an deren Nestern. Unter dem Bauch fliegt sie jede zu ihrem Gang im Sand. Manchmal teilen sich Schwestern den Bau, in dem sie aufgewachsen sind.
+  mark:
+    en: Shiny black with deep pits and yellow bands
+    fr: Noir brillant à creux profonds et bandes jaunes
+    es: Negra brillante con hoyos profundos y bandas amarillas
+    de: Glänzend schwarz mit tiefen Grübchen und gelben Binden
   look: small glossy deeply pitted black wasp with a broad head and yellow abdominal bands
 
 Philanthus multimaculatus:
@@ -185,6 +200,11 @@ Philanthus triangulum:
     fr: Le philanthe capture des abeilles à miel et les emporte dans son terrier, creusé dans le sable. La femelle cultive de bonnes bactéries dans ses antennes et en enduit le plafond des chambres. Elles protègent ses petits des moisissures.
     es: Esta avispa caza abejas de la miel y las lleva a su túnel en la arena soleada. Cría bacterias útiles en las antenas y unta con ellas el techo de las cunas. Así protege del moho a sus crías.
     de: Der Bienenwolf fängt Honigbienen und trägt sie in seinen Bau im sonnigen Sand. Das Weibchen züchtet in den Fühlern nützliche Bakterien und streicht sie an die Decke der Brutkammer. Sie schützen den Nachwuchs vor Schimmel.
+  mark:
+    en: Black triangles down a yellow rear
+    fr: Des triangles noirs le long d'un arrière jaune
+    es: Triángulos negros a lo largo del abdomen amarillo
+    de: Schwarze Dreiecke längs des gelben Hinterleibs
   look: big-headed wasp with yellow abdomen marked by black triangles, thick antennae and a pale face crown
 
 Philanthus ventilabris:
@@ -213,6 +233,11 @@ Sphecius speciosus:
     fr: 'Cette énorme guêpe capture des cigales dans les arbres et les traîne jusqu''à un terrier pour ses petits. Sa charge peut peser deux fois plus qu''elle. Les mâles qui foncent autour des terriers ne font que frimer : ils n''ont pas de dard.'
     es: 'Esta avispa enorme caza cigarras en los árboles y las lleva a un túnel para sus crías. Su carga puede pesar el doble que ella. Los machos que zumban junto a los nidos solo presumen: no tienen aguijón.'
     de: Diese riesige Wespe fängt Zikaden in den Bäumen und schleppt sie für ihre Brut in einen Erdgang. Die Last kann doppelt so schwer sein wie sie. Die Männchen, die um die Nester sausen, geben nur an und haben keinen Stachel.
+  mark:
+    en: Amber wings and black rear with three broken yellow bands
+    fr: Ailes ambrées, arrière noir à trois bandes jaunes coupées
+    es: Alas ámbar, abdomen negro con tres bandas amarillas cortadas
+    de: Bernsteinflügel, hinten schwarz mit drei geteilten gelben Binden
   look: huge wasp with rusty thorax, amber wings and black abdomen with three broken pale yellow bands
 
 Stictia:
@@ -241,4 +266,9 @@ Trypoxylon politum:
     fr: Elle bâtit des tubes de boue côte à côte, comme des tuyaux d'orgue, et les remplit d'araignées. Fait rare chez les guêpes, le mâle garde le nid.
     es: Construye tubos de barro uno junto a otro, como los de un órgano, y los llena de arañas. Cosa rara en una avispa, el macho se queda a cuidar el nido.
     de: Sie baut Lehmröhren nebeneinander wie Orgelpfeifen und füllt sie mit Spinnen. Ungewöhnlich für eine Wespe bewacht das Männchen das Nest.
+  mark:
+    en: Long, slim and glossy black, with white back feet
+    fr: Longue, fine, noir luisant, pieds arrière blancs
+    es: Larga, fina y negra brillante, con pies traseros blancos
+    de: Lang, schlank, glänzend schwarz, weiße Hinterfüße
   look: long slim glossy black wasp with white hind feet, at parallel mud tubes

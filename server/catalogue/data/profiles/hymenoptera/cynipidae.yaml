@@ -71,6 +71,11 @@ Amphibolips confluenta:
     fr: Cette guêpe change une jeune feuille de chêne en une boule verte, qui devient brune et sèche comme du papier. Une seule larve vit au centre, dans un rembourrage spongieux. Un petit trou rond montre que la guêpe est partie.
     es: Esta avispa convierte una hoja tierna de roble en una bola verde, que luego se seca como papel. Una sola larva vive en el centro, envuelta en un relleno esponjoso. Un agujerito redondo indica que la avispa ya salió.
     de: Diese Wespe verwandelt ein junges Eichenblatt in eine grüne Kugel, die später braun und papierartig wird. Genau in der Mitte lebt eine Larve, schwammig gepolstert. Ein rundes Loch zeigt, dass die Wespe ausgezogen ist.
+  mark:
+    en: A round green or papery brown ball on oak leaves
+    fr: Boule verte ou brune comme du papier sur une feuille de chêne
+    es: Bola verde o parda como de papel en una hoja de roble
+    de: Grüne oder papierbraune Kugel an einem Eichenblatt
   look: round green or papery brown golf-ball-sized gall on a red oak leaf
 
 Amphibolips cookii:
@@ -93,6 +98,11 @@ Amphibolips quercusjuglans:
     fr: Il fait pousser une galle ronde et mouchetée sur la cupule d'un gland. Elle ressemble à une petite prune, rouge dedans, avec une seule larve au centre.
     es: Hace crecer una agalla redonda y moteada en el capuchón de una bellota. Parece una ciruelita, roja por dentro, con una sola larva en el centro.
     de: Sie lässt am Becher einer Eichel eine runde, gesprenkelte Galle wachsen. Diese ähnelt einer kleinen Pflaume, ist innen rot und birgt eine einzige Larve.
+  mark:
+    en: A mottled red ball like a plum, from an acorn
+    fr: Boule rouge marbrée comme une prune, née d'un gland
+    es: Bola roja moteada como ciruela, que sale de una bellota
+    de: Rot gefleckte Kugel wie eine Pflaume, aus einer Eichel
   look: round mottled red plum-like gall growing from an acorn cup or lying under an oak
 
 Amphibolips quercusostensackenii:
@@ -109,6 +119,11 @@ Amphibolips quercuspomiformis:
     fr: Sur les chênes verts de Californie, cette guêpe fait des galles rondes couvertes de picots. La génération suivante en fait de tout autres sur les feuilles, en forme de petits champignons. Chaque guêpe grandit donc dans la même sorte de maison que sa grand-mère.
     es: En los encinos de California, esta avispa forma agallas redondas cubiertas de piquitos. La siguiente generación hace otras muy distintas en las hojas, como hongos diminutos. Así, cada avispa crece en una casa como la de su abuela.
     de: An Kaliforniens immergrünen Eichen bildet diese Wespe runde Gallen voller kleiner Zacken. Die nächste Generation macht an den Blättern ganz andere, die wie Pilzchen aussehen. So wächst jede Wespe in einem Haus wie dem ihrer Großmutter auf.
+  mark:
+    en: A green or red ball with short spines, on oak
+    fr: Boule verte ou rouge à courtes épines, sur un chêne
+    es: Bola verde o roja con espinas cortas, en un roble
+    de: Grüne oder rote Kugel mit kurzen Stacheln, an Eiche
   look: round green to red gall covered in short spines on a coast live oak twig
 
 Andricus:
@@ -193,6 +208,11 @@ Andricus kingi:
     fr: Ses galles sont de minuscules cônes rouges sur les feuilles des chênes de Californie. Chacune abrite une larve, qui tombe avec la feuille en automne.
     es: Sus agallas son conitos rojos en las hojas de los robles del valle de California. En cada una vive una larva, que cae con la hoja en otoño.
     de: Ihre Gallen sind winzige rote Kegel auf den Blättern kalifornischer Eichen. In jeder lebt eine Larve, die im Herbst mit dem Blatt herabfällt.
+  mark:
+    en: Red or pink cones on an oak leaf
+    fr: Cônes rouges ou roses sur une feuille de chêne
+    es: Conos rojos o rosados en una hoja de roble
+    de: Rote oder rosa Kegel auf einem Eichenblatt
   look: small red or pink cone-shaped galls on a valley oak leaf
 
 Andricus kollari:
@@ -236,6 +256,11 @@ Andricus quercuscalifornicus:
     fr: Les pommes des chênes de Californie ne sont pas des fruits, mais les berceaux de cette guêpe. Plusieurs larves mangent au centre de chacune. Les vieilles noircissent et peuvent rester des années sur l'arbre.
     es: Las manzanas de los robles de California no son frutas, sino las cunas de esta avispa. En el centro de cada una comen varias larvas. Las viejas se ponen negras y pueden seguir años en el árbol.
     de: Die Äpfel an Kaliforniens Eichen sind keine Früchte, sondern die Kinderstuben dieser Wespe. In der Mitte fressen mehrere Larven. Alte Gallen werden schwarz und können jahrelang hängen bleiben.
+  mark:
+    en: A smooth ball like an apple on an oak twig
+    fr: Boule lisse comme une pomme sur un rameau de chêne
+    es: Bola lisa como una manzana en una rama de roble
+    de: Glatte Kugel wie ein Apfel an einem Eichenzweig
   look: large smooth apple-like green, red or tan gall on an oak twig
 
 Andricus quercusflocci:
@@ -378,6 +403,11 @@ Callirhytis seminator:
     fr: Au printemps, sa galle apparaît sur les rameaux du chêne blanc, telle une boule de coton à pois roses. Le duvet cache de petites capsules semblables à des graines. Une larve grandit dans chacune.
     es: En primavera su agalla aparece en las ramitas del roble blanco, como un algodón con lunares rosas. La pelusa esconde capsulitas que parecen semillas. En cada una crece una larva.
     de: Im Frühling erscheint ihre Galle an Zweigen der Weißeiche, wie ein Wattebausch mit rosa Tupfen. Der Flaum verbirgt kleine Kapseln, die wie Samen aussehen. In jeder wächst eine Larve.
+  mark:
+    en: A fluffy white ball with pink spots, on oak
+    fr: Boule blanche duveteuse à points roses, sur un chêne
+    es: Bola blanca esponjosa con puntos rosados, en un roble
+    de: Flauschige weiße Kugel mit rosa Tupfen, an Eiche
   look: fluffy white ball with pink spots on a white oak twig
 
 Callirhytis serricornis:
@@ -409,6 +439,11 @@ Cynips douglasii:
     fr: En fin d'été, ses galles roses couronnées de pointes se groupent sous les feuilles des chênes de Californie. Les guêpes qui en sortent sont toutes femelles.
     es: A finales del verano, sus agallas rosas coronadas de púas se agrupan bajo las hojas del roble del valle. Las avispas que salen de ellas son todas hembras.
     de: Im Spätsommer sitzen ihre rosa Gallen mit stumpfen Zacken unter den Blättern kalifornischer Eichen. Daraus schlüpfen nur Weibchen.
+  mark:
+    en: Pink, flat-topped stars with blunt points under an oak leaf
+    fr: Étoiles roses à dessus plat sous une feuille de chêne
+    es: Estrellas rosadas y planas bajo una hoja de roble
+    de: Rosa Sterne mit flacher Oberseite unter einem Eichenblatt
   look: pink flat-topped galls with blunt spines under a valley oak leaf
 
 Cynips longiventris:
@@ -467,6 +502,11 @@ Diplolepis polita:
     fr: Il fait pousser de petites boules épineuses sur les feuilles des rosiers sauvages. Elles passent du vert au rouge, et chacune abrite une larve.
     es: Hace crecer bolitas espinosas sobre las hojas de los rosales silvestres. Pasan del verde al rojo, y cada una cobija una larva.
     de: Sie lässt auf Wildrosenblättern stachelige Kügelchen wachsen. Diese färben sich von Grün zu Rot, und jedes birgt eine Larve.
+  mark:
+    en: Spiny red or green balls on wild rose leaves
+    fr: Boules épineuses rouges ou vertes sur feuilles d'églantier
+    es: Bolitas espinosas rojas o verdes en hojas de rosal silvestre
+    de: Stachlige rote oder grüne Kugeln auf Wildrosenblättern
   look: small round spiny red or green galls clustered on wild rose leaves
 
 Diplolepis rosae:
@@ -484,6 +524,11 @@ Diplolepis rosae:
     fr: Cette guêpe minuscule fait pousser sur les églantiers un pompon hirsute, rouge et vert. Dedans, des dizaines de larves ont chacune leur chambre pour l'hiver. Presque toutes deviendront des femelles.
     es: Esta avispita hace que los rosales silvestres formen un pompón despeinado, rojo y verde. Dentro, decenas de larvas tienen cada una su cuarto para el invierno. Casi todas serán hembras.
     de: Diese winzige Wespe lässt an Wildrosen einen struppigen rotgrünen Bommel wachsen. Darin haben Dutzende Larven je ein eigenes Zimmer für den Winter. Fast alle werden Weibchen.
+  mark:
+    en: A mossy red and green ball on a wild rose
+    fr: Boule moussue rouge et verte sur un églantier
+    es: Bola como de musgo, roja y verde, en un rosal silvestre
+    de: Moosige rot-grüne Kugel an einer Wildrose
   look: mossy tangled red and green ball on a wild rose stem; tiny black and orange wasp
 
 Diplolepis spinosissimae:

@@ -43,6 +43,11 @@ Diprion similis:
     fr: Cette tenthrède européenne vit aussi en Amérique du Nord, où elle préfère le pin blanc. Ses larves marbrées de jaune et de noir mangent les aiguilles.
     es: Esta mosca de sierra europea vive también en Norteamérica, donde prefiere el pino blanco. Sus larvas, jaspeadas de amarillo y negro, comen las agujas.
     de: Diese europäische Blattwespe lebt auch in Nordamerika, wo sie die Weymouthskiefer bevorzugt. Ihre gelb-schwarz marmorierten Larven fressen die Nadeln.
+  mark:
+    en: 'Male: black, feathery feelers; female: plump, yellow and black'
+    fr: 'Mâle : noir, antennes plumeuses ; femelle : dodue, jaune et noire'
+    es: 'Macho: negro, antenas plumosas; hembra: gruesa, amarilla y negra'
+    de: 'Männchen: schwarz, Federfühler; Weibchen: plump, gelb-schwarz'
   look: stout sawfly on pine; male black with feathery antennae, female yellow and black
   forms:
     male: small stout black sawfly with broad feathery antennae and clear wings

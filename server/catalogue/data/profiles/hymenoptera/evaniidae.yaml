@@ -40,4 +40,9 @@ Evania appendigaster:
     fr: Si cette guêpe aux yeux bleus marche sur ton mur, elle vient t'aider. Elle cherche les capsules d'œufs de blattes et pond un œuf dans chacune. Il en sort une seule guêpe au lieu d'une douzaine de blattes.
     es: Si esta avispa de ojos azules camina por tu pared, viene a ayudar. Busca cápsulas de huevos de cucaracha y pone un huevo en cada una. De ahí sale una sola avispa en vez de una docena de cucarachas.
     de: Läuft diese blauäugige Wespe über deine Wand, kommt sie zum Helfen. Sie sucht Eipakete von Schaben und legt in jedes ein Ei. Heraus kommt eine einzige Wespe statt eines Dutzends Schaben.
+  mark:
+    en: Black with blue eyes and a tiny flag-like rear
+    fr: Noire aux yeux bleus, tout petit arrière en drapeau
+    es: Negra de ojos azules, con abdomen diminuto como bandera
+    de: Schwarz, blaue Augen, winziger Hinterleib wie ein Fähnchen
   look: black long-legged wasp with blue eyes and a tiny flag-like abdomen, on an indoor wall

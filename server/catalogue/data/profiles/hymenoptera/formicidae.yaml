@@ -75,6 +75,11 @@ Anoplolepis gracilipes:
     fr: Elle court en tous sens sur ses longues pattes et forme des colonies géantes dans les îles tropicales. Sur l'île Christmas, son acide a tué des millions de crabes rouges.
     es: Corre alocada con sus largas patas y forma colonias gigantes en islas tropicales. En la isla de Navidad ha matado con su ácido a millones de cangrejos rojos.
     de: Sie rennt auf langen Beinen wild umher und bildet auf Tropeninseln Riesenkolonien. Auf der Weihnachtsinsel hat sie mit ihrer Säure Millionen rote Krabben getötet.
+  mark:
+    en: Thin yellow body with extremely long legs and feelers
+    fr: Corps jaune et fin, pattes et antennes très longues
+    es: Cuerpo amarillo y fino, patas y antenas larguísimas
+    de: Dünner gelber Körper, extrem lange Beine und Fühler
   look: slender yellow-orange ant with extremely long legs and antennae and darker abdomen
 
 Anoplolepis steingroeveri:
@@ -143,6 +148,11 @@ Atta cephalotes:
     fr: Ses ouvrières portent des bouts de feuilles à travers la forêt tropicale pour nourrir un champignon souterrain. De minuscules sœurs voyagent dessus pour chasser les mouches.
     es: Sus obreras llevan trozos de hoja por senderos de la selva para alimentar un hongo subterráneo. Sus hermanas diminutas viajan encima para espantar moscas.
     de: Ihre Arbeiterinnen tragen Blattstücke über Straßen im Regenwald zu einem unterirdischen Pilzgarten. Winzige Schwestern reiten mit und wehren Fliegen ab.
+  mark:
+    en: Spiny and red-brown; soldiers have a woolly forehead
+    fr: Épineuse, brun-roux ; soldats au front laineux
+    es: Espinosa y rojiza; soldados de frente lanuda
+    de: Dornig und rotbraun; Soldaten mit wolliger Stirn
   look: reddish-brown spiny ant carrying a leaf piece; soldiers with huge woolly-fronted heads
 
 Atta laevigata:
@@ -163,6 +173,11 @@ Atta mexicana:
     fr: Les ouvrières coupent feuilles et pétales pour cultiver le champignon qui nourrit la colonie. Aux premières pluies d'été, d'énormes reines ailées s'envolent. Chacune emporte dans sa bouche un peu de champignon pour créer un nouveau jardin.
     es: Las obreras cortan hojas y pétalos para cultivar el hongo del que vive la colonia. Con las primeras lluvias del verano salen volando enormes reinas. Cada una lleva en la boca una pizca de hongo para empezar un huerto nuevo.
     de: Arbeiterinnen schneiden Blätter und Blüten, um den Pilz zu züchten, von dem das Volk lebt. Mit dem ersten Sommerregen fliegen riesige Königinnen aus. Jede trägt ein Stückchen Pilz im Mund, um einen neuen Garten anzulegen.
+  mark:
+    en: Spiny and dark brown, with a hairless heart-shaped head
+    fr: Épineuse, brun foncé, tête en cœur sans poils
+    es: Espinosa, marrón oscuro, con cabeza de corazón sin pelo
+    de: Dornig, dunkelbraun, kahler herzförmiger Kopf
   look: dark red-brown spiny ant with a large heart-shaped head, carrying leaves; huge winged queens
   forms:
     worker: dark red-brown spiny ant with a large heart-shaped head, carrying a leaf piece
@@ -184,6 +199,11 @@ Atta texana:
     fr: Ces fourmis découpent des feuilles et les rapportent pour nourrir leurs jardins de champignons. Pendant les étés chauds, elles travaillent de nuit. Leur ville souterraine compte des centaines de salles et peut dépasser une maison.
     es: Estas hormigas recortan hojas y las llevan a casa para alimentar sus huertos de hongos. En los veranos calurosos trabajan de noche. Su ciudad subterránea tiene cientos de cámaras y puede ser mayor que una casa.
     de: Diese Ameisen schneiden Blätter und tragen sie als Futter in ihre Pilzgärten. In heißen Sommern arbeiten sie nachts. Ihre unterirdische Stadt hat Hunderte Kammern und kann größer als ein Haus sein.
+  mark:
+    en: Dull rust brown with back spines, often carrying leaf pieces
+    fr: Rouille mat, dos épineux, porte souvent un bout de feuille
+    es: Óxido mate, dorso espinoso, suele cargar trozos de hoja
+    de: Matt rostbraun, Rückendornen, trägt oft Blattstücke
   look: dull rust-brown long-legged ant with spines on the thorax, carrying a leaf piece
   forms:
     worker: rust-brown long-legged ant with a spiny thorax, carrying a leaf piece
@@ -242,6 +262,11 @@ Brachyponera chinensis:
     fr: Elle chasse les termites dans le bois pourri et a gagné les États-Unis depuis l'Asie de l'Est. Une ouvrière qui trouve à manger y porte une compagne entre ses mandibules.
     es: Caza termitas en troncos podridos y ha pasado de Asia oriental a Estados Unidos. La obrera que halla comida lleva hasta allí a una compañera en las mandíbulas.
     de: Sie jagt Termiten in morschem Holz und ist aus Ostasien in die USA gelangt. Findet eine Arbeiterin Futter, trägt sie eine Nestgenossin in den Kiefern dorthin.
+  mark:
+    en: Slim and shiny black, with orange-brown legs and jaws
+    fr: Fine, noir brillant, pattes et mâchoires brun orangé
+    es: Fina y negra brillante, con patas y mandíbulas anaranjadas
+    de: Schlank, glänzend schwarz, Beine und Kiefer orangebraun
   look: small slender shiny black ant with orange-brown legs and jaws and one waist node
 
 Brachyponera sennaarensis:
@@ -268,6 +293,11 @@ Brachyponera sennaarensis:
     fr: Cette fourmi des savanes africaines s'est installée dans les rues et les jardins arrosés d'Arabie. Contrairement à la plupart de ses cousines chasseuses, elle récolte aussi des graines.
     es: Esta hormiga de la sabana africana se ha instalado en las calles y los jardines regados de Arabia. A diferencia de casi todas sus parientes cazadoras, también recoge semillas.
     de: Diese Ameise der afrikanischen Savanne lebt auch in den Straßen und bewässerten Gärten Arabiens. Anders als die meisten ihrer jagenden Verwandten sammelt sie auch Samen.
+  mark:
+    en: Black-brown, with a broad head and one tall waist bump
+    fr: Brun-noir, tête large, une haute bosse à la taille
+    es: Pardo negruzca, cabeza ancha, un bulto alto en la cintura
+    de: Schwarzbraun, breiter Kopf, ein hoher Taillenhöcker
   look: small black-brown ant with a broad head, tall waist scale and reddish legs, on sand
 
 Camponotus:
@@ -317,6 +347,11 @@ Camponotus castaneus:
     fr: Luisante comme une châtaigne, cette fourmi niche dans le sol et les troncs pourris des bois. Les ouvrières sortent surtout la nuit chercher jus sucrés et insectes morts. Elles rapportent à boire dans un estomac spécial et partagent de bouche à bouche.
     es: Brillante como una castaña, anida en el suelo y en troncos podridos del bosque. Las obreras salen sobre todo de noche por jugos dulces e insectos muertos. Llevan la bebida en un estómago especial y la comparten de boca a boca.
     de: Glänzend wie eine Kastanie nistet diese Ameise im Waldboden und in morschen Stämmen. Meist nachts holen die Arbeiterinnen süße Säfte und tote Insekten. Flüssiges tragen sie in einem Extramagen heim und teilen es von Mund zu Mund.
+  mark:
+    en: Glossy chestnut orange all over
+    fr: Toute châtain orangé luisant
+    es: Toda castaño anaranjado brillante
+    de: Überall glänzend orangebraun
   look: large glossy ant, evenly chestnut orange all over, with long legs
   forms:
     worker: large glossy long-legged wingless ant, chestnut orange all over
@@ -378,6 +413,11 @@ Camponotus floridanus:
     fr: Ces fourmis vivent dans les souches, les troncs et parfois les murs, et cherchent sucre et insectes la nuit. Elles sont aussi chirurgiennes. Si une sœur est gravement blessée à la cuisse, elles lui coupent la patte, et elle survit le plus souvent.
     es: Viven en tocones, troncos y a veces paredes, y de noche buscan dulces e insectos. También son cirujanas. Si una hermana tiene el muslo malherido, le cortan la pata, y casi siempre sobrevive.
     de: Diese Ameisen wohnen in Stümpfen, Stämmen und manchmal Wänden und suchen nachts Süßes und Insekten. Sie sind auch Chirurginnen. Ist eine Schwester am Schenkel schwer verletzt, beißen sie das Bein ab, und meist überlebt sie.
+  mark:
+    en: Bristly, rusty orange in front, with a black rear
+    fr: Hérissée, orange rouille devant, arrière noir
+    es: Con cerdas, naranja óxido por delante y abdomen negro
+    de: Borstig, vorn rostorange, Hinterleib schwarz
   look: large bristly ant with rusty-orange head and thorax and a black abdomen
   forms:
     worker: large bristly ant with a rusty-orange head and thorax and a black abdomen
@@ -394,6 +434,11 @@ Camponotus fulvopilosus:
     fr: Cette grande fourmi des terres sèches d'Afrique australe a l'abdomen couvert de poils fauves. Elle voit bien et se recourbe pour projeter de l'acide.
     es: Esta gran hormiga de las tierras secas del sur de África tiene el abdomen cubierto de pelo leonado. Ve bien y se curva hacia delante para lanzar ácido.
     de: Diese große Ameise aus dem trockenen Süden Afrikas hat einen gelbbraunen Pelz am Hinterleib. Sie sieht gut und krümmt sich nach vorn, um Säure zu spritzen.
+  mark:
+    en: Black, with thick tawny-yellow fur on the rear
+    fr: Noire, épaisse fourrure jaune fauve à l'arrière
+    es: Negra, con denso pelo amarillo ocre en el abdomen
+    de: Schwarz, dichter gelbbrauner Pelz am Hinterleib
   look: large matt black ant with the abdomen covered in thick tawny-yellow hair
 
 Camponotus habereri:
@@ -452,6 +497,11 @@ Camponotus modoc:
     fr: Cette fourmi noire à pattes rouge sombre creuse son nid dans les troncs et les souches des forêts de l'Ouest. Ours et pics éventrent le bois pour la manger.
     es: Esta hormiga negra de patas rojizas talla su nido en troncos y tocones de los pinares del oeste. Osos y pájaros carpinteros abren la madera para comérsela.
     de: Diese schwarze Ameise mit dunkelroten Beinen nagt ihr Nest in Stämme und Stümpfe westlicher Nadelwälder. Bären und Spechte brechen das Holz auf, um sie zu fressen.
+  mark:
+    en: Dull black with dark red legs
+    fr: Noir mat, pattes rouge sombre
+    es: Negra mate con patas rojo oscuro
+    de: Mattschwarz mit dunkelroten Beinen
   look: large dull black ant with dark red legs and golden hairs on the abdomen
 
 Camponotus mus:
@@ -480,6 +530,11 @@ Camponotus niveosetosus:
     fr: Cette fourmi noire d'Afrique australe est parsemée de poils raides, blancs comme neige. Elle grimpe aux arbustes pour récolter nectar et miellat.
     es: Esta hormiga negra del sur de África está salpicada de pelos tiesos, blancos como la nieve. Sube a los arbustos a recoger néctar y melaza.
     de: Diese schwarze Ameise aus dem südlichen Afrika ist mit steifen, schneeweißen Haaren übersät. Sie klettert auf Sträucher und sammelt Nektar und Honigtau.
+  mark:
+    en: Black with stiff snow-white bristles
+    fr: Noire à soies raides blanc neige
+    es: Negra con cerdas tiesas blancas como la nieve
+    de: Schwarz mit steifen schneeweißen Borsten
   look: matt black ant with stiff snow-white bristles on the abdomen and thorax
 
 Camponotus novaeboracensis:
@@ -493,6 +548,11 @@ Camponotus novaeboracensis:
     fr: Elle a le milieu du corps rouge, entre une tête et un abdomen noirs. Elle niche dans les troncs pourris des forêts du Nord et garde des pucerons pour leur miellat.
     es: Tiene el centro rojo, entre una cabeza y un abdomen negros. Anida en troncos podridos de los bosques del norte y cuida pulgones por su melaza.
     de: Zwischen schwarzem Kopf und Hinterleib hat sie eine rote Mitte. Sie nistet in morschen Stämmen nördlicher Wälder und hütet Blattläuse wegen des Honigtaus.
+  mark:
+    en: Black head, deep red middle and shiny black rear
+    fr: Tête noire, milieu rouge sombre, arrière noir brillant
+    es: Cabeza negra, centro rojo oscuro y abdomen negro brillante
+    de: Kopf schwarz, Mitte tiefrot, Hinterleib glänzend schwarz
   look: large ant with black head, deep red thorax and shiny black abdomen
 
 Camponotus ocreatus:
@@ -513,6 +573,11 @@ Camponotus pennsylvanicus:
     fr: Ces grosses fourmis creusent des galeries lisses dans les arbres morts et les poutres humides. Elles ne mangent pas le bois, mais le jettent dehors en tas de sciure. La nuit, elles cherchent des insectes et le miellat sucré des pucerons.
     es: 'Estas hormigas grandes tallan túneles lisos en árboles muertos y vigas húmedas. No se comen la madera: la tiran fuera en montoncitos de serrín. De noche salen por insectos y por el jugo dulce de los pulgones.'
     de: Diese großen Ameisen nagen glatte Gänge in tote Bäume und feuchte Balken. Das Holz fressen sie nicht, sondern werfen es wie Sägemehl hinaus. Nachts holen sie Insekten und süßen Honigtau von Blattläusen.
+  mark:
+    en: Dull black, with fine golden hairs on the rear
+    fr: Noir mat, fins poils dorés à l'arrière
+    es: Negra mate, con finos pelos dorados en el abdomen
+    de: Mattschwarz, feine goldene Haare am Hinterleib
   look: large dull black ant with evenly arched thorax and pale golden hairs on the abdomen
   forms:
     worker: large dull black wingless ant with fine golden hairs on the abdomen
@@ -532,6 +597,11 @@ Camponotus planatus:
     fr: Cette petite fourmi charpentière rouge et noire, hérissée de poils, niche dans les brindilles creuses. Elle sort le jour et visite les plantes pour leur nectar.
     es: Esta pequeña hormiga carpintera, roja y negra y con cerdas, anida en ramitas huecas. Sale de día y visita las plantas por su néctar.
     de: Diese kleine, borstige rot-schwarze Rossameise nistet in hohlen Zweigen. Sie ist tagsüber unterwegs und besucht Pflanzen wegen ihres Nektars.
+  mark:
+    en: Stocky and red-brown, with a dark, white-haired rear
+    fr: Trapue, brun-roux, arrière sombre à poils blancs
+    es: Robusta y rojiza, con abdomen oscuro de pelos blancos
+    de: Gedrungen, rotbraun, dunkler weiß behaarter Hinterleib
   look: small compact ant with red-brown head and thorax and dark abdomen covered in pale hairs
 
 Camponotus rectangularis:
@@ -559,6 +629,11 @@ Camponotus sericeiventris:
     fr: Un manteau de poils fins fait briller cette fourmi comme de l'or ou de l'argent. Elle niche dans les grands arbres tropicaux et court sur les troncs le jour, en quête de nectar et d'insectes. Un coléoptère l'imite pour avoir la paix.
     es: Una capa de pelitos hace brillar a esta hormiga como oro o plata. Anida en grandes árboles tropicales y recorre los troncos de día buscando néctar e insectos. Un escarabajo imita su aspecto para que lo dejen en paz.
     de: Ein Kleid aus feinen Haaren lässt diese Ameise wie Gold oder Silber schimmern. Sie nistet in großen Tropenbäumen und sammelt tagsüber an den Stämmen Nektar und Insekten. Ein Käfer ahmt sie nach, damit Feinde ihn in Ruhe lassen.
+  mark:
+    en: Black head and a body of shimmering gold or silver
+    fr: Tête noire, corps chatoyant d'or ou d'argent
+    es: Cabeza negra y cuerpo de brillo dorado o plateado
+    de: Schwarzer Kopf, golden oder silbern schimmernder Körper
   look: large black ant with thorax and abdomen covered in shimmering golden or silvery hair
 
 Camponotus sexguttatus:
@@ -674,6 +749,11 @@ Crematogaster peringueyi:
     fr: Elle bâtit des nids de carton sombre dans les arbustes de la région du Cap. Alertées, les ouvrières en jaillissent, leur abdomen en cœur dressé.
     es: Construye nidos oscuros de cartón en los arbustos de la región del Cabo. Si se alarman, las obreras salen con su abdomen de corazón levantado.
     de: Sie baut dunkle Kartonnester in den Sträuchern am Kap. Bei Alarm strömen die Arbeiterinnen mit aufgerichtetem, herzförmigem Hinterleib heraus.
+  mark:
+    en: Dark, with a pointed heart-shaped rear, often raised
+    fr: Sombre, arrière pointu en cœur, souvent relevé
+    es: Oscura, con abdomen de corazón, a menudo alzado
+    de: Dunkel, spitzer herzförmiger Hinterleib, oft erhoben
   look: small dark ant with a pointed heart-shaped abdomen cocked upward, near a carton nest
 
 Crematogaster schmidti:
@@ -693,6 +773,11 @@ Crematogaster scutellaris:
     fr: Cette fourmi à tête rouge défile en longues colonnes sur les arbres et les murs du Midi. Elle niche dans le bois mort et l'écorce des chênes-lièges.
     es: Esta hormiga de cabeza roja desfila en largas hileras por árboles y muros del Mediterráneo. Anida en madera muerta y en el corcho de los alcornoques.
     de: Diese rotköpfige Ameise zieht am Mittelmeer in langen Reihen über Bäume und Mauern. Sie nistet in totem Holz und in der Rinde von Korkeichen.
+  mark:
+    en: Red head and a pointed, heart-shaped black rear
+    fr: Tête rouge, arrière noir pointu en cœur
+    es: Cabeza roja y abdomen negro en forma de corazón
+    de: Roter Kopf, spitzer herzförmiger schwarzer Hinterleib
   look: small glossy black ant with a bright red head and pointed heart-shaped abdomen
 
 Crematogaster sordidula:
@@ -943,6 +1028,11 @@ Formica obscuripes:
     fr: Elle entasse brindilles et tiges en un gros dôme, comme un toit de chaume. En Oregon, on a trouvé une colonie reliant plus de deux cents nids.
     es: Amontona ramitas y tallos en una gran cúpula, como un techo de paja. En Oregón se halló una colonia que unía más de doscientos nidos.
     de: Sie häuft Zweiglein und Halme zu einer großen Kuppel wie ein Strohdach. In Oregon fand man eine Kolonie, die über zweihundert Nester verband.
+  mark:
+    en: All-red head, dark legs and a black rear
+    fr: Tête toute rouge, pattes sombres, arrière noir
+    es: Cabeza toda roja, patas oscuras y abdomen negro
+    de: Ganz roter Kopf, dunkle Beine, schwarzer Hinterleib
   look: ant with red head, red or dark thorax and black abdomen, on a mound of twigs
 
 Formica pallidefulva:
@@ -970,6 +1060,11 @@ Formica rufa:
     fr: Ces fourmis des forêts entassent aiguilles et brindilles en dômes parfois aussi hauts que toi. Elles chassent des insectes et traient les pucerons dans les arbres. Au printemps, elles prennent le soleil, puis portent la chaleur dans le nid.
     es: Estas hormigas del bosque apilan agujas y ramitas en montículos que pueden ser tan altos como tú. Cazan insectos y ordeñan pulgones en los árboles. En primavera toman el sol y llevan ese calor al nido.
     de: Diese Waldbewohner türmen Nadeln und Zweige zu Hügeln, die so hoch sein können wie du. Sie jagen Insekten und melken Läuse in den Baumkronen. Im Frühling sonnen sie sich und tragen die Wärme ins Nest.
+  mark:
+    en: Red middle, dark-capped head and black rear
+    fr: Milieu rouge, tête à calotte sombre, arrière noir
+    es: Centro rojo, cabeza oscura por arriba y abdomen negro
+    de: Rote Mitte, Kopf oben dunkel, schwarzer Hinterleib
   look: large ant with red thorax, dark-topped head and black abdomen, on a mound of pine needles
 
 Formica rufibarbis:
@@ -1009,6 +1104,11 @@ Iridomyrmex purpureus:
     fr: Ses larges dômes nus sont couverts de gravier et reliés par des pistes. Les colonies voisines règlent leurs frontières par des duels de coups de pattes, sans vrai combat.
     es: Sus anchos montículos están cubiertos de grava y unidos por senderos. Las colonias vecinas fijan sus fronteras con duelos de patadas, sin pelear de verdad.
     de: Ihre breiten, kahlen Hügel sind mit Kies bedeckt und durch Wege verbunden. Nachbarvölker klären ihre Grenzen mit Tretwettkämpfen statt echter Kämpfe.
+  mark:
+    en: Reddish head and a purple shine on the body
+    fr: Tête rougeâtre, corps à reflet violet
+    es: Cabeza rojiza y cuerpo con brillo morado
+    de: Rötlicher Kopf, violetter Schimmer am Körper
   look: long-legged ant with reddish head, purple sheen and dark abdomen, on a gravel mound
 
 Labidus coecus:
@@ -1148,6 +1248,11 @@ Linepithema humile:
     fr: Des bateaux ont transporté cette petite fourmi d'Amérique du Sud dans le monde entier. Elle file en colonnes vers tout ce qui est sucré. Les nids voisins s'entraident, et en Europe une supercolonie s'étend sur des milliers de kilomètres.
     es: Los barcos llevaron a esta hormiguita de Sudamérica a todo el mundo. Marcha en fila hacia cualquier cosa dulce. Los nidos vecinos colaboran, y en Europa una supercolonia se extiende miles de kilómetros.
     de: Schiffe brachten diese kleine Ameise aus Südamerika in alle Welt. In dichten Straßen zieht sie zu allem Süßen. Nachbarnester helfen einander, und in Europa reicht eine Superkolonie über Tausende Kilometer.
+  mark:
+    en: Slim and the same dull brown all over
+    fr: Fine, toute du même brun terne
+    es: Fina y toda del mismo pardo apagado
+    de: Schlank und überall gleich mattbraun
   look: small slender evenly light brown ants running in dense trails
 
 Liometopum:
@@ -1173,6 +1278,11 @@ Liometopum occidentale:
     fr: Elle circule en files animées sur les vieux chênes de Californie. Son abdomen gris luit comme du velours, et elle dégage une odeur forte si on la dérange.
     es: Sube y baja en filas apretadas por los viejos robles de California. Su abdomen gris brilla como terciopelo, y suelta un olor fuerte si se la molesta.
     de: Sie läuft auf belebten Straßen an Kaliforniens alten Eichen auf und ab. Ihr grauer Hinterleib schimmert wie Samt, und bei Störung riecht sie streng.
+  mark:
+    en: Orange middle and a velvety grey rear
+    fr: Milieu orange, arrière gris velouté
+    es: Centro naranja y abdomen gris aterciopelado
+    de: Orange Mitte, samtgrauer Hinterleib
   look: ant with orange-red thorax, dark head and velvety grey abdomen, in trails on trees
 
 Manica rubida:
@@ -1325,6 +1435,11 @@ Myrmecia brevinoda:
     fr: C'est l'une des plus longues fourmis du monde. Elle bâtit de gros dômes de terre dans les forêts humides de l'est de l'Australie.
     es: Es una de las hormigas más largas del mundo. Levanta grandes montículos de tierra en los bosques húmedos del este de Australia.
     de: Sie ist eine der längsten Ameisen der Welt. In den feuchten Wäldern Ostaustraliens baut sie große Erdhügel.
+  mark:
+    en: Red-brown with a black rear and long toothed jaws
+    fr: Brun-roux, arrière noir, longues mâchoires dentées
+    es: Rojiza, con abdomen negro y largas mandíbulas dentadas
+    de: Rotbraun, schwarzer Hinterleib, lange gezähnte Kiefer
   look: huge reddish-brown bull ant with black abdomen, large eyes and long toothed jaws
 
 Myrmecia forficata:
@@ -1337,6 +1452,11 @@ Myrmecia forficata:
     fr: Les Tasmaniens l'appellent « inchman », car elle mesure environ un pouce. Elle niche souvent sous les pierres et les troncs.
     es: En Tasmania la llaman «inchman» porque mide cerca de una pulgada. Suele anidar bajo piedras y troncos.
     de: In Tasmanien heißt sie „Inchman“, weil sie etwa einen Zoll lang ist. Sie nistet oft unter Steinen und Stämmen.
+  mark:
+    en: Dark red with long jaws and a glossy black rear
+    fr: Rouge sombre, longues mâchoires, arrière noir luisant
+    es: Rojo oscuro, mandíbulas largas y abdomen negro brillante
+    de: Dunkelrot, lange Kiefer, glänzend schwarzer Hinterleib
   look: large dark red bull ant with glossy black abdomen and long serrated jaws
 
 Myrmecia fulvipes:
@@ -1347,6 +1467,11 @@ Myrmecia fulvipes:
     fr: Cette petite fourmi bouledogue du sud-est de l'Australie est noire à pattes orange, d'où son nom savant. Des poils dorés brillent au bout de son corps.
     es: Esta pequeña hormiga toro del sureste de Australia es negra con patas naranjas, de ahí su nombre científico. En su parte trasera brillan pelos dorados.
     de: Diese kleinere Bulldoggenameise aus Südostaustralien ist schwarz mit orangen Beinen, daher ihr wissenschaftlicher Name. Am Hinterleib glänzen goldene Haare.
+  mark:
+    en: Black with orange legs and a golden-haired rear
+    fr: Noire, pattes orange, arrière à poils dorés
+    es: Negra, con patas naranjas y abdomen de pelo dorado
+    de: Schwarz, orange Beine, golden behaarter Hinterleib
   look: black bull ant with orange legs and a golden-haired abdomen
 
 Myrmecia gulosa:
@@ -1357,11 +1482,21 @@ Myrmecia gulosa:
     fr: C'est l'un des premiers insectes australiens connus des savants, récolté lors du voyage de Cook en 1770. Elle niche dans les sols sableux près de la côte est.
     es: Fue uno de los primeros insectos australianos conocidos por la ciencia, recogido en el viaje de Cook de 1770. Anida en suelos arenosos cerca de la costa este.
     de: Sie war eines der ersten erforschten Insekten Australiens, gesammelt 1770 auf Kapitän Cooks Reise. Sie nistet in sandigem Boden nahe der Ostküste.
+  mark:
+    en: Orange-red with yellow jaws and a black tail end
+    fr: Rouge orangé, mâchoires jaunes, bout noir
+    es: Rojo anaranjado, con mandíbulas amarillas y cola negra
+    de: Orangerot, gelbe Kiefer, schwarzes Hinterende
   look: large orange-red bull ant with black abdomen tip and long yellow jaws
 
 Myrmecia mandibularis:
   regions: [australia]
   habitats: [woods, scrub]
+  mark:
+    en: Black with long, thin dark jaws and a rusty-gold rear
+    fr: Noire, longues mâchoires fines et sombres, arrière roux doré
+    es: Negra, mandíbulas largas, finas y oscuras, abdomen dorado
+    de: Schwarz, lange dünne dunkle Kiefer, rotgoldener Hinterleib
   look: black bull ant with long dark jaws and rusty golden-haired abdomen
 
 Myrmecia nigriceps:
@@ -1374,11 +1509,21 @@ Myrmecia nigriceps:
     fr: Sa tête noire tranche sur son corps rouge. Les ouvrières sortent au crépuscule et grimpent aux eucalyptus pour se nourrir dans le noir.
     es: Su cabeza negra destaca sobre el cuerpo rojo. Las obreras salen al anochecer y suben a los eucaliptos a buscar comida en la oscuridad.
     de: Ihr schwarzer Kopf hebt sich vom roten Körper ab. Die Arbeiterinnen kommen in der Dämmerung heraus und suchen im Dunkeln auf Eukalyptusbäumen Futter.
+  mark:
+    en: Red, with a black head, black rear and long jaws
+    fr: Rouge, tête et arrière noirs, longues mâchoires
+    es: Roja, con cabeza y abdomen negros y mandíbulas largas
+    de: Rot, Kopf und Hinterleib schwarz, lange Kiefer
   look: large red bull ant with black head, black abdomen and yellowish jaws
 
 Myrmecia nigriscapa:
   regions: [australia]
   habitats: [woods, scrub]
+  mark:
+    en: Red head with dark feeler bases, and a black rear
+    fr: Tête rouge, base des antennes sombre, arrière noir
+    es: Cabeza roja, base de las antenas oscura y abdomen negro
+    de: Roter Kopf, dunkler Fühlerschaft, schwarzer Hinterleib
   look: large red bull ant with black abdomen, dark antenna bases and yellowish jaws
 
 Myrmecia nigrocincta:
@@ -1389,11 +1534,21 @@ Myrmecia nigrocincta:
     fr: Cette fourmi orange et noire de l'est de l'Australie saute très bien. Quand on dérange son nid, les ouvrières en sortent par bonds.
     es: Esta hormiga naranja y negra del este de Australia es una gran saltadora. Si se molesta su nido, las obreras salen dando brincos.
     de: Diese orange-schwarze Ameise aus Ostaustralien ist eine starke Springerin. Wird ihr Nest gestört, kommen die Arbeiterinnen in Sätzen heraus.
+  mark:
+    en: Black and orange in turn, with long yellow jaws
+    fr: Noir et orange en alternance, longues mâchoires jaunes
+    es: Negro y naranja alternados, largas mandíbulas amarillas
+    de: Abwechselnd schwarz und orange, lange gelbe Kiefer
   look: slender bull ant with alternating orange and black body and long yellow jaws
 
 Myrmecia piliventris:
   regions: [australia]
   habitats: [woods, scrub]
+  mark:
+    en: Black with dark legs and a furry golden rear
+    fr: Noire, pattes sombres, arrière à fourrure dorée
+    es: Negra, con patas oscuras y abdomen de pelo dorado
+    de: Schwarz, dunkle Beine, golden pelziger Hinterleib
   look: black bull ant with long thin jaws and dense golden fur on its abdomen
 
 Myrmecia pilosula:
@@ -1409,6 +1564,11 @@ Myrmecia pilosula:
     fr: Elle avance par petits bonds et couvre son nid de fins graviers. En Tasmanie, sa piqûre est une cause majeure d'allergies graves.
     es: Avanza a saltos rápidos y cubre su nido con grava fina. En Tasmania, su picadura es una de las principales causas de alergias graves.
     de: Sie bewegt sich in schnellen Sprüngen und bedeckt ihren Nesthügel mit feinem Kies. In Tasmanien ist ihr Stich eine Hauptursache schwerer Allergien.
+  mark:
+    en: Black with yellow-orange jaws, feelers and feet
+    fr: Noire ; mâchoires, antennes et pieds jaune orangé
+    es: Negra, con mandíbulas, antenas y pies anaranjados
+    de: Schwarz; Kiefer, Fühler und Füße gelborange
   look: black ant with large eyes, long yellow-orange jaws and orange lower legs
 
 Myrmecia pyriformis:
@@ -1421,11 +1581,21 @@ Myrmecia pyriformis:
     fr: Les ouvrières quittent le nid au crépuscule et passent la nuit à se nourrir dans un eucalyptus. Elles se guident grâce à des repères, même dans la pénombre.
     es: Las obreras dejan el nido al anochecer y pasan la noche comiendo en un eucalipto. Se orientan por puntos de referencia, incluso con muy poca luz.
     de: Die Arbeiterinnen verlassen das Nest in der Dämmerung und suchen nachts auf einem Eukalyptus Futter. Selbst bei schwächstem Licht finden sie den Weg an Landmarken.
+  mark:
+    en: Blackish brown, with long, broad, toothed dark jaws
+    fr: Brun noirâtre, longues et larges mâchoires sombres dentées
+    es: Pardo negruzca, mandíbulas oscuras, largas, anchas y dentadas
+    de: Schwarzbraun, lange breite gezähnte dunkle Kiefer
   look: very large dark brown bull ant with black abdomen and long toothed jaws
 
 Myrmecia simillima:
   regions: [australia]
   habitats: [woods, scrub]
+  mark:
+    en: Dark red-brown with a black rear, big eyes, long jaws
+    fr: Brun-roux foncé, arrière noir, gros yeux, longues mâchoires
+    es: Rojiza oscura, abdomen negro, ojos grandes, mandíbulas largas
+    de: Dunkel rotbraun, hinten schwarz, große Augen, lange Kiefer
   look: large dark reddish-brown bull ant with black abdomen and big eyes
 
 Myrmecia tarsata:
@@ -1436,6 +1606,11 @@ Myrmecia tarsata:
     fr: Cette fourmi bouledogue bleu-noir a des mandibules jaunes et le bout du corps orange. Elle chasse le jour sur les troncs, dans l'est de l'Australie.
     es: Esta hormiga toro negra azulada tiene mandíbulas amarillas y la punta del abdomen naranja. Caza de día en los troncos del este de Australia.
     de: Diese blauschwarze Bulldoggenameise hat gelbe Kiefer und eine orange Hinterleibsspitze. Sie jagt tagsüber an Baumstämmen in Ostaustralien.
+  mark:
+    en: Black with yellow jaws and an orange tail tip
+    fr: Noire, mâchoires jaunes, bout orange
+    es: Negra, con mandíbulas amarillas y punta de la cola naranja
+    de: Schwarz, gelbe Kiefer, orange Hinterleibsspitze
   look: large blue-black bull ant with yellow jaws and an orange abdomen tip
 
 Myrmecina graminicola:
@@ -1516,6 +1691,11 @@ Neoponera villosa:
     fr: Cette grande chasseuse aux poils dorés niche dans les branches creuses et les broméliacées. Les ouvrières rapportent des gouttes de nectar entre leurs mandibules.
     es: Esta gran cazadora de pelo dorado anida en ramas huecas y bromelias. Las obreras llevan gotas de néctar a casa entre las mandíbulas.
     de: Diese große, golden behaarte Jägerin nistet in hohlen Ästen und Bromelien. Die Arbeiterinnen tragen Nektartropfen zwischen den Kiefern heim.
+  mark:
+    en: Long black body with silky golden hair and reddish legs
+    fr: Long corps noir à soies dorées, pattes rousses
+    es: Cuerpo negro largo con pelo dorado sedoso y patas rojizas
+    de: Lang und schwarz, seidiges Goldhaar, rötliche Beine
   look: large long black ant with silky golden hair and reddish legs, on a tree trunk
 
 Notoncus:
@@ -1595,6 +1775,11 @@ Oecophylla smaragdina:
     fr: Des ouvrières forment des chaînes pour rapprocher les feuilles d'un arbre. D'autres collent les bords avec de la soie, en tenant leurs larves comme des tubes de colle. Elles chassent tant d'insectes qu'on leur confie la garde des vergers.
     es: Las obreras forman cadenas para juntar hojas vivas en lo alto de un árbol. Otras pegan los bordes con seda, usando a sus larvas como tubos de pegamento. Cazan tantos insectos que los agricultores las usan para cuidar sus frutales.
     de: Arbeiterinnen bilden Ketten und ziehen hoch im Baum Blätter zusammen. Andere verkleben die Ränder mit Seide und halten dazu ihre Larven wie Klebstofftuben. Sie jagen so viele Insekten, dass Bauern sie Obstgärten bewachen lassen.
+  mark:
+    en: Long-legged and orange or green, with big black eyes
+    fr: Orange ou verte, longues pattes, gros yeux noirs
+    es: Naranja o verde, de patas largas y grandes ojos negros
+    de: Langbeinig, orange oder grün, große schwarze Augen
   look: long-legged orange ant with black eyes, green abdomen in Australia, on leaves or a leaf nest
   forms:
     orange worker: slender long-legged orange ant with black eyes and long antennae, on leaves
@@ -1640,6 +1825,11 @@ Paraponera clavata:
     fr: Cette géante niche au pied des arbres de la forêt tropicale et grimpe à leur cime pour se nourrir. Elle attrape des insectes et récolte du nectar. Elle rapporte les gouttes sucrées entre ses mandibules.
     es: Esta gigante anida al pie de los árboles de la selva y sube a las copas a buscar comida. Caza insectos y recoge néctar. Lleva las gotas dulces a casa entre las mandíbulas.
     de: Diese Riesin nistet am Fuß von Regenwaldbäumen und klettert zur Futtersuche in die Kronen. Sie fängt Insekten und sammelt Nektar. Die süßen Tropfen trägt sie zwischen den Kiefern heim.
+  mark:
+    en: Hairy and reddish black, with two little shoulder horns
+    fr: Velue, noir rougeâtre, deux petites cornes aux épaules
+    es: Peluda, negro rojizo, con dos cuernitos en los hombros
+    de: Haarig, rotschwarz, mit zwei kleinen Schulterhörnern
   look: huge hairy reddish-black ant with heavy jaws and a blocky waist node
 
 Paratrechina longicornis:
@@ -1666,6 +1856,11 @@ Paratrechina longicornis:
     fr: Elle zigzague tellement qu'on l'appelle fourmi folle. Elle vit dans les villes chaudes du monde entier et mange miettes, insectes et sucreries. En équipe, elle déplace des morceaux bien plus gros qu'elle.
     es: Corre en zigzag de tal modo que la llaman hormiga loca. Vive en ciudades cálidas de todo el mundo y come migas, insectos y dulces. En equipo arrastra comida mucho más grande que ella.
     de: Sie rennt so wild im Zickzack, dass man sie verrückt nennt. Sie lebt weltweit in warmen Städten und frisst Krümel, Insekten und Süßes. Im Team schleppt sie Brocken, die viel größer sind als sie selbst.
+  mark:
+    en: Slim and dark, with extremely long legs and feelers
+    fr: Fine et sombre, pattes et antennes très longues
+    es: Fina y oscura, con patas y antenas larguísimas
+    de: Schlank und dunkel, extrem lange Beine und Fühler
   look: small slender dark ant with extremely long legs and antennae
 
 Pheidole:
@@ -1725,6 +1920,11 @@ Pogonomyrmex badius:
     fr: C'est la seule moissonneuse de son genre à l'est du Mississippi. Elle stocke des graines au fond du sable et décore son dôme de morceaux de charbon.
     es: Es la única cosechadora de su género al este del Misisipi. Guarda semillas muy hondo en la arena y adorna su montículo con trocitos de carbón.
     de: Sie ist die einzige Ernteameise ihrer Gattung östlich des Mississippi. Sie lagert Samen tief im Sand und schmückt ihren Hügel mit Holzkohlestückchen.
+  mark:
+    en: Rusty red; some workers have a hugely oversized head
+    fr: Rouge rouille ; certaines ouvrières à tête énorme
+    es: Rojo óxido; algunas obreras con cabeza enorme
+    de: Rostrot; manche Arbeiterinnen mit riesigem Kopf
   look: rusty red harvester ant with square head, some workers with hugely enlarged heads
 
 Pogonomyrmex barbatus:
@@ -1740,6 +1940,11 @@ Pogonomyrmex barbatus:
     fr: Ces fourmis dégagent un grand cercle nu autour de leur nid et stockent des graines dans des salles souterraines. Leur reine peut vivre plus de vingt ans. Elles sont le plat préféré des lézards cornus.
     es: Estas hormigas despejan un gran círculo alrededor del nido y guardan semillas en cámaras subterráneas. Su reina puede vivir más de veinte años. Son la comida favorita de los lagartos cornudos.
     de: Diese Ameisen räumen einen weiten Kreis um ihr Nest kahl und lagern Samen in Kammern darunter. Ihre Königin kann über zwanzig Jahre alt werden. Sie sind das Lieblingsfutter der Krötenechsen.
+  mark:
+    en: Brick red all over, with a big square head
+    fr: Toute rouge brique, grosse tête carrée
+    es: Toda rojo ladrillo, con gran cabeza cuadrada
+    de: Ganz ziegelrot, mit großem eckigem Kopf
   look: large brick-red ant with a square head, on bare gravelly ground
   forms:
     worker: large brick-red wingless ant with a square head, on bare gravel
@@ -1756,6 +1961,11 @@ Pogonomyrmex californicus:
     fr: Elle récolte des graines sur un sable si chaud que les autres fourmis restent au nid. Par endroits, plusieurs jeunes reines fondent une colonie ensemble.
     es: Recoge semillas sobre arena tan caliente que otras hormigas no salen. En algunos lugares, varias reinas jóvenes fundan juntas un nido.
     de: Sie sammelt Samen auf so heißem Sand, dass andere Ameisen daheimbleiben. Mancherorts gründen mehrere junge Königinnen gemeinsam ein Nest.
+  mark:
+    en: Light red, with a square head and no back spines
+    fr: Rouge clair, tête carrée, dos sans épines
+    es: Rojo claro, con cabeza cuadrada y dorso sin espinas
+    de: Hellrot, eckiger Kopf, keine Rückendornen
   look: light rusty-red ant with a square head, running on sand with the abdomen raised
 
 Pogonomyrmex comanche:
@@ -1768,6 +1978,11 @@ Pogonomyrmex comanche:
     fr: Elle ne niche que dans le sable profond, dans les clairières des chênaies du Texas et des États voisins. L'entrée s'ouvre dans un petit cratère de sable.
     es: Solo anida en arena profunda, en claros de los robledales de Texas y estados vecinos. La entrada está en un pequeño cráter de arena.
     de: Sie nistet nur in tiefem Sand, auf Prärielichtungen in den Eichenwäldern von Texas und Nachbarstaaten. Der Eingang liegt in einem kleinen Sandkrater.
+  mark:
+    en: Deep red, with a broad head and short back spines
+    fr: Rouge foncé, tête large, courtes épines au dos
+    es: Rojo intenso, con cabeza ancha y espinas dorsales cortas
+    de: Tiefrot, breiter Kopf, kurze Rückendornen
   look: deep red harvester ant with broad finely grooved head and short spines
 
 Pogonomyrmex occidentalis:
@@ -1779,6 +1994,11 @@ Pogonomyrmex occidentalis:
     fr: Elle bâtit un cône de gravier au milieu d'un cercle qu'elle désherbe. Les chercheurs de fossiles y trouvent de minuscules dents ramassées par les fourmis.
     es: Levanta un cono de grava en un círculo que limpia de plantas. Los buscadores de fósiles hallan en él dientes diminutos recogidos por las hormigas.
     de: Sie baut einen Kieskegel in einem Kreis, den sie von Pflanzen freihält. Fossiliensucher finden darin winzige Zähne, die die Ameisen gesammelt haben.
+  mark:
+    en: Rusty red with two back spines, on a gravel cone
+    fr: Rouge rouille, deux épines au dos, sur un cône de gravier
+    es: Rojo óxido, dos espinas dorsales, en un cono de grava
+    de: Rostrot, zwei Rückendornen, auf einem Kieskegel
   look: rusty red harvester ant with blocky bearded head and two thorax spines
 
 Pogonomyrmex rugosus:
@@ -1792,6 +2012,11 @@ Pogonomyrmex rugosus:
     fr: De longues colonnes partent récolter des graines dans le désert. Un disque plat de gravier signale le nid. Sous la tête, une barbe de longs poils sert de panier pour porter le sable.
     es: Largas columnas salen por el desierto a recoger semillas. Un disco plano de grava señala el nido. Una barba de pelos largos bajo la cabeza les sirve de cesta para llevar arena.
     de: In langen Kolonnen ziehen sie durch die Wüste und sammeln Samen. Eine flache Scheibe aus Kies zeigt das Nest an. Ein Bart aus langen Haaren unter dem Kopf dient als Korb zum Sandtragen.
+  mark:
+    en: Nearly black square head, often with a reddish rear
+    fr: Tête carrée presque noire, arrière souvent rougeâtre
+    es: Cabeza cuadrada casi negra, abdomen a menudo rojizo
+    de: Fast schwarzer eckiger Kopf, Hinterleib oft rötlich
   look: large dark brown to black ant with a square grooved head and often reddish abdomen
 
 Polyergus rufescens:
@@ -1879,6 +2104,11 @@ Prenolepis imparis:
     fr: Cette fourmi sort par temps froid, quand les autres restent chez elles. Elle passe l'été au repos dans un nid parfois plus profond qu'une pièce n'est haute. Certaines ouvrières gonflent et servent de garde-manger vivants.
     es: Esta hormiga sale cuando hace frío y las demás se quedan en casa. Pasa el verano descansando en un nido que puede ser más hondo que alta una habitación. Algunas obreras se hinchan de comida y sirven de despensas vivas.
     de: Diese Ameise ist bei Kälte unterwegs, wenn andere daheim bleiben. Die Sommerhitze verschläft sie in einem Nest, das tiefer sein kann, als ein Zimmer hoch ist. Manche Arbeiterinnen schwellen zu lebenden Vorratskammern an.
+  mark:
+    en: Very shiny brown, with a pointed, often swollen rear
+    fr: Brun très brillant, arrière pointu, souvent gonflé
+    es: Parda muy brillante, abdomen en punta, a menudo hinchado
+    de: Stark glänzend braun, Hinterleib spitz und oft prall
   look: small very shiny brown ant with a pinched thorax and pointed, often swollen abdomen
   forms:
     worker: small very shiny brown ant with a pinched thorax and pointed abdomen
@@ -1917,6 +2147,11 @@ Pseudomyrmex gracilis:
     fr: Mince, avec de grands yeux, cette fourmi chasse seule sur les feuilles et les branches. Elle file derrière une brindille dès qu'elle te voit. Toute sa colonie tient dans une tige creuse.
     es: Delgada y de ojos grandes, esta hormiga caza sola por hojas y ramas. Cuando te ve, corre a esconderse tras una ramita. Toda su colonia cabe en un tallo hueco.
     de: Schlank und großäugig jagt diese Ameise allein auf Blättern und Ästen. Sieht sie dich, huscht sie hinter den Zweig. Ihr ganzes Volk passt in einen hohlen Stängel.
+  mark:
+    en: Long and thin, orange and black, with huge eyes
+    fr: Longue et fine, orange et noire, aux yeux énormes
+    es: Larga y fina, naranja y negra, con ojos enormes
+    de: Lang und dünn, orange-schwarz, mit riesigen Augen
   look: long slender wasp-like orange and black ant with very large oval eyes
 
 Pseudomyrmex pallidus:
@@ -2004,6 +2239,11 @@ Solenopsis geminata:
     fr: Des navires espagnols l'ont transportée du Mexique à travers les tropiques il y a environ quatre siècles. Ses plus grandes ouvrières ont une énorme tête carrée pour moudre les graines.
     es: Los galeones españoles la llevaron de México por los trópicos hace unos cuatro siglos. Sus obreras mayores tienen una enorme cabeza cuadrada para moler semillas.
     de: Spanische Handelsschiffe trugen sie vor rund vierhundert Jahren von Mexiko durch die Tropen. Ihre größten Arbeiterinnen mahlen mit riesigen, eckigen Köpfen Samen.
+  mark:
+    en: Orange-brown; the biggest workers have huge, grooved square heads
+    fr: Brun orangé ; grandes ouvrières à énorme tête carrée fendue
+    es: Anaranjada; obreras mayores con enorme cabeza cuadrada
+    de: Orangebraun; die größten Arbeiterinnen mit riesigem Eckkopf
   look: shiny orange-red to brown fire ant, large workers with oversized square heads
 
 Solenopsis invicta:
@@ -2020,6 +2260,11 @@ Solenopsis invicta:
     fr: Ces fourmis d'Amérique du Sud ont gagné de nombreux pays chauds, où elles élèvent des dômes de terre dans l'herbe. Elles mangent insectes, graines et presque tout le reste. Lors d'une inondation, elles s'accrochent entre elles et forment un radeau vivant.
     es: Estas hormigas sudamericanas han llegado a muchos países cálidos, donde levantan montículos en prados soleados. Comen insectos, semillas y casi cualquier cosa. En una inundación enlazan las patas y flotan como una balsa viva.
     de: Diese Ameisen aus Südamerika haben viele warme Länder erobert und häufen dort Erdhügel im Gras auf. Sie fressen Insekten, Samen und fast alles andere. Bei Hochwasser haken sie sich ein und treiben als lebendes Floß.
+  mark:
+    en: Red-brown with a darker rear and a two-bump waist
+    fr: Brun-roux, arrière plus sombre, taille à deux bosses
+    es: Rojiza, abdomen más oscuro y cintura con dos bultos
+    de: Rotbraun, dunklerer Hinterleib, zwei Taillenhöcker
   look: small shiny red-brown ants of mixed sizes with darker abdomens, on a loose soil mound
   forms:
     worker: small shiny red-brown ants with darker abdomens swarming over loose soil
@@ -2075,6 +2320,11 @@ Solenopsis richteri:
     fr: Elle est arrivée d'Amérique du Sud en Alabama par bateau il y a environ un siècle. La fourmi de feu rouge, venue plus tard, l'a repoussée dans une petite zone au nord.
     es: Llegó en barco de Sudamérica a Alabama hace cerca de un siglo. La hormiga de fuego roja, que vino después, la arrinconó en una zona pequeña más al norte.
     de: Sie kam vor etwa hundert Jahren per Schiff aus Südamerika nach Alabama. Die später eingeschleppte Rote Feuerameise drängte sie in ein kleines Gebiet weiter nördlich.
+  mark:
+    en: Blackish, often with an orange patch on the rear
+    fr: Noirâtre, souvent une tache orange sur l'arrière
+    es: Negruzca, a menudo con una mancha naranja en el abdomen
+    de: Schwärzlich, oft mit orangem Fleck am Hinterleib
   look: shiny blackish-brown fire ant with an orange patch on its abdomen
 
 Solenopsis xyloni:
@@ -2088,6 +2338,11 @@ Solenopsis xyloni:
     fr: Cette fourmi de feu est originaire du sud des États-Unis et du Mexique, et fait de petits tas de terre meuble. Dans le Sud-Est, la fourmi de feu importée l'a presque chassée.
     es: Esta hormiga de fuego es nativa del sur de Estados Unidos y de México, y hace montones bajos de tierra suelta. En el sureste, la especie importada casi la ha desplazado.
     de: Diese Feuerameise ist im Süden der USA und in Mexiko heimisch und macht flache, lockere Erdhaufen. Im Südosten hat die eingeschleppte Feuerameise sie fast verdrängt.
+  mark:
+    en: Shiny red front, black rear and a two-bump waist
+    fr: Avant rouge brillant, arrière noir, taille à deux bosses
+    es: Roja brillante delante, abdomen negro, cintura con dos bultos
+    de: Vorn glänzend rot, hinten schwarz, zwei Taillenhöcker
   look: small shiny fire ant with red head and thorax and black abdomen
 
 Stigmatomma pallipes:
@@ -2140,6 +2395,11 @@ Tapinoma sessile:
     fr: Ces petites fourmis entrent souvent dans les cuisines après la pluie, en quête de sucre. Elles nichent sous n'importe quoi et déménagent au bout de quelques semaines. Affolées, elles sentent le fromage bleu.
     es: Estas hormiguitas suelen entrar en las cocinas tras la lluvia en busca de azúcar. Anidan debajo de casi cualquier cosa y se mudan cada pocas semanas. Cuando se alarman huelen a queso azul.
     de: Diese kleinen Ameisen ziehen nach Regen oft in Küchen und suchen Zucker. Sie nisten unter fast allem und ziehen alle paar Wochen um. Bei Aufregung riechen sie nach Blauschimmelkäse.
+  mark:
+    en: Dark brown, with no bump showing at the waist
+    fr: Brun foncé, sans bosse visible à la taille
+    es: Marrón oscuro, sin bulto visible en la cintura
+    de: Dunkelbraun, kein sichtbarer Höcker an der Taille
   look: small dark brown ant with the abdomen overhanging and hiding its flat waist node
 
 Technomyrmex:
@@ -2210,6 +2470,11 @@ Tetramorium immigrans:
     fr: De petits tas de sable entre les pavés marquent ses portes. Elle mange miettes, graines et insectes morts. Au printemps, les colonies voisines s'affrontent sur le trottoir en d'immenses mêlées.
     es: Unos montoncitos de arena entre las baldosas señalan sus puertas. Come migas, semillas e insectos muertos. En primavera, las colonias vecinas se enfrentan en la acera en enormes luchas.
     de: Sandhäufchen zwischen Pflastersteinen zeigen ihre Haustüren. Sie frisst Krümel, Samen und tote Insekten. Im Frühling treffen sich Nachbarvölker auf dem Gehweg zu riesigen Ringkämpfen.
+  mark:
+    en: Dark brown, with a finely grooved head and two-bump waist
+    fr: Brun foncé, tête finement striée, taille à deux bosses
+    es: Marrón oscuro, cabeza estriada y cintura con dos bultos
+    de: Dunkelbraun, fein gerillter Kopf, zwei Taillenhöcker
   look: small dark brown ant with finely grooved head, two waist nodes, at pavement cracks
   forms:
     worker: tiny dark brown ants with paler legs, massed together on pavement
@@ -2250,6 +2515,11 @@ Tetraponera rufonigra:
     fr: Cette longue fourmi orange et noire niche dans les branches mortes et chasse sur les troncs en Asie du Sud. Certaines araignées l'imitent pour se protéger.
     es: Esta hormiga larga, naranja y negra, anida en ramas muertas y caza en los troncos del sur de Asia. Algunas arañas la imitan para protegerse.
     de: Diese lange orange-schwarze Ameise nistet in toten Ästen und jagt an Baumstämmen in Südasien. Manche Spinnen ahmen sie zum Schutz nach.
+  mark:
+    en: Long and slim, black with an orange-red middle
+    fr: Longue et fine, noire au milieu rouge orangé
+    es: Larga y fina, negra con el centro rojo anaranjado
+    de: Lang und schlank, schwarz mit orangeroter Mitte
   look: long slender ant with black head and abdomen and orange-red thorax
 
 Trachymyrmex septentrionalis:
@@ -2275,6 +2545,11 @@ Veromessor pergandei:
     fr: Ces fourmis des déserts les plus chauds d'Amérique partent chercher des graines à la fraîche. Elles entassent les enveloppes en cercle autour du nid. Si une sœur est prise dans une toile d'araignée, elles la déchirent pour la libérer.
     es: Viven en los desiertos más calurosos de América y salen por semillas con el fresco de la mañana. Amontonan las cáscaras en un anillo alrededor del nido. Si una hermana cae en una telaraña, la rompen para liberarla.
     de: Diese Ameisen leben in Amerikas heißesten Wüsten und holen in der Morgenkühle Samen. Die Spelzen häufen sie als Ring ums Nest. Hängt eine Schwester im Spinnennetz, zerreißen sie es und befreien sie.
+  mark:
+    en: Glossy jet black all over, often carrying seeds
+    fr: Toute noir de jais luisant, porte souvent des graines
+    es: Toda negro azabache brillante, suele cargar semillas
+    de: Ganz glänzend pechschwarz, trägt oft Samen
   look: glossy jet-black ants of mixed sizes carrying seeds around a sandy crater
 
 Vollenhovia emeryi:
@@ -2310,4 +2585,9 @@ Wasmannia auropunctata:
     fr: Cette fourmi minuscule a voyagé avec des plantes de l'Amérique tropicale vers bien des îles. Les ouvrières tombent des arbres et piquent quand elles sont coincées sous les habits.
     es: Esta hormiga minúscula ha viajado con plantas desde la América tropical a muchas islas. Las obreras caen de los árboles y pican al quedar atrapadas bajo la ropa.
     de: Dieser Winzling reiste mit Pflanzen aus dem tropischen Amerika auf viele Inseln. Die Arbeiterinnen fallen von Bäumen und stechen, wenn sie unter die Kleidung geraten.
+  mark:
+    en: Golden orange all over, with two back spines
+    fr: Toute orange doré, deux épines au dos
+    es: Toda naranja dorado, con dos espinas en el dorso
+    de: Ganz goldorange, mit zwei Rückendornen
   look: minute golden-orange ant with two thorax spines and clubbed antennae

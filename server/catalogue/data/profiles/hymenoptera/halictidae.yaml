@@ -50,6 +50,11 @@ Agapostemon splendens:
     fr: Cette abeille creuse de profonds terriers dans le sable. Les femelles sont toutes vertes, et les mâles semblent porter un pantalon rayé jaune et noir.
     es: Esta abeja cava túneles hondos en lugares arenosos. Las hembras son todas verdes y los machos parecen llevar pantalones de rayas amarillas y negras.
     de: Diese Biene gräbt tiefe Gänge in Sandboden. Die Weibchen sind ganz grün, die Männchen tragen scheinbar gelb-schwarz gestreifte Hosen.
+  mark:
+    en: Shiny green with smoky brown wings
+    fr: Vert brillant, ailes brun fumé
+    es: Verde brillante con alas pardas ahumadas
+    de: Glänzend grün mit rauchbraunen Flügeln
   look: metallic green bee with brownish wings; male with yellow and black striped abdomen
   forms:
     female: bee shining metallic green all over, with brownish wings and hairy hind legs
@@ -58,6 +63,11 @@ Agapostemon splendens:
 Agapostemon texanus:
   regions: [western-north-america, eastern-north-america, central-america]
   rarity: 2
+  mark:
+    en: 'Female: shiny green all over, with nearly clear wings'
+    fr: 'Femelle : toute vert brillant, ailes presque claires'
+    es: 'Hembra: toda verde brillante, alas casi transparentes'
+    de: 'Weibchen: ganz glänzend grün, fast klare Flügel'
   look: brilliant metallic green to blue-green bee, males with yellow-banded abdomen and yellow legs
 
 Agapostemon virescens:
@@ -71,6 +81,11 @@ Agapostemon virescens:
     fr: Verte devant et rayée derrière, cette abeille étincelle sur les fleurs d'été. Plusieurs femelles partagent une entrée dans le sol, mais chacune a ses pièces, comme dans un immeuble.
     es: Verde por delante y rayada por detrás, reluce en las flores de verano. Muchas hembras comparten una entrada en el suelo, pero cada una tiene sus cuartos, como en un edificio.
     de: Vorn grün und hinten gestreift funkelt sie auf Sommerblumen. Viele Weibchen teilen sich einen Eingang im Boden, doch jedes hat eigene Zimmer wie in einem Wohnblock.
+  mark:
+    en: 'Female: green front, black and white striped rear'
+    fr: 'Femelle : avant vert, arrière rayé noir et blanc'
+    es: 'Hembra: verde delante, abdomen a rayas blancas y negras'
+    de: 'Weibchen: vorn grün, hinten schwarz-weiß gestreift'
   look: bee with brilliant metallic green head and thorax and a black and white striped abdomen
   forms:
     female: bee with metallic green head and thorax and a black abdomen with white bands
@@ -87,6 +102,11 @@ Augochlora pura:
     fr: Brillante comme une émeraude, cette abeille visite les fleurs près des bois. Elle bâtit ses berceaux dans les troncs pourris, où les jeunes femelles passent aussi l'hiver.
     es: Brillante como una esmeralda, visita flores cerca del bosque. Hace sus cunas en troncos podridos, donde también pasan el invierno las hembras jóvenes.
     de: Glänzend wie ein Smaragd besucht diese Biene Blüten am Wald. Ihre Brutkammern baut sie in morschen Stämmen, wo auch die jungen Weibchen überwintern.
+  mark:
+    en: Shiny green or coppery all over, with dark legs
+    fr: Toute vert ou cuivre brillant, pattes sombres
+    es: Toda verde o cobriza brillante, con patas oscuras
+    de: Ganz glänzend grün oder kupfern, dunkle Beine
   look: small bee, brilliant metallic green or coppery all over
 
 Augochlorella:
@@ -113,6 +133,11 @@ Augochloropsis metallica:
     fr: Cette abeille d'un vert étincelant creuse son nid dans le sol. En vibrant, elle fait tomber le pollen de fleurs comme celles de la tomate et du bleuet.
     es: Esta abeja verde brillante excava su nido en el suelo. Con su zumbido sacude el polen de flores como las del tomate y el arándano.
     de: Diese grün glitzernde Biene gräbt ihr Nest in den Boden. Durch Summen schüttelt sie den Pollen aus Blüten wie denen von Tomate und Heidelbeere.
+  mark:
+    en: Brilliant green, even the little scales where the wings begin
+    fr: Vert éclatant, même les écailles à la base des ailes
+    es: Verde brillante, hasta las escamas de la base de las alas
+    de: Leuchtend grün, sogar die Schüppchen am Flügelansatz
   look: stocky brilliant green bee with metallic green wing bases and finely fringed abdomen
 
 Ceylalictus variegatus:
@@ -149,6 +174,11 @@ Halictus ligatus:
     fr: Cherche cette abeille à grosse tête sur les marguerites et les tournesols, poudrée de pollen. Une mère et ses filles partagent un terrier dans le sol nu et dur.
     es: Busca a esta abeja cabezona en margaritas y girasoles, cubierta de polen. Una madre y sus hijas comparten un túnel en suelo duro y pelado.
     de: Diese großköpfige Biene findest du pollenbestäubt auf Margeriten und Sonnenblumen. Mutter und Töchter teilen sich einen Bau in hartem, kahlem Boden.
+  mark:
+    en: Big square head and thin whitish bands
+    fr: Grosse tête carrée, fines bandes blanchâtres
+    es: Gran cabeza cuadrada y finas bandas blancuzcas
+    de: Großer eckiger Kopf, dünne weißliche Binden
   look: small dark bee with a large square head and crisp pale bands, on daisy-like flowers
   forms:
     female: small dark bee with a big square head and crisp pale abdominal bands
@@ -169,6 +199,11 @@ Halictus poeyi:
     fr: Cette petite abeille à grosse tête adore les fleurs en marguerite et niche en petites colonies dans le sol. Dans le sud de la Floride, elle vole toute l'année.
     es: Esta abejita de cabeza grande adora las margaritas y anida en pequeñas colonias en el suelo. En el sur de Florida vuela todo el año.
     de: Diese großköpfige Furchenbiene liebt Korbblüten und nistet in kleinen Völkern im Boden. In Südflorida fliegt sie das ganze Jahr.
+  mark:
+    en: Pale bands; female has a big head with pointed cheeks
+    fr: Bandes pâles ; femelle à grosse tête aux joues pointues
+    es: Bandas claras; hembra cabezona con mejillas en punta
+    de: Helle Binden; Weibchen mit großem Kopf und spitzen Wangen
   look: small dark bee with a large head, toothed cheeks and pale abdominal bands
 
 Halictus quadricinctus:
@@ -187,6 +222,11 @@ Halictus rubicundus:
     fr: Elle niche dans les talus ensoleillés de tout le nord du globe. Là où l'été est long, elle vit en famille ; là où il est court, chaque femelle travaille seule.
     es: Anida en taludes soleados de todo el norte del planeta. Donde el verano es largo vive en familia, y donde es corto cada hembra trabaja sola.
     de: Sie nistet rund um die Nordhalbkugel in sonnigen Böschungen. Wo der Sommer lang ist, lebt sie in Familien, wo er kurz ist, arbeitet jedes Weibchen allein.
+  mark:
+    en: Thin white bands and orange or yellow back legs
+    fr: Fines bandes blanches, pattes arrière orange ou jaunes
+    es: Finas bandas blancas y patas traseras naranjas o amarillas
+    de: Dünne weiße Binden, orange oder gelbe Hinterbeine
   look: dark bee with thin white abdominal bands and orange hind legs
   forms:
     female: dark bee with a rusty-haired thorax, thin white abdominal bands and orange hind legs
@@ -205,6 +245,11 @@ Halictus scabiosae:
     fr: Cette longue abeille rayée adore chardons et centaurées. Au printemps, plusieurs femelles partagent un terrier, et la plus grosse garde la porte.
     es: A esta abeja alargada y rayada le encantan los cardos y las centáureas. En primavera varias hembras comparten un túnel, y la mayor vigila la puerta.
     de: Diese lange, gestreifte Biene liebt Disteln und Flockenblumen. Im Frühling teilen sich mehrere Weibchen einen Bau, und das größte bewacht die Tür.
+  mark:
+    en: Long body with wide, double sandy-yellow bands
+    fr: Corps long à larges bandes doubles jaune sable
+    es: Cuerpo largo con anchas bandas dobles color arena
+    de: Langer Körper mit breiten sandgelben Doppelbinden
   look: long slender bee with broad double ochre-yellow bands on the abdomen, on thistles
   forms:
     female: long bee with broad double ochre bands on the abdomen and golden hairy legs
@@ -225,6 +270,11 @@ Halictus tripartitus:
     fr: Cette petite abeille bronze visite toutes sortes de fleurs dans l'Ouest américain. Des tunnels relient parfois les nids voisins sous terre.
     es: Esta abejita bronceada visita toda clase de flores en el seco oeste americano. Los nidos vecinos pueden estar unidos por túneles.
     de: Diese kleine bronzefarbene Biene besucht allerlei Blüten im trockenen Westen Amerikas. Nachbarnester können durch Tunnel verbunden sein.
+  mark:
+    en: A dull bronze-green shine and pale bands
+    fr: Reflet vert bronze terne, bandes pâles
+    es: Brillo verde bronce apagado y bandas claras
+    de: Matter bronzegrüner Schimmer und helle Binden
   look: small bee with a dull bronze-green sheen and pale bands on the abdomen
 
 Lasioglossum:

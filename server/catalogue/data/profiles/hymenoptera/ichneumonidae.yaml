@@ -67,6 +67,11 @@ Enicospilus purgatus:
     fr: Cette fine guêpe orange vole la nuit et vient souvent aux lampes. Ses larves grandissent dans des chenilles de noctuelles.
     es: Esta avispa delgada y naranja vuela de noche y suele acudir a las luces. Sus larvas crecen dentro de orugas como el gusano soldado.
     de: Diese dünne orange Schlupfwespe fliegt nachts und kommt oft ans Licht. Ihre Larven wachsen in den Raupen von Eulenfaltern.
+  mark:
+    en: Orange and sickle-shaped, with two specks in each front wing
+    fr: Orange, en faucille, deux petits points dans chaque aile avant
+    es: Naranja, en forma de hoz, dos motitas en cada ala delantera
+    de: Orange, sichelförmig, zwei Fleckchen in jedem Vorderflügel
   look: slender orange wasp with long antennae and a flattened sickle-shaped abdomen, at a light
 
 Glabridorsum stokesii:
@@ -138,6 +143,11 @@ Megarhyssa atrata:
     fr: La femelle, noire, a une tarière environ trois fois plus longue que son corps. Elle l'enfonce dans les arbres morts pour atteindre les larves de sirex.
     es: La hembra, negra, tiene un taladro para huevos unas tres veces más largo que su cuerpo. Lo hunde en árboles muertos hasta dar con larvas de avispa de la madera.
     de: Das schwarze Weibchen hat einen Legebohrer, etwa dreimal so lang wie sein Körper. Es treibt ihn tief in tote Bäume, um Holzwespenlarven zu erreichen.
+  mark:
+    en: 'Female: black, with a yellow head and long tail threads'
+    fr: 'Femelle : noire, tête jaune, longs fils à l''arrière'
+    es: 'Hembra: negra, con cabeza amarilla y largos hilos en la cola'
+    de: 'Weibchen: schwarz, gelber Kopf, lange Schwanzfäden'
   look: large black ichneumon with yellow head and legs, dark wings and an extremely long ovipositor
   forms:
     female: large black wasp with a yellow head, dark wings and extremely long thread-like tail
@@ -158,6 +168,11 @@ Megarhyssa macrurus:
     fr: Cette guêpe brune et jaune a des ailes tachées et une très longue tarière. Les mâles se rassemblent sur un tronc mort quand ils entendent un adulte ronger pour sortir.
     es: Esta avispa parda y amarilla tiene manchas en las alas y un taladro larguísimo. Los machos se juntan en un tronco muerto al oír a un nuevo adulto abrirse paso.
     de: Diese braun-gelbe Schlupfwespe hat gefleckte Flügel und einen sehr langen Legebohrer. Männchen sammeln sich am toten Stamm, wenn sie hören, dass sich ein Tier herausnagt.
+  mark:
+    en: Brown with yellow V marks; female has long tail threads
+    fr: Brune à V jaunes ; femelle à longs fils à l'arrière
+    es: Parda con uves amarillas; hembra con largos hilos en la cola
+    de: Braun mit gelben V-Flecken; Weibchen mit langen Schwanzfäden
   look: large red-brown ichneumon with yellow chevrons, dark-spotted wings and extremely long ovipositor, on a trunk
   forms:
     female: large red-brown wasp with yellow chevrons, dark-spotted wings and extremely long tail threads

@@ -64,6 +64,11 @@ Anthidium manicatum:
     fr: La femelle rase le duvet des feuilles laineuses et le roule en boule pour garnir son nid. Le mâle surveille un massif de fleurs et percute les abeilles qui s'y aventurent.
     es: La hembra afeita la pelusa de hojas lanudas y hace bolitas para forrar el nido. El macho patrulla un grupo de flores y embiste a las abejas que entran.
     de: Das Weibchen schabt Flaum von wolligen Blättern und rollt ihn zu Kugeln für sein Nest. Das Männchen bewacht ein Blumenbeet und rammt fremde Bienen.
+  mark:
+    en: Yellow spots down the sides, black and yellow legs
+    fr: Taches jaunes sur les flancs, pattes noir et jaune
+    es: Manchas amarillas en los lados, patas negras y amarillas
+    de: Gelbe Flecken an den Seiten, schwarz-gelbe Beine
   look: stocky black bee with yellow spots along the abdomen sides and yellow-marked legs
 
 Anthidium oblongatum:
@@ -79,6 +84,11 @@ Anthidium oblongatum:
     fr: Cette abeille aux yeux verts file entre lotiers et orpins dans les lieux secs et pierreux. Pour chaque larve, elle glisse dans une fente un sac de couchage en laine végétale.
     es: Esta abeja de ojos verdes vuela entre flores de lugares secos y pedregosos. Para cada larva mete en una grieta un saco de dormir de lana vegetal.
     de: Diese grünäugige Biene saust an trockenen, steinigen Orten zwischen Hornklee und Mauerpfeffer umher. Für jede Larve steckt sie einen Schlafsack aus Pflanzenwolle in eine Spalte.
+  mark:
+    en: Orange legs and green eyes
+    fr: Pattes orange et yeux verts
+    es: Patas naranjas y ojos verdes
+    de: Orange Beine und grüne Augen
   look: small stocky black bee with paired yellow bars, green eyes and orange legs
 
 Anthidium punctatum:
@@ -230,6 +240,11 @@ Megachile sculpturalis:
     fr: Cette grande abeille d'Asie a gagné l'Europe et l'Amérique. Elle niche dans des trous du bois qu'elle scelle à la résine, parfois après en avoir chassé la propriétaire.
     es: Esta gran abeja asiática ha llegado a Europa y América. Anida en agujeros de la madera y los sella con resina, a veces tras echar a la dueña.
     de: Diese große Biene aus Asien hat Europa und Amerika erreicht. Sie nistet in Holzlöchern und versiegelt sie mit Harz, manchmal nachdem sie die Besitzerin hinausgeworfen hat.
+  mark:
+    en: Long black tube-shaped rear, tawny fur and dark wingtips
+    fr: Long arrière noir en tube, poils fauves, bout des ailes sombre
+    es: Abdomen negro de tubo, pelo canela, puntas de alas oscuras
+    de: Langer schwarzer Walzenleib, Rostpelz, dunkle Flügelspitzen
   look: large long cylindrical black bee with tawny thorax, big jaws and dark-tipped wings
 
 Megachile sicula:
@@ -255,6 +270,11 @@ Megachile xylocopoides:
     fr: D'un noir luisant, elle ressemble à une petite abeille charpentière, mais c'est une découpeuse. Elle taille des morceaux de feuille et les roule en berceaux pour ses petits.
     es: Negra y brillante, parece una pequeña abeja carpintera, pero es cortadora. Recorta trozos de hoja y los enrolla como cunas para sus crías.
     de: Glänzend schwarz sieht sie aus wie eine kleine Holzbiene, ist aber eine Blattschneiderin. Sie schneidet Blattstücke aus und rollt sie zu Wiegen für ihre Brut.
+  mark:
+    en: Shiny black with dark wings; female carries pollen underneath
+    fr: Noir brillant, ailes sombres ; femelle à pollen sous le ventre
+    es: Negra de alas oscuras; la hembra lleva polen bajo el vientre
+    de: Schwarz, dunkle Flügel; Weibchen trägt Pollen am Bauch
   look: shiny all-black bee with dark violet wings and a pollen brush under the abdomen
 
 Osmia:
@@ -286,6 +306,11 @@ Osmia bicornis:
     fr: Habituée des hôtels à insectes, elle aligne dans un tube des chambres aux murs de boue. Les filles sont au fond et les fils devant, car ils sortent les premiers.
     es: Asidua de los hoteles de insectos, llena un tubo con una fila de cuartos de barro. Las hijas van al fondo y los hijos delante, porque salen primero.
     de: Als Stammgast im Bienenhotel füllt sie ein Röhrchen mit Kammern aus Lehm. Die Töchter liegen hinten und die Söhne vorn, denn sie schlüpfen zuerst.
+  mark:
+    en: Grey-brown furry back and a ginger rear
+    fr: Dos velu gris-brun, arrière roux
+    es: Dorso peludo gris pardo y abdomen rojizo
+    de: Graubraun pelziger Rücken, rotbrauner Hinterleib
   look: bee with dark head, grey-brown thorax and ginger-haired abdomen, at a bee hotel
   forms:
     female: stout bee with a big black head, grey-brown thorax and dense ginger abdomen
@@ -293,6 +318,11 @@ Osmia bicornis:
 
 Osmia bucephala:
   regions: [western-north-america, eastern-north-america]
+  mark:
+    en: A huge head and pale tan fur on the back
+    fr: Tête énorme, poils beige pâle sur le dos
+    es: Cabeza enorme y pelo canela claro en el dorso
+    de: Riesiger Kopf, hellbrauner Pelz am Rücken
   look: large blue-black mason bee with a huge head and pale buff thorax fur
 
 Osmia caerulescens:
@@ -322,6 +352,11 @@ Osmia cornuta:
     fr: Elle vole dès les premiers jours doux et pollinise les arbres fruitiers comme une championne. Deux petites cornes ornent sa face, juste au-dessus des mandibules qui portent la boue au nid.
     es: Vuela en los primeros días templados y es campeona polinizando frutales. Tiene dos cuernecitos en la cara, justo sobre las mandíbulas con que lleva barro al nido.
     de: Sie fliegt an den ersten milden Tagen und ist eine Meisterin im Bestäuben von Obstbäumen. Zwei Hörnchen sitzen in ihrem Gesicht, gleich über den Kiefern, mit denen sie Lehm zum Nest trägt.
+  mark:
+    en: Black furry back and a bright rust-red rear
+    fr: Dos velu noir, arrière roux vif
+    es: Dorso peludo negro y abdomen rojo óxido vivo
+    de: Schwarz pelziger Rücken, leuchtend rostroter Hinterleib
   look: furry bee with black head and thorax and bright rust-red abdomen; male white-faced
   forms:
     female: stout furry bee with jet-black head and thorax and a bright rust-red abdomen
@@ -330,6 +365,11 @@ Osmia cornuta:
 Osmia lignaria:
   regions: [western-north-america, eastern-north-america]
   rarity: 2
+  mark:
+    en: Shiny blue-black body with thin grey fur
+    fr: Corps bleu-noir brillant à poils gris épars
+    es: Cuerpo negro azulado brillante con poco pelo gris
+    de: Glänzend blauschwarz mit dünnem grauem Pelz
   look: stocky metallic blue-black mason bee with greyish fur, males with a white moustache
 
 Osmia ribifloris:

@@ -50,6 +50,11 @@ Dasymutilla aureola:
     fr: Tel un flocon orange sur pattes, la femelle trotte sur les sentiers secs de Californie et des environs. Elle pond dans les terriers d'abeilles et de guêpes. Son armure est si dure que la plupart des prédateurs abandonnent.
     es: Como una pelusa naranja con patas, la hembra corre por senderos secos de California y alrededores. Pone sus huevos en nidos de abejas y avispas. Su coraza es tan dura que casi todos los depredadores se rinden.
     de: Wie ein oranger Flausch auf Beinen eilt das Weibchen über trockene Pfade in und um Kalifornien. Es legt seine Eier in die Erdnester von Bienen und Wespen. Sein Panzer ist so hart, dass die meisten Jäger aufgeben.
+  mark:
+    en: 'Female: wide square head and long gold or red fur'
+    fr: 'Femelle : large tête carrée, longs poils dorés ou rouges'
+    es: 'Hembra: ancha cabeza cuadrada y largo pelo dorado o rojo'
+    de: 'Weibchen: breiter eckiger Kopf, langer goldener oder roter Pelz'
   look: wingless ant-like wasp with a broad square head and long golden to red fur, black below
   forms:
     female: wingless ant-like wasp with a broad head and long golden to red fur
@@ -100,6 +105,11 @@ Dasymutilla occidentalis:
     fr: Cette coureuse écarlate est une guêpe sans ailes, pas une fourmi. Elle cherche dans les champs sableux des terriers d'autres guêpes pour y pondre. On la surnomme tueuse de vaches, bien qu'elle n'en ait jamais tué.
     es: Esta corredora escarlata es una avispa sin alas, no una hormiga. Busca en campos arenosos los nidos de otras avispas para poner sus huevos. La apodan matavacas, aunque no se sabe que haya matado ninguna.
     de: Diese scharlachrote Läuferin ist eine flügellose Wespe, keine Ameise. Auf Sandflächen sucht sie Nester anderer Wespen für ihre Eier. Ihr Spitzname ist Kuhtöter, obwohl sie wohl nie eine Kuh getötet hat.
+  mark:
+    en: Scarlet velvet with a black band across the rear
+    fr: Velours écarlate, bande noire en travers de l'arrière
+    es: Terciopelo escarlata con una banda negra en el abdomen
+    de: Scharlachroter Samt mit schwarzer Binde am Hinterleib
   look: large wingless ant-like wasp in dense scarlet fur with a black band and black legs
   forms:
     female: large wingless ant-like wasp in velvety scarlet fur with a black abdominal band

@@ -38,4 +38,9 @@ Pelecinus polyturator:
     fr: À la fin de l'été, la femelle flotte dans les bois, sa longue queue recourbée sous elle. Elle la plonge dans le sol pour atteindre les vers blancs. Dans le nord, les mâles sont si rares que les femelles ont des petits sans eux.
     es: A finales del verano, la hembra flota por el bosque con su larga cola curvada. La clava en el suelo para alcanzar larvas de escarabajo. En el norte hay tan pocos machos que las hembras tienen crías sin ellos.
     de: Im Spätsommer schwebt das Weibchen mit eingerolltem Hinterleib durch den Wald. Es steckt ihn in den Boden, um Engerlinge zu erreichen. Im Norden sind Männchen so selten, dass die Weibchen ohne sie Nachwuchs bekommen.
+  mark:
+    en: 'Female: glossy black, with a very long, thin, jointed tail'
+    fr: 'Femelle : noir luisant, très longue queue fine articulée'
+    es: 'Hembra: negra brillante, con cola articulada fina y larguísima'
+    de: 'Weibchen: glänzend schwarz, sehr langer dünner Gliederleib'
   look: glossy black wasp with swollen hind shins and an extremely long thin jointed curling abdomen

@@ -82,6 +82,11 @@ Megascolia maculata:
     fr: La plus grande guêpe d'Europe vit seule et butine chardons et fleurs d'ail. La femelle creuse le compost pour pondre sur une larve de scarabée rhinocéros.
     es: La mayor avispa de Europa vive sola y liba en cardos y flores de cebolla. La hembra excava en el compost para poner su huevo en una larva de escarabajo rinoceronte.
     de: Europas größte Wespe lebt allein und trinkt an Disteln und Lauchblüten. Das Weibchen gräbt sich in Kompost und legt sein Ei an eine Nashornkäferlarve.
+  mark:
+    en: Four yellow patches on black; female has an orange-yellow head
+    fr: Quatre taches jaunes sur noir ; femelle à tête jaune orangé
+    es: Cuatro manchas amarillas sobre negro; hembra de cabeza anaranjada
+    de: Vier gelbe Flecken auf Schwarz; Weibchen mit gelborangem Kopf
   look: enormous hairy black wasp with four yellow abdominal spots; female with yellow-orange head
 
 Radumeris tasmaniensis:
@@ -102,6 +107,11 @@ Scolia bicincta:
     fr: Deux bandes crème rendent cette guêpe facile à repérer sur les fleurs de fin d'été. Elle ne bâtit aucun nid. Elle trouve simplement une larve de scarabée dans le sol et pond un œuf dessus.
     es: Dos bandas color crema hacen fácil reconocerla en las flores de finales del verano. No construye ningún nido. Simplemente encuentra una larva de escarabajo en el suelo y le pone un huevo encima.
     de: An zwei cremeweißen Binden erkennst du diese Wespe auf Spätsommerblüten. Ein Nest baut sie gar nicht. Sie sucht einfach einen Engerling im Boden und legt ein Ei daran.
+  mark:
+    en: Black with two wide ivory bands
+    fr: Noire à deux larges bandes ivoire
+    es: Negra con dos anchas bandas marfil
+    de: Schwarz mit zwei breiten elfenbeinweißen Binden
   look: hairy black wasp with two broad ivory abdominal bands and blue-black wings
 
 Scolia dubia:
@@ -117,6 +127,11 @@ Scolia dubia:
     fr: À la fin de l'été, ces guêpes dessinent des huit en groupe au ras des pelouses. Les femelles creusent jusqu'aux larves de scarabées, que mangeront leurs petits. Elles font le plein sur la verge d'or et la menthe.
     es: A finales del verano, estas avispas vuelan en grupo a ras del césped dibujando ochos. Las hembras cavan hasta las larvas de escarabajo que comerán sus crías. Recuperan fuerzas en la vara de oro y la menta.
     de: Im Spätsommer fliegen diese Wespen in Gruppen Achterschleifen dicht über dem Rasen. Die Weibchen graben nach Engerlingen, die ihre Larven fressen. An Goldrute und Minze tanken sie auf.
+  mark:
+    en: Blue-black wings and rusty rear, usually with two yellow spots
+    fr: Ailes bleu-noir, arrière rouille, souvent deux taches jaunes
+    es: Alas negro azulado, abdomen óxido, a menudo dos manchas amarillas
+    de: Blauschwarze Flügel, hinten rostrot, meist zwei gelbe Flecken
   look: hairy black wasp with blue-black wings and a rusty-red abdomen bearing two yellow spots
   forms:
     spotted form: hairy black wasp with blue-black wings and two yellow spots on a rusty abdomen
@@ -139,6 +154,11 @@ Scolia hirta:
     fr: Cette guêpe noire à deux bandes jaunes et aux ailes violettes aime les fleurs bleues. La femelle déterre des larves de cétoines, dont se nourrissent les siennes.
     es: Esta avispa negra, con dos bandas amarillas y alas violetas, prefiere las flores azules. La hembra busca bajo tierra larvas de cetonias para sus crías.
     de: Diese schwarze Wespe mit zwei gelben Binden und violetten Flügeln mag blaue Blüten. Das Weibchen gräbt nach Rosenkäferlarven, von denen seine Brut lebt.
+  mark:
+    en: Two wide yellow bands and an all-black head
+    fr: Deux larges bandes jaunes, tête toute noire
+    es: Dos anchas bandas amarillas y cabeza toda negra
+    de: Zwei breite gelbe Binden, ganz schwarzer Kopf
   look: bristly black wasp with two broad yellow abdominal bands and violet-brown wings
 
 Scolia nobilitata:
@@ -152,6 +172,11 @@ Scolia nobilitata:
     fr: Cette petite guêpe tachetée visite les fleurs des champs sableux et des pinèdes. Ses pattes épineuses lui servent de pelles. Elle atteint ainsi les larves de scarabées enterrées qui nourrissent ses petits.
     es: Esta avispita moteada visita flores en campos arenosos y pinares. Sus patas espinosas funcionan como palas. Con ellas llega a las larvas de escarabajo enterradas que alimentan a sus crías.
     de: Diese kleine gefleckte Wespe besucht Blüten auf Sandfeldern und in Kiefernwäldern. Ihre dornigen Beine dienen als Schaufeln. Damit erreicht sie die Engerlinge, von denen ihre Brut lebt.
+  mark:
+    en: Four or six yellow-orange spots on a dark rear
+    fr: Quatre ou six taches jaune orangé sur l'arrière sombre
+    es: Cuatro o seis manchas anaranjadas en el abdomen oscuro
+    de: Vier oder sechs gelborange Flecken am dunklen Hinterleib
   look: small hairy dark wasp with four or six yellow-orange abdominal spots and smoky wings
 
 Scolia sexmaculata:

@@ -45,6 +45,11 @@ Tremex columba:
     fr: 'La femelle perce les érables, ormes et hêtres mourants pour y pondre. Ses larves creusent le bois ramolli par un champignon. Même là, elles ne sont pas à l''abri : des ichneumons géants forent jusqu''à elles.'
     es: La hembra taladra arces, olmos y hayas moribundos para poner sus huevos. Sus larvas excavan en la madera ablandada por un hongo. Ni allí están a salvo, porque unas avispas gigantes de larga cola taladran hasta ellas.
     de: Das Weibchen bohrt sterbende Ahorne, Ulmen und Buchen an und legt Eier hinein. Die Larven nagen Gänge in Holz, das ein Pilz mürbe macht. Selbst dort sind sie nicht sicher, denn Riesenschlupfwespen bohren sich zu ihnen durch.
+  mark:
+    en: Tube-shaped banded body, red-brown head, short feelers
+    fr: Corps rayé en tube, tête brun-roux, antennes courtes
+    es: Cuerpo de tubo con bandas, cabeza rojiza, antenas cortas
+    de: Gebänderter Walzenkörper, rotbrauner Kopf, kurze Fühler
   look: large cylindrical red-brown horntail with yellow and black banded abdomen, smoky wings and a tail spike
 
 Tremex fuscicornis:
@@ -75,4 +80,9 @@ Urocerus gigas:
   size: [12, 40]
   colours: [yellow, black]
   regions: [south-america, europe, north-africa-middle-east, northern-asia]
+  mark:
+    en: Long yellow feelers and a yellow patch behind each eye
+    fr: Longues antennes jaunes, tache jaune derrière chaque œil
+    es: Largas antenas amarillas y mancha amarilla tras cada ojo
+    de: Lange gelbe Fühler, gelber Fleck hinter jedem Auge
   look: large cylindrical black and yellow woodwasp with yellow antennae and a long tail spike

@@ -57,6 +57,11 @@ Ammophila procera:
     fr: Elle a des rayures argentées sur les flancs et traîne une grosse chenille dans chaque terrier. Elle retrouve l'entrée cachée en mémorisant des repères.
     es: Tiene rayas plateadas en los costados y arrastra una gran oruga a cada galería. Vuelve a hallar la entrada oculta recordando puntos de referencia.
     de: Sie hat silberne Seitenstreifen und schleppt in jeden Bau eine große Raupe. Den versteckten Eingang findet sie wieder, weil sie sich Landmarken merkt.
+  mark:
+    en: Silver stripes on the sides and an orange-banded thin waist
+    fr: Traits argentés aux flancs, taille fine à bande orange
+    es: Rayas plateadas en los lados, cintura fina con banda naranja
+    de: Silberstreifen an den Seiten, dünne Taille mit Orange
   look: very long slim black wasp with orange abdominal band and silver stripes on the thorax sides
 
 Ammophila sabulosa:
@@ -82,6 +87,11 @@ Chalybion californicum:
     fr: Cette guêpe bleue ramollit de vieux nids de boue avec de l'eau et les rénove pour ses petits. Elle les remplit d'araignées, même de veuves noires. Pour en attirer une, elle secoue sa toile comme une mouche prise au piège.
     es: Esta avispa azul ablanda con agua viejos nidos de barro y los reforma para sus crías. Los llena de arañas, incluso viudas negras. Para atraerlas, sacude la tela como una mosca atrapada.
     de: Diese blaue Wespe weicht alte Lehmnester mit Wasser auf und baut sie für ihre Brut um. Sie füllt sie mit Spinnen, sogar mit Schwarzen Witwen. Um eine anzulocken, zupft sie am Netz wie eine gefangene Fliege.
+  mark:
+    en: Steel blue with a thread-thin waist and hairy back
+    fr: Bleu acier, taille en fil, dos velu
+    es: Azul acero, con cintura de hilo y dorso peludo
+    de: Stahlblau, fadendünne Taille, behaarter Rücken
   look: metallic steel-blue wasp with a short thread waist and dark blue wings
 
 Chalybion japonicum:
@@ -102,6 +112,11 @@ Chlorion aerarium:
     fr: Cette guêpe d'un bleu brillant fouille les fissures en quête de grillons pour ses larves. Elle commence souvent sa galerie dans le terrier d'une guêpe tueuse de cigales.
     es: Esta avispa azul brillante registra las grietas en busca de grillos para sus crías. A menudo empieza su túnel dentro del de una avispa cazadora de cigarras.
     de: Diese blau glänzende Wespe sucht in Spalten nach Grillen für ihre Brut. Oft beginnt sie ihren Gang im Bau einer Zikadenjägerin.
+  mark:
+    en: Brilliant blue or blue-green, with a wide head, big jaws
+    fr: Bleu ou bleu-vert éclatant, tête large, grosses mâchoires
+    es: Azul o verde azulado brillante, cabeza ancha, grandes mandíbulas
+    de: Leuchtend blau oder blaugrün, breiter Kopf, große Kiefer
   look: large brilliant metallic blue or blue-green wasp with a broad head and dark wings
 
 Eremnophila aureonotata:
@@ -117,6 +132,11 @@ Eremnophila aureonotata:
     fr: Ces guêpes très fines volent souvent en couple de fleur en fleur, attachées l'une à l'autre. La femelle enterre une grosse chenille pour chaque larve. Puis elle cache l'entrée sous de la terre et des bouts de feuille.
     es: Estas avispas finísimas suelen volar de flor en flor unidas en pareja. La hembra entierra una oruga grande para cada larva. Luego oculta la entrada con tierra y trocitos de hoja.
     de: Diese schlanken Wespen fliegen oft als verbundenes Paar von Blüte zu Blüte. Das Weibchen vergräbt für jede Larve eine große Raupe. Dann tarnt es den Eingang mit Erde und Blattstückchen.
+  mark:
+    en: Thread-waisted and black, with silver-gold patches on the sides
+    fr: Noire à taille en fil, taches or argenté aux flancs
+    es: Negra con cintura de hilo y manchas doradas en los lados
+    de: Schwarz mit Fadentaille, silbergoldene Seitenflecken
   look: very slender black thread-waisted wasp with silvery-gold patches on the thorax sides
 
 Isodontia:
@@ -146,6 +166,11 @@ Isodontia mexicana:
     fr: Tu la verras peut-être voler avec un long brin d'herbe à la traîne. Elle le fourre dans une tige creuse ou un cadre de fenêtre, avec des grillons pour ses petits. Une touffe qui dépasse trahit le nid.
     es: Quizá la veas volar con una larga brizna de hierba colgando. La mete en un tallo hueco o en el marco de una ventana, junto con grillos para sus crías. Un mechón que asoma delata el nido.
     de: Vielleicht siehst du sie mit einem langen Grashalm im Schlepp fliegen. Sie stopft ihn in einen hohlen Stängel oder Fensterrahmen, zusammen mit Grillen für ihre Brut. Ein herausragendes Büschel verrät das Nest.
+  mark:
+    en: All black, with whitish hair and smoky brown wings
+    fr: Toute noire, poils blanchâtres, ailes brun fumé
+    es: Toda negra, con pelo blancuzco y alas pardas ahumadas
+    de: Ganz schwarz, weißliches Haar, rauchbraune Flügel
   look: black thread-waisted wasp with whitish hair on the thorax and smoky brown wings
 
 Isodontia philadelphica:
@@ -185,6 +210,11 @@ Sceliphron caementarium:
     fr: Elle roule des boulettes de boue au bord d'une flaque et les emporte vers un mur abrité. Elle y bâtit des loges qu'elle bourre d'araignées pour ses petits. Elle bourdonne fort en étalant la boue.
     es: Hace bolitas de barro al borde de un charco y las lleva a una pared protegida. Allí construye celdas y las llena de arañas para sus crías. Zumba con fuerza mientras extiende el barro.
     de: Am Pfützenrand rollt sie Lehmkugeln und fliegt sie zu einer geschützten Wand. Dort baut sie Kammern und stopft sie mit Spinnen für ihre Brut voll. Beim Verstreichen des Lehms summt sie laut.
+  mark:
+    en: Long thread-thin waist and black and yellow legs
+    fr: Longue taille en fil, pattes noir et jaune
+    es: Larga cintura de hilo y patas negras y amarillas
+    de: Lange fadendünne Taille, schwarz-gelbe Beine
   look: black wasp with yellow-marked thorax and legs and a very long straight thread waist
 
 Sceliphron curvatum:
@@ -255,6 +285,11 @@ Sphex ichneumoneus:
     fr: Elle creuse un puits dans le sable et le remplit de sauterelles. Avant d'en rentrer une, elle la laisse à la porte et inspecte l'intérieur. Si la proie a été déplacée entre-temps, elle recommence souvent toute l'inspection.
     es: Cava un pozo en suelo arenoso y lo llena de saltamontes verdes. Antes de meter uno, lo deja en la puerta y revisa el interior. Si mientras tanto alguien lo mueve, suele repetir toda la revisión.
     de: Sie gräbt einen Schacht in Sandboden und füllt ihn mit Laubheuschrecken. Bevor sie eine hineinzieht, legt sie sie am Eingang ab und schaut drinnen nach. Wurde die Beute inzwischen verschoben, beginnt sie die Kontrolle oft von vorn.
+  mark:
+    en: Golden fur, orange legs and a half-orange, half-black rear
+    fr: Poils dorés, pattes orange, arrière mi-orange, mi-noir
+    es: Pelo dorado, patas naranjas, abdomen mitad naranja, mitad negro
+    de: Goldpelz, orange Beine, Hinterleib halb orange, halb schwarz
   look: large wasp with golden-haired thorax, orange legs and abdomen orange in front and black behind
 
 Sphex jamaicensis:
@@ -279,6 +314,11 @@ Sphex nudus:
     fr: Cette guêpe fouisseuse noire a des pattes orange. Elle garnit son terrier de sauterelles enrouleuses de feuilles, qu'elle déniche dans les arbres.
     es: Esta avispa excavadora negra tiene las patas naranjas. Llena su galería de grillos enrolladores de hojas, que encuentra escondidos en los árboles.
     de: Diese schwarze Grabwespe hat orange Beine. Sie füllt ihren Bau mit blattrollenden Grillen, die sie in ihren Verstecken auf Bäumen aufspürt.
+  mark:
+    en: Orange legs and an all-black rear
+    fr: Pattes orange, arrière tout noir
+    es: Patas naranjas y abdomen todo negro
+    de: Orange Beine, ganz schwarzer Hinterleib
   look: black thread-waisted wasp with orange legs, silvery-haired thorax and clear amber wings
 
 Sphex pensylvanicus:
@@ -294,6 +334,11 @@ Sphex pensylvanicus:
     fr: Ses ailes sombres lancent des reflets bleus quand il butine l'asclépiade et la menthe. Les femelles portent de grosses sauterelles vertes à leur nid souterrain. Des moineaux les guettent parfois pour voler leur prise.
     es: Sus alas oscuras lanzan destellos azules mientras bebe en el algodoncillo y la menta. Las hembras llevan grandes saltamontes verdes a sus nidos subterráneos. A veces los gorriones esperan cerca y les roban la presa.
     de: Ihre dunklen Flügel blitzen blau, wenn sie an Seidenpflanzen und Minze trinkt. Die Weibchen tragen große grüne Laubheuschrecken in ihre Erdnester. Manchmal lauern Spatzen in der Nähe und stehlen die Beute.
+  mark:
+    en: All-black body, with dark wings that shine blue
+    fr: Corps tout noir, ailes sombres à reflets bleus
+    es: Cuerpo todo negro, alas oscuras de reflejos azules
+    de: Ganz schwarzer Körper, dunkle blau schillernde Flügel
   look: large all-black thread-waisted wasp with smoky wings shining blue
 
 Sphex sericeus:

@@ -167,6 +167,11 @@ Pontania californica:
     fr: Elle fait gonfler des boules rouges et luisantes, comme de petites pommes, sur les feuilles de saule. Une seule larve mange chacune de l'intérieur.
     es: Hace crecer bultos rojos y brillantes, como manzanitas, en las hojas de los sauces. Una sola larva se come cada uno por dentro.
     de: Sie lässt auf Weidenblättern glänzend rote Beulen wie Äpfelchen schwellen. In jeder frisst eine einzelne Larve von innen.
+  mark:
+    en: Glossy red balls like berries on willow leaves
+    fr: Boules rouges luisantes comme des baies sur feuilles de saule
+    es: Bolas rojas brillantes como bayas en hojas de sauce
+    de: Glänzend rote Kugeln wie Beeren auf Weidenblättern
   look: round glossy red berry-like galls on willow leaves; small dark sawfly
 
 Profenusa thomsoni:

@@ -51,6 +51,11 @@ Myzinum quinquecinctum:
     fr: Mâles tout minces et femelles trapues semblent de deux espèces différentes. Tous butinent à la fin de l'été, et les femelles déterrent des larves de hannetons pour leurs petits. Le soir, les mâles se réunissent sur les plantes pour dormir côte à côte.
     es: Los machos delgados y las hembras robustas parecen especies distintas. Ambos visitan flores a finales del verano, y ellas buscan larvas de escarabajo para sus crías. Al atardecer, los machos se juntan en las plantas para dormir.
     de: Die dünnen Männchen und die kräftigen Weibchen wirken wie zwei Arten. Beide trinken an Spätsommerblüten, und die Weibchen graben nach Engerlingen für die Brut. Abends sammeln sich die Männchen auf Pflanzen und schlafen Seite an Seite.
+  mark:
+    en: Yellow bands; male is very thin, with a tail hook
+    fr: Bandes jaunes ; mâle très fin, à crochet au bout
+    es: Bandas amarillas; macho muy fino, con gancho en la cola
+    de: Gelbe Binden; Männchen sehr dünn, mit Haken am Ende
   look: black wasp with yellow bands; males very slender with upcurved tail hook, females stout with reddish legs
   forms:
     male: very slender yellow-banded black wasp with long straight antennae and an upturned tail hook

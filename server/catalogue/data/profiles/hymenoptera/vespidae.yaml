@@ -60,10 +60,20 @@ Agelaia areata:
     fr: La plupart de ses cousines nichent dans des cavités, mais cette guêpe suspend son nid en plein air dans les branches. Le rayon s'enroule en spirale.
     es: Casi todas sus parientes anidan en huecos, pero esta avispa cuelga su nido al aire entre las ramas. El panal se enrolla en espiral.
     de: Die meisten Verwandten nisten in Höhlungen, doch diese Wespe hängt ihr Nest frei ins Geäst. Die Wabe windet sich zu einer Spirale.
+  mark:
+    en: Slim and yellow, with dark stripes along the back
+    fr: Fine et jaune, dos rayé de sombre
+    es: Fina y amarilla, con rayas oscuras en el dorso
+    de: Schlank und gelb, mit dunklen Rückenstreifen
 
 Agelaia centralis:
   regions: [central-america, south-america]
   habitats: [tropical-forests]
+  mark:
+    en: Slim and yellowish brown, with a narrow waist
+    fr: Fine, brun jaunâtre, taille étroite
+    es: Fina, pardo amarillenta, de cintura estrecha
+    de: Schlank, gelblich braun, mit schmaler Taille
 
 Agelaia pallipes:
   regions: [central-america, south-america]
@@ -74,11 +84,21 @@ Agelaia pallipes:
     fr: Elle cache ses rayons nus dans des trous du sol ou des arbres. Les ouvrières trouvent vite la viande ou le poisson laissés dehors.
     es: Esconde sus panales desnudos en huecos del suelo o de los árboles. Las obreras encuentran enseguida la carne o el pescado que se deja fuera.
     de: Sie versteckt ihre hüllenlosen Waben in Erd- oder Baumhöhlen. Die Arbeiterinnen finden schnell jedes Stück Fleisch oder Fisch, das offen herumliegt.
+  mark:
+    en: Yellow-orange with black back stripes and a dark rear
+    fr: Jaune orangé, dos rayé de noir, arrière sombre
+    es: Anaranjada, con rayas negras en el dorso y abdomen oscuro
+    de: Gelborange, schwarze Rückenstreifen, dunkler Hinterleib
   look: slender yellow-orange social wasp with black thorax stripes and a dark abdomen
 
 Agelaia yepocapa:
   regions: [central-america]
   habitats: [tropical-forests]
+  mark:
+    en: Slim, with yellow and dark markings and a narrow waist
+    fr: Fine, marquée de jaune et de sombre, taille étroite
+    es: Fina, con marcas amarillas y oscuras y cintura estrecha
+    de: Schlank, gelb und dunkel gezeichnet, schmale Taille
 
 Ancistrocerus:
   size: [7, 18]
@@ -95,6 +115,11 @@ Ancistrocerus adiabatus:
     fr: Cette petite guêpe maçonne a souvent sur le dos un dessin jaune en forme de sourire. Elle niche dans les tiges creuses et les vieilles galles, qu'elle garnit de chenilles.
     es: Esta pequeña avispa albañil suele llevar una marca amarilla como una cara sonriente. Anida en ramitas huecas y agallas viejas, y las llena de orugas.
     de: Diese kleine Lehmwespe trägt oft ein gelbes Zeichen wie ein lachendes Gesicht. Sie nistet in hohlen Zweigen und alten Gallen und füllt sie mit Raupen.
+  mark:
+    en: Thin yellow bands, often a smiley face near the waist
+    fr: Fines bandes jaunes, souvent un sourire près de la taille
+    es: Finas bandas amarillas, a menudo una sonrisa junto a la cintura
+    de: Dünne gelbe Binden, oft ein Smiley an der Taille
   look: small black mason wasp with narrow yellow bands and a smile-like mark on the abdomen base
 
 Ancistrocerus albophaleratus:
@@ -111,6 +136,11 @@ Ancistrocerus antilope:
     fr: Elle niche dans d'anciens trous de coléoptères, qu'elle cloisonne de boue et remplit de chenilles. De minuscules acariens voyagent sur elle d'un nid à l'autre.
     es: Anida en viejos agujeros de escarabajos, que divide con barro y llena de orugas. Unos ácaros diminutos viajan sobre ella de un nido a otro.
     de: Sie nistet in alten Käfergängen, die sie mit Lehm unterteilt und mit Raupen füllt. Winzige Milben reisen auf ihr von Nest zu Nest.
+  mark:
+    en: Sturdy and black, with narrow yellow bands and yellow shins
+    fr: Robuste, noire, fines bandes jaunes, tibias jaunes
+    es: Robusta y negra, con bandas finas y tibias amarillas
+    de: Kräftig, schwarz, schmale gelbe Binden, gelbe Schienen
   look: fairly large black mason wasp with narrow yellow bands and yellow shins
 
 Ancistrocerus campestris:
@@ -131,6 +161,11 @@ Ancistrocerus gazella:
     fr: Cette guêpe européenne niche dans les tiges creuses et les hôtels à insectes, et s'est installée en Nouvelle-Zélande. Elle enferme de petites chenilles derrière des portes de boue.
     es: Esta avispa europea anida en tallos huecos y hoteles de insectos, y se ha instalado en Nueva Zelanda. Guarda orugas pequeñas tras puertas de barro.
     de: Diese europäische Wespe nistet in hohlen Stängeln und Insektenhotels und lebt nun auch in Neuseeland. Hinter Lehmtüren lagert sie kleine Wicklerraupen.
+  mark:
+    en: A square black notch in the first yellow band
+    fr: Une encoche noire carrée dans la première bande jaune
+    es: Una muesca negra cuadrada en la primera banda amarilla
+    de: Eine eckige schwarze Kerbe in der ersten gelben Binde
   look: small black mason wasp with several even yellow bands and yellow lower legs
 
 Ancistrocerus tuberculocephalus:
@@ -192,6 +227,11 @@ Brachygastra mellifica:
     fr: Voici une guêpe qui fait du miel ! Elles vivent par milliers dans un nid de papier rond, parmi les branches. Elles récoltent du nectar, attrapent de petits insectes et aident à polliniser les avocatiers.
     es: ¡Esta avispa hace miel! Viven por miles en un nido redondo de papel entre las ramas. Recogen néctar, cazan insectos pequeños y ayudan a polinizar los aguacates.
     de: Diese Wespe macht Honig! Tausende leben zusammen in einem runden Papiernest im Geäst. Sie sammeln Nektar, fangen kleine Insekten und helfen, Avocadobäume zu bestäuben.
+  mark:
+    en: Stocky and dark, with a short, blunt, gold-ringed rear
+    fr: Trapue, sombre, arrière court et rond annelé d'or
+    es: Robusta y oscura, abdomen corto y romo con anillos dorados
+    de: Gedrungen, dunkel, kurzer stumpfer Leib mit Goldringen
   look: small stocky dark wasp with a short blunt abdomen ringed with golden yellow
 
 Delta:
@@ -262,6 +302,11 @@ Dolichovespula arenaria:
     fr: Ces guêpes suspendent leurs nids ronds en papier dans les buissons et sous les toits. Elles chassent des insectes vivants et dérangent peu les pique-niques. Chaque rayure du nid est une bouchée de bois mâché.
     es: Estas avispas cuelgan sus nidos redondos de papel en arbustos y aleros. Cazan insectos vivos y rara vez molestan en las meriendas. Cada raya de la pared del nido es un bocado de madera masticada.
     de: Diese Wespen hängen ihre runden Papiernester in Büsche und unter Dächer. Sie jagen lebende Insekten und stören selten beim Picknick. Jeder Streifen der Nesthülle ist ein Mundvoll zerkautes Holz.
+  mark:
+    en: Yellow bands, each deeply notched by a black point
+    fr: Bandes jaunes, chacune entaillée d'une pointe noire
+    es: Bandas amarillas, cada una cortada por una punta negra
+    de: Gelbe Binden, jede von einer schwarzen Spitze tief gekerbt
   look: yellow and black wasp with a long face and yellow bands notched by black points
 
 Dolichovespula maculata:
@@ -288,6 +333,11 @@ Dolichovespula maculata:
     fr: Son nid de papier gris pend à une branche et peut devenir plus gros qu'un ballon. Les ouvrières attrapent des mouches et même d'autres guêpes pour les larves. Chaque nid ne sert qu'un seul été.
     es: Su nido de papel gris cuelga de una rama y puede hacerse más grande que un balón. Las obreras cazan moscas y hasta otras avispas para las larvas. Cada nido se usa un solo verano.
     de: Ihr graues Papiernest hängt an einem Ast und kann größer als ein Fußball werden. Die Arbeiterinnen fangen Fliegen und sogar andere Wespen für die Larven. Jedes Nest dient nur einen Sommer lang.
+  mark:
+    en: Black with a white face and white tail bands
+    fr: Noire, face blanche, bandes blanches au bout
+    es: Negra, con cara blanca y bandas blancas en la cola
+    de: Schwarz, weißes Gesicht, weiße Binden am Hinterende
   look: large black wasp with an ivory-white face and white bands at the tip of the abdomen
 
 Dolichovespula media:
@@ -340,6 +390,11 @@ Eumenes fraternus:
     fr: Cette guêpe potière modèle la boue en une petite cruche ronde, sur une brindille ou un mur. Elle y suspend un œuf au bout d'un fil. Puis elle remplit la cruche de chenilles et la ferme.
     es: Esta avispa alfarera modela con barro una vasijita redonda en una rama o un muro. Cuelga dentro un huevo de un hilo. Después llena la vasija de orugas y la sella.
     de: Diese Wespe töpfert aus Lehm einen winzigen runden Krug an einen Zweig oder eine Wand. Darin hängt sie ein Ei an einem Faden auf. Dann füllt sie den Krug mit Raupen und verschließt ihn.
+  mark:
+    en: Black and ivory, with a long waist and bell-shaped rear
+    fr: Noir et ivoire, longue taille, arrière en cloche
+    es: Negra y marfil, con cintura larga y abdomen de campana
+    de: Schwarz-weiß, lange Taille, glockenförmiger Hinterleib
   look: black wasp with ivory marks and a long narrow waist swelling into a bell-shaped abdomen
 
 Eumenes mediterraneus:
@@ -377,6 +432,11 @@ Euodynerus foraminatus:
     fr: Elle niche dans des trous du bois, où elle cloisonne une rangée de loges avec de la boue. Les mâles sortent les premiers et attendent les femelles à l'entrée.
     es: Anida en agujeros de la madera, donde separa con barro una fila de celdas. Los machos salen primero y esperan a las hembras en la entrada.
     de: Sie nistet in Holzlöchern und mauert mit Lehm eine Reihe von Kammern ab. Die Männchen schlüpfen zuerst und warten am Eingang auf die Weibchen.
+  mark:
+    en: Stocky and black, with a yellow collar and yellow bands
+    fr: Trapue, noire, col jaune et bandes jaunes
+    es: Robusta y negra, con cuello amarillo y bandas amarillas
+    de: Gedrungen, schwarz, gelber Kragen und gelbe Binden
   look: stocky pitted black mason wasp with yellow collar, thorax bar and abdominal bands
 
 Euodynerus hidalgo:
@@ -390,6 +450,11 @@ Euodynerus hidalgo:
     fr: Cette guêpe maçonne a un fin rebord relevé sur l'abdomen. Elle niche dans des trous tout faits, y compris les vieux nids de boue d'autres guêpes.
     es: Esta avispa albañil tiene un fino reborde levantado en el abdomen. Anida en huecos ya hechos, incluso en viejos nidos de barro de otras avispas.
     de: Diese Lehmwespe hat einen dünnen, aufgebogenen Saum am Hinterleib. Sie nistet in fertigen Löchern, auch in alten Lehmnestern anderer Wespen.
+  mark:
+    en: Stocky, rusty red and black, with yellow bands
+    fr: Trapue, rouille et noire, à bandes jaunes
+    es: Robusta, rojo óxido y negra, con bandas amarillas
+    de: Gedrungen, rostrot und schwarz, mit gelben Binden
   look: stocky rusty-red and black mason wasp with yellow bands and smoky wings
 
 Euodynerus megaera:
@@ -424,6 +489,11 @@ Mischocyttarus flavitarsis:
     fr: Cette guêpe de l'Ouest américain a une longue taille fine et suspend un petit rayon sous les toits. Elle enduit le pied du nid d'un produit qui repousse les fourmis.
     es: Esta avispa del oeste tiene una cintura larga y fina, y cuelga un pequeño panal bajo los aleros. Frota el pie del nido con un repelente de hormigas de su cuerpo.
     de: Diese Wespe des amerikanischen Westens hat eine lange Stieltaille und hängt eine kleine Wabe unters Dach. Den Neststiel reibt sie mit einem Mittel gegen Ameisen ein.
+  mark:
+    en: Yellow-marked, with a long stalk-like waist and long legs
+    fr: Marquée de jaune, longue taille en tige, longues pattes
+    es: Con marcas amarillas, cintura larga de tallo y patas largas
+    de: Gelb gezeichnet, lange Stieltaille, lange Beine
   look: slender yellow and black or rusty wasp with a long stalked waist and long legs
 
 Mischocyttarus mexicanus:
@@ -446,6 +516,11 @@ Monobia quadridens:
     fr: Elle s'installe souvent dans une vieille galerie d'abeille charpentière et la cloisonne avec de la boue. Chaque chambre reçoit un œuf et des chenilles. Elle en laisse certaines vides, peut-être pour tromper les pillards.
     es: Suele ocupar un viejo túnel de abeja carpintera y lo divide con tabiques de barro. Cada cuarto recibe un huevo y una ración de orugas. Deja algunos vacíos, quizá para engañar a los intrusos.
     de: Oft zieht sie in einen alten Holzbienengang und unterteilt ihn mit Lehmwänden. In jede Kammer kommen ein Ei und ein Vorrat an Raupen. Manche Kammern lässt sie leer, was Räuber täuschen könnte.
+  mark:
+    en: Black with one wide ivory band behind the waist
+    fr: Noire, une large bande ivoire après la taille
+    es: Negra, con una ancha banda marfil tras la cintura
+    de: Schwarz mit einer breiten weißen Binde hinter der Taille
   look: stout glossy black wasp with one broad ivory band on the abdomen and dark wings
 
 Oreumenes decoratus:
@@ -462,6 +537,11 @@ Pachodynerus erynnis:
     fr: Commune sur les fleurs de Floride, cette guêpe travaille seule. Elle niche dans des trous tout faits, qu'elle bouche avec de la boue. Les jardiniers l'aiment bien, car elle emporte des chenilles pour ses petits.
     es: Común en las flores de Florida, esta avispa trabaja sola. Anida en agujeros ya hechos y los tapa con barro. Los jardineros la aprecian porque se lleva orugas para sus crías.
     de: Diese Wespe ist in Florida häufig auf Blüten und arbeitet allein. Sie nistet in fertigen Löchern und verschließt sie mit Lehm. Gärtner mögen sie, weil sie gefräßige Raupen für ihre Brut fortträgt.
+  mark:
+    en: Black with brick-red markings and no yellow bands
+    fr: Noire à marques rouge brique, sans bandes jaunes
+    es: Negra con marcas rojo ladrillo, sin bandas amarillas
+    de: Schwarz mit ziegelroter Zeichnung, ohne gelbe Binden
   look: stocky black wasp with brick-red markings on thorax and abdomen base, and dark wings
 
 Pachodynerus nasidens:
@@ -566,6 +646,11 @@ Polistes annularis:
     fr: Cette guêpe sombre porte un seul anneau jaune à la taille. Elle bâtit de larges rayons sur les branches et les falaises au-dessus de l'eau, et stocke du miel pour l'hiver.
     es: Esta avispa oscura tiene un solo anillo amarillo en la cintura. Hace anchos panales en ramas y riscos sobre el agua, y guarda miel para el invierno.
     de: Diese dunkle Wespe hat einen einzigen gelben Ring an der Taille. Sie baut breite Waben an Ästen und Felsen über dem Wasser und lagert Honig für den Winter.
+  mark:
+    en: One thin yellow ring on a dark rear
+    fr: Un seul fin anneau jaune sur l'arrière sombre
+    es: Un solo anillo amarillo fino en el abdomen oscuro
+    de: Ein einziger dünner gelber Ring am dunklen Hinterleib
   look: large rusty wasp with black abdomen bearing one narrow yellow ring, and dark wings
 
 Polistes apachus:
@@ -579,6 +664,11 @@ Polistes apachus:
     fr: Cette guêpe brun doré des pays secs a deux rayures jaunes sur le dos. En Californie, elle niche souvent dans les figuiers et les vignes.
     es: Esta avispa parda y dorada de tierras secas tiene dos rayas amarillas en el dorso. En California suele anidar en higuerales y viñedos.
     de: Diese goldbraune Wespe trockener Gegenden hat zwei gelbe Rückenstreifen. In Kalifornien nistet sie oft in Feigenplantagen und Weinbergen.
+  mark:
+    en: Golden brown, with two yellow stripes along the back
+    fr: Brun doré, deux traits jaunes le long du dos
+    es: Pardo dorada, con dos rayas amarillas a lo largo del dorso
+    de: Goldbraun, mit zwei gelben Längsstreifen am Rücken
   look: golden-brown wasp with broad yellow bands and two yellow stripes along the thorax
 
 Polistes arizonensis:
@@ -595,6 +685,11 @@ Polistes aurifer:
     fr: Cette guêpe de l'Ouest américain chasse les chenilles et loge son rayon de papier dans un coin abrité. Elle vient souvent boire aux flaques. Au nord, elle est surtout noire ; dans les déserts, dorée et rousse.
     es: Esta avispa del oeste americano caza orugas y coloca su panal de papel en rincones protegidos. Suele ir a los charcos por agua. Las del norte son más bien negras y las de los desiertos, doradas y rojizas.
     de: Diese Wespe aus Amerikas Westen jagt Raupen und baut ihre Papierwabe in geschützte Ecken. Oft holt sie Wasser an Pfützen. Im Norden ist sie überwiegend schwarz, in heißen Wüsten golden und rostrot.
+  mark:
+    en: Slim, with a mostly golden-yellow rear
+    fr: Fine, arrière presque tout jaune d'or
+    es: Fina, con el abdomen casi todo amarillo dorado
+    de: Schlank, Hinterleib überwiegend goldgelb
   look: slender wasp with mostly golden-yellow abdomen, black or rusty thorax and amber wings
 
 Polistes badius:
@@ -615,6 +710,11 @@ Polistes bellicosus:
     fr: Elle suspend son rayon bas dans les buissons des prairies proches du golfe du Mexique. Plusieurs femelles, souvent des sœurs, fondent un nid ensemble au printemps.
     es: Cuelga su panal a poca altura en arbustos de las praderas del golfo de México. Varias hembras, a menudo hermanas, fundan juntas un nido en primavera.
     de: Sie hängt ihre Wabe tief in Sträucher der Prärien am Golf von Mexiko. Mehrere Weibchen, oft Schwestern, gründen im Frühling gemeinsam ein Nest.
+  mark:
+    en: Rusty red, with yellow bands and yellow side marks
+    fr: Rouge rouille, bandes jaunes et taches jaunes aux flancs
+    es: Rojo óxido, con bandas y marcas laterales amarillas
+    de: Rostrot, gelbe Binden und gelbe Seitenflecken
   look: rusty-red paper wasp with yellow bands and side marks on the abdomen
 
 Polistes biglumis:
@@ -635,6 +735,11 @@ Polistes canadensis:
     fr: Malgré son nom savant, cette guêpe rouge vit en Amérique tropicale, pas au Canada. Une colonie bâtit souvent plusieurs petits rayons au lieu d'un grand.
     es: Pese a su nombre científico, esta avispa roja vive en la América tropical, no en Canadá. Una colonia suele hacer varios panales pequeños en vez de uno grande.
     de: Trotz ihres wissenschaftlichen Namens lebt diese rote Wespe im tropischen Amerika, nicht in Kanada. Ein Volk baut oft mehrere kleine Waben statt einer großen.
+  mark:
+    en: Plain dark red body with purple-black wings
+    fr: Corps rouge sombre uni, ailes noir violacé
+    es: Cuerpo rojo oscuro liso, con alas negro violáceo
+    de: Einfarbig dunkelrot, violettschwarze Flügel
   look: large slender plain mahogany-red wasp with purplish-black wings
 
 Polistes carnifex:
@@ -650,6 +755,11 @@ Polistes carnifex:
     fr: C'est le plus grand poliste d'Amérique tropicale, mais ses colonies sont petites. Il suspend son rayon à des branches épineuses ou sous les toits.
     es: Es la mayor avispa papelera de la América tropical, pero sus colonias son pequeñas. Cuelga su panal de ramas espinosas o bajo los aleros.
     de: Sie ist die größte Feldwespe des tropischen Amerikas, doch ihre Völker sind klein. Ihre Wabe hängt sie an dornige Zweige oder unter Dächer.
+  mark:
+    en: Mostly yellow, with red-brown markings and amber wings
+    fr: Surtout jaune, marques brun-roux, ailes ambrées
+    es: Casi toda amarilla, con marcas rojizas y alas ámbar
+    de: Überwiegend gelb, rotbraune Zeichnung, Bernsteinflügel
   look: very large yellow paper wasp with reddish-brown markings and amber wings
 
 Polistes carolina:
@@ -671,6 +781,11 @@ Polistes chinensis:
     fr: Cette guêpe d'Asie de l'Est est arrivée en Nouvelle-Zélande dans les années 1970. Elle niche sur les arbustes et les clôtures, et capture beaucoup de chenilles, dont celles du monarque.
     es: Esta avispa de Asia oriental llegó a Nueva Zelanda en los años setenta. Anida en arbustos y vallas, y caza muchas orugas, incluidas las de la monarca.
     de: Diese ostasiatische Wespe erreichte in den 1970er Jahren Neuseeland. Sie nistet an Sträuchern und Zäunen und erbeutet viele Raupen, auch die des Monarchfalters.
+  mark:
+    en: Thin yellow bands, two yellow spots and black upper back
+    fr: Fines bandes jaunes, deux taches jaunes, haut du dos noir
+    es: Finas bandas amarillas, dos manchas amarillas, dorso negro
+    de: Dünne gelbe Binden, zwei gelbe Flecken, schwarzer Rücken
   look: slender black wasp with narrow wavy yellow bands, two yellow abdominal spots and orange legs
 
 Polistes cinerascens:
@@ -687,6 +802,11 @@ Polistes comanchus:
     fr: Ce poliste du Sud-Ouest américain est sombre à l'avant et jaune orangé à l'arrière. Il se pose souvent au bord des mares et des ruisseaux pour boire.
     es: Esta avispa papelera del suroeste de Estados Unidos y México es oscura por delante y anaranjada por detrás. Suele posarse en charcas y arroyos a beber.
     de: Diese Feldwespe des amerikanischen Südwestens ist vorn dunkel und hinten gelborange. Oft landet sie zum Trinken an Tümpeln und Bächen.
+  mark:
+    en: Dark in front, shading to yellow at the tail
+    fr: Sombre devant, virant au jaune vers le bout
+    es: Oscura delante, pasa a amarillo hacia la cola
+    de: Vorn dunkel, zum Hinterende hin gelb
   look: paper wasp with dark thorax, reddish head and abdomen shading to yellow at the rear
 
 Polistes crinitus:
@@ -711,6 +831,11 @@ Polistes dominula:
     fr: Son petit rayon de papier, sans enveloppe, pend sous les toits et dans les cabanes. Cette guêpe chasse les chenilles et vole pattes pendantes. Par forte chaleur, elle apporte de l'eau au nid et le ventile.
     es: Su pequeño panal de papel, sin cubierta, cuelga de aleros y cobertizos. Caza orugas y vuela con las largas patas colgando. En días de calor lleva agua al nido y lo abanica para enfriarlo.
     de: Ihre kleine offene Papierwabe hängt unter Dächern und in Schuppen. Sie jagt Raupen und fliegt mit herabhängenden Beinen. An heißen Tagen trägt sie Wasser zum Nest und fächelt es kühl.
+  mark:
+    en: Black and yellow, with orange feelers
+    fr: Noire et jaune, antennes orange
+    es: Negra y amarilla, con antenas naranjas
+    de: Schwarz-gelb mit orangen Fühlern
   look: slender black and yellow wasp with orange antennae and long dangling yellow-orange legs
   forms:
     female: slender black and yellow wasp with orange antennae, dark eyes and long legs
@@ -727,6 +852,11 @@ Polistes dorsalis:
     fr: Ce petit poliste cache son rayon près du sol, dans les buissons et d'autres abris. Il nourrit ses larves de chenilles. En automne, beaucoup viennent boire aux fleurs de verge d'or.
     es: Es una de las avispas papeleras más pequeñas y esconde su panal a poca altura, en arbustos y otros refugios. Alimenta a sus larvas con orugas. En otoño, muchas acuden a beber en la vara de oro.
     de: Diese eher kleine Feldwespe versteckt ihre Wabe tief in Sträuchern und anderen Winkeln. Ihre Larven füttert sie mit Raupen. Im Herbst trinken viele an Goldruten.
+  mark:
+    en: Slim and red-brown, with thin yellow bands
+    fr: Fine, brun-roux, à fines bandes jaunes
+    es: Fina y rojiza, con bandas amarillas estrechas
+    de: Schlank, rotbraun, mit dünnen gelben Binden
   look: small slender reddish-brown wasp with narrow yellow bands and a darker abdomen base
 
 Polistes erythrocephalus:
@@ -746,6 +876,11 @@ Polistes exclamans:
     fr: Cette guêpe rayée niche souvent sur les bâtiments et chasse les chenilles des jardins. Certaines colonies commencent un nid de secours à côté. Si un oiseau détruit le premier, la famille a encore un toit.
     es: Esta avispa rayada suele anidar en edificios y caza orugas en los jardines. Algunas colonias empiezan cerca un nido de repuesto. Si un ave destroza el primero, la familia sigue teniendo casa.
     de: Diese gestreifte Wespe nistet oft an Gebäuden und jagt in Gärten Raupen. Manche Völker legen in der Nähe ein Ersatznest an. Zerstört ein Vogel das erste, hat die Familie trotzdem ein Zuhause.
+  mark:
+    en: Red-brown feelers with a dark middle and orange tips
+    fr: Antennes brun-roux, sombres au milieu, orange au bout
+    es: Antenas rojizas, oscuras en medio y de punta naranja
+    de: Rotbraune Fühler mit dunkler Mitte und oranger Spitze
   look: slender red-brown wasp with many yellow bands and dark-banded antennae with orange tips
 
 Polistes flavus:
@@ -765,6 +900,11 @@ Polistes fuscatus:
     fr: Plusieurs femelles peuvent partager un rayon de papier sous un auvent et nourrir les larves de chenilles. Chacune a son propre dessin sur la face. Elles se reconnaissent au visage, comme toi avec tes amis.
     es: Varias hembras pueden compartir un panal de papel bajo un porche y alimentar a las larvas con orugas. Cada avispa tiene su propio dibujo en la cara. Se reconocen por el rostro, igual que tú a tus amigos.
     de: Mehrere Weibchen können sich eine Papierwabe unterm Vordach teilen und füttern die Larven mit Raupen. Jede Wespe hat ihr eigenes Gesichtsmuster. Sie erkennen einander am Gesicht, so wie du deine Freunde.
+  mark:
+    en: Dark brown with thin yellow bands and smoky wings
+    fr: Brun foncé, fines bandes jaunes, ailes fumées
+    es: Marrón oscuro, con finas bandas amarillas y alas ahumadas
+    de: Dunkelbraun, dünne gelbe Binden, rauchige Flügel
   look: slender dark brown wasp with thin yellow bands, reddish side spots and smoky wings
   forms:
     dark form: slender blackish-brown wasp with thin yellow rings and smoky wings
@@ -789,6 +929,11 @@ Polistes humilis:
     fr: Cette guêpe brun-roux suspend son rayon gris sous les toits et les branches dans l'est de l'Australie. Elle vit dans le nord de la Nouvelle-Zélande depuis le XIXe siècle.
     es: Esta avispa pardo rojiza cuelga su panal gris de aleros y ramas en el este de Australia. Vive en el norte de Nueva Zelanda desde el siglo XIX.
     de: Diese rotbraune Wespe hängt ihre graue Wabe in Ostaustralien unter Dächer und Äste. Seit dem 19. Jahrhundert lebt sie auch im Norden Neuseelands.
+  mark:
+    en: Red-brown and dark, with a yellow face and thin bands
+    fr: Brun-roux et sombre, face jaune, fines bandes
+    es: Rojiza y oscura, con cara amarilla y bandas finas
+    de: Rotbraun und dunkel, gelbes Gesicht, dünne Binden
   look: slender reddish-brown and dark wasp with a yellow face and thin yellow bands
 
 Polistes instabilis:
@@ -802,6 +947,11 @@ Polistes instabilis:
     fr: Au Mexique et en Amérique centrale, son long rayon de papier pend aux branches et aux toits. Les ouvrières rapportent chenilles, nectar et eau. À la saison sèche, certaines montent au frais dans les montagnes pour attendre les pluies.
     es: En México y Centroamérica, su panal alargado cuelga de ramas y techos. Las obreras traen orugas, néctar y agua. En la estación seca, algunas suben a las montañas frescas a descansar hasta que llueve.
     de: In Mexiko und Mittelamerika hängt ihre lange Papierwabe an Zweigen und Dächern. Die Arbeiterinnen holen Raupen, Nektar und Wasser. In der Trockenzeit fliegen manche in kühle Berge und ruhen dort bis zum Regen.
+  mark:
+    en: Red-brown with yellow-edged rings and dark-banded feelers
+    fr: Brun-roux, anneaux bordés de jaune, antennes à bande sombre
+    es: Rojiza, anillos de borde amarillo, antenas con banda oscura
+    de: Rotbraun, gelb gesäumte Ringe, Fühler mit dunkler Binde
   look: slender reddish-brown wasp with yellow-edged segments and dark-banded antennae
 
 Polistes japonicus:
@@ -828,6 +978,11 @@ Polistes major:
     fr: Ce grand poliste brun et jaune vit du sud des États-Unis aux Caraïbes et au-delà. Il suspend souvent son rayon sous les palmes ou les toits.
     es: Esta gran avispa parda y amarilla vive desde el sur de Estados Unidos hasta el Caribe y más allá. Suele colgar su panal bajo hojas de palma o tejados.
     de: Diese große braun-gelbe Feldwespe lebt vom Süden der USA bis über die Karibik hinaus. Ihre Wabe hängt sie oft unter Palmwedel oder Dächer.
+  mark:
+    en: Sturdy and red-brown, with wide yellow bands
+    fr: Robuste, brun-roux, à larges bandes jaunes
+    es: Robusta y rojiza, con anchas bandas amarillas
+    de: Kräftig, rotbraun, mit breiten gelben Binden
   look: large robust red-brown paper wasp with broad yellow abdominal bands and amber wings
 
 Polistes marginalis:
@@ -844,6 +999,11 @@ Polistes metricus:
     fr: En général, une reine fonde seule le nid, dans une grange ou sous un toit. Elle gratte le bois des clôtures pour faire du papier et chasse des chenilles pour ses petits. Ses premières filles restent pour élever leurs petites sœurs.
     es: Por lo general, una reina empieza sola el nido en un granero o bajo un alero. Raspa madera de las cercas para hacer papel y caza orugas para sus crías. Sus primeras hijas se quedan a criar a sus hermanitas.
     de: Meist gründet eine Königin das Nest allein, in einer Scheune oder unterm Dach. Sie schabt Holz von Zäunen, um Papier zu machen, und fängt Raupen für die Brut. Ihre ersten Töchter bleiben und ziehen die kleinen Schwestern groß.
+  mark:
+    en: Rusty red in front, with a plain black rear
+    fr: Rouge rouille devant, arrière noir uni
+    es: Rojo óxido por delante, con abdomen negro liso
+    de: Vorn rostrot, Hinterleib einfarbig schwarz
   look: slender wasp with rusty-red head and thorax, black abdomen, dark wings and yellow feet
 
 Polistes mongolicus:
@@ -920,6 +1080,11 @@ Polybia emaciata:
     fr: Elle bâtit son nid en boue et non en papier, comme un pot d'argile sur une brindille. Dérangées, les ouvrières se réfugient souvent derrière ses murs durs.
     es: Hace su nido de barro y no de papel, como una vasija en una ramita. Si se las molesta, las obreras suelen refugiarse tras sus duras paredes.
     de: Sie baut ihr Nest aus Lehm statt Papier, wie einen Tontopf am Zweig. Bei Störung ziehen sich die Arbeiterinnen oft hinter die harten Wände zurück.
+  mark:
+    en: Yellowish, with brown back stripes and a stalk-like waist
+    fr: Jaunâtre, dos rayé de brun, taille en tige
+    es: Amarillenta, con rayas pardas en el dorso y cintura de tallo
+    de: Gelblich, braune Rückenstreifen, Stieltaille
   look: small slender yellowish wasp with brown thorax stripes and a stalked banded abdomen
 
 Polybia ignobilis:
@@ -930,10 +1095,20 @@ Polybia ignobilis:
     fr: Cette guêpe noire cache d'ordinaire son nid dans une cavité. Elle chasse les chenilles des cultures et prélève aussi de la viande sur les animaux morts.
     es: Esta avispa negra suele esconder su nido en un hueco. Caza orugas en los cultivos y también toma carne de animales muertos.
     de: Diese schwarze Wespe versteckt ihr Nest meist in einer Höhlung. Sie jagt Raupen auf Feldern und holt auch Fleisch von toten Tieren.
+  mark:
+    en: Dull black all over, with a stalk-like waist
+    fr: Toute noir mat, taille en tige
+    es: Toda negra mate, con cintura de tallo
+    de: Ganz mattschwarz, mit Stieltaille
 
 Polybia jurinei:
   regions: [south-america]
   habitats: [scrub, tropical-forests]
+  mark:
+    en: Black, with a yellow patch behind the wings
+    fr: Noire, une tache jaune derrière les ailes
+    es: Negra, con una mancha amarilla tras las alas
+    de: Schwarz, mit gelbem Fleck hinter den Flügeln
 
 Polybia occidentalis:
   name:
@@ -946,6 +1121,11 @@ Polybia occidentalis:
     fr: 'Ses ouvrières bâtissent en équipe : certaines apportent l''eau, d''autres la pâte de bois, d''autres font les murs. Elles stockent aussi un peu de miel dans leur nid rond.'
     es: 'Sus obreras construyen en equipo: unas traen agua, otras pulpa de madera y otras hacen las paredes. También guardan algo de miel en su nido redondo.'
     de: 'Ihre Arbeiterinnen bauen im Team: Manche holen Wasser, manche Holzbrei, andere machen die Wände. Im runden Nest lagern sie auch etwas Honig.'
+  mark:
+    en: Black with thin yellow bands and a stalk-like waist
+    fr: Noire, fines bandes jaunes, taille en tige
+    es: Negra, con finas bandas amarillas y cintura de tallo
+    de: Schwarz, dünne gelbe Binden, Stieltaille
   look: small slim black wasp with thin yellow bands and a stalked waist
 
 Polybia paulista:
@@ -957,11 +1137,21 @@ Polybia paulista:
     fr: Elle niche souvent sous les toits dans le sud-est du Brésil. Des chercheurs étudient une substance de son venin qui attaque des cellules cancéreuses en laboratoire.
     es: Suele anidar bajo los aleros en el sureste de Brasil. Los científicos estudian una sustancia de su veneno que ataca células cancerosas en el laboratorio.
     de: Sie nistet im Südosten Brasiliens oft unter Dächern. Forscher untersuchen einen Stoff aus ihrem Gift, der im Labor Krebszellen angreift.
+  mark:
+    en: Blackish with faint yellow marks and a stalk-like waist
+    fr: Noirâtre, marques jaunes discrètes, taille en tige
+    es: Negruzca, con marcas amarillas tenues y cintura de tallo
+    de: Schwärzlich, schwache gelbe Zeichnung, Stieltaille
   look: small slender blackish wasp with faint yellow marks and a stalked waist
 
 Polybia plebeja:
   regions: [central-america]
   habitats: [scrub, tropical-forests]
+  mark:
+    en: Slim and dark, with a stalk-like waist
+    fr: Fine et sombre, taille en tige
+    es: Fina y oscura, con cintura de tallo
+    de: Schlank und dunkel, mit Stieltaille
 
 Polybia rejecta:
   regions: [central-america, south-america]
@@ -971,11 +1161,21 @@ Polybia rejecta:
     fr: Elle niche souvent tout près de fourmis arboricoles, qui éloignent les fourmis légionnaires. Des oiseaux s'installent à leur tour près d'elle, car elle attaque tout ce qui secoue la branche.
     es: Suele anidar junto a hormigas arborícolas, que alejan a las legionarias. Algunas aves anidan a su lado, porque ataca a todo lo que sacude la rama.
     de: Sie nistet oft direkt neben Baumameisen, die Wanderameisen fernhalten. Manche Vögel bauen wiederum neben ihr, denn sie greift alles an, was den Ast erschüttert.
+  mark:
+    en: Black in front, often with a reddish rear
+    fr: Noire devant, arrière souvent rougeâtre
+    es: Negra por delante, a menudo con abdomen rojizo
+    de: Vorn schwarz, Hinterleib oft rötlich
   look: slender wasp with a black head and thorax and often a reddish abdomen
 
 Polybia ruficeps:
   regions: [south-america]
   habitats: [scrub, tropical-forests]
+  mark:
+    en: A reddish head on a dark, yellow-marked body
+    fr: Tête rougeâtre, corps sombre marqué de jaune
+    es: Cabeza rojiza y cuerpo oscuro con marcas amarillas
+    de: Rötlicher Kopf, dunkler Körper mit gelber Zeichnung
 
 Polybia scutellaris:
   regions: [south-america]
@@ -986,6 +1186,11 @@ Polybia scutellaris:
     fr: Son gros nid solide est hérissé de pointes et peut servir pendant des années. À l'intérieur, les guêpes stockent du miel.
     es: Su nido, grande y duro, está cubierto de púas y puede usarse durante años. Dentro, las avispas guardan miel.
     de: Ihr großes, festes Nest ist mit stumpfen Stacheln besetzt und wird oft jahrelang genutzt. Darin lagern die Wespen Honig.
+  mark:
+    en: Black, with one yellow bar behind the wings
+    fr: Noire, une barre jaune derrière les ailes
+    es: Negra, con una barra amarilla tras las alas
+    de: Schwarz, mit einem gelben Balken hinter den Flügeln
 
 Polybia sericea:
   regions: [south-america]
@@ -995,6 +1200,11 @@ Polybia sericea:
     fr: Elle vit dans les savanes d'Amérique du Sud et niche bas dans les buissons. Les ouvrières chassent surtout des chenilles, qu'elles repèrent à la vue et à l'odeur.
     es: Vive en las sabanas de Sudamérica y anida a poca altura en los arbustos. Las obreras cazan sobre todo orugas, que localizan por la vista y el olfato.
     de: Sie lebt in Südamerikas offenen Savannen und nistet niedrig in Büschen. Die Arbeiterinnen jagen vor allem Raupen, die sie mit Augen und Geruchssinn finden.
+  mark:
+    en: Silky golden-rust back, dark rear and smoky wings
+    fr: Dos soyeux roux doré, arrière sombre, ailes fumées
+    es: Dorso sedoso óxido dorado, abdomen oscuro, alas ahumadas
+    de: Seidig rotgoldener Rücken, hinten dunkel, rauchige Flügel
   look: dark wasp with a silky golden-rust thorax, stalked waist and smoky wings
 
 Pseudodynerus quadrisectus:
@@ -1072,6 +1282,11 @@ Synoeca cyanea:
     fr: 'Son nid côtelé est plaqué sur un tronc : les Brésiliens l''appellent la guêpe tatou. Les ouvrières entament aussi les fruits mûrs.'
     es: Su nido acanalado va pegado a un tronco, por eso en Brasil la llaman avispa armadillo. Las obreras también muerden la fruta madura.
     de: Ihr geripptes Nest liegt flach an einem Stamm, darum heißt sie in Brasilien Gürteltierwespe. Die Arbeiterinnen nagen auch reife Früchte an.
+  mark:
+    en: Blue-black with a reddish mouth
+    fr: Bleu-noir à bouche rougeâtre
+    es: Negro azulado con la boca rojiza
+    de: Blauschwarz mit rötlichem Mund
   look: large blue-black wasp with a reddish mouth, dark wings and stalked heart-shaped abdomen
 
 Synoeca septentrionalis:
@@ -1084,6 +1299,11 @@ Synoeca septentrionalis:
     fr: C'est la plus nordique des guêpes guerrières, présente jusqu'au Mexique. Avant d'attaquer, la colonie tambourine en rythme sur la paroi du nid.
     es: Es la más norteña de las avispas guerreras y llega hasta México. Antes de atacar, la colonia tamborilea con ritmo en la pared del nido.
     de: Sie ist die nördlichste der Kriegerwespen und kommt bis Mexiko vor. Vor einem Angriff trommelt das Volk im Takt gegen die Nestwand.
+  mark:
+    en: Shiny blue-black, with dark wings and a heart-shaped rear
+    fr: Bleu-noir brillant, ailes sombres, arrière en cœur
+    es: Negro azulado brillante, alas oscuras, abdomen de corazón
+    de: Glänzend blauschwarz, dunkle Flügel, herzförmiger Leib
   look: large metallic blue-black wasp with dark wings and a stalked pointed abdomen
 
 Synoeca surinama:
@@ -1094,6 +1314,11 @@ Synoeca surinama:
     fr: Cette guêpe bleu acier plaque son long nid contre un tronc dans les forêts d'Amérique du Sud. Son dard barbelé peut rester dans la peau, comme celui d'une abeille.
     es: Esta avispa azul acero pega su largo nido a un tronco en los bosques de Sudamérica. Su aguijón con púas puede quedarse en la piel, como el de la abeja.
     de: Diese stahlblaue Wespe klebt ihr langes Nest in Südamerikas Wäldern an einen Stamm. Ihr Stachel hat Widerhaken und kann wie bei der Honigbiene stecken bleiben.
+  mark:
+    en: Steel blue, with an all-dark face and blackish wings
+    fr: Bleu acier, face toute sombre, ailes noirâtres
+    es: Azul acero, con cara toda oscura y alas negruzcas
+    de: Stahlblau, ganz dunkles Gesicht, schwärzliche Flügel
   look: shiny steel-blue wasp with blackish wings, a thin waist and pointed abdomen
 
 Vespa:
@@ -1139,6 +1364,11 @@ Vespa affinis:
     fr: Il chasse au ras de l'herbe en Asie tropicale et prélève aussi des morceaux d'animaux morts. Son gros nid pend souvent haut dans un arbre, parfois sur une maison.
     es: Caza a ras de hierba en el Asia tropical y también toma restos de animales muertos. Su gran nido suele colgar en lo alto de un árbol, y a veces de una casa.
     de: Sie jagt im tropischen Asien dicht über dem Gras und holt auch Aas. Ihr großes Nest hängt meist hoch im Baum, manchmal an einem Haus.
+  mark:
+    en: Rear is orange right from the waist, then black
+    fr: Arrière orange dès la taille, puis noir
+    es: Abdomen naranja desde la cintura, luego negro
+    de: Hinterleib ab der Taille orange, dann schwarz
   look: dark reddish-black hornet with the front half of the abdomen bright orange-yellow
 
 Vespa analis:
@@ -1153,6 +1383,11 @@ Vespa analis:
     fr: La reine commence son nid dans un buisson, en forme de carafe renversée à long col. Les premières ouvrières retirent le col et en font une boule.
     es: La reina empieza su nido en un arbusto, con forma de botella invertida de cuello largo. Las primeras obreras quitan el cuello y lo convierten en una bola.
     de: Die Königin beginnt ihr Nest im Gebüsch, geformt wie eine umgedrehte Flasche mit langem Hals. Die ersten Arbeiterinnen entfernen den Hals und machen eine Kugel daraus.
+  mark:
+    en: Orange head and a banded rear ending in yellow
+    fr: Tête orange, arrière rayé fini de jaune
+    es: Cabeza naranja y abdomen con bandas acabado en amarillo
+    de: Oranger Kopf, gebänderter Hinterleib mit gelbem Ende
   look: large hornet with an orange head, dark thorax and banded abdomen ending in yellow
 
 Vespa basalis:
@@ -1167,6 +1402,11 @@ Vespa basalis:
     fr: Ce frelon roux à l'abdomen noir suspend de gros nids en haut des arbres, dans les collines d'Asie. À Taïwan, il passe pour le plus agressif de tous.
     es: Este avispón rojizo de abdomen negro cuelga grandes nidos en lo alto de los árboles de los montes de Asia. En Taiwán se le teme como el más agresivo de todos.
     de: Diese rotbraune Hornisse mit schwarzem Hinterleib hängt große Nester hoch in Asiens Bergwälder. In Taiwan gilt sie als die angriffslustigste von allen.
+  mark:
+    en: Red-brown in front, with a solid black rear
+    fr: Brun-roux devant, arrière tout noir
+    es: Rojizo por delante, con el abdomen todo negro
+    de: Vorn rotbraun, Hinterleib ganz schwarz
   look: hornet with a reddish-brown head and thorax and solid black abdomen
 
 Vespa bicolor:
@@ -1183,6 +1423,11 @@ Vespa bicolor:
     fr: Ce frelon jaune vif chasse les abeilles. Une orchidée de l'île de Hainan imite l'odeur d'une abeille affolée et lui fait ainsi porter son pollen.
     es: Este avispón amarillo vivo caza abejas. Una orquídea de la isla de Hainan huele a abeja asustada, y así lo engaña para que lleve su polen.
     de: Diese leuchtend gelbe Hornisse jagt Honigbienen. Eine Orchidee auf der Insel Hainan duftet wie eine erschrockene Biene und bringt sie so dazu, Pollen zu tragen.
+  mark:
+    en: Bright yellow with a black shield on the back
+    fr: Jaune vif, un écusson noir sur le dos
+    es: Amarillo vivo con un escudo negro en el dorso
+    de: Leuchtend gelb mit schwarzem Schild auf dem Rücken
   look: bright yellow hornet with a black triangular shield on its thorax
 
 Vespa crabro:
@@ -1203,6 +1448,11 @@ Vespa crabro:
     fr: Ce frelon bâtit son nid de papier dans les arbres creux et les greniers. Il attrape mouches et guêpes pour ses larves et boit la sève et le jus des fruits tombés. Contrairement à la plupart des guêpes, il vole aussi la nuit.
     es: Este avispón hace su nido de papel en árboles huecos y desvanes. Caza moscas y avispas para sus larvas y bebe savia y jugo de fruta caída. A diferencia de casi todas las avispas, también vuela de noche.
     de: Diese Hornisse baut ihr Papiernest in hohlen Bäumen und auf Dachböden. Sie fängt Fliegen und Wespen für ihre Larven und trinkt an Baumwunden und Fallobst. Anders als die meisten Wespen fliegt sie auch nachts.
+  mark:
+    en: Red-brown legs and a mostly yellow rear
+    fr: Pattes brun-roux, arrière surtout jaune
+    es: Patas rojizas y abdomen casi todo amarillo
+    de: Rotbraune Beine, überwiegend gelber Hinterleib
   look: very large wasp with red-brown thorax and legs, yellow face and yellow abdomen with dark teardrops
 
 Vespa ducalis:
@@ -1216,6 +1466,11 @@ Vespa ducalis:
     fr: Il nourrit ses larves presque uniquement de celles des polistes, dont il pille les nids. Ses colonies sont parmi les plus petites chez les frelons.
     es: Alimenta a sus crías casi solo con larvas de avispas papeleras, cuyos nidos saquea. Sus colonias están entre las más pequeñas de los avispones.
     de: Sie füttert ihre Brut fast nur mit den Larven von Feldwespen, deren Nester sie plündert. Ihre Völker gehören zu den kleinsten aller Hornissen.
+  mark:
+    en: Yellow and red-brown bands, ending in a black tail
+    fr: Bandes jaunes et brun-roux, puis un bout noir
+    es: Bandas amarillas y rojizas, y al final cola negra
+    de: Gelbe und rotbraune Binden, dann ein schwarzes Ende
   look: large orange-headed hornet with yellow and reddish-brown bands and a black tail
 
 Vespa mandarinia:
@@ -1238,6 +1493,11 @@ Vespa mandarinia:
     fr: Le plus grand frelon du monde niche sous terre dans les forêts d'Asie. Il chasse des coléoptères et pille les nids d'abeilles et de guêpes. Les abeilles japonaises se défendent en l'entourant jusqu'à le faire surchauffer.
     es: El avispón más grande del mundo anida bajo tierra en los bosques de Asia. Caza escarabajos y asalta nidos de abejas y avispas. Las abejas japonesas se defienden rodeándolo hasta sofocarlo de calor.
     de: Die größte Hornisse der Welt nistet in Asiens Wäldern unter der Erde. Sie jagt Käfer und plündert Bienen- und Wespennester. Japanische Honigbienen wehren sich, indem sie sie umhüllen, bis sie überhitzt.
+  mark:
+    en: Very wide orange head, even bands and an orange tail
+    fr: Très large tête orange, bandes régulières, bout orange
+    es: Cabeza naranja muy ancha, bandas parejas y cola naranja
+    de: Sehr breiter oranger Kopf, gleichmäßige Binden, oranges Ende
   look: huge hornet with a broad plain orange head, dark thorax and evenly banded orange-brown abdomen
 
 Vespa orientalis:
@@ -1255,6 +1515,11 @@ Vespa orientalis:
     fr: C'est le frelon le mieux adapté aux pays chauds et secs, surtout actif sous le soleil de midi. Il creuse souvent son nid sous terre et apporte de l'eau pour le rafraîchir.
     es: Es el avispón mejor adaptado a tierras cálidas y secas, y está más activo al sol del mediodía. Suele excavar su nido bajo tierra y trae agua para refrescarlo.
     de: Sie ist am besten von allen Hornissen an heiße, trockene Länder angepasst und mittags am fleißigsten. Ihr Nest gräbt sie meist in die Erde und kühlt es mit Wasser.
+  mark:
+    en: Red-brown with one wide yellow band
+    fr: Brun-roux à une large bande jaune
+    es: Rojizo con una ancha banda amarilla
+    de: Rotbraun mit einer breiten gelben Binde
   look: reddish-brown hornet with a yellow face and one broad yellow band across the abdomen
 
 Vespa simillima:
@@ -1270,6 +1535,11 @@ Vespa simillima:
     fr: Il bâtit les plus gros nids de frelons du Japon, souvent sous les avant-toits. Quand son premier abri devient trop étroit, toute la colonie déménage.
     es: Construye los mayores nidos de avispón de Japón, a menudo bajo los aleros. Si su primer refugio se queda pequeño, toda la colonia se muda.
     de: Sie baut Japans größte Hornissennester, oft unter Dachvorsprüngen. Wird das erste Versteck zu eng, zieht das ganze Volk um.
+  mark:
+    en: Hairy and golden, with brown bands and yellowish legs
+    fr: Velu et doré, bandes brunes, pattes jaunâtres
+    es: Peludo y dorado, con bandas pardas y patas amarillentas
+    de: Haarig und golden, braune Binden, gelbliche Beine
   look: hairy golden-yellow hornet with a dark thorax and narrow brown bands on the abdomen
 
 Vespa soror:
@@ -1284,6 +1554,11 @@ Vespa soror:
     fr: Ce géant attaque les ruches en bande. Au Vietnam, les abeilles déposent des crottes d'animaux autour de leur entrée pour le repousser.
     es: Este gigante asalta colmenas en grupo. En Vietnam, las abejas ponen motas de estiércol alrededor de la entrada para ahuyentarlo.
     de: Diese Riesin überfällt Bienenstöcke in Banden. In Vietnam tupfen Honigbienen Tierkot um ihr Flugloch, um sie fernzuhalten.
+  mark:
+    en: Very wide orange head and a mostly black rear
+    fr: Très large tête orange, arrière surtout noir
+    es: Cabeza naranja muy ancha y abdomen casi todo negro
+    de: Sehr breiter oranger Kopf, Hinterleib überwiegend schwarz
   look: huge hornet with a broad orange head, yellow-orange midsection and black rear abdomen
 
 Vespa tropica:
@@ -1297,6 +1572,11 @@ Vespa tropica:
     fr: Il pille les nids des polistes et emporte leurs larves pour nourrir les siennes. Il niche dans les arbres creux ou sous terre, et a récemment atteint Guam.
     es: Saquea los nidos de las avispas papeleras y se lleva las larvas para sus crías. Anida en árboles huecos o bajo tierra, y hace poco llegó a Guam.
     de: Sie plündert die Nester von Feldwespen und verfüttert deren Larven an ihre Brut. Sie nistet in hohlen Bäumen oder im Boden und hat vor Kurzem Guam erreicht.
+  mark:
+    en: Dark behind the waist, then one wide yellow band
+    fr: Sombre après la taille, puis une large bande jaune
+    es: Oscuro tras la cintura, luego una ancha banda amarilla
+    de: Hinter der Taille dunkel, dann eine breite gelbe Binde
   look: large black hornet with one broad yellow-orange band and often a dark red head
 
 Vespa velutina:
@@ -1318,6 +1598,11 @@ Vespa velutina:
     fr: Ce frelon fait du surplace devant les ruches et capture les abeilles qui rentrent. Son nid de papier, souvent haut dans un arbre, peut dépasser un ballon de plage. Il est arrivé d'Asie en France vers 2004, sans doute dans des poteries.
     es: Este avispón vuela quieto ante las colmenas y atrapa a las abejas que regresan. Su nido de papel, a menudo en lo alto de un árbol, puede ser mayor que una pelota de playa. Llegó de Asia a Francia hacia 2004, quizá en un envío de cerámica.
     de: Diese Hornisse lauert im Flug vor Bienenstöcken und fängt heimkehrende Bienen. Ihr rundes Papiernest hängt oft hoch im Baum und kann größer als ein Wasserball sein. Um 2004 kam sie aus Asien nach Frankreich, wohl mit Töpferwaren.
+  mark:
+    en: Dark legs with yellow feet
+    fr: Pattes sombres aux pieds jaunes
+    es: Patas oscuras con pies amarillos
+    de: Dunkle Beine mit gelben Füßen
   look: dark hornet with velvety black thorax, orange face, one broad orange abdominal band and yellow-tipped legs
 
 Vespula:
@@ -1356,6 +1641,11 @@ Vespula alascensis:
     fr: Cette guêpe des forêts du nord et des montagnes niche dans le sol ou les troncs pourris. Elle chasse des insectes et chipe des restes aux campeurs. Les scientifiques l'ont longtemps confondue avec la guêpe commune d'Europe.
     es: Esta avispa de bosques norteños y de montaña anida en el suelo o en troncos podridos. Caza insectos y roba sobras a los campistas. Durante mucho tiempo los científicos la confundieron con la avispa común europea.
     de: Diese Wespe lebt in Nord- und Bergwäldern und nistet im Boden oder in morschen Stämmen. Sie jagt Insekten und stibitzt Campern Essensreste. Lange hielten Forscher sie für die Gemeine Wespe Europas.
+  mark:
+    en: Wide black bands, and black breaking the yellow eye ring
+    fr: Larges bandes noires, cercle jaune de l'œil coupé de noir
+    es: Anchas bandas negras, aro amarillo del ojo cortado por negro
+    de: Breite schwarze Binden, gelber Augenring schwarz unterbrochen
   look: black and yellow wasp with wide black bands and black breaking the yellow behind the eye
 
 Vespula atropilosa:
@@ -1393,6 +1683,11 @@ Vespula germanica:
     fr: C'est l'une des guêpes qui s'invitent à table et découpent des bouts de viande pour leurs larves. Elle bâtit un nid de papier gris sous terre ou dans un mur. Sa face porte le plus souvent trois petits points noirs.
     es: Es una de las avispas que visitan las comidas al aire libre y cortan trocitos de carne para sus larvas. Hace un nido de papel gris bajo tierra o en un muro. Suele tener tres puntitos negros en la cara.
     de: Sie gehört zu den Wespen, die am Gartentisch Fleischstückchen für ihre Larven abschneiden. Ihr graues Papiernest baut sie im Boden oder in einer Wand. Meist trägt sie drei schwarze Pünktchen im Gesicht.
+  mark:
+    en: Three black dots on the yellow face
+    fr: Trois points noirs sur la face jaune
+    es: Tres puntos negros en la cara amarilla
+    de: Drei schwarze Punkte im gelben Gesicht
   look: yellow and black wasp with three black dots on the face and paired black abdominal spots
 
 Vespula maculifrons:
@@ -1408,6 +1703,11 @@ Vespula maculifrons:
     fr: Elles peuvent être des milliers dans un nid de papier caché sous une pelouse ou en forêt. Elles chassent des insectes tout l'été, puis s'invitent aux pique-niques pour le sucre. La nuit, les mouffettes déterrent les nids pour manger les larves.
     es: Miles pueden compartir un nido de papel oculto bajo el césped o el suelo del bosque. Cazan insectos todo el verano y luego acuden a las meriendas por algo dulce. De noche, las mofetas desentierran los nidos para comerse las larvas.
     de: Tausende können ein Papiernest unter dem Rasen oder im Waldboden bewohnen. Im Sommer jagen sie Insekten, später suchen sie beim Picknick Süßes. Stinktiere graben die Nester nachts aus und fressen die Larven.
+  mark:
+    en: A black anchor shape just behind the waist
+    fr: Une ancre noire juste après la taille
+    es: Un ancla negra justo tras la cintura
+    de: Eine schwarze Ankerform gleich hinter der Taille
   look: compact yellow and black wasp with an anchor-shaped black mark on the first abdominal segment
 
 Vespula pensylvanica:
@@ -1423,6 +1723,11 @@ Vespula pensylvanica:
     fr: Dans l'ouest de l'Amérique du Nord, c'est la guêpe qui trouvera le plus vite ton sandwich. Elle niche dans de vieux terriers de rongeurs et chasse aussi des insectes. Un cercle jaune autour de chaque œil lui fait des lunettes.
     es: En el oeste de Norteamérica, es la avispa que antes encuentra tu sándwich. Anida en viejas madrigueras de roedores y también caza insectos. Un aro amarillo alrededor de cada ojo le dibuja unos anteojos.
     de: Im Westen Nordamerikas findet meist diese Wespe dein Pausenbrot. Sie nistet in alten Nagerbauen und jagt auch Insekten. Mit dem gelben Ring um jedes Auge sieht sie aus, als trüge sie eine Brille.
+  mark:
+    en: A complete yellow ring around each eye
+    fr: Un cercle jaune complet autour de chaque œil
+    es: Un aro amarillo completo alrededor de cada ojo
+    de: Ein geschlossener gelber Ring um jedes Auge
   look: yellow and black wasp with a complete yellow ring around each eye
 
 Vespula rufa:
@@ -1443,6 +1748,11 @@ Vespula squamosa:
     fr: La grosse reine orange s'empare souvent du nid d'une autre guêpe au lieu de bâtir le sien. Ses ouvrières rayées chassent des insectes et récupèrent de la viande. Là où l'hiver est doux, un nid peut grandir des années et remplir une vieille voiture.
     es: La gran reina naranja suele apoderarse del nido de otra avispa en vez de construir uno. Sus obreras rayadas cazan insectos y recogen carne. Donde el invierno es templado, un nido puede crecer años y llenar un auto viejo.
     de: Die große orange Königin übernimmt oft das Nest einer anderen Wespenart, statt selbst zu bauen. Ihre gestreiften Arbeiterinnen jagen Insekten und sammeln Fleisch. Wo der Winter mild ist, kann ein Nest jahrelang wachsen und ein altes Auto füllen.
+  mark:
+    en: Two yellow stripes along the back behind the head
+    fr: Deux traits jaunes le long du dos, derrière la tête
+    es: Dos rayas amarillas a lo largo del dorso, tras la cabeza
+    de: Zwei gelbe Längsstreifen am Rücken hinter dem Kopf
   look: yellow and black wasp with two yellow stripes along the thorax; queens mostly orange
   forms:
     worker: yellow and black banded wasp with two yellow stripes along its black thorax
@@ -1462,6 +1772,11 @@ Vespula vidua:
     fr: Elle a une large bande noire sur son abdomen jaune et niche sous terre en petites colonies. Elle chasse des insectes vivants et dérange rarement les pique-niques.
     es: Tiene una ancha banda negra en su abdomen amarillo y anida bajo tierra en colonias pequeñas. Caza insectos vivos y rara vez molesta en las meriendas.
     de: Sie hat ein breites schwarzes Band auf dem gelben Hinterleib und nistet in kleinen Völkern im Boden. Sie jagt lebende Insekten und stört selten beim Picknick.
+  mark:
+    en: One very wide black band near the waist
+    fr: Une très large bande noire près de la taille
+    es: Una banda negra muy ancha cerca de la cintura
+    de: Eine sehr breite schwarze Binde nahe der Taille
   look: black and yellow wasp with a very broad solid black band near the front of the abdomen
 
 Vespula vulgaris:
@@ -1479,6 +1794,11 @@ Vespula vulgaris:
     fr: Une reine seule fonde le nid au printemps, et à la fin de l'été il abrite des milliers de ses filles. Elles chassent mouches et chenilles et adorent les fruits mûrs. Leur papier beige est fait de bois pourri mâché.
     es: Una sola reina empieza el nido en primavera, y al final del verano viven en él miles de hijas suyas. Cazan moscas y orugas y adoran la fruta madura. Su papel de color tostado es madera podrida masticada.
     de: Eine einzige Königin gründet im Frühling das Nest, im Spätsommer leben darin Tausende ihrer Töchter. Sie fangen Fliegen und Raupen und lieben reifes Obst. Ihr hellbraunes Papier besteht aus zerkautem morschem Holz.
+  mark:
+    en: A black anchor mark on the yellow face
+    fr: Une ancre noire sur la face jaune
+    es: Un ancla negra en la cara amarilla
+    de: Ein schwarzer Anker im gelben Gesicht
   look: yellow and black wasp with a black anchor mark on the face and parallel yellow shoulder stripes
 
 Zeta argillaceum:

@@ -50,6 +50,11 @@ Ameles spallanzania:
     fr: Cette toute petite mante méditerranéenne chasse dans les plantes basses et sèches. La femelle dodue ne vole pas et relève son ventre ; le mâle, mince, a de longues ailes.
     es: Esta diminuta mantis mediterránea caza entre plantas bajas y secas. La hembra, rechoncha, no vuela y curva el abdomen hacia arriba; el macho, delgado, tiene alas largas.
     de: Diese winzige Mittelmeer-Fangschrecke jagt in niedrigen, trockenen Pflanzen. Das dicke Weibchen kann nicht fliegen und krümmt den Hinterleib hoch, das schlanke Männchen hat lange Flügel.
+  mark:
+    en: Pointed eyes; female has a fat, upcurled tail
+    fr: Yeux pointus ; femelle à gros ventre retroussé
+    es: Ojos puntiagudos; hembra con abdomen grueso y enroscado
+    de: Spitze Augen; Weibchen mit dickem, hochgebogenem Hinterleib
   look: tiny mantis with conical eyes, the female with a fat upcurled abdomen
 
 Litaneutria:

@@ -69,6 +69,11 @@ Empusa pennata:
     fr: 'Elle porte un haut cône sur la tête, et le mâle a des antennes en plumes. Les jeunes passent l''hiver dans la garrigue, le ventre recourbé : on les appelle diablotins.'
     es: Lleva un alto cono en la cabeza, y el macho tiene antenas plumosas. Las jóvenes pasan el invierno en el matorral seco, con el abdomen enroscado como diablillos.
     de: Sie trägt einen hohen Kegel auf dem Kopf, und das Männchen hat gefiederte Fühler. Die Jungen überwintern im trockenen Gebüsch und sehen mit eingerolltem Hinterleib aus wie Teufelchen.
+  mark:
+    en: A tall cone on the head and flaps on legs
+    fr: Un haut cône sur la tête, des lobes aux pattes
+    es: Un cono alto en la cabeza y lóbulos en las patas
+    de: Hoher Kegel auf dem Kopf, Lappen an den Beinen
   look: spindly long-necked mantis with a tall head cone and lobed legs
   larvaLook: twiggy grey-brown mantis nymph with a head cone and tightly curled spiky abdomen
 

@@ -46,6 +46,11 @@ Iris oratoria:
     fr: Elle guette les insectes dans l'herbe sèche et les buissons bas. Effrayée, elle se dresse et dévoile sur ses ailes deux taches sombres, comme de grands yeux.
     es: Acecha insectos en la hierba seca y los matorrales. Si se asusta, se yergue y enseña dos manchas oscuras en las alas, como un par de ojos fijos.
     de: Sie lauert in trockenem Gras und niedrigen Büschen auf Insekten. Erschrickt sie, richtet sie sich auf und zeigt zwei dunkle Flügelflecken wie starrende Augen.
+  mark:
+    en: Violet-black eyespots on the back wings, when spread
+    fr: Ocelles noir violacé sur les ailes arrière ouvertes
+    es: Ojos falsos violáceos en las alas traseras abiertas
+    de: Violettschwarze Augenflecken auf geöffneten Hinterflügeln
   look: slim green or tan mantis with violet-black eyespots on orange-edged hind wings
   forms:
     green form: slim green mantis with wings ending short of the abdomen tip

@@ -45,6 +45,11 @@ Archimantis latistyla:
     fr: 'Longue et brune comme un bâton, elle guette dans les buissons et les hautes herbes d''Australie. Les ailes de la femelle ne couvrent que la moitié du corps : seul le mâle vole.'
     es: Larga y parda como un palo, acecha en arbustos y hierbas altas de Australia. Las alas de la hembra solo cubren medio cuerpo, así que solo vuela el macho.
     de: Lang und braun wie ein Stock lauert sie in Australiens Büschen und hohem Gras. Die Flügel des Weibchens bedecken nur den halben Leib, darum fliegt nur das Männchen.
+  mark:
+    en: Long and straw-brown like a stick; female has half-length wings
+    fr: Longue, brun paille, en brindille ; femelle à demi-ailes
+    es: Larga y pajiza como un palo; hembra con alas a la mitad
+    de: Lang und strohbraun wie ein Stock; Weibchen mit halben Flügeln
   look: very long straw-brown stick-like mantis with pale eyes, the female short-winged
   forms:
     male: very long slender grey-brown mantis with narrow wings covering its abdomen
@@ -92,6 +97,11 @@ Hierodula patellifera:
     fr: Cette mante robuste vit dans les arbres et a la force d'attraper des cigales. Les jeunes se promènent l'abdomen recourbé sur le dos.
     es: Esta mantis robusta vive en los árboles y tiene fuerza para atrapar cigarras. Las crías caminan con el abdomen curvado sobre la espalda.
     de: Diese kräftige Fangschrecke lebt auf Bäumen und ist stark genug, um Zikaden zu fangen. Die Jungen laufen mit über den Rücken gebogenem Hinterleib umher.
+  mark:
+    en: A white spot on each wing, yellow knobs on arms
+    fr: Un point blanc par aile, boutons jaunes sur les bras
+    es: Un punto blanco en cada ala, bultitos amarillos en los brazos
+    de: Ein weißer Fleck je Flügel, gelbe Höcker an den Fangarmen
   look: broad green mantis with a white spot on each wing and yellow foreleg knobs
   forms:
     green form: broad green mantis with a white spot on each wing and yellow foreleg knobs
@@ -125,6 +135,11 @@ Mantis religiosa:
     fr: Immobile dans l'herbe au soleil, elle saisit un criquet en moins d'un clin d'œil. La femelle mange parfois le mâle. Elle n'a qu'une oreille, au milieu de la poitrine, pour entendre les chauves-souris.
     es: Inmóvil en la hierba soleada, atrapa un saltamontes en menos de un parpadeo. A veces la hembra se come al macho. Tiene un solo oído, en medio del pecho, para oír a los murciélagos.
     de: Reglos sitzt sie im sonnigen Gras und packt eine Heuschrecke schneller, als du blinzelst. Manchmal frisst das Weibchen das Männchen. Sie hat nur ein Ohr, mitten auf der Brust, und hört damit Fledermäuse.
+  mark:
+    en: A black spot, often white-centred, in each armpit
+    fr: Une tache noire, souvent à centre blanc, sous chaque bras
+    es: Una mancha negra, a menudo de centro blanco, en cada axila
+    de: Ein schwarzer Fleck, oft weiß gekernt, in jeder Achsel
   look: green or straw-coloured mantis with a black spot inside the base of each front leg
   forms:
     green form: long-winged grass-green mantis with a black spot inside each front leg base
@@ -145,6 +160,11 @@ Orthodera ministralis:
     fr: Plate et verte, elle passe pour une feuille dans les jardins d'Australie en guettant mouches et papillons. Elle cache une tache bleu vif à l'intérieur de chaque patte avant.
     es: Plana y verde, pasa por una hoja en los jardines de Australia mientras espera moscas y polillas. Esconde una mancha azul brillante por dentro de cada pata delantera.
     de: Flach und grün geht sie in Australiens Gärten als Blatt durch und wartet auf Fliegen und Falter. Innen an jedem Vorderbein verbirgt sie einen leuchtend blauen Fleck.
+  mark:
+    en: Green, with a wide, flat neck and blue arm spots
+    fr: Verte, cou large et plat, taches bleues aux bras
+    es: Verde, con cuello ancho y plano y manchas azules en los brazos
+    de: Grün, breiter flacher Hals, blaue Flecken an den Fangarmen
   look: compact green mantis with a broad flat neck shield and blue spots inside forelegs
 
 Orthodera novaezealandiae:
@@ -158,6 +178,11 @@ Orthodera novaezealandiae:
     fr: La seule mante native de Nouvelle-Zélande a une tache bleue à l'intérieur des pattes avant. Elle chasse sur les feuilles et se raréfie là où s'installe une mante sud-africaine.
     es: La única mantis nativa de Nueva Zelanda tiene una mancha azul dentro de cada pata delantera. Caza sobre las hojas, y escasea donde se ha instalado una mantis sudafricana.
     de: Neuseelands einzige heimische Gottesanbeterin hat innen an jedem Fangbein einen blauen Fleck. Sie jagt oben auf Blättern und wird seltener, wo eine südafrikanische Art einwandert.
+  mark:
+    en: Neck as wide as the head, blue spots inside arms
+    fr: Cou large comme la tête, taches bleues au creux des bras
+    es: Cuello tan ancho como la cabeza, manchas azules en los brazos
+    de: Hals so breit wie der Kopf, blaue Flecken innen an den Armen
   look: green mantis with a neck as wide as its head and blue foreleg spots
 
 Phasmomantis sumichrasti:
@@ -179,6 +204,11 @@ Pseudomantis albofimbriata:
     fr: Commune dans les jardins de l'est de l'Australie, elle a une tache sombre à l'intérieur des pattes avant. La femelle aux ailes courtes attire les mâles par son odeur, et parfois les mange.
     es: Común en los jardines del este de Australia, tiene una mancha oscura dentro de cada pata delantera. La hembra, de alas cortas, atrae a los machos con su olor y a veces se los come.
     de: Sie ist in Ostaustraliens Gärten häufig und hat innen an jedem Fangbein einen dunklen Fleck. Das kurzflügelige Weibchen lockt Männchen mit Duft an und frisst sie manchmal.
+  mark:
+    en: Narrow neck and a dark spot inside each arm
+    fr: Cou étroit, une tache sombre au creux de chaque bras
+    es: Cuello estrecho y una mancha oscura dentro de cada brazo
+    de: Schmaler Hals, ein dunkler Fleck innen an jedem Fangarm
   look: narrow-necked green or brown mantis with a dark spot inside each front leg
   forms:
     female: green narrow-necked mantis with short wings and a dark spot inside each foreleg
@@ -243,6 +273,11 @@ Stagmomantis carolina:
     fr: Elle traque mouches et papillons dans les jardins et les arbustes. À chaque mue, une jeune peut virer au vert ou au gris selon le décor. La nuit, les mâles volent vers les lampes.
     es: Acecha moscas y polillas en jardines y arbustos. Con cada muda, la cría puede volverse más verde o más gris, según su entorno. De noche, los machos vuelan a las luces.
     de: In Gärten und Sträuchern pirscht sie sich an Fliegen und Falter heran. Bei jeder Häutung kann ein Jungtier grüner oder grauer werden, passend zur Umgebung. Die Männchen fliegen nachts zu Lampen.
+  mark:
+    en: Often a dark wing spot; female's wings stop short
+    fr: Souvent un point sombre sur l'aile ; femelle à ailes courtes
+    es: A menudo un punto oscuro en el ala; hembra de alas cortas
+    de: Oft ein dunkler Flügelfleck; Weibchen mit verkürzten Flügeln
   look: mottled grey or green mantis, the female's wings shorter than her broad abdomen
   forms:
     green female: green mantis with a broad abdomen and short wings bearing a dark spot
@@ -265,6 +300,11 @@ Stagmomantis limbata:
     fr: Dans les jardins du désert et les buissons des rives, elle attend abeilles, papillons et grillons. La lourde femelle ne vole pas ; c'est le mâle qui suit son parfum dans la nuit. Beaucoup ont la lèvre bleue.
     es: En jardines del desierto y arbustos de ribera espera abejas, polillas y grillos. La pesada hembra no vuela, así que el macho sigue su olor en la noche. Muchas tienen el labio azul.
     de: In Wüstengärten und Uferbüschen wartet sie auf Bienen, Falter und Grillen. Das schwere Weibchen fliegt nicht, also folgt das schlanke Männchen nachts seinem Duft. Viele haben eine blaue Oberlippe.
+  mark:
+    en: Often a bluish upper lip; female is broad and short-winged
+    fr: Lèvre souvent bleutée ; femelle large à ailes courtes
+    es: Labio a menudo azulado; hembra ancha de alas cortas
+    de: Oberlippe oft bläulich; Weibchen breit und kurzflügelig
   look: stout green or tan mantis with a bluish upper lip and yellow-chequered hind wings
   forms:
     female: stout green mantis with a wide abdomen, shortened leafy wings and bluish upper lip
@@ -309,6 +349,11 @@ Tenodera sinensis:
     fr: Cette géante d'Asie est arrivée en Amérique par hasard, sur des plantes de jardin. Elle guette de gros insectes dans les hautes herbes et a même déjà pris des colibris. Une seule ponte peut libérer plus de cent petits.
     es: Esta gigante asiática llegó a América por accidente, en plantas de jardín. Acecha insectos grandes en la maleza y hasta ha cazado colibríes. De una sola puesta pueden salir más de cien crías.
     de: Diese Riesin kam mit Gartenpflanzen zufällig aus Asien nach Amerika. Sie lauert in hohen Stauden auf große Insekten und hat sogar schon Kolibris erbeutet. Aus einem Eipaket können über hundert Junge schlüpfen.
+  mark:
+    en: A striped face and a green edge along the wing
+    fr: Face rayée, bord vert le long de l'aile
+    es: Cara rayada y borde verde a lo largo del ala
+    de: Gestreiftes Gesicht, grüner Rand längs des Flügels
   look: very large tan or green mantis with a green wing edge and striped face
   forms:
     brown form: very large tan mantis with a green stripe along its wing edge

@@ -38,6 +38,11 @@ Miomantis caffra:
     fr: Partie d'Afrique australe, elle a gagné les jardins jusqu'en Nouvelle-Zélande. Elle chasse cachée sous les feuilles. Les femelles peuvent avoir des petits sans mâle et mangent souvent leurs prétendants.
     es: Desde el sur de África ha llegado hasta los jardines de Nueva Zelanda. Caza insectos oculta bajo las hojas. Las hembras pueden tener crías sin macho y a menudo se comen a sus pretendientes.
     de: Aus dem südlichen Afrika ist sie bis in die Gärten Neuseelands gelangt. Sie jagt von der Blattunterseite aus. Die Weibchen können ohne Männchen Junge bekommen und fressen ihre Verehrer oft auf.
+  mark:
+    en: Narrow neck and small dots, no blue, inside the arms
+    fr: Cou étroit, petits points sans bleu au creux des bras
+    es: Cuello estrecho y puntitos, sin azul, dentro de los brazos
+    de: Schmaler Hals, innen an den Armen Pünktchen, kein Blau
   look: pale green or straw mantis with a narrow neck and small dots inside forelegs
   forms:
     female: plump pale green mantis with a narrow neck and wings shorter than its swollen abdomen

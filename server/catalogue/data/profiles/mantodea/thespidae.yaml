@@ -39,4 +39,9 @@ Thesprotia graminis:
     fr: Si fine qu'elle passe pour une aiguille de pin tombée, elle chasse dans les herbes du sud-est des États-Unis. La femelle n'a pas d'ailes et peut avoir des petits sans mâle.
     es: Tan fina que pasa por una aguja de pino caída, caza entre la hierba del sureste de Estados Unidos. La hembra no tiene alas y puede tener crías sin macho.
     de: Dünn wie eine abgefallene Kiefernnadel jagt sie im Gras im Südosten der USA. Das Weibchen ist flügellos und kann ohne Männchen Junge bekommen.
+  mark:
+    en: As thin and brown as a dry pine needle
+    fr: Fine et brune comme une aiguille de pin sèche
+    es: Fina y parda como una aguja de pino seca
+    de: Dünn und braun wie eine trockene Kiefernnadel
   look: extremely thin straw-brown mantis resembling a pine needle, front legs stretched forward

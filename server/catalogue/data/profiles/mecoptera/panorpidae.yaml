@@ -52,6 +52,11 @@ Panorpa communis:
     fr: Elle mange des insectes morts dans les haies ombragées et en vole même dans les toiles d'araignée. Le mâle courtise la femelle en lui offrant une boulette de salive.
     es: Come insectos muertos en setos sombríos, y hasta los roba de las telarañas. El macho corteja a la hembra con un regalo de saliva.
     de: Sie frisst in schattigen Hecken tote Insekten und stiehlt sie sogar aus Spinnennetzen. Das Männchen wirbt mit einem Geschenk aus Speichel.
+  mark:
+    en: Long beak, black-banded clear wings and a red tail tip
+    fr: Long bec, ailes claires barrées de noir, bout rouge
+    es: Pico largo, alas transparentes con negro, cola de punta roja
+    de: Langer Schnabel, klare Flügel mit Schwarz, rotes Hinterende
   look: black and yellow long-beaked insect with black-banded wings and a red tail tip
 
 Panorpa germanica:
@@ -72,6 +77,11 @@ Panorpa nuptialis:
     fr: Cette grande panorpe rouge a des ailes orange barrées de noir. Contrairement à ses cousines des bois, elle vit dans les champs et vole en fin d'automne.
     es: Esta gran mosca escorpión roja tiene alas naranjas con bandas negras. A diferencia de sus parientes del bosque, vive en campo abierto y vuela a finales del otoño.
     de: Diese große rote Skorpionsfliege hat orange Flügel mit schwarzen Binden. Anders als ihre Verwandten im Wald lebt sie auf offenen Feldern und fliegt im Spätherbst.
+  mark:
+    en: Red body and orange wings with wide black bands
+    fr: Corps rouge, ailes orange à larges bandes noires
+    es: Cuerpo rojo y alas naranjas con anchas bandas negras
+    de: Roter Körper, orange Flügel mit breiten schwarzen Binden
   look: red-bodied scorpionfly with orange-yellow wings crossed by broad black bands
 
 Panorpa vulgaris:

@@ -60,6 +60,11 @@ Chauliodes pectinicornis:
     fr: Mâles et femelles portent des antennes en forme de peigne. Ils volent les nuits d'été près des mares forestières. La larve se nourrit dans l'eau calme, puis gagne un tronc pourri pour devenir adulte.
     es: Machos y hembras llevan antenas como pequeños peines. Vuelan en noches de verano junto a charcas del bosque. La larva come en aguas quietas y luego se mete en un tronco podrido para hacerse adulta.
     de: Männchen wie Weibchen tragen Fühler wie kleine Kämme. Sie fliegen in Sommernächten an Waldtümpeln. Die Larve frisst im stillen Wasser und kriecht zur Verwandlung in einen morschen Stamm.
+  mark:
+    en: Comb-like feelers and pale marks on a dark head
+    fr: Antennes en peigne, marques pâles sur une tête sombre
+    es: Antenas de peine y marcas claras en la cabeza oscura
+    de: Kammfühler, helle Flecken auf dunklem Kopf
   look: large grey net-winged insect with comb-like antennae and pale marks on its head
 
 Chauliodes rastricornis:
@@ -73,6 +78,11 @@ Chauliodes rastricornis:
     fr: Au printemps, il vole maladroitement vers les lampes près des étangs et des marais. Sa larve respire par deux tubes au bout du corps, comme des tubas, et mange plantes et petites bêtes.
     es: En primavera vuela con torpeza hacia las lámparas cerca de estanques y pantanos. La larva respira por dos tubos de la cola, como un buzo, y come plantas y animalitos.
     de: Im Frühling flattert er an Teichen und Sümpfen unbeholfen zu Lampen. Die Larve atmet durch zwei Schnorchel am Hinterende und frisst Pflanzen und kleine Tiere.
+  mark:
+    en: Dark marks on a pale head, and small jaws
+    fr: Marques sombres sur une tête pâle, petites mâchoires
+    es: Marcas oscuras en la cabeza clara y mandíbulas pequeñas
+    de: Dunkle Flecken auf hellem Kopf, kleine Kiefer
   look: large grey-brown net-winged insect with dark marks on its head and small jaws
 
 Corydalus:
@@ -104,6 +114,11 @@ Corydalus cornutus:
     fr: Les énormes défenses du mâle servent aux duels ; c'est la femelle, aux mâchoires courtes, qui mord fort. La larve chasse jusqu'à trois ans sous les pierres des rivières. Les adultes vivent quelques jours et viennent aux lumières.
     es: Los enormes colmillos del macho sirven para luchar con rivales; la que muerde fuerte es la hembra, de mandíbulas cortas. La larva caza hasta tres años bajo las piedras del río. Los adultos viven pocos días y acuden a la luz.
     de: Mit seinen riesigen Zangen kämpft das Männchen gegen Rivalen; kräftig beißt aber das Weibchen mit den kurzen Kiefern. Die Larve jagt bis zu drei Jahre unter Flusssteinen. Die Erwachsenen leben nur Tage und fliegen ans Licht.
+  mark:
+    en: White-dotted wings and big jaws, like tusks on the male
+    fr: Ailes à points blancs, grosses mâchoires, en défenses chez le mâle
+    es: Alas con puntos blancos; mandíbulas como colmillos en el macho
+    de: Weiß getupfte Flügel, große Kiefer, beim Männchen wie Stoßzähne
   look: huge grey-brown insect with white-dotted veined wings, males with long crossed tusks
   forms:
     male: huge grey-brown insect with long veined wings and long curved crossing tusks

@@ -72,6 +72,11 @@ Chrysopa oculata:
     fr: Ses yeux brillent comme des gouttes d'or. L'adulte et sa larve chassent les pucerons dans les prés et les jardins. Elle entend venir les chauves-souris et replie ses ailes pour se laisser tomber.
     es: Sus ojos brillan como gotas de oro. Tanto el adulto como la larva cazan pulgones en prados y jardines. Oye venir a los murciélagos y pliega las alas para dejarse caer.
     de: Ihre Augen glänzen wie Goldtropfen. Sie und ihre Larve jagen Blattläuse auf Wiesen und in Gärten. Hört sie eine Fledermaus kommen, klappt sie die Flügel zu und lässt sich fallen.
+  mark:
+    en: Green, with black and red rings on the face
+    fr: Verte, anneaux noirs et rouges sur la face
+    es: Verde, con anillos negros y rojos en la cara
+    de: Grün, mit schwarzen und roten Ringen im Gesicht
   look: pale green lacewing with golden eyes and black and red rings on its face
 
 Chrysopa perla:

@@ -64,6 +64,11 @@ Micromus tasmaniae:
     fr: Ce petit hémérobe brun mange des pucerons, larve comme adulte. Il reste actif par temps frais, ce qui aide les cultivateurs d'Australie et de Nouvelle-Zélande.
     es: Esta pequeña crisopa parda come pulgones de larva y de adulta. Sigue activa con tiempo fresco, lo que ayuda a los agricultores de Australia y Nueva Zelanda.
     de: Dieser kleine braune Taghaft frisst als Larve und als erwachsenes Tier Blattläuse. Er bleibt bei kühlem Wetter aktiv und hilft so Bauern in Australien und Neuseeland.
+  mark:
+    en: Narrow, hairy, pale brown wings with fine speckles
+    fr: Ailes étroites et velues, brun pâle moucheté
+    es: Alas estrechas y peludas, pardo claro con motitas
+    de: Schmale, haarige hellbraune Flügel mit feinen Sprenkeln
   look: small narrow pale brown lacewing with finely speckled hairy wings
 
 Micromus variegatus:

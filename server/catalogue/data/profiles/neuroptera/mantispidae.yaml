@@ -38,6 +38,11 @@ Climaciella brunnea:
     fr: On dirait un poliste aux bras de mante, mais elle n'a pas de dard. Sa larve voyage sur une araignée-loup, puis se glisse dans son cocon pour manger les œufs.
     es: Parece una avispa papelera con brazos de mantis, pero no tiene aguijón. Su larva viaja sobre una araña lobo y se cuela en su saco de huevos para comer.
     de: Er sieht aus wie eine Feldwespe mit Fangarmen, hat aber keinen Stachel. Seine Larve reitet auf einer Wolfsspinne und schlüpft zum Fressen in deren Eikokon.
+  mark:
+    en: Like a wasp, with mantis arms and half-brown wings
+    fr: Comme une guêpe, bras de mante, ailes à moitié brunes
+    es: Como una avispa, con brazos de mantis y alas medio pardas
+    de: Wie eine Wespe, mit Fangarmen und halb braunen Flügeln
   look: brown and yellow banded wasp mimic with mantis front legs and half-brown wings
 
 Dicromantispa interrupta:
@@ -51,6 +56,11 @@ Dicromantispa interrupta:
     fr: Des taches sombres et un bord brun marquent ses ailes claires. Elle attrape de petits insectes près des lampes, et ses larves mangent les œufs d'araignées chasseuses.
     es: Unas manchas oscuras y un borde pardo marcan sus alas transparentes. Atrapa insectos junto a las luces, y sus larvas comen huevos de arañas cazadoras.
     de: Dunkle Flecken und ein brauner Vorderrand zeichnen seine klaren Flügel. Er fängt an Lampen kleine Insekten, und seine Larven fressen die Eier von Jagdspinnen.
+  mark:
+    en: Mantis arms, and brown spots on dark-edged clear wings
+    fr: Bras de mante, ailes claires à bord sombre et taches brunes
+    es: Brazos de mantis, alas de borde oscuro con manchas pardas
+    de: Fangarme, klare dunkel gerandete Flügel mit braunen Flecken
   look: brown mantis-like insect with clear wings bearing a dark edge and small brown spots
 
 Dicromantispa sayi:
@@ -64,6 +74,11 @@ Dicromantispa sayi:
     fr: Sa larve minuscule grimpe sur une araignée et peut y passer l'hiver en buvant son sang. Quand l'araignée pond, elle entre dans le cocon et mange les œufs.
     es: Su larva diminuta sube a una araña y puede pasar allí el invierno, bebiendo su sangre. Cuando la araña pone huevos, se mete entre ellos y se los come.
     de: Seine winzige Larve klettert auf eine Spinne und kann dort überwintern, wobei sie deren Blut nippt. Legt die Spinne Eier, zieht die Larve ein und frisst sie.
+  mark:
+    en: Mantis arms, and dark-edged clear wings with no spots
+    fr: Bras de mante, ailes claires à bord sombre, sans taches
+    es: Brazos de mantis, alas de borde oscuro sin manchas
+    de: Fangarme, klare dunkel gerandete Flügel ohne Flecken
   look: small brown and yellowish mantis-like insect with clear dark-edged net-veined wings
 
 Ditaxis biseriata:
@@ -91,4 +106,9 @@ Zeugomantispa minuta:
     fr: On prendrait cette petite mantispe verte pour un bébé mante aux ailes de dentelle. Ses larves cherchent les cocons d'araignées et les percent.
     es: Este pequeño mantíspido verde parece una cría de mantis con alas de encaje. Sus larvas buscan sacos de huevos de araña y los perforan.
     de: Diesen kleinen grünen Fanghaft könnte man für eine junge Gottesanbeterin mit Netzflügeln halten. Seine Larven suchen Spinnenkokons und bohren sich hinein.
+  mark:
+    en: Green, with mantis arms and clear lacy wings
+    fr: Verte, bras de mante, ailes claires en dentelle
+    es: Verde, con brazos de mantis y alas de encaje
+    de: Grün, mit Fangarmen und klaren Netzflügeln
   look: tiny pale green mantis-like insect with clear lacy wings and iridescent eyes

@@ -91,6 +91,11 @@ Libelloides coccajus:
     fr: Mi-papillon, mi-libellule, il a des taches jaunes et de longues antennes en massue. Il chasse les mouches sur les coteaux au printemps et se pose dès qu'un nuage passe.
     es: Parece mitad mariposa y mitad libélula, con manchas amarillas y largas antenas en maza. Caza moscas en laderas soleadas en primavera y se posa si pasa una nube.
     de: Er wirkt halb wie ein Falter, halb wie eine Libelle, mit gelben Flecken und langen Keulenfühlern. Im Frühling jagt er über sonnigen Hängen Fliegen und landet, sobald eine Wolke kommt.
+  mark:
+    en: Long knobbed feelers, yellow or white patches on the wings
+    fr: Longues antennes à bouton, ailes tachées de jaune ou de blanc
+    es: Largas antenas con botón, alas con amarillo o blanco
+    de: Lange Knopffühler, gelbe oder weiße Flügelflecken
   look: furry black insect with yellow or white and black wings and long knobbed antennae
 
 Libelloides ictericus:

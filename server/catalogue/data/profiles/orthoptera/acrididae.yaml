@@ -45,6 +45,11 @@ Abracris flavolineata:
     fr: Ce criquet brun porte une ligne jaunâtre le long de chaque cuisse arrière. Il vit aux lisières ensoleillées des forêts, du Mexique à l'Amérique du Sud.
     es: Este saltamontes pardo tiene una línea amarillenta en cada muslo trasero. Vive en bordes soleados de bosque, desde México hasta Sudamérica.
     de: Diese braune Heuschrecke trägt auf jedem Hinterschenkel eine gelbliche Linie. Sie lebt an sonnigen Waldrändern von Mexiko bis Südamerika.
+  mark:
+    en: Brown, with a pale yellow line along the back thigh
+    fr: Brun, une ligne jaune pâle le long de la cuisse arrière
+    es: Pardo, con una línea amarilla en el muslo trasero
+    de: Braun, mit hellgelber Linie am Hinterschenkel
   look: small brown grasshopper with bulging eyes and a pale yellow line along the hind thigh
 
 Acanthacris:
@@ -74,6 +79,11 @@ Acanthacris ruficornis:
     fr: Ce grand criquet brun vit seul dans les arbres et les jardins d'Afrique, sans former d'essaims. Il se défend en ruant avec ses pattes arrière épineuses.
     es: Este gran saltamontes pardo vive solo en árboles y jardines de África, y no forma enjambres. Se defiende dando patadas con sus espinosas patas traseras.
     de: Diese große braune Heuschrecke lebt einzeln in Afrikas Bäumen und Gärten und bildet keine Schwärme. Sie wehrt sich mit Tritten ihrer dornigen Hinterbeine.
+  mark:
+    en: Pale back stripe and big spines on the back shins
+    fr: Bande pâle sur le dos, grosses épines aux tibias arrière
+    es: Franja dorsal clara y grandes espinas en las tibias traseras
+    de: Heller Rückenstreif, große Dornen an den Hinterschienen
   look: large brown grasshopper with a pale back stripe, blotched wings and heavily spined shins
 
 Achurum:
@@ -96,6 +106,11 @@ Acrida cinerea:
     fr: Sa longue tête pointue le fait ressembler à un brin d'herbe. Le mâle, bien plus petit que la femelle, cliquette en volant.
     es: Su larga cabeza puntiaguda lo hace parecer una brizna de hierba. El macho, mucho menor que la hembra, chasquea al volar.
     de: Mit ihrem langen, spitzen Kopf gleicht sie einem Grashalm. Das Männchen ist viel kleiner als das Weibchen und klappert beim Fliegen.
+  mark:
+    en: Very long pointed head and back legs like stilts
+    fr: Très longue tête pointue, pattes arrière en échasses
+    es: Cabeza muy larga en punta y patas traseras de zanco
+    de: Sehr langer spitzer Kopf, Hinterbeine wie Stelzen
   look: very long green or tan grasshopper with a tall pointed head and stilt-like hind legs
 
 Acrida conica:
@@ -109,6 +124,11 @@ Acrida conica:
     fr: Ce long criquet australien a les yeux presque au sommet de sa tête en cône. Il vole mal et compte sur sa ressemblance avec l'herbe verte ou sèche.
     es: Este largo saltamontes australiano tiene los ojos casi en la punta de su cabeza cónica. Vuela mal y confía en parecerse a la hierba verde o seca.
     de: Bei dieser langen australischen Heuschrecke sitzen die Augen fast an der Spitze des Kegelkopfs. Sie fliegt schlecht und verlässt sich darauf, wie grünes oder dürres Gras auszusehen.
+  mark:
+    en: Long cone-shaped head, thin body and pointed wings
+    fr: Longue tête en cône, corps fin, ailes pointues
+    es: Larga cabeza cónica, cuerpo fino y alas en punta
+    de: Langer Kegelkopf, dünner Körper, spitze Flügel
   look: very long green or striped brown grasshopper with a pointed head and thin legs
 
 Acrida ungarica:
@@ -125,6 +145,11 @@ Acrida ungarica:
     fr: Avec son long nez, ses antennes plates et ses pattes fines, il disparaît parmi les tiges. Vert ou couleur paille, il vit dans les dunes et les prés secs du sud de l'Europe.
     es: Con su larga nariz, antenas planas y patas finas, desaparece entre los tallos. Verde o de color paja, vive en dunas y prados secos del sur de Europa.
     de: Mit langer Nase, flachen Fühlern und dünnen Beinen verschwindet sie zwischen Halmen. Grün oder strohfarben lebt sie in Dünen und Trockenwiesen Südeuropas.
+  mark:
+    en: Long cone-shaped head with flat, sword-like feelers
+    fr: Longue tête en cône, antennes plates en épée
+    es: Larga cabeza cónica con antenas planas como espadas
+    de: Langer Kegelkopf mit flachen Schwertfühlern
   look: stick-thin green or straw grasshopper with a long conical head and flat antennae
 
 Acrolophitus:
@@ -179,6 +204,11 @@ Aidemona azteca:
     fr: Les adultes sont gris-brun, mais les jeunes sont bariolés de noir, de jaune et de rouge. Il vit dans les friches, du sud des États-Unis à tout le Mexique.
     es: Los adultos son de un gris pardo, pero los jóvenes lucen negro, amarillo y rojo. Vive entre la maleza, desde el sur de Estados Unidos y por todo México.
     de: Die Erwachsenen sind schlicht graubraun, die Jungen aber kräftig schwarz, gelb und rot. Sie lebt auf Brachen vom Süden der USA durch ganz Mexiko.
+  mark:
+    en: Grey-brown with black patches on the back thighs
+    fr: Gris-brun, taches noires aux cuisses arrière
+    es: Gris pardo, con manchas negras en los muslos traseros
+    de: Graubraun, schwarze Flecken an den Hinterschenkeln
   look: small grey-brown grasshopper with black-patched thighs; nymphs black with yellow and red marks
 
 Aiolopus:
@@ -203,6 +233,11 @@ Aiolopus strepens:
     fr: Contrairement à la plupart des criquets d'Europe, il passe l'hiver adulte et vole dès qu'il fait soleil. Ses ailes arrière montrent alors une teinte bleu-vert.
     es: A diferencia de casi todos los saltamontes europeos, pasa el invierno como adulto y vuela en los días de sol. Sus alas traseras muestran entonces un tono verde azulado.
     de: Anders als die meisten Heuschrecken Europas überwintert sie erwachsen und fliegt an sonnigen Wintertagen. Dabei schimmern ihre Hinterflügel blaugrün.
+  mark:
+    en: Pale bands on dark wings, thick thighs and red shins
+    fr: Bandes pâles sur ailes sombres, grosses cuisses, tibias rouges
+    es: Alas oscuras con bandas claras, muslos gruesos, tibias rojas
+    de: Helle Binden auf dunklen Flügeln, dicke Schenkel, rote Schienen
   look: stocky brown or green grasshopper with pale wing bands, thick thighs and red hind shins
   forms:
     brown form: stocky brown grasshopper with pale wing bands, thick thighs and red hind shins
@@ -266,6 +301,11 @@ Anacridium aegyptium:
     fr: 'Regarde ses yeux : ils sont rayés comme un pyjama ! Ce géant vit seul dans les buissons et les jardins méditerranéens, mange des feuilles et ne forme pas d''essaims. Il passe l''hiver et se chauffe sur les murs par temps doux.'
     es: 'Mira sus ojos: ¡tienen rayas como un pijama! Esta gigante vive sola en arbustos y jardines mediterráneos, come hojas y no forma enjambres. Sobrevive al invierno y toma el sol en los muros en días templados.'
     de: 'Schau dir ihre Augen an: Sie sind gestreift wie ein Schlafanzug! Diese Riesin lebt einzeln in Büschen und Gärten am Mittelmeer, frisst Blätter und bildet keine Schwärme. An milden Wintertagen sonnt sie sich an Mauern.'
+  mark:
+    en: Eyes striped from top to bottom
+    fr: Yeux rayés de haut en bas
+    es: Ojos rayados de arriba abajo
+    de: Augen von oben nach unten gestreift
   look: very large grey-brown grasshopper with vertically striped eyes and an orange-ridged back
   larvaLook: stout bright green or orange grasshopper nymph with striped eyes and small wing pads
 
@@ -477,6 +517,11 @@ Camnula pellucida:
     fr: Ses cousins ont des ailes colorées, mais les siennes sont transparentes. Les femelles se rassemblent pour pondre, et certaines années les jeunes rasent pâtures et champs de blé.
     es: Sus parientes lucen alas de colores, pero las suyas son transparentes. Las hembras se reúnen para poner, y algunos años los jóvenes arrasan pastos y trigales.
     de: Ihre Verwandten zeigen bunte Flügel, doch ihre Hinterflügel sind klar. Die Weibchen legen dicht gedrängt ihre Eier, und in manchen Jahren fressen die Jungen Weiden und Weizenfelder kahl.
+  mark:
+    en: Dark wing blotches and two pale lines meeting on top
+    fr: Ailes tachées, deux lignes pâles qui se rejoignent dessus
+    es: Alas manchadas y dos líneas claras que se unen encima
+    de: Dunkle Flügelflecken, oben zwei helle zusammenlaufende Linien
   look: tan grasshopper with dark wing blotches and two pale lines meeting along the back
 
 Campylacantha:
@@ -511,6 +556,11 @@ Chimarocephala pacifica:
     fr: Ce criquet de Californie grandit pendant les pluies d'hiver et devient adulte au début du printemps. Les femelles sont vertes ou brunes, les mâles plus petits et sombres.
     es: Este saltamontes de California crece con las lluvias de invierno y es adulto al empezar la primavera. Las hembras son verdes o pardas, y los machos, más pequeños y oscuros.
     de: Diese kalifornische Heuschrecke wächst im Winterregen heran und ist im Vorfrühling erwachsen. Die Weibchen sind grün oder braun, die kleineren Männchen dunkel.
+  mark:
+    en: Rough and mottled, with a ridged neck and short feelers
+    fr: Rugueux et marbré, cou à crête, antennes courtes
+    es: Áspero y moteado, con cresta en el cuello y antenas cortas
+    de: Rau und gefleckt, gekielter Hals, kurze Fühler
   look: small rough mottled brown or green grasshopper with a ridged back and short antennae
 
 Chloealtis:
@@ -585,6 +635,11 @@ Chorthippus brunneus:
     fr: Il aime l'herbe rase et sèche, qu'il mange, et les murs chauds pour prendre le soleil. Le chant du mâle est un bref grésillement répété. Deux rivaux chantent à tour de rôle, comme s'ils se disputaient.
     es: Le encantan la hierba corta y seca, que come, y los muros calientes para tomar el sol. El canto del macho es un zumbido breve que se repite. Dos rivales cantan por turnos, como si discutieran.
     de: Er liebt kurzes, trockenes Gras zum Fressen und warme Mauern zum Sonnen. Das Lied des Männchens ist ein kurzes Schwirren alle paar Sekunden. Zwei Rivalen singen abwechselnd, als würden sie streiten.
+  mark:
+    en: Long wings and pinched-in pale lines behind the head
+    fr: Ailes longues, lignes pâles pincées derrière la tête
+    es: Alas largas y líneas claras estrechadas tras la cabeza
+    de: Lange Flügel, eingeknickte helle Linien hinterm Kopf
   look: mottled brown long-winged grasshopper with pinched back markings and often an orange abdomen tip
   forms:
     brown form: mottled brown long-winged grasshopper with pinched pale lines behind the head
@@ -640,6 +695,11 @@ Chortophaga australior:
     fr: En Floride, on le trouve toute l'année sur les pelouses et au bord des routes, en vert ou en brun. Les mâles crépitent en volant.
     es: En Florida se ve todo el año en céspedes y cunetas, en forma verde o parda. Los machos crepitan al volar.
     de: In Florida findet man sie das ganze Jahr auf Rasen und an Straßenrändern, grün oder braun. Die Männchen knattern beim Fliegen.
+  mark:
+    en: Ridged neck, blotched wings and dark bars on the thighs
+    fr: Cou à crête, ailes tachées, cuisses barrées de sombre
+    es: Cuello con cresta, alas manchadas, muslos con barras oscuras
+    de: Gekielter Hals, gefleckte Flügel, dunkel gebänderte Schenkel
   look: green or brown grasshopper with a ridged back, blotched wings and barred thighs
 
 Chortophaga viridifasciata:
@@ -653,6 +713,11 @@ Chortophaga viridifasciata:
     fr: La plupart des criquets passent l'hiver dans l'œuf, mais celui-ci est déjà à moitié grand. Il est donc parmi les premiers à voler au printemps, en crépitant sur l'herbe qu'il mange. Les femelles sont souvent vertes et les mâles bruns.
     es: Casi todos los saltamontes pasan el invierno como huevos, pero este lo hace a medio crecer. Por eso es de los primeros en volar en primavera, chasqueando sobre la hierba que come. Las hembras suelen ser verdes y los machos, pardos.
     de: Die meisten Heuschrecken überwintern als Ei, diese aber halb erwachsen. Darum fliegt sie im Frühling als eine der Ersten knisternd über das Gras, das sie frisst. Die Weibchen sind oft grün, die Männchen braun.
+  mark:
+    en: A raised ridge like a roof behind the head
+    fr: Une crête en toit derrière la tête
+    es: Una cresta como un tejado tras la cabeza
+    de: Ein dachartiger Kiel hinter dem Kopf
   look: green or brown grasshopper with a ridged back and brown-edged wings, in short grass
   forms:
     green form: bright green grasshopper with a ridged back and brown along the wings
@@ -672,6 +737,11 @@ Chrysochraon dispar:
     fr: Le mâle est vert brillant, la femelle plus grande et gris-brun, avec du rouge sous les pattes arrière. Elle pond dans la moelle des tiges cassées, dans les prés humides.
     es: El macho es verde brillante, y la hembra, mayor, es parda con rojo bajo las patas traseras. Pone sus huevos en la médula de tallos rotos, en prados húmedos.
     de: Das Männchen glänzt grün, das größere Weibchen ist graubraun mit roter Unterseite der Hinterbeine. Es legt seine Eier auf feuchten Wiesen ins Mark abgebrochener Stängel.
+  mark:
+    en: 'Male: glossy green, black knees; female: bronze, short wings'
+    fr: 'Mâle : vert luisant, genoux noirs ; femelle : bronze, ailes courtes'
+    es: 'Macho: verde, rodillas negras; hembra: bronce, alas cortas'
+    de: 'Männchen: grün, schwarze Knie; Weibchen: bronzen, kurze Flügel'
   look: glossy green male with black knees, or larger short-winged bronze female with red under thighs
 
 Cibolacris:
@@ -736,6 +806,11 @@ Dactylotum bicolor:
     fr: Ses taches vives rouges, jaunes et bleu-noir préviennent les oiseaux qu'il a mauvais goût. Incapable de voler, il se promène à découvert dans les prairies sèches.
     es: Sus vivas manchas rojas, amarillas y negras azuladas avisan a las aves de su mal sabor. No puede volar y pasea a la vista por los pastizales secos.
     de: Ihre grellen roten, gelben und blauschwarzen Flecken warnen Vögel vor dem üblen Geschmack. Sie kann nicht fliegen und läuft offen durch trockenes Grasland.
+  mark:
+    en: Bold patches of black, red and yellow, with wing stubs
+    fr: Grosses taches noires, rouges et jaunes, moignons d'ailes
+    es: Manchas vivas negras, rojas y amarillas, alas diminutas
+    de: Kräftig schwarz, rot und gelb gefleckt, Stummelflügel
   look: short-winged grasshopper boldly patterned in black, red-orange, yellow and blue-green
 
 Dendrotettix:
@@ -756,6 +831,11 @@ Dichromorpha viridis:
     fr: Le petit mâle a en général le dos vert et les flancs bruns ; la femelle, bien plus grosse, est toute verte ou toute brune. Ils mangent l'herbe des pelouses et des lisières. Avec leurs ailes courtes, la plupart ne peuvent que sauter.
     es: El macho, pequeño, suele ser verde por arriba y pardo por los lados; la hembra, mucho mayor, es toda verde o toda parda. Comen hierba en céspedes y bordes del bosque. Con alas tan cortas, casi todos solo pueden saltar.
     de: Das kleine Männchen ist meist oben grün und seitlich braun, das viel größere Weibchen ganz grün oder ganz braun. Sie fressen Gras auf Rasen und an Waldrändern. Mit den kurzen Flügeln können die meisten nur hüpfen.
+  mark:
+    en: Slanted face, short wings and straight lines behind the head
+    fr: Face oblique, ailes courtes, lignes droites derrière la tête
+    es: Cara inclinada, alas cortas, líneas rectas tras la cabeza
+    de: Schräges Gesicht, kurze Flügel, gerade Linien hinterm Kopf
   look: slant-faced green or brown grasshopper with short wings, males green above with brown sides
   forms:
     male: small slant-faced grasshopper with a green back, brown sides and short wings
@@ -787,6 +867,11 @@ Dissosteira carolina:
     fr: Sur un chemin poussiéreux, il est invisible, jusqu'à ce qu'il s'envole comme un papillon sur ses ailes noires bordées de jaune. Il mange des herbes. Les mâles paradent en faisant du surplace avec un léger crépitement.
     es: En un camino polvoriento es invisible, hasta que alza el vuelo como una mariposa con sus alas negras de borde amarillo. Come pastos y hierbas. Los machos presumen quedándose quietos en el aire con un suave chasquido.
     de: Auf staubigen Wegen ist sie unsichtbar, bis sie wie ein Falter mit schwarzen, gelb gesäumten Flügeln auffliegt. Sie frisst Gras und Kräuter. Die Männchen werben, indem sie leise knisternd in der Luft stehen.
+  mark:
+    en: Plain dusty colour; in flight, black wings with pale edges
+    fr: Couleur poussière ; en vol, ailes noires à bord pâle
+    es: Color polvo; al volar, alas negras de borde claro
+    de: Staubfarben; im Flug schwarze Flügel mit hellem Rand
   look: dusty tan or grey grasshopper on bare ground, hindwings black with a pale yellow border
   forms:
     at rest: plain dusty tan or grey grasshopper with long folded wings on bare ground
@@ -879,6 +964,11 @@ Euthystira brachyptera:
     fr: Il brille d'un vert doré, et la femelle a de minuscules ailes roses. Elle cache ses œufs dans de l'écume, entre des feuilles d'herbe pliées.
     es: Brilla con un verde dorado, y la hembra tiene unas alitas rosadas. Esconde sus huevos en espuma, entre hojas de hierba dobladas.
     de: Sie glänzt goldgrün, und das Weibchen hat winzige rosa Flügel. Es versteckt seine Eier in Schaum zwischen gefalteten Grasblättern.
+  mark:
+    en: Shiny yellow-green; female has tiny pink wing flaps
+    fr: Vert-jaune brillant ; femelle à minuscules ailes roses
+    es: Verde amarillento brillante; hembra con alitas rosadas
+    de: Glänzend gelbgrün; Weibchen mit winzigen rosa Flügeln
   look: shiny yellow-green grasshopper with short wings, females with tiny pink wing flaps
 
 Eyprepocnemis:
@@ -909,6 +999,11 @@ Gomphocerippus rufus:
     fr: Ses antennes finissent en massues sombres à pointe blanche. Aux lisières ensoleillées, le mâle fait sa cour en les balançant et en hochant la tête.
     es: Sus antenas acaban en mazas oscuras de punta blanca. En los bordes soleados del bosque, el macho corteja a la hembra agitándolas y moviendo la cabeza.
     de: Ihre Fühler enden in dunklen Keulen mit weißer Spitze. An sonnigen Waldrändern wirbt das Männchen, indem es sie schwenkt und mit dem Kopf wackelt.
+  mark:
+    en: Feelers end in a dark club with a white tip
+    fr: Antennes en massue sombre à pointe blanche
+    es: Antenas acabadas en maza oscura de punta blanca
+    de: Fühler enden in dunkler Keule mit weißer Spitze
   look: brown grasshopper with clubbed black antennae ending in white tips
 
 Gomphocerus:
@@ -973,6 +1068,11 @@ Hesperotettix viridis:
     fr: Vert à raies blanches, les pattes baguées de rose, il se cache dans les petits buissons des prairies. Il mange la gutierrézie, une plante dont les éleveurs se passent volontiers.
     es: Verde con rayas blancas y anillos rosados en las patas, se oculta en las matas de la pradera. Come escobilla, una planta que los ganaderos no quieren.
     de: Grün mit weißen Streifen und rosa Beinringen versteckt sie sich in kleinen Präriebüschen. Sie frisst Gutierrezia, ein Kraut, das Viehzüchter gern los sind.
+  mark:
+    en: Green with white stripes and pink bands above the knees
+    fr: Vert rayé de blanc, anneaux roses au-dessus des genoux
+    es: Verde con rayas blancas y bandas rosadas sobre las rodillas
+    de: Grün mit weißen Streifen, rosa Ringe über den Knien
   look: bright green grasshopper with thin white stripes and pink-orange bands above the knees
 
 Heteracris littoralis:
@@ -1039,6 +1139,11 @@ Leptysma marginicollis:
     fr: Fin et pointu comme un cure-dent, il s'agrippe aux massettes et aux joncs du bord de l'eau. À ton approche, il glisse de l'autre côté de la tige.
     es: Fino y puntiagudo como un palillo, se aferra a espadañas y juncos junto al agua. Cuando te acercas, se desliza al otro lado del tallo.
     de: Dünn und spitz wie ein Zahnstocher klammert sie sich am Wasser an Rohrkolben und Binsen. Kommst du näher, rutscht sie auf die Rückseite des Halms.
+  mark:
+    en: Toothpick-thin, with a pointed head and pale side stripe
+    fr: Fin comme un cure-dent, tête pointue, bande pâle au flanc
+    es: Fino como un palillo, cabeza en punta, franja lateral clara
+    de: Dünn wie ein Zahnstocher, spitzer Kopf, heller Seitenstreif
   look: toothpick-thin tan or green grasshopper with a pointed head and pale side stripe, hugging stems
 
 Liebermannacris dorsualis:
@@ -1071,6 +1176,11 @@ Locusta migratoria:
     fr: Seul, c'est un paisible mangeur d'herbe vert ou brun. Quand ils sont très nombreux, les jeunes changent de couleur et se mettent en marche. Adultes, ils volent en immenses essaims capables de dévorer des champs entiers.
     es: Sola, es una tranquila comedora de hierba, verde o parda. Cuando se juntan muchas, las crías cambian de color y se ponen en marcha. De adultas vuelan en enormes enjambres que pueden devorar campos enteros.
     de: Allein ist sie eine ruhige grüne oder braune Grasfresserin. Wird es eng, wechseln die Jungen die Farbe und marschieren los. Erwachsen fliegen sie in riesigen Schwärmen, die ganze Felder kahl fressen können.
+  mark:
+    en: Dark jaws and very long, finely speckled wings
+    fr: Mâchoires sombres, très longues ailes mouchetées
+    es: Mandíbulas oscuras y alas muy largas con motas finas
+    de: Dunkle Kiefer, sehr lange, fein gesprenkelte Flügel
   look: large green or brown grasshopper with an arched back, long mottled wings and dark jaws
   forms:
     green form: large green grasshopper with an arched back and long brown mottled wings
@@ -1123,6 +1233,11 @@ Melanoplus bivittatus:
     fr: Deux rayures pâles partent de ses yeux et se rejoignent en V sur ses ailes. Il mange toutes sortes d'herbes et de plantes du jardin. Le soir, il grimpe dormir sur une haute tige, où il prend le soleil du matin.
     es: Dos rayas claras salen de sus ojos y se juntan en las alas formando una V. Come todo tipo de hierbas y plantas de huerto. Al atardecer trepa a un tallo alto para dormir, y allí toma el sol al amanecer.
     de: Zwei helle Streifen beginnen an ihren Augen und treffen sich auf den Flügeln zu einem V. Sie frisst allerlei Kräuter und Gartenpflanzen. Abends klettert sie zum Schlafen auf einen hohen Stängel und sonnt sich dort am Morgen.
+  mark:
+    en: Two pale stripes from the eyes to the wingtips
+    fr: Deux bandes pâles des yeux au bout des ailes
+    es: Dos franjas claras de los ojos a la punta de las alas
+    de: Zwei helle Streifen von den Augen bis zur Flügelspitze
   look: stout olive or brown grasshopper with two pale stripes from eyes to wingtips
 
 Melanoplus borealis:
@@ -1151,6 +1266,11 @@ Melanoplus differentialis:
     fr: Des chevrons noirs ornent ses grosses cuisses, comme des arêtes de poisson. En fin d'été, il grignote ambroisies, tournesols et cultures. La femelle enfonce son corps dans le sol et y enterre ses œufs dans un étui de mousse.
     es: Unas flechas negras adornan sus grandes muslos como una espina de pescado. A finales del verano mastica hierbas, girasoles y cultivos. La hembra hunde el abdomen en la tierra y entierra sus huevos en un estuche de espuma.
     de: Schwarze Winkel zieren ihre dicken Hinterschenkel wie ein Fischgrätmuster. Im Spätsommer frisst sie Wildkräuter, Sonnenblumen und Feldfrüchte. Das Weibchen bohrt den Hinterleib in die Erde und vergräbt seine Eier in einer Schaumhülle.
+  mark:
+    en: A row of black V marks on the back thighs
+    fr: Un rang de V noirs sur les cuisses arrière
+    es: Una fila de uves negras en los muslos traseros
+    de: Eine Reihe schwarzer V auf den Hinterschenkeln
   look: large glossy olive-yellow grasshopper with black herringbone marks on its hind thighs
 
 Melanoplus fasciatus:
@@ -1171,6 +1291,11 @@ Melanoplus femurrubrum:
     fr: Traverse un pré d'Amérique du Nord en fin d'été, et ces criquets jaillissent devant toi. On dirait qu'ils portent des chaussettes rouges. Ils mangent du trèfle et des herbes, et les dindons sauvages en raffolent, comme d'autres oiseaux.
     es: Cruza un prado de Norteamérica a finales del verano y saltarán a montones delante de ti. Parecen llevar calcetines rojos. Comen trébol y hierbas, y son un manjar para los pavos silvestres y otras aves.
     de: Gehst du im Spätsommer über eine Wiese in Nordamerika, spritzen diese Heuschrecken vor dir auseinander. Sie scheinen rote Strümpfe zu tragen. Sie fressen Klee und Kräuter und sind ein Leckerbissen für Truthühner und andere Vögel.
+  mark:
+    en: Red back shins and no pale stripes on top
+    fr: Tibias arrière rouges, pas de bandes pâles dessus
+    es: Tibias traseras rojas, sin franjas claras encima
+    de: Rote Hinterschienen, oben keine hellen Streifen
   look: small olive-brown grasshopper with a yellow belly and bright red hind shins
 
 Melanoplus glaucipes:
@@ -1200,6 +1325,11 @@ Melanoplus punctulatus:
     fr: Ce criquet vit dans les arbres, où son habit gris moucheté imite le lichen de l'écorce. Il grignote des aiguilles de pin et des feuilles. Au lieu de pondre dans le sol, la femelle glisse ses œufs dans les trous du bois mort.
     es: Este saltamontes vive en los árboles, donde su traje gris moteado parece liquen de la corteza. Mordisquea agujas de pino y hojas. En vez de poner los huevos en el suelo, la hembra los mete en agujeros de la madera muerta.
     de: Diese Heuschrecke lebt auf Bäumen, wo ihr graues Sprenkelkleid wie Flechte auf der Rinde aussieht. Sie knabbert Kiefernnadeln und Blätter. Das Weibchen legt seine Eier nicht in die Erde, sondern in Löcher in totem Holz.
+  mark:
+    en: Grey and peppered with dark spots, like lichen
+    fr: Gris poivré de points sombres, comme un lichen
+    es: Gris salpicado de puntos oscuros, como un liquen
+    de: Grau und dunkel gesprenkelt wie eine Flechte
   look: grey grasshopper peppered with dark spots, with banded thighs red inside, on bark
 
 Melanoplus sanguinipes:
@@ -1239,6 +1369,11 @@ Mermiria bivittata:
     fr: Une bande sombre part de chaque œil de ce criquet élancé au front fuyant. Il vit dans les hautes herbes des prairies et ne mange guère que des graminées.
     es: Una franja oscura sale de cada ojo de este esbelto saltamontes de cara inclinada. Vive en la hierba alta de las praderas y casi solo come gramíneas.
     de: Von jedem Auge dieser schlanken Heuschrecke mit schrägem Gesicht zieht ein dunkler Streifen nach hinten. Sie lebt im hohen Präriegras und frisst fast nur Gräser.
+  mark:
+    en: Slanted face, sword-shaped feelers and a dark side stripe
+    fr: Face oblique, antennes en épée, bande sombre au flanc
+    es: Cara inclinada, antenas de espada y franja lateral oscura
+    de: Schräges Gesicht, Schwertfühler, dunkler Seitenstreif
   look: long slender slant-faced straw grasshopper with dark side stripes and sword-shaped antennae
 
 Mermiria intertexta:
@@ -1343,6 +1478,11 @@ Oedipoda caerulescens:
     fr: Un caillou semble bondir, lancer un éclair turquoise et disparaître. Ce criquet grignote les plantes des terrains secs et pierreux. En grandissant, il prend peu à peu la couleur du sol où il vit.
     es: Parece que una piedrita salta, lanza un destello turquesa y desaparece. Este saltamontes mordisquea plantas en terrenos secos y pedregosos. Al crecer, va tomando el color del suelo donde vive.
     de: Ein Steinchen scheint aufzuspringen, türkis zu blitzen und wieder zu verschwinden. Diese Heuschrecke knabbert Pflanzen auf trockenem, steinigem Boden. Beim Heranwachsen nimmt sie langsam die Farbe ihres Untergrunds an.
+  mark:
+    en: Dark crossbands; in flight, blue wings with a black band
+    fr: Bandes sombres ; en vol, ailes bleues à bande noire
+    es: Bandas oscuras; al volar, alas azules con banda negra
+    de: Dunkle Querbinden; im Flug blaue Flügel mit schwarzer Binde
   look: stone-coloured grasshopper with dark crossbands on bare ground, hindwings blue with a black band
   forms:
     at rest: stone-grey or sandy grasshopper with dark crossbands, camouflaged on bare ground
@@ -1416,6 +1556,11 @@ Omocestus rufipes:
     fr: Le mâle est presque noir, avec le bout du ventre rouge et des palpes à pointe blanche. Son chant grésillant enfle, puis s'arrête net.
     es: El macho es casi negro, con la punta del abdomen roja y los palpos de la boca acabados en blanco. Su zumbido va subiendo y se corta de golpe.
     de: Das Männchen ist fast schwarz, mit roter Hinterleibsspitze und weißen Tasterenden. Sein schwirrender Gesang wird lauter und bricht plötzlich ab.
+  mark:
+    en: Dark, with white tips by the mouth and red belly
+    fr: Sombre, pointes blanches à la bouche, ventre rouge
+    es: Oscuro, con puntas blancas en la boca y vientre rojo
+    de: Dunkel, weiße Spitzen am Mund, roter Bauch
   look: dark grasshopper with white-tipped mouthparts and a red abdomen tip; females green-backed
 
 Omocestus viridulus:
@@ -1431,6 +1576,11 @@ Omocestus viridulus:
     fr: Son chant cliquette longtemps, de plus en plus fort, comme un vélo en roue libre. Il mange l'herbe des prés humides et des montagnes. C'est l'un des premiers criquets que tu entends en été.
     es: Su canto es un tictac largo y cada vez más fuerte, como una bicicleta que rueda sin pedalear. Come hierba en prados húmedos y montes. Es de los primeros saltamontes que se oyen en verano.
     de: Sein Lied tickt lange und wird immer lauter, wie ein Fahrrad im Leerlauf. Er frisst Gras auf feuchten Wiesen und im Bergland. Im Sommer ist er einer der ersten Grashüpfer, die du hörst.
+  mark:
+    en: Usually green on top, with no red on the tail
+    fr: Souvent vert dessus, sans rouge au bout du ventre
+    es: Casi siempre verde por encima, sin rojo en la cola
+    de: Oben meist grün, kein Rot am Hinterleib
   look: green-backed grasshopper with curved pale lines behind the head and no red on the abdomen
   forms:
     female: green grasshopper with curved pale lines behind the head and a dark wing side
@@ -1538,6 +1688,11 @@ Pezotettix giornae:
     fr: 'Ce tout petit criquet brun n''a que des écailles en guise d''ailes : les adultes ont l''air de jeunes. On voit des couples jusque tard en automne, le petit mâle sur le dos de la femelle.'
     es: Este diminuto saltamontes pardo solo tiene escamitas por alas, y los adultos parecen crías. Se ven parejas hasta bien entrado el otoño, con el pequeño macho sobre la hembra.
     de: Diese winzige braune Heuschrecke hat nur Flügelschuppen, darum wirken Erwachsene wie Jungtiere. Bis spät in den Herbst sieht man Paare, das kleine Männchen huckepack.
+  mark:
+    en: Stocky and brown, with tiny oval wing flaps
+    fr: Trapu et brun, minuscules ailes ovales
+    es: Rechoncho y pardo, con alitas ovaladas diminutas
+    de: Gedrungen und braun, winzige ovale Flügelschuppen
   look: tiny stocky brown grasshopper with small oval wing flaps, resembling a nymph
 
 Phaulacridium marginale:
@@ -1551,6 +1706,11 @@ Phaulacridium marginale:
     fr: Ce petit criquet ne vit qu'en Nouvelle-Zélande, dans les prés ensoleillés de plaine. La plupart ont des ailes minuscules et ne volent pas ; ils préfèrent les plantes basses aux graminées.
     es: Este pequeño saltamontes solo vive en Nueva Zelanda, en prados bajos y soleados. Casi todos tienen alas diminutas y no vuelan, y prefieren las plantas de hoja ancha a la hierba.
     de: Diese kleine Heuschrecke lebt nur in Neuseeland, in sonnigem Tieflandgras. Die meisten haben Stummelflügel und fliegen nicht, und sie mögen Kräuter lieber als Gräser.
+  mark:
+    en: Tiny wing flaps, often two pale lines along the back
+    fr: Ailes minuscules, souvent deux lignes pâles sur le dos
+    es: Alas diminutas, a menudo dos líneas claras en el dorso
+    de: Winzige Flügel, oft zwei helle Rückenlinien
   look: small brown grasshopper with tiny wing flaps and often two pale lines along the back
 
 Phaulacridium vittatum:
@@ -1564,6 +1724,11 @@ Phaulacridium vittatum:
     fr: Les Australiens le disent sans ailes, mais certains adultes en ont de longues et volent. Les étés secs, il quitte les pâtures pour les jardins et les vignes.
     es: En Australia lo llaman saltamontes sin alas, pero algunos adultos las tienen largas y vuelan. En los veranos secos pasa de los pastos a huertos y viñedos.
     de: In Australien nennt man sie flügellos, doch manche haben lange Flügel und fliegen. In trockenen Sommern zieht sie von Weiden in Gärten und Weinberge.
+  mark:
+    en: Usually wing stubs, with orange on the back thighs
+    fr: Souvent des moignons d'ailes, de l'orange aux cuisses
+    es: Suele tener alas diminutas y naranja en los muslos traseros
+    de: Meist Stummelflügel, Orange an den Hinterschenkeln
   look: small brown usually short-winged grasshopper with orange thighs and often two white stripes
 
 Phlaeoba:
@@ -1631,6 +1796,11 @@ Pseudochorthippus curtipennis:
     fr: Il vit dans les prés humides d'Amérique du Nord, des marais jusqu'en haute montagne. Les mâles ont les genoux noirs et lancent un chant bref et râpeux en frottant leurs pattes sur leurs ailes.
     es: Vive en prados húmedos de Norteamérica, desde las ciénagas hasta la alta montaña. Los machos tienen rodillas negras y emiten un canto breve y áspero frotando las patas con las alas.
     de: Er lebt auf feuchten Wiesen Nordamerikas, vom Sumpf bis ins Hochgebirge. Die Männchen haben schwarze Knie und singen kurz und kratzig, indem sie die Beine an den Flügeln reiben.
+  mark:
+    en: Slanted face, black back knees and a yellowish belly
+    fr: Face oblique, genoux arrière noirs, ventre jaunâtre
+    es: Cara inclinada, rodillas traseras negras, vientre amarillento
+    de: Schräges Gesicht, schwarze Hinterknie, gelblicher Bauch
   look: small slant-faced green or tan grasshopper with black hind knees and shortish wings
 
 Pseudochorthippus montanus:
@@ -1654,6 +1824,11 @@ Pseudochorthippus parallelus:
     fr: Ses ailes sont en général trop courtes pour voler, alors il saute dans le pré, dont il mange l'herbe. Le mâle gratte un petit chant avec ses pattes arrière. De temps en temps, on en trouve un tout rose !
     es: Sus alas suelen ser demasiado cortas para volar, así que salta por el prado comiendo hierba. El macho rasca un canto breve con las patas traseras. ¡De vez en cuando aparece uno de color rosa!
     de: Seine Flügel sind meist zu kurz zum Fliegen, also hüpft er durch die Wiese und frisst Gras. Das Männchen kratzt mit den Hinterbeinen ein kurzes Lied. Ab und zu taucht ein knallrosa Exemplar auf!
+  mark:
+    en: Short wings and dark back knees
+    fr: Ailes courtes, genoux arrière sombres
+    es: Alas cortas y rodillas traseras oscuras
+    de: Kurze Flügel und dunkle Hinterknie
   look: small green grasshopper with short wings and dark hind knees, in meadow grass
   forms:
     male: small green grasshopper with brownish wings nearly reaching the tail and black knees
@@ -1751,6 +1926,11 @@ Schistocerca americana:
     fr: Surpris, ce grand criquet s'envole jusque dans un arbre, comme un oiseau. Il mange de l'herbe, des cultures et des feuilles d'oranger. Ses petits sont verts s'ils grandissent seuls, mais orange et noir en groupe.
     es: Si se asusta, este gran saltamontes vuela hasta un árbol, como un pájaro. Come hierba, cultivos y hojas de naranjo. Sus crías son verdes si crecen solas, pero naranjas y negras si crecen en grupo.
     de: Aufgeschreckt fliegt diese große Heuschrecke wie ein Vogel hinauf in einen Baum. Sie frisst Gras, Feldfrüchte und Orangenblätter. Ihre Jungen sind grün, wenn sie allein aufwachsen, im Gedränge aber orange und schwarz.
+  mark:
+    en: Orange-brown with a cream stripe and bold wing spots
+    fr: Brun orangé, bande crème, grosses taches aux ailes
+    es: Pardo anaranjado, franja crema y alas con manchas marcadas
+    de: Orangebraun, heller Streif, kräftige Flügelflecken
   look: large orange-brown grasshopper with a cream back stripe and dark-spotted long wings
 
 Schistocerca camerata:
@@ -1798,6 +1978,11 @@ Schistocerca lineata:
     fr: Ce grand criquet, bon voilier, a d'ordinaire une raie claire sur le dos. Au Texas, certains jeunes mangent des feuilles de ptéléa, qui les rendent infects pour les lézards.
     es: Este saltamontes grande y buen volador suele tener una raya clara en el dorso. En Texas, algunos jóvenes comen hojas de un arbusto amargo que los vuelve incomibles para las lagartijas.
     de: Diese große, flugstarke Heuschrecke hat meist einen hellen Rückenstreifen. In Texas fressen manche Jungtiere Blätter der Kleeulme und schmecken dann Eidechsen nicht mehr.
+  mark:
+    en: A pale back stripe and yellow dots on the neck
+    fr: Bande pâle sur le dos, points jaunes au cou
+    es: Franja dorsal clara y puntos amarillos en el cuello
+    de: Heller Rückenstreif, gelbe Punkte am Hals
   look: large yellowish, tan or olive grasshopper with a pale back stripe and yellow-dotted thorax
 
 Schistocerca melanocera:
@@ -1815,6 +2000,11 @@ Schistocerca nitens:
     fr: Il jaillit d'un buisson avec un tel bruit d'ailes qu'on le prend pour un petit oiseau. Il mange les feuilles de nombreux arbres et arbustes. À Hawaï, un essaim a un jour dévoré presque toute la verdure d'une petite île.
     es: Sale de un arbusto con tal zumbido que parece un pajarito. Come hojas de muchos arbustos y árboles. En Hawái, una plaga dejó una vez casi pelada una pequeña isla.
     de: Sie schwirrt so laut aus dem Gartenbusch, dass du sie für einen kleinen Vogel halten könntest. Sie frisst Blätter vieler Sträucher und Bäume. Auf Hawaii fraß ein Schwarm einmal eine kleine Insel fast kahl.
+  mark:
+    en: Mottled dull grey-brown with a pale back stripe
+    fr: Gris-brun terne marbré, bande pâle sur le dos
+    es: Gris pardo moteado, con franja dorsal clara
+    de: Matt graubraun gefleckt, heller Rückenstreif
   look: large mottled grey-brown grasshopper with long wings and a pale stripe down the back
   larvaLook: plump bright green or tan grasshopper nymph with striped eyes and short wing pads
 
@@ -1829,6 +2019,11 @@ Schistocerca obscura:
     fr: Une ligne jaune parcourt le dos de ce grand criquet olive. Il mange les feuilles des arbustes en lisière des champs et des bois. À ton approche, il tourne autour de sa tige pour se cacher derrière.
     es: Una raya amarilla recorre el dorso de este gran saltamontes oliva. Come hojas de arbustos en los bordes de campos y bosques. Cuando alguien pasa, gira alrededor de su tallo para esconderse detrás.
     de: Ein gelber Streifen läuft über den Rücken dieser großen olivgrünen Heuschrecke. Sie frisst an Sträuchern am Feld- und Waldrand. Kommt jemand näher, rutscht sie um ihren Stängel herum und versteckt sich dahinter.
+  mark:
+    en: Olive green with brown wings and blackish back shins
+    fr: Vert olive, ailes brunes, tibias arrière noirâtres
+    es: Verde oliva, con alas pardas y tibias traseras negruzcas
+    de: Olivgrün, braune Flügel, schwärzliche Hinterschienen
   look: large olive-green grasshopper with brown wings, a yellow back stripe and blackish hind shins
 
 Schistocerca piceifrons:
@@ -2004,6 +2199,11 @@ Stethophyma grossum:
     fr: 'Il ne vit que dans les prés humides et les tourbières, car ses œufs ne doivent pas sécher. Le mâle ne stridule pas : il claque, en lançant une patte arrière contre son aile.'
     es: Solo vive en prados húmedos y turberas, porque sus huevos no deben secarse. El macho no chirría, sino que chasquea golpeando el ala con una pata trasera.
     de: Sie lebt nur in Nasswiesen und Mooren, denn ihre Eier dürfen nicht austrocknen. Das Männchen zirpt nicht, sondern knipst, indem es ein Hinterbein am Flügel entlangschnellt.
+  mark:
+    en: Back thighs red underneath, yellow streak on the wing
+    fr: Cuisses arrière rouges dessous, trait jaune sur l'aile
+    es: Muslos traseros rojos por debajo, raya amarilla en el ala
+    de: Hinterschenkel unten rot, gelber Streif am Flügel
   look: olive-green grasshopper with a yellow wing streak, red thigh undersides and black knees
 
 Syrbula:
@@ -2021,6 +2221,11 @@ Syrbula admirabilis:
     fr: La grande femelle est d'ordinaire verte à dessin sombre ondulé, et le mâle, mince, est brun. Il la courtise par un long numéro de chants et de mouvements de pattes.
     es: La hembra, grande, suele ser verde con un dibujo oscuro ondulado, y el macho, delgado, es pardo. La corteja con un largo número de cantos y movimientos de patas.
     de: Das große Weibchen ist meist grün mit dunklem Wellenmuster, das schlanke Männchen braun. Es wirbt mit einer langen Vorführung aus Gesang und Beinschwenken.
+  mark:
+    en: Slanted face and a wavy dark pattern along the wing
+    fr: Face oblique, dessin sombre ondulé le long de l'aile
+    es: Cara inclinada y dibujo oscuro ondulado en el ala
+    de: Schräges Gesicht, dunkles Wellenmuster längs des Flügels
   look: slender slant-faced green or brown grasshopper with long legs and wavy dark wing spots
   forms:
     female: slender green slant-faced grasshopper with a row of wavy dark wing spots
@@ -2089,6 +2294,11 @@ Trimerotropis maritima:
     fr: Moucheté comme le sable, il est presque invisible sur les plages et les bancs des rivières. Il ne montre ses ailes jaune pâle à bande noire qu'en vol.
     es: Moteado como la arena, es casi invisible en playas y arenales de río. Solo al volar enseña sus alas amarillentas con una banda negra.
     de: Gesprenkelt wie Sand ist sie an Stränden und auf Flussbänken fast unsichtbar. Nur im Flug zeigt sie blassgelbe Flügel mit schwarzer Binde.
+  mark:
+    en: Pale and speckled like sand, with only faint bands
+    fr: Pâle et moucheté comme le sable, bandes à peine visibles
+    es: Claro y moteado como arena, con bandas muy tenues
+    de: Hell gesprenkelt wie Sand, Binden nur schwach
   look: pale speckled sand-coloured grasshopper with yellow black-banded hindwings, on a beach
 
 Trimerotropis occidentalis:
@@ -2106,6 +2316,11 @@ Trimerotropis pallidipennis:
     fr: Il se fond dans le gravier du désert, puis s'envole en cliquetant sur ses ailes jaune pâle. Il mange des herbes et pullule après un hiver pluvieux. En 2019, les lumières de Las Vegas en ont attiré des millions.
     es: Se confunde con la grava del desierto y de pronto vuela chasqueando con sus alas amarillo pálido. Come hierbas y se multiplica tras un invierno lluvioso. En 2019, las luces de Las Vegas atrajeron a millones.
     de: Sie verschmilzt mit dem Wüstenkies und fliegt dann klickend auf blassgelben Flügeln davon. Sie frisst Gras und Kräuter und vermehrt sich nach nassen Wintern stark. 2019 lockten die Lichter von Las Vegas Millionen an.
+  mark:
+    en: Two clear dark bands across grey-tan wings
+    fr: Deux bandes sombres nettes sur des ailes gris-beige
+    es: Dos bandas oscuras nítidas en alas gris canela
+    de: Zwei klare dunkle Binden auf graubeigen Flügeln
   look: slender grey-tan grasshopper with two dark wing bands and pale yellow hindwings, on gravel
 
 Trimerotropis saxatilis:
@@ -2126,6 +2341,11 @@ Trimerotropis verruculata:
     fr: Ce criquet couleur de suie se chauffe sur les rochers et le gravier des forêts du nord. Les mâles volent sur place en faisant crépiter très fort leurs ailes jaunes.
     es: Este saltamontes de color hollín toma el sol en rocas y gravas de los bosques del norte. Los machos se ciernen en el aire haciendo crepitar con fuerza sus alas amarillas.
     de: Diese rußfarbene Heuschrecke sonnt sich auf Felsen und Kies in nördlichen Wäldern. Die Männchen stehen in der Luft und knattern laut mit ihren gelben Flügeln.
+  mark:
+    en: Sooty grey; in flight, yellow wings with a black border
+    fr: Gris suie ; en vol, ailes jaunes bordées de noir
+    es: Gris hollín; al volar, alas amarillas de borde negro
+    de: Rußgrau; im Flug gelbe Flügel mit schwarzem Rand
   look: sooty grey speckled grasshopper with yellow black-bordered hindwings, on rock or gravel
 
 Tropidolophus:
@@ -2175,6 +2395,11 @@ Valanga irregularis:
     fr: Le plus grand criquet d'Australie vit dans les arbustes et les haies, dont il mange les feuilles. Les jeunes sont souvent verts et deviennent gris-brun à l'âge adulte.
     es: El mayor saltamontes de Australia vive en arbustos y setos, comiendo sus hojas. Los jóvenes suelen ser verdes y de adultos se vuelven pardos.
     de: Australiens größte Feldheuschrecke lebt in Sträuchern und Gartenhecken und frisst deren Laub. Die Jungen sind meist grün und werden als Erwachsene graubraun.
+  mark:
+    en: Grey-brown, with a ridged neck and dark-tipped leg spines
+    fr: Gris-brun, cou à crête, épines des pattes à bout sombre
+    es: Gris pardo, cuello con cresta, espinas de punta oscura
+    de: Graubraun, gekielter Hals, Beindornen mit dunkler Spitze
   look: huge grey-brown grasshopper with a ridged back, blotchy wings and red-tipped leg spines
   larvaLook: large bright green or brown grasshopper nymph with a dark back stripe and wing pads
 
@@ -2189,6 +2414,11 @@ Valanga nigricornis:
     fr: Ce grand criquet jaunâtre d'Asie du Sud-Est montre en vol des ailes arrière rosées. Il mange les feuilles d'arbres et d'arbustes, dont les jeunes palmiers à huile et les hévéas.
     es: Este gran saltamontes amarillento del Sudeste Asiático muestra al volar unas alas rosadas. Come hojas de árboles y arbustos, como palmas de aceite y árboles del caucho jóvenes.
     de: Diese große gelbliche Heuschrecke Südostasiens zeigt im Flug rosige Hinterflügel. Sie frisst Laub von Bäumen und Sträuchern, auch von jungen Ölpalmen und Kautschukbäumen.
+  mark:
+    en: Yellowish green with dark feelers and black-barred thighs
+    fr: Vert jaunâtre, antennes sombres, cuisses barrées de noir
+    es: Verde amarillento, antenas oscuras, muslos con barras negras
+    de: Gelbgrün, dunkle Fühler, schwarz gebänderte Schenkel
   look: large yellowish-green or brown grasshopper with dark antennae and black-barred spiny hind legs
 
 Xanthippus:
@@ -2218,6 +2448,11 @@ Xenocatantops humilis:
     fr: Ce criquet brun a les cuisses arrière claires barrées de noir et les tibias rougeâtres. Il se tient sur les feuilles au bord des sentiers, dans les forêts d'Asie tropicale.
     es: Este saltamontes pardo tiene los muslos traseros claros con bandas negras y las tibias rojizas. Se posa en las hojas junto a los senderos de los bosques de Asia tropical.
     de: Diese braune Heuschrecke hat schwarze Binden auf hellen Hinterschenkeln und rötliche Schienen. Sie sitzt im tropischen Asien auf Blättern an Waldwegen.
+  mark:
+    en: Two black bands on yellowish thighs, orange-red shins
+    fr: Deux bandes noires sur cuisses jaunâtres, tibias rouge orangé
+    es: Dos bandas negras en muslos amarillentos, tibias rojizas
+    de: Zwei schwarze Binden auf gelblichen Schenkeln, rote Schienen
   look: brown grasshopper with two black bands on yellowish thighs and orange-red shins
 
 Xiphiola cyanoptera:

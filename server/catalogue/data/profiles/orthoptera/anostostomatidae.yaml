@@ -75,6 +75,11 @@ Hemideina crassidens:
     fr: Le jour, il se cache dans les trous des arbres ; la nuit, il sort manger des feuilles. Les mâles ont une tête et des mâchoires énormes, pour se disputer les trous où vivent les femelles.
     es: De día se esconde en huecos de árboles y de noche sale a comer hojas. Los machos tienen cabeza y mandíbulas enormes, con las que pelean por los huecos donde viven las hembras.
     de: Tags versteckt sie sich in Baumlöchern, nachts kommt sie heraus und frisst Blätter. Die Männchen kämpfen mit riesigen Köpfen und Kiefern um Höhlen, in denen Weibchen wohnen.
+  mark:
+    en: Dark and yellow bands across a wingless body
+    fr: Bandes sombres et jaunes sur un corps sans ailes
+    es: Bandas oscuras y amarillas en un cuerpo sin alas
+    de: Dunkle und gelbe Binden auf flügellosem Körper
   look: big wingless cricket with dark and yellow banded abdomen, spiny legs and large red-brown head
 
 Hemideina maori:
@@ -93,4 +98,9 @@ Hemideina thoracica:
     fr: Il vit dans les forêts et les jardins de l'île du Nord, en Nouvelle-Zélande, et porte une selle claire marquée de sombre. Inquiet, il lève ses pattes épineuses et produit un bruit de râpe.
     es: Vive en bosques y jardines de la Isla Norte de Nueva Zelanda, y tiene una silla clara con marcas oscuras. Si se asusta, alza sus espinosas patas traseras y hace un ruido áspero.
     de: Sie lebt in Wäldern und Gärten auf Neuseelands Nordinsel und hat einen hellen, dunkel gezeichneten Sattel. Bei Gefahr hebt sie die dornigen Hinterbeine und raspelt laut.
+  mark:
+    en: A pale saddle with black marks, and plain brown rear
+    fr: Selle pâle marquée de noir, arrière brun uni
+    es: Montura clara con marcas negras y abdomen pardo liso
+    de: Heller Sattel mit schwarzer Zeichnung, hinten einfarbig braun
   look: big wingless brown cricket with a pale black-marked saddle, dark head and spiny hind legs

@@ -82,6 +82,11 @@ Gryllodes sigillatus:
     fr: Dans les villes chaudes, il se cache dans les fentes des murs et des trottoirs et sort la nuit manger des miettes. Seul le mâle chante, avec ses ailes courtes. Lors de l'accouplement, il offre à la femelle une boule de gelée à manger.
     es: En las ciudades cálidas se esconde en grietas de muros y aceras, y sale de noche a comer migas y restos. Solo canta el macho, con sus alas cortas. Al aparearse, le regala a la hembra una bolita de gelatina para comer.
     de: In warmen Städten versteckt sie sich in Mauer- und Pflasterritzen und sucht nachts Krümel und Reste. Nur das Männchen zirpt mit seinen kurzen Flügeln. Bei der Paarung schenkt es dem Weibchen einen essbaren Gallertklecks.
+  mark:
+    en: Pale tan with dark crossbands and short wings
+    fr: Beige pâle, bandes sombres en travers, ailes courtes
+    es: Canela claro, con bandas oscuras y alas cortas
+    de: Hellbraun mit dunklen Querbinden und kurzen Flügeln
   look: flat pale tan cricket with dark crossbands, short wings and long tail feelers
 
 Gryllomorpha:
@@ -113,6 +118,11 @@ Gryllus bimaculatus:
     fr: Ce grillon noir a deux taches jaunes à la base des ailes et chante fort par les nuits chaudes. Il s'abrite sous les pierres sans creuser de terrier, et on l'élève pour nourrir des animaux.
     es: Este grillo negro tiene dos manchas amarillas en la base de las alas y canta fuerte en las noches cálidas. Se oculta bajo piedras en vez de cavar, y se cría como alimento para mascotas.
     de: Diese schwarze Grille hat zwei gelbe Flecken an der Flügelwurzel und singt laut in warmen Nächten. Sie sitzt unter Steinen, statt Röhren zu graben, und wird viel als Futtertier gezüchtet.
+  mark:
+    en: Two yellow wing spots, head narrower than the neck
+    fr: Deux taches jaunes aux ailes, tête plus étroite que le cou
+    es: Dos manchas amarillas, cabeza más estrecha que el cuello
+    de: Zwei gelbe Flügelflecken, Kopf schmaler als der Hals
   look: glossy black long-winged cricket with two yellow spots at the wing bases
 
 Gryllus campestris:
@@ -129,6 +139,11 @@ Gryllus campestris:
     fr: Le mâle creuse un terrier dans un pré ensoleillé et chante sur une petite scène devant l'entrée. Au moindre pas, il se tait et plonge à l'intérieur. Il mange surtout de l'herbe et ne sait pas voler.
     es: El macho cava una madriguera en un prado soleado y canta en un pequeño escenario junto a la entrada. Al primer paso se calla y se mete dentro. Come sobre todo hierba y no puede volar.
     de: Das Männchen gräbt eine Röhre in eine sonnige Wiese und singt auf einer kleinen Bühne vor dem Eingang. Beim ersten Schritt verstummt es und huscht hinein. Es frisst vor allem Gras und kann nicht fliegen.
+  mark:
+    en: A big round black head, wider than the neck
+    fr: Grosse tête noire et ronde, plus large que le cou
+    es: Gran cabeza negra y redonda, más ancha que el cuello
+    de: Großer runder schwarzer Kopf, breiter als der Hals
   look: stout shiny black cricket with a big round head and yellow wing bases
   larvaLook: small round-headed black cricket nymph with a bare segmented abdomen and short wing pads
 
@@ -145,6 +160,11 @@ Gryllus pennsylvanicus:
     fr: Son chant remplit les nuits de fin d'été en Amérique du Nord. Il se cache sous les pierres et mange des graines, des feuilles et des insectes morts. Quand l'automne fraîchit, il entre parfois chanter dans un coin de la maison.
     es: Su canto llena las noches del final del verano en Norteamérica. Se esconde bajo las piedras y come semillas, hojas e insectos muertos. Cuando refresca en otoño, alguno se cuela en casa y canta desde un rincón.
     de: Ihr Zirpen erfüllt die Spätsommernächte Nordamerikas. Sie versteckt sich unter Steinen und frisst Samen, Blätter und tote Insekten. Wird der Herbst kalt, schlüpft manchmal eine ins Haus und singt aus einer Ecke.
+  mark:
+    en: Shiny black with dark wings and no yellow spots
+    fr: Noir brillant, ailes sombres, sans taches jaunes
+    es: Negro brillante, de alas oscuras y sin manchas amarillas
+    de: Glänzend schwarz, dunkle Flügel, keine gelben Flecken
   look: shiny black cricket with a round head, dark brownish wings and long antennae
 
 Gryllus veletis:
@@ -166,6 +186,11 @@ Hapithus agitator:
     fr: Ce grillon brun et trapu vit dans les buissons bas, et dans le nord ses mâles ne chantent pas. Pendant l'accouplement, la femelle grignote parfois les ailes du mâle.
     es: Este grillo pardo y robusto vive en arbustos bajos, y en el norte sus machos no cantan. Durante el apareamiento, la hembra a veces le mordisquea las alas al macho.
     de: Diese gedrungene braune Grille lebt in niedrigen Büschen, und im Norden rufen ihre Männchen gar nicht. Bei der Paarung knabbert das Weibchen manchmal seine Flügel ab.
+  mark:
+    en: Stocky and brown, with a pale line along each wing
+    fr: Trapu et brun, une ligne pâle le long de chaque aile
+    es: Robusto y pardo, con una línea clara en cada ala
+    de: Gedrungen, braun, eine helle Linie längs jedes Flügels
   look: small stocky brown cricket with shortish wings edged by a pale yellow line
 
 Hapithus saltator:
@@ -179,6 +204,11 @@ Hapithus saltator:
     fr: Il vit dans les buissons et les arbres, de la couleur de leur écorce. Les nuits de fin d'été, les mâles lancent des notes brèves et claires, très difficiles à localiser.
     es: Vive en arbustos y árboles, del color de su corteza. En las noches del final del verano, los machos dan notas breves y claras, muy difíciles de localizar.
     de: Sie lebt oben in Büschen und Bäumen, gefärbt wie deren Rinde. In Spätsommernächten zirpen die Männchen kurz und klar und sind dabei kaum zu orten.
+  mark:
+    en: Mottled grey-brown, with long wings and a dark side stripe
+    fr: Gris-brun marbré, ailes longues, bande sombre au flanc
+    es: Gris pardo moteado, alas largas y franja lateral oscura
+    de: Graubraun gefleckt, lange Flügel, dunkler Seitenstreif
   look: flat mottled grey-brown cricket with long wings, dark side stripe and very long antennae
 
 Loxoblemmus:
@@ -216,6 +246,11 @@ Neoxabea bipunctata:
     fr: 'Il vit dans le feuillage des arbres, où il mange des feuilles et de minuscules insectes. Seule la femelle porte les deux taches sombres. Le mâle ronge un trou dans une feuille et y chante : elle lui sert de haut-parleur.'
     es: Vive en el follaje de los árboles, donde come hojas e insectos diminutos. Solo la hembra lleva las dos manchas oscuras. El macho roe un agujero en una hoja y canta por él, y así la hoja le sirve de altavoz.
     de: Sie lebt im Laub der Bäume und frisst Blätter und winzige Insekten. Nur das Weibchen trägt die zwei dunklen Flecken. Das Männchen nagt ein Loch in ein Blatt und singt hindurch, sodass das Blatt wie ein Lautsprecher wirkt.
+  mark:
+    en: Pinkish with a reddish head; female has two dark blotches
+    fr: Rosé à tête rougeâtre ; femelle à deux taches sombres
+    es: Rosado de cabeza rojiza; hembra con dos manchas oscuras
+    de: Rosa mit rötlichem Kopf; Weibchen mit zwei dunklen Flecken
   look: slender pinkish-tan tree cricket with reddish head, pale legs and two dark back blotches
   forms:
     female: slender pinkish-tan cricket with a reddish head and two dark blotches on its back
@@ -239,6 +274,11 @@ Nisitrus vittatus:
     fr: Contrairement à la plupart des grillons, il s'active de jour, rayé de noir et de jaune. Il se tient sur les feuilles au soleil, en lisière des forêts d'Asie du Sud-Est.
     es: A diferencia de casi todos los grillos, es diurno y luce rayas negras y amarillas. Se posa en hojas soleadas al borde de las selvas del Sudeste Asiático.
     de: Anders als die meisten Grillen ist sie tagaktiv und kräftig schwarz-gelb gestreift. Sie sitzt auf sonnigen Blättern an Waldrändern Südostasiens.
+  mark:
+    en: Black with yellow stripes and big pale eyes
+    fr: Noir rayé de jaune, gros yeux pâles
+    es: Negro con rayas amarillas y grandes ojos claros
+    de: Schwarz mit gelben Streifen und großen hellen Augen
   look: slender black cricket with yellow stripes, big pale eyes and long legs, on a leaf
 
 Oecanthus:
@@ -266,6 +306,11 @@ Oecanthus californicus:
 
 Oecanthus exclamationis:
   regions: [eastern-north-america]
+  mark:
+    en: A black exclamation mark at each feeler's base
+    fr: Un point d'exclamation noir à la base de chaque antenne
+    es: Un signo de exclamación negro en la base de cada antena
+    de: Ein schwarzes Ausrufezeichen an jedem Fühleransatz
   look: pale ivory-green tree cricket with a black exclamation mark at each antenna base
 
 Oecanthus forbesi:
@@ -283,6 +328,11 @@ Oecanthus fultoni:
     fr: 'Ce grillon vert très pâle est un thermomètre vivant : plus la nuit est chaude, plus il chante vite. Il mange des pucerons et des feuilles dans les buissons et les arbres. Les mâles voisins chantent en cadence.'
     es: 'Este grillo verde pálido es un termómetro vivo: cuanto más cálida es la noche, más rápido canta. Come pulgones y hojas en arbustos y árboles. Los machos vecinos cantan al mismo compás.'
     de: 'Diese blassgrüne Grille ist ein lebendes Thermometer: Je wärmer die Nacht, desto schneller zirpt sie. Sie frisst Blattläuse und Blätter in Büschen und Bäumen. Benachbarte Männchen singen im gleichen Takt.'
+  mark:
+    en: Two round black dots at each feeler's base
+    fr: Deux points noirs ronds à la base de chaque antenne
+    es: Dos puntos negros redondos en la base de cada antena
+    de: Zwei runde schwarze Punkte an jedem Fühleransatz
   look: very pale green cricket with broad clear wings and an orange patch on the head
 
 Oecanthus latipennis:
@@ -303,6 +353,11 @@ Oecanthus nigricornis:
     fr: Les mâles chantent jour et nuit dans les verges d'or et les ronces, leurs ailes claires dressées. La femelle qui vient boit un liquide nourrissant sur le dos du chanteur.
     es: Los machos trinan día y noche entre varas de oro y zarzas, con las alas transparentes levantadas. La hembra que acude bebe un líquido nutritivo del dorso del cantor.
     de: Die Männchen trillern Tag und Nacht mit aufgestellten Flügeln in Goldruten und Brombeeren. Kommt ein Weibchen, trinkt es einen Saft aus einer Drüse am Rücken des Sängers.
+  mark:
+    en: Yellow-green with blackish feelers and legs
+    fr: Vert-jaune, antennes et pattes noirâtres
+    es: Verde amarillento, con antenas y patas negruzcas
+    de: Gelbgrün mit schwärzlichen Fühlern und Beinen
   look: slender yellow-green cricket with clear wings and blackish head, antennae and legs
 
 Oecanthus niveus:
@@ -316,6 +371,11 @@ Oecanthus niveus:
     fr: Ce mince grillon vert pâle porte une calotte orange sur la tête. La nuit, il chante dans les arbres et les arbustes, par doux trilles de quelques secondes.
     es: Este fino grillo verde pálido lleva un gorrito naranja en la cabeza. De noche canta en árboles y arbustos, con trinos suaves de unos segundos.
     de: Diese schlanke, blassgrüne Grille trägt ein oranges Käppchen. Nach Einbruch der Nacht singt sie in Bäumen und Sträuchern, in weichen Trillern von wenigen Sekunden.
+  mark:
+    en: Orange cap and a black J at each feeler's base
+    fr: Calotte orange, un J noir à la base de chaque antenne
+    es: Gorro naranja y una J negra en la base de cada antena
+    de: Orange Kappe, ein schwarzes J an jedem Fühleransatz
   look: delicate pale green cricket with narrow clear wings and an orange cap on the head
 
 Oecanthus pellucens:
@@ -324,6 +384,11 @@ Oecanthus pellucens:
     es: Grillo italiano
   colours: [yellow, brown]
   regions: [europe, north-africa-middle-east, northern-asia]
+  mark:
+    en: Straw-coloured all over, not green
+    fr: Tout couleur paille, pas vert
+    es: Todo color paja, no verde
+    de: Ganz strohfarben, nicht grün
   look: slender straw-coloured tree cricket with flat translucent wings and long antennae
 
 Oecanthus pini:
@@ -386,6 +451,11 @@ Teleogryllus commodus:
     fr: En Australie et en Nouvelle-Zélande, il s'abrite dans les fentes du sol sec et chante les nuits d'été. Certaines années, il pullule, rase les pâtures et entre dans les maisons.
     es: En Australia y Nueva Zelanda se refugia en grietas del suelo seco y canta en las noches de verano. Algunos años hay tantos que pelan los pastos y entran en las casas.
     de: In Australien und Neuseeland sitzt sie in Rissen trockener Böden und singt in Sommernächten. In manchen Jahren sind es so viele, dass sie Weiden kahl fressen und in Häuser laufen.
+  mark:
+    en: Blackish, with long wing points sticking out behind
+    fr: Noirâtre, longues pointes d'ailes dépassant à l'arrière
+    es: Negruzco, con largas puntas de ala que asoman detrás
+    de: Schwärzlich, lange Flügelspitzen ragen hinten heraus
   look: black or dark brown cricket with a round head and long folded wing points
 
 Teleogryllus emma:
@@ -418,4 +488,9 @@ Velarifictorus micado:
     fr: Ce grillon d'Asie, découvert aux États-Unis en 1959, s'est répandu dans les pelouses de l'est du pays. Le mâle chante à l'entrée d'un petit terrier.
     es: Este grillo asiático se halló en Estados Unidos en 1959 y se ha extendido por los céspedes del este. El macho canta a la entrada de una pequeña madriguera.
     de: Diese asiatische Grille wurde 1959 erstmals in den USA gefunden und hat sich in den Rasen des Ostens ausgebreitet. Das Männchen zirpt am Eingang einer kleinen Höhle.
+  mark:
+    en: Brown, with pale head lines and whitish mouth feelers
+    fr: Brun, lignes pâles sur la tête, palpes blanchâtres
+    es: Pardo, con líneas claras en la cabeza y palpos blancuzcos
+    de: Braun, helle Kopflinien, weißliche Mundtaster
   look: brown ground cricket with pale lines on its round head, pale palps and short wings

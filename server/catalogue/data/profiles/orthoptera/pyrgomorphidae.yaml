@@ -85,6 +85,11 @@ Dictyophorus spumans:
     fr: Il arpente les collines rocheuses d'Afrique australe et mange des plantes toxiques pour les autres animaux. Menacé, il fait sortir une mousse infecte de ses flancs.
     es: Camina por colinas rocosas del sur de África y come plantas venenosas para otros animales. Ante una amenaza, echa una espuma apestosa por los costados.
     de: Sie stapft über felsige Hügel im südlichen Afrika und frisst Pflanzen, die für andere Tiere giftig sind. Bei Gefahr quillt übler Schaum aus ihren Seiten.
+  mark:
+    en: Heavy, black and red, with warty neck and short wings
+    fr: Massif, noir et rouge, cou verruqueux, ailes courtes
+    es: Macizo, negro y rojo, de cuello verrugoso y alas cortas
+    de: Massig, schwarz-rot, warziger Hals, kurze Flügel
   look: heavy flightless black and red grasshopper with a warty neck shield and short wings
 
 Monistria:
@@ -123,6 +128,11 @@ Phymateus baccatus:
     fr: Des bosses rondes comme de petites baies couvrent le bouclier derrière sa tête. Protégé par son poison, il avance lentement dans les savanes d'Afrique australe.
     es: Unos bultos redondos como bayas cubren el escudo tras su cabeza. Protegido por su veneno, avanza despacio por las sabanas del sur de África.
     de: Runde Höcker wie kleine Beeren bedecken den Schild hinter ihrem Kopf. Von ihrem Gift geschützt, zieht sie langsam durch Grasland und Busch im südlichen Afrika.
+  mark:
+    en: Round warts like berries on the neck shield
+    fr: Verrues rondes comme des baies sur le cou
+    es: Verrugas redondas como bayas en el cuello
+    de: Runde Warzen wie Beeren auf dem Halsschild
 
 Phymateus leprosus:
   name:
@@ -134,6 +144,11 @@ Phymateus leprosus:
     fr: Deux grosses bosses se dressent sur le bouclier verruqueux derrière sa tête. En Afrique australe, ses jeunes noir et vert se serrent sur des plantes toxiques.
     es: Dos grandes bultos sobresalen del escudo verrugoso tras su cabeza. En el sur de África, sus crías negras y verdes se apiñan en plantas venenosas.
     de: Zwei große Höcker ragen aus dem warzigen Schild hinter ihrem Kopf. Im südlichen Afrika drängen sich ihre schwarz-grünen Jungen auf Giftpflanzen.
+  mark:
+    en: Two big lumps on a knobbly neck shield
+    fr: Deux grosses bosses sur un cou bosselé
+    es: Dos bultos grandes en un cuello rugoso
+    de: Zwei große Buckel auf höckrigem Halsschild
 
 Phymateus morbillosus:
   name:
@@ -145,6 +160,11 @@ Phymateus morbillosus:
     fr: Ce lourd criquet d'Afrique du Sud, au cou rouge et bosselé, ne cherche pas à se cacher. Il mange des asclépiades et garde leur poison dans son corps.
     es: Este pesado saltamontes sudafricano tiene el cuello rojo y abultado y no intenta esconderse. Come algodoncillos y guarda su veneno en el cuerpo.
     de: Diese schwere südafrikanische Heuschrecke hat einen roten, höckerigen Nacken und versteckt sich nicht. Sie frisst Seidenpflanzen und speichert deren Gift.
+  mark:
+    en: Warty red neck and yellow-speckled dark wings
+    fr: Cou rouge verruqueux, ailes sombres mouchetées de jaune
+    es: Cuello rojo verrugoso y alas oscuras con motas amarillas
+    de: Warziger roter Hals, dunkle Flügel mit gelben Sprenkeln
   look: large grasshopper with red head, warty red thorax and yellow-speckled dark blue wings
 
 Phymateus saxosus:
@@ -157,6 +177,11 @@ Phymateus saxosus:
     fr: Ce criquet aux couleurs d'arc-en-ciel ne vit qu'à Madagascar. Son bleu, son jaune et son rouge préviennent qu'il est plein du poison des plantes qu'il mange.
     es: Este saltamontes de colores de arcoíris solo vive en Madagascar. Su azul, amarillo y rojo avisan de que está lleno del veneno de las plantas que come.
     de: Diese regenbogenbunte Heuschrecke lebt nur auf Madagaskar. Ihr Blau, Gelb und Rot warnt, dass sie voller Gift aus ihren Futterpflanzen steckt.
+  mark:
+    en: Knobbly neck and a blue, yellow and red pattern
+    fr: Cou bosselé, dessin bleu, jaune et rouge
+    es: Cuello con bultos y dibujo azul, amarillo y rojo
+    de: Höckriger Hals, blau-gelb-rotes Muster
 
 Phymateus viridipes:
   name:
@@ -168,6 +193,11 @@ Phymateus viridipes:
     fr: Il paraît vert feuille, jusqu'à ce qu'il lève ses ailes rouge et bleu en signe d'avertissement. Les jeunes marchent en bandes ; les adultes se groupent sur les buissons et peuvent voler loin.
     es: Parece verde hoja hasta que alza sus alas rojas y azules como aviso. Los jóvenes marchan en bandas, y los adultos se juntan en arbustos y pueden volar lejos.
     de: Sie wirkt blattgrün, bis sie zur Warnung ihre rot-blauen Hinterflügel hebt. Die Jungen ziehen in Trupps umher, die Erwachsenen sammeln sich auf Büschen und können weit fliegen.
+  mark:
+    en: Green, with a spiky neck, often tipped with red
+    fr: Vert, cou à pointes souvent rouges au bout
+    es: Verde, con púas en el cuello, a menudo de punta roja
+    de: Grün, stachliger Hals, oft mit roten Spitzen
   look: large green grasshopper with spiky warty thorax and red and blue hindwings
 
 Poekilocerus:
@@ -239,6 +269,11 @@ Zonocerus elegans:
     fr: Lent et bariolé, ce criquet d'Afrique garde en lui les poisons des plantes qu'il mange. Beaucoup ont les ailes courtes, et en foule ils peuvent ravager manioc et potagers.
     es: Lento y muy colorido, este saltamontes africano guarda los venenos de las plantas que come. Muchos tienen alas cortas, y en grupo pueden arrasar la yuca y los huertos.
     de: Langsam und grellbunt speichert diese afrikanische Heuschrecke Gifte aus ihren Futterpflanzen. Viele haben kurze Flügel, und in Scharen können sie Maniok und Gemüse kahl fressen.
+  mark:
+    en: Orange and black ringed feelers, and a gaudy body
+    fr: Antennes annelées d'orange et de noir, corps bariolé
+    es: Antenas con anillos naranjas y negros, cuerpo multicolor
+    de: Orange-schwarz geringelte Fühler, bunter Körper
   look: gaudy yellow, blue-black and orange grasshopper with ringed antennae, often short-winged
   larvaLook: black wingless grasshopper nymphs with yellow and white stripes, in clusters
 

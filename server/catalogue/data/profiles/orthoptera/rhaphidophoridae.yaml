@@ -71,6 +71,11 @@ Tachycines asynamorus:
     fr: Bossue et sans ailes, cette sauterelle venue d'Asie vit dans les serres et les caves humides. Elle ne chante jamais et se guide dans le noir avec ses très longues antennes.
     es: Este grillo jorobado y sin alas vino de Asia y vive en invernaderos y sótanos húmedos. Nunca canta, y se orienta a oscuras con sus larguísimas antenas.
     de: Diese buckelige, flügellose Schrecke stammt aus Asien und lebt in Gewächshäusern und feuchten Kellern. Sie singt nie und tastet sich mit sehr langen Fühlern durchs Dunkel.
+  mark:
+    en: Humped, wingless and mottled, with very long banded legs
+    fr: Bossue, marbrée, sans ailes, très longues pattes annelées
+    es: Jorobado, moteado, sin alas, con larguísimas patas anilladas
+    de: Bucklig, gefleckt, flügellos, sehr lange geringelte Beine
   look: mottled tan wingless humpbacked cricket with very long banded legs and antennae
 
 Tropidischia xanthostoma:

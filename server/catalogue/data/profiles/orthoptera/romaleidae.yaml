@@ -53,6 +53,11 @@ Brachystola magna:
     fr: Ses ailes sont bien trop petites pour le porter, alors il marche le long des routes de la prairie. Il adore les tournesols sauvages, mais mange aussi des insectes morts. Ses œufs peuvent attendre deux hivers avant d'éclore.
     es: Sus alas son demasiado pequeñas para levantarlo, así que camina junto a los caminos de la pradera. Le encantan los girasoles silvestres, pero también come insectos muertos. Sus huevos pueden esperar dos inviernos para abrirse.
     de: Ihre Flügel sind viel zu klein zum Fliegen, also wandert sie an Präriestraßen entlang. Am liebsten frisst sie wilde Sonnenblumen, aber auch tote Insekten. Ihre Eier können zwei Winter bis zum Schlüpfen warten.
+  mark:
+    en: Tiny round wing stubs with black dots
+    fr: Minuscules ailes rondes à points noirs
+    es: Alitas redondas diminutas con puntos negros
+    de: Winzige runde Flügelstummel mit schwarzen Punkten
   look: huge stout green or brown grasshopper with tiny pinkish black-dotted wing pads
 
 Brachystola mexicana:
@@ -98,6 +103,11 @@ Romalea microptera:
     fr: Trop lourd pour voler, il arpente jardins et talus en mangeant des feuilles. Ses couleurs annoncent qu'il est toxique. Dérangé, il siffle et mousse.
     es: Demasiado pesado para volar, recorre jardines y cunetas comiendo hojas. Sus colores avisan de que es tóxico. Si lo molestan, sisea y echa espuma.
     de: Zu schwer zum Fliegen stapft sie blätterfressend durch Gärten und an Wegen entlang. Ihre Farben warnen vor Gift. Bei Störung zischt und schäumt sie.
+  mark:
+    en: Short pink or red wings on a heavy body
+    fr: Courtes ailes roses ou rouges sur un corps massif
+    es: Alas cortas rosadas o rojas en un cuerpo macizo
+    de: Kurze rosa oder rote Flügel auf massigem Körper
   look: huge flightless yellow-orange or black grasshopper with short pink-tinted wings
   forms:
     yellow form: huge yellow-orange grasshopper with black markings and short pink-tinted wings
@@ -128,6 +138,11 @@ Taeniopoda eques:
     fr: Grand et noir à lignes jaunes, il arpente le désert après les pluies d'été. Menacé, il déploie des ailes rouges et crache en sifflant une mousse malodorante.
     es: Grande y negro con líneas amarillas, recorre el desierto tras las lluvias de verano. Si lo amenazan, enseña sus alas rojas y suelta con un siseo una espuma maloliente.
     de: Groß und schwarz mit gelben Linien stapft sie nach dem Sommerregen durch die Wüste. Bei Gefahr zeigt sie rote Flügel und stößt zischend stinkenden Schaum aus.
+  mark:
+    en: Shiny black with yellow lines and yellow-veined wings
+    fr: Noir brillant à lignes jaunes, ailes nervurées de jaune
+    es: Negro brillante, con líneas amarillas y alas de venas amarillas
+    de: Glänzend schwarz, gelbe Linien, gelb geäderte Flügel
   look: large shiny black grasshopper with yellow lines, yellow-veined wings and orange-ringed antennae
 
 Taeniopoda gutturosa:
@@ -155,6 +170,11 @@ Tropidacris collaris:
     fr: C'est l'un des plus grands criquets du monde, et il ouvre en vol des ailes bleu-violet. Il mange les feuilles des arbres d'Amérique du Sud, et ses jeunes très colorés vivent en groupe.
     es: Es uno de los saltamontes más grandes del mundo y al volar abre unas alas azul violeta. Come hojas de árboles en Sudamérica, y sus coloridas crías viven en grupo.
     de: Sie zählt zu den größten Heuschrecken der Welt und öffnet im Flug blauviolette Flügel. Sie frisst in Südamerika Baumlaub, und ihre bunten Jungen leben in Gruppen.
+  mark:
+    en: Yellow feelers and a bumpy neck; blue wings in flight
+    fr: Antennes jaunes, cou bosselé ; ailes bleues en vol
+    es: Antenas amarillas y cuello rugoso; alas azules al volar
+    de: Gelbe Fühler, höckriger Hals; im Flug blaue Flügel
   look: enormous green grasshopper with yellow antennae, a bumpy collar and bluish hind wings
   larvaLook: dark grasshopper nymph with red and yellow markings and tiny wing pads
 
@@ -169,6 +189,11 @@ Tropidacris cristata:
     fr: Ses ailes rouges déployées, ce géant peut passer pour un oiseau. Il porte une crête dentée derrière la tête, et ses jeunes sont rayés de brun sombre et de jaune.
     es: Con sus alas rojas abiertas, este gigante puede confundirse con un pájaro. Tiene una cresta dentada tras la cabeza, y sus crías son de rayas oscuras y amarillas.
     de: Mit ausgebreiteten roten Flügeln kann man diesen Riesen für einen Vogel halten. Hinter dem Kopf trägt er einen gezähnten Kamm, und seine Jungen sind dunkelbraun-gelb gestreift.
+  mark:
+    en: A tall toothed crest behind the head
+    fr: Une haute crête dentée derrière la tête
+    es: Una cresta alta y dentada tras la cabeza
+    de: Ein hoher gezackter Kamm hinter dem Kopf
   look: enormous olive grasshopper with a toothed crest, pale-veined wings and red hind wings
   larvaLook: black and yellow striped wingless grasshopper nymphs in a group
 

@@ -99,6 +99,11 @@ Anabrus simplex:
     fr: Il ne vole pas, mais certaines années des millions marchent ensemble à travers les steppes de l'Ouest américain. S'ils avancent toujours, c'est aussi que ceux de derrière mangent ceux qui s'arrêtent.
     es: No puede volar, pero algunos años marchan millones juntos por las estepas del oeste de Estados Unidos. No se detienen, en parte porque los de atrás se comen a los que paran.
     de: Sie kann nicht fliegen, doch in manchen Jahren marschieren Millionen durch die Steppen des amerikanischen Westens. Sie laufen auch deshalb weiter, weil die Hinteren jede fressen, die stehen bleibt.
+  mark:
+    en: Fat, with a long smooth saddle hiding the wings
+    fr: Dodue, longue selle lisse qui cache les ailes
+    es: Gordo, con una larga montura lisa que tapa las alas
+    de: Dick, ein langer glatter Sattel verdeckt die Flügel
   look: fat flightless dark brown, black or green katydid with a big saddle-like shield
 
 Antaxius:
@@ -161,6 +166,11 @@ Caedicia simplex:
     fr: Cette sauterelle vert feuille vit dans les jardins d'Australie et de Nouvelle-Zélande et chante doucement la nuit. Les jeunes qui mangent des fleurs roses peuvent devenir roses.
     es: Este insecto verde hoja vive en jardines de Australia y Nueva Zelanda y canta bajito de noche. Los jóvenes que comen flores rosadas pueden volverse rosados.
     de: Diese blattgrüne Schrecke lebt in Gärten Australiens und Neuseelands und ruft nachts leise. Jungtiere, die rosa Blüten fressen, können selbst rosa werden.
+  mark:
+    en: Plain green, with narrow wings veined like a leaf
+    fr: Vert uni, ailes étroites nervurées comme une feuille
+    es: Verde liso, con alas estrechas nervadas como una hoja
+    de: Einfarbig grün, schmale Flügel mit Blattadern
   look: leaf-green katydid with narrow veined wings and long thin legs
 
 Capnobotes fuliginosus:
@@ -190,6 +200,11 @@ Conocephalus brevipennis:
     fr: Cette petite sauterelle mange fleurs et graines d'herbes dans les prés humides. Son chant est si aigu que beaucoup d'adultes ne l'entendent pas. Pour se cacher, elle glisse derrière une tige.
     es: Come flores y semillas de hierbas en campos húmedos. Su canto es tan agudo que muchos adultos no lo oyen. Para esconderse, se desliza detrás de un tallo.
     de: Diese kleine Schrecke frisst Grasblüten und Samen auf feuchten Wiesen. Ihr Ticken und Sirren ist so hoch, dass viele Erwachsene es nicht hören. Zum Verstecken rutscht sie hinter einen Halm.
+  mark:
+    en: Brown back, short wings and an orange-yellow tail end
+    fr: Dos brun, ailes courtes, bout du ventre jaune orangé
+    es: Dorso pardo, alas cortas y cola amarillo anaranjado
+    de: Brauner Rücken, kurze Flügel, gelboranges Hinterende
   look: small green katydid with a brown back, short wings and orange-yellow abdomen tip
 
 Conocephalus cinereus:
@@ -222,6 +237,11 @@ Conocephalus fasciatus:
     fr: Ses ailes dépassent nettement son mince corps vert. Dans les prés, le mâle enchaîne tics et grésillements, trop aigus pour bien des adultes.
     es: Sus alas sobrepasan con mucho su delgado cuerpo verde. En los prados, el macho canta con chasquidos y zumbidos tan agudos que muchos adultos no los oyen.
     de: Ihre Flügel überragen deutlich den schlanken grünen Leib. Auf Wiesen tickt und schwirrt das Männchen so hoch, dass viele Erwachsene es nicht hören.
+  mark:
+    en: Very slim, with long wings and a green tail end
+    fr: Très fine, ailes longues, bout du ventre vert
+    es: Muy fino, con alas largas y cola verde
+    de: Sehr schlank, lange Flügel, grünes Hinterende
   look: very slim small green katydid with a brown back stripe and long narrow wings
 
 Conocephalus fuscus:
@@ -238,6 +258,11 @@ Conocephalus fuscus:
     fr: Vert à dos brun, il s'allonge contre un jonc ou une herbe et tourne autour pour se cacher. La femelle a une sorte d'épée droite pour pondre dans les tiges.
     es: Verde con el dorso pardo, se estira contra un junco o una hierba y gira a su alrededor para ocultarse. La hembra tiene una especie de espada recta para poner huevos en los tallos.
     de: Grün mit braunem Rücken streckt sie sich an einem Halm aus und rutscht zum Verstecken um ihn herum. Das Weibchen legt seine Eier mit einer geraden Legeröhre in Stängel.
+  mark:
+    en: Green, with a brown back stripe and long brown wings
+    fr: Vert, bande brune sur le dos, longues ailes brunes
+    es: Verde, con franja dorsal parda y largas alas pardas
+    de: Grün, brauner Rückenstreif, lange braune Flügel
   look: slim green bush-cricket with a brown back stripe and long brown wings
 
 Conocephalus longipes:
@@ -258,6 +283,11 @@ Conocephalus melaenus:
     fr: Les adultes sont verts à genoux noirs, mais les jeunes sont rouge vif et noirs. Il vit dans les hautes herbes des régions chaudes d'Asie.
     es: Los adultos son verdes con rodillas negras, pero los jóvenes son rojos y negros. Vive en la hierba alta de las zonas cálidas de Asia.
     de: Erwachsene sind grün mit schwarzen Knien, die Jungen aber leuchtend rot und schwarz. Sie lebt im hohen Gras warmer Gegenden Asiens.
+  mark:
+    en: Green, with black back knees and dark wings
+    fr: Vert, genoux arrière noirs, ailes sombres
+    es: Verde, con rodillas traseras negras y alas oscuras
+    de: Grün, schwarze Hinterknie, dunkle Flügel
   look: small green katydid with black hind knees and dark brown wings
   larvaLook: tiny bright red-orange and black nymph with extremely long antennae
 
@@ -326,6 +356,11 @@ Decticus albifrons:
     fr: Cette grosse sauterelle à face pâle lance des cliquetis aigus en pleine chaleur dans les champs méditerranéens. Elle mange des graines et d'autres insectes, même des criquets.
     es: Este gran grillo de cara pálida canta con chasquidos agudos al calor del mediodía en los campos mediterráneos. Come semillas y otros insectos, incluso saltamontes.
     de: Diese große, hellgesichtige Schrecke singt mit scharfen Klicks in der Mittagshitze der Mittelmeerfelder. Sie frisst Samen und andere Insekten, sogar Heuschrecken.
+  mark:
+    en: A broad ivory face and long mottled brown wings
+    fr: Large face ivoire, longues ailes brunes marbrées
+    es: Ancha cara marfil y largas alas pardas moteadas
+    de: Breites elfenbeinweißes Gesicht, lange braun gefleckte Flügel
   look: big mottled brown long-winged bush-cricket with a broad pale face
 
 Decticus verrucivorus:
@@ -342,6 +377,11 @@ Decticus verrucivorus:
     fr: Il cliquette de plus en plus vite dans les prés ensoleillés, où il mange insectes et plantes. Autrefois, en Suède, on lui faisait mordre les verrues, d'où son nom.
     es: Chasquea cada vez más rápido en prados soleados, donde come insectos y plantas. Hace siglos, en Suecia lo usaban para arrancar verrugas a mordiscos.
     de: Auf sonnigen Wiesen tickt er immer schneller und frisst Insekten und Pflanzen. Früher ließen sich Menschen in Schweden von ihm Warzen abbeißen, daher sein Name.
+  mark:
+    en: Dark square blotches along the wings
+    fr: Taches carrées sombres le long des ailes
+    es: Manchas cuadradas oscuras a lo largo de las alas
+    de: Dunkle Würfelflecken längs der Flügel
   look: bulky green or brown bush-cricket with dark square blotches on its wings
   forms:
     green form: bulky green bush-cricket with dark eyes and dark square blotches on its wings
@@ -489,6 +529,11 @@ Leptophyes punctatissima:
     fr: Dodue, verte et piquetée de points sombres, elle grimpe dans les ronces et les rosiers. Son chant est trop aigu pour nous, et la femelle répond au mâle par un petit clic.
     es: Rechoncho, verde y cubierto de puntitos oscuros, trepa por zarzas y rosales. Su canto es demasiado agudo para nosotros, y la hembra responde al macho con un clic.
     de: Rundlich, grün und fein dunkel gepunktet klettert sie durch Brombeeren und Rosen. Ihr Gesang ist für uns zu hoch, und das Weibchen antwortet dem Männchen mit einem Klick.
+  mark:
+    en: Plump, green, nearly wingless and covered in tiny dark dots
+    fr: Dodue, verte, presque sans ailes, criblée de points sombres
+    es: Gordito, verde, casi sin alas y lleno de puntitos oscuros
+    de: Plump, grün, fast flügellos, voller dunkler Pünktchen
   look: plump humped green nearly wingless bush-cricket covered in tiny black dots
   larvaLook: tiny green black-speckled wingless nymph with long banded antennae
 
@@ -506,6 +551,11 @@ Meconema meridionale:
     fr: Incapable de voler, il a pourtant gagné le nord en s'accrochant aux voitures et aux camions. La nuit, il chasse de petits insectes dans les arbres et les haies des villes.
     es: Aunque no vuela, ha llegado muy al norte viajando agarrado a coches y camiones. De noche caza insectos pequeños en árboles y setos de las ciudades.
     de: Obwohl sie nicht fliegen kann, ist sie als Anhalterin auf Autos und Lastwagen weit nach Norden gereist. Nachts jagt sie kleine Insekten in Stadtbäumen und Hecken.
+  mark:
+    en: Pale green with wing stubs and a yellow back stripe
+    fr: Vert pâle, moignons d'ailes, ligne jaune sur le dos
+    es: Verde pálido, con alas diminutas y línea dorsal amarilla
+    de: Blassgrün, Stummelflügel, gelber Rückenstreif
   look: small pale green bush-cricket with tiny wing stubs and a yellow back stripe
 
 Meconema thalassinum:
@@ -523,6 +573,11 @@ Meconema thalassinum:
     fr: Au lieu de chanter, le mâle tambourine sur une feuille avec sa patte arrière. Il chasse la nuit pucerons et petites chenilles dans les arbres, et entre parfois par une fenêtre éclairée.
     es: En vez de cantar, el macho tamborilea sobre una hoja con la pata trasera. De noche caza pulgones y oruguitas en las copas, y a veces entra por una ventana iluminada.
     de: Statt zu singen, trommelt das Männchen mit dem Hinterfuß auf ein Blatt. Nachts jagt sie in Baumkronen Blattläuse und kleine Raupen und fliegt manchmal durch helle Fenster herein.
+  mark:
+    en: Pale green with full wings and a yellow back stripe
+    fr: Vert pâle, ailes complètes, ligne jaune sur le dos
+    es: Verde pálido, con alas completas y línea dorsal amarilla
+    de: Blassgrün, lange Flügel, gelber Rückenstreif
   look: small pale green fully winged bush-cricket with a yellow stripe along its back
 
 Mecopoda:
@@ -567,6 +622,11 @@ Microcentrum retinerve:
     fr: Ses ailes ont la forme et les nervures d'une feuille verte. Elle vit haut dans les arbres, où les mâles lancent la nuit de brefs crépitements séparés de longues pauses.
     es: Sus alas tienen la forma y las venas de una hoja verde. Vive en lo alto de los árboles, donde de noche los machos dan breves traqueteos separados por largas pausas.
     de: Ihre Flügel sind geformt und geädert wie ein grünes Blatt. Sie lebt hoch in Bäumen, wo die Männchen nachts kurz rasseln und dann lange schweigen.
+  mark:
+    en: Leaf-shaped; male has a brown patch behind the neck
+    fr: En forme de feuille ; mâle à tache brune derrière le cou
+    es: Con forma de hoja; macho con mancha parda tras el cuello
+    de: Blattförmig; Männchen mit braunem Fleck hinterm Hals
   look: green leaf-shaped katydid with angled wings and a small brown patch behind the neck
 
 Microcentrum rhombifolium:
@@ -580,6 +640,11 @@ Microcentrum rhombifolium:
     fr: Ses ailes imitent une feuille jusqu'aux nervures. Elle mange en haut des arbres et cliquette la nuit comme deux cailloux qu'on entrechoque. Ses œufs plats se chevauchent sur les rameaux comme des tuiles.
     es: Sus alas imitan una hoja hasta en los nervios. Come en lo alto de los árboles y de noche suena como dos piedritas al chocar. Sus huevos planos se solapan en las ramitas como tejas.
     de: Ihre Flügel gleichen einem Blatt bis in die Adern. Sie frisst hoch in Bäumen und tickt nachts wie zwei aneinandergeschlagene Kiesel. Ihre flachen Eier liegen wie Dachziegel auf Zweigen.
+  mark:
+    en: Broad leaf-like wings with an angled, all-green top
+    fr: Larges ailes en feuille, dessus anguleux et tout vert
+    es: Anchas alas de hoja, con el lomo anguloso y todo verde
+    de: Breite Blattflügel, oben gewinkelt und ganz grün
   look: large bright green katydid with broad angled wings veined like a leaf
 
 Montezumina modesta:
@@ -636,6 +701,11 @@ Neoconocephalus triops:
     fr: Le puissant bourdonnement du mâle peut emplir toute une rue, dès les nuits douces du début du printemps. Ses fortes mâchoires croquent les graines d'herbes. Ceux qui passent l'hiver sont souvent bruns plutôt que verts.
     es: El fuerte zumbido del macho puede llenar toda una calle, incluso en noches templadas al empezar la primavera. Parte semillas de hierba con sus potentes mandíbulas. Los que pasan el invierno suelen ser pardos en vez de verdes.
     de: Das laute Surren des Männchens füllt eine ganze Straße, schon in milden Vorfrühlingsnächten. Mit starken Kiefern knackt sie Grassamen. Tiere, die überwintern, sind oft braun statt grün.
+  mark:
+    en: A short, wide, rounded cone on the head
+    fr: Un cône court, large et arrondi sur la tête
+    es: Un cono corto, ancho y redondeado en la cabeza
+    de: Ein kurzer, breiter, runder Kegel auf dem Kopf
   look: long green or brown katydid with a short rounded cone on its slanted head
   forms:
     green form: long leaf-green katydid with a short rounded cone on its slanted head
@@ -674,6 +744,11 @@ Orchelimum nigripes:
     fr: Yeux rouges, face pâle et tibias noirs en font l'une des sauterelles des prés les plus colorées. Elle vit au bord des étangs et des marais, et chante quelques tics suivis d'un grésillement.
     es: Con ojos rojos, cara pálida y patas negras, es de los más coloridos de su grupo. Vive junto a estanques y pantanos, y canta unos chasquidos seguidos de un zumbido.
     de: Mit roten Augen, hellem Gesicht und schwarzen Schienen ist sie besonders bunt. Sie lebt an Teichen und Sümpfen und singt ein paar Ticks, gefolgt von einem Schwirren.
+  mark:
+    en: Black lower legs, red eyes and a pale face
+    fr: Bas des pattes noir, yeux rouges, face pâle
+    es: Patas negras por abajo, ojos rojos y cara clara
+    de: Beine unten schwarz, rote Augen, helles Gesicht
   look: blue-green katydid with a pale face, red eyes and black lower legs
 
 Orchelimum pulchellum:
@@ -704,6 +779,11 @@ Phaneroptera falcata:
     fr: Cette fine sauterelle verte vole bien et gagne le nord à mesure que les étés se réchauffent. La femelle glisse ses œufs plats dans l'épaisseur des feuilles.
     es: Este esbelto grillo verde vuela bien y avanza hacia el norte a medida que los veranos se calientan. La hembra mete sus huevos planos dentro de las hojas, entre sus dos caras.
     de: Diese schlanke grüne Schrecke fliegt gut und breitet sich mit den wärmeren Sommern nach Norden aus. Das Weibchen schiebt seine flachen Eier zwischen Ober- und Unterhaut von Blättern.
+  mark:
+    en: Green with dark dots; long wingtips pass the back knees
+    fr: Vert pointillé ; bout des ailes dépassant les genoux
+    es: Verde con puntitos; las alas pasan de las rodillas traseras
+    de: Grün gepunktet; Flügelspitzen überragen die Hinterknie
   look: slender green dark-dotted bush-cricket with long hind wings projecting beyond the forewings
 
 Phaneroptera nana:
@@ -720,6 +800,11 @@ Phaneroptera nana:
     fr: Ce délicat mangeur de feuilles vit dans les arbustes des jardins et émet de petits clics la nuit. La femelle glisse ses œufs plats dans l'épaisseur d'une feuille, comme des lettres dans une enveloppe.
     es: Este delicado comedor de hojas vive en arbustos de jardín y hace suaves chasquidos de noche. La hembra mete sus huevos planos en el borde de una hoja, como cartas en un sobre.
     de: Diese zarte Blattfresserin lebt in Gartensträuchern und tickt nachts leise. Das Weibchen schiebt seine flachen Eier in den Rand eines Blattes wie Briefe in einen Umschlag.
+  mark:
+    en: Speckled green; male has four dark dots on the back
+    fr: Vert moucheté ; mâle à quatre points sombres sur le dos
+    es: Verde moteado; macho con cuatro puntos oscuros en el dorso
+    de: Grün gesprenkelt; Männchen mit vier dunklen Rückenpunkten
   look: slender finely speckled green katydid with hind wings sticking out past the forewings
   larvaLook: tiny green black-speckled wingless nymph with very long legs and antennae
 
@@ -756,6 +841,11 @@ Pholidoptera griseoaptera:
     fr: Écoute ses petits cris brefs dans les ronces et les haies, jusque dans les nuits d'automne. Elle mange feuilles et petits insectes. Ses jeunes, sombres et tout en pattes, passent souvent pour des araignées.
     es: Escucha sus chirridos breves en zarzas y setos, incluso en noches de otoño. Come hojas e insectos pequeños. A sus crías, oscuras y patilargas, las confunden a menudo con arañas.
     de: Bis in die Herbstnächte hörst du ihr kurzes, scharfes Zirpen aus Brombeeren und Hecken. Sie frisst Blätter und kleine Insekten. Ihre dunklen, langbeinigen Jungen hält man oft für Spinnen.
+  mark:
+    en: Brown and nearly wingless, with a yellow belly
+    fr: Brune, presque sans ailes, ventre jaune
+    es: Pardo y casi sin alas, con el vientre amarillo
+    de: Braun, fast flügellos, mit gelbem Bauch
   look: stocky dark brown nearly wingless bush-cricket with a yellow belly
   larvaLook: small dark spider-like bush-cricket nymph with a broad pale brown back
 
@@ -823,6 +913,11 @@ Pterophylla camellifolia:
     fr: 'Les nuits d''été, les cimes résonnent de son appel râpeux, où les Américains entendent « katy did ». Elle vole à peine : si elle tombe, elle remonte le tronc à pied.'
     es: En las noches de verano, las copas resuenan con su áspero canto, que en inglés suena como «katy did». Apenas vuela, así que si se cae vuelve a subir el tronco andando.
     de: In Sommernächten hallen ganze Wipfel von ihrem rauen Ruf, der wie „katy did“ klingt. Sie kann kaum fliegen und läuft nach einem Sturz den Stamm wieder hinauf.
+  mark:
+    en: Bulging leaf-like wings that cup the body
+    fr: Ailes bombées en feuille qui enveloppent le corps
+    es: Alas abombadas como hojas que envuelven el cuerpo
+    de: Gewölbte Blattflügel, die den Körper umschließen
   look: big green katydid with bulging cupped leaf-like wings and a brown back patch
 
 Pycnopalpa bicordata:
@@ -859,6 +954,11 @@ Roeseliana roeselii:
     fr: Son chant est un grésillement continu, comme une ligne électrique sous la pluie. Elle vit dans les hautes herbes et mange herbe, graines et petits insectes. La plupart ont des ailes courtes, mais les étés chauds, certaines en ont de longues et s'envolent.
     es: Su canto es un zumbido continuo, como un cable eléctrico bajo la lluvia. Vive en la hierba alta y come hierba, semillas e insectos pequeños. Casi todos tienen alas cortas, pero en veranos calurosos a algunos les crecen largas y se van volando.
     de: Ihr Gesang sirrt gleichmäßig wie eine Stromleitung im Regen. Sie lebt im hohen Gras und frisst Gras, Samen und kleine Insekten. Die meisten sind kurzflügelig, doch in heißen Sommern bekommen manche lange Flügel und fliegen davon.
+  mark:
+    en: A cream U on each side behind the head
+    fr: Un U crème de chaque côté, derrière la tête
+    es: Una U crema a cada lado, tras la cabeza
+    de: Ein helles U auf jeder Seite hinter dem Kopf
   look: brown or green short-winged bush-cricket with a cream U-shaped border behind the head
   forms:
     short-winged form: brown and green short-winged bush-cricket with a cream u-shaped border behind the head
@@ -878,6 +978,11 @@ Ruspolia nitidula:
     fr: Avec sa tête pointue, il se cache dans les hautes herbes des prés chauds et humides. La nuit, le mâle émet un grésillement perçant et continu, comme un fil électrique.
     es: Tiene la cabeza puntiaguda y se oculta en la hierba alta de prados cálidos y húmedos. De noche, el macho emite un zumbido agudo y continuo, como un cable eléctrico.
     de: Sie hat einen spitzen Kopf und versteckt sich im hohen Gras warmer, feuchter Wiesen. Nachts sirrt das Männchen durchdringend und pausenlos wie eine Stromleitung.
+  mark:
+    en: Long, slim and plain, with a pointed cone-shaped head
+    fr: Long, fin et uni, tête pointue en cône
+    es: Largo, fino y liso, con cabeza cónica en punta
+    de: Lang, schlank, einfarbig, mit spitzem Kegelkopf
   look: long slender plain green bush-cricket with a pointed cone-shaped head
 
 Saga:
@@ -930,6 +1035,11 @@ Scudderia furcata:
     fr: Elle grignote feuilles, fleurs et jeunes fruits dans les buissons et les jardins. Le mâle lance un bref chuintement, et la femelle répond par un clic. Il porte une minuscule fourche au bout du corps.
     es: Mordisquea hojas, flores y frutos tiernos en arbustos y jardines. El macho llama con un breve siseo y la hembra contesta con un clic. Él lleva una horquilla diminuta al final del cuerpo.
     de: Sie knabbert in Büschen und Gärten an Blättern, Blüten und jungen Früchten. Das Männchen ruft mit kurzem Zischen, das Weibchen antwortet mit einem Tick. Am Hinterende trägt das Männchen eine winzige Gabel.
+  mark:
+    en: Long narrow green wings; male has a forked tail piece
+    fr: Longues ailes vertes étroites ; mâle à queue fourchue
+    es: Alas verdes largas y estrechas; macho con cola ahorquillada
+    de: Lange schmale grüne Flügel; Männchen mit Gabel am Ende
   look: slim leaf-green katydid with long narrow wings and long thin hind legs
   larvaLook: small green speckled wingless nymph with black and white banded antennae
 
@@ -944,6 +1054,11 @@ Scudderia mexicana:
     fr: Cette sauterelle verte aux ailes étroites vit dans les arbustes et les jardins, de la Californie au Mexique. Ses jeunes, aux antennes annelées de noir et de blanc, grignotent les fleurs.
     es: Esta esperanza verde de alas estrechas vive en arbustos y jardines, de California a México. Sus crías tienen antenas con anillos blancos y negros y mordisquean flores.
     de: Diese schmalflügelige grüne Schrecke lebt von Kalifornien bis Mexiko in Sträuchern und Gärten. Ihre Jungen haben schwarz-weiß geringelte Fühler und knabbern an Blüten.
+  mark:
+    en: Slim and green, with narrow wings and very long legs
+    fr: Fine et verte, ailes étroites, très longues pattes
+    es: Fino y verde, con alas estrechas y patas muy largas
+    de: Schlank und grün, schmale Flügel, sehr lange Beine
   look: slender green katydid with long narrow wings and very long hind legs
 
 Scudderia pistillata:
@@ -961,6 +1076,11 @@ Scudderia septentrionalis:
     fr: Elle vit dans les arbres, et on ne la voit guère que lorsqu'elle vient aux lampes. Au début de l'été, le mâle chante une série de tics suivis de notes rapides et chuintantes.
     es: Vive en los árboles y rara vez se ve, salvo cuando acude a una luz. A principios del verano, el macho canta una serie de chasquidos seguidos de rápidas notas siseantes.
     de: Sie lebt oben in Bäumen und zeigt sich fast nur, wenn sie ans Licht kommt. Im Frühsommer singt das Männchen eine Reihe Ticks, gefolgt von schnellen Zischlauten.
+  mark:
+    en: Green, with rather short, broad, rounded wings
+    fr: Verte, ailes assez courtes, larges et arrondies
+    es: Verde, con alas algo cortas, anchas y redondeadas
+    de: Grün, mit eher kurzen, breiten, runden Flügeln
   look: small green bush katydid with rather broad rounded wings and long legs
 
 Sepiana sepium:
@@ -984,6 +1104,11 @@ Stilpnochlora couloniana:
     fr: La plus grande sauterelle des États-Unis vit en Floride, et aussi à Cuba. Semblable à une grande feuille luisante, elle mange la nuit dans les cimes.
     es: La mayor esperanza de Estados Unidos vive en Florida, y también en Cuba. Parece una gran hoja brillante y come de noche en las copas de los árboles.
     de: Die größte Laubheuschrecke der USA lebt in Florida und auch auf Kuba. Sie gleicht einem großen glänzenden Blatt und frisst nachts in den Baumkronen.
+  mark:
+    en: Very tall, glossy green wings like a laurel leaf
+    fr: Très hautes ailes vert luisant, en feuille de laurier
+    es: Alas muy altas, verde brillante, como hoja de laurel
+    de: Sehr hohe, glänzend grüne Flügel wie ein Lorbeerblatt
   look: huge bright green katydid with tall glossy leaf-like wings
 
 Tessellana tessellata:
@@ -1000,6 +1125,11 @@ Tessellana tessellata:
     fr: Une rangée de losanges sombres orne chaque aile de cette petite sauterelle couleur paille. Elle vit dans l'herbe sèche, et son chant est un faible grattement.
     es: Una fila de rombos oscuros recorre cada ala de este pequeño grillo de color paja. Vive en la hierba seca, y su canto es un leve rasgueo.
     de: Eine Reihe dunkler Rauten ziert jeden Flügel dieser kleinen strohfarbenen Schrecke. Sie lebt in dürrem Gras und singt leise und kratzend.
+  mark:
+    en: A row of dark diamonds along each straw-brown wing
+    fr: Un rang de losanges sombres sur chaque aile paille
+    es: Una fila de rombos oscuros en cada ala pajiza
+    de: Eine Reihe dunkler Rauten auf jedem strohbraunen Flügel
   look: small straw-brown bush-cricket with a row of dark diamonds along each wing
 
 Tettigonia:
@@ -1019,6 +1149,11 @@ Tettigonia cantans:
     fr: Perché sur les hautes plantes des prés humides de montagne, le mâle chante de midi jusque dans la nuit. Plus il fait froid, plus il ralentit. Cette sauterelle mange insectes et feuilles.
     es: Desde plantas altas de prados húmedos de montaña, el macho canta del mediodía a la noche. Cuanto más frío hace, más despacio canta. Come insectos y hojas.
     de: Auf hohen Stauden feuchter Bergwiesen schwirrt das Männchen von Mittag bis in die Nacht. Je kälter es wird, desto langsamer singt es. Sie frisst Insekten und Blätter.
+  mark:
+    en: Broad green wings that end near the back knees
+    fr: Larges ailes vertes s'arrêtant vers les genoux arrière
+    es: Anchas alas verdes que acaban junto a las rodillas traseras
+    de: Breite grüne Flügel, die etwa an den Hinterknien enden
   look: stout green bush-cricket with broad rounded wings barely longer than its abdomen
 
 Tettigonia caudata:
@@ -1050,6 +1185,11 @@ Tettigonia viridissima:
     fr: Les soirs d'été, le mâle crépite dans un buisson ou un arbre comme une machine à coudre. Tu peux l'entendre à cinquante mètres. Cette géante chasse surtout mouches et chenilles.
     es: En las noches de verano, el macho suena como una máquina de coser desde un arbusto o un árbol. Puedes oírlo a cincuenta metros. Este gigante caza sobre todo moscas y orugas.
     de: An Sommerabenden rattert das Männchen in Busch oder Baum wie eine Nähmaschine. Du hörst es fünfzig Meter weit. Dieser Riese jagt vor allem Fliegen und Raupen.
+  mark:
+    en: Long green wings reaching far past the back knees
+    fr: Longues ailes vertes dépassant bien les genoux arrière
+    es: Largas alas verdes que pasan mucho de las rodillas traseras
+    de: Lange grüne Flügel, weit über die Hinterknie hinaus
   look: large leaf-green bush-cricket with a brown back stripe and wings far beyond the abdomen
   larvaLook: bright green wingless bush-cricket nymph with a brown line down its back
 

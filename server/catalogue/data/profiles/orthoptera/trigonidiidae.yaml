@@ -79,6 +79,11 @@ Phyllopalpus pulchellus:
     fr: Pour un si petit grillon, son trille crépitant est étonnamment fort. Il vit dans les arbustes et grignote feuilles et œufs d'insectes. Deux palettes noires s'agitent presque sans arrêt près de sa bouche.
     es: Para ser un grillo tan pequeño, su trino suena fortísimo. Vive en arbustos y come hojas y huevos de insectos. Junto a la boca agita casi sin parar dos paletas negras.
     de: Für eine so winzige Grille trillert sie erstaunlich laut. Sie lebt in Sträuchern und knabbert Blätter und Insekteneier. Neben ihrem Mund wedeln fast pausenlos zwei schwarze Paddel.
+  mark:
+    en: Red head and neck, black wings and pale legs
+    fr: Tête et cou rouges, ailes noires, pattes pâles
+    es: Cabeza y cuello rojos, alas negras y patas claras
+    de: Kopf und Hals rot, schwarze Flügel, helle Beine
   look: tiny cricket with a red head and neck, glossy black wings and pale legs
 
 Polionemobius taprobanensis:

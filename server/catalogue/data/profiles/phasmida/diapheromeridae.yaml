@@ -35,6 +35,11 @@ Diapheromera femorata:
     fr: Il mange la nuit des feuilles de chêne et de noisetier, et joue la brindille le jour. Les femelles laissent tomber leurs œufs du haut des arbres. Quand elles sont nombreuses, on croirait entendre la pluie.
     es: De noche come hojas de roble y avellano, y de día se hace pasar por una ramita. Las hembras dejan caer los huevos desde las copas. Cuando hay muchas, suena como si lloviera.
     de: Nachts frisst sie Eichen- und Haselblätter, tagsüber spielt sie Zweig. Die Weibchen lassen ihre Eier einfach aus den Baumkronen fallen. Sind es viele, klingt das wie Regen.
+  mark:
+    en: Smooth and wingless like a twig, with very long feelers
+    fr: Brindille lisse sans ailes, très longues antennes
+    es: Liso y sin alas como una ramita, con antenas larguísimas
+    de: Glatt und flügellos wie ein Zweig, sehr lange Fühler
   look: thin glossy wingless brown or green stick insect with very long antennae
   forms:
     male: very thin glossy brown stick insect with greenish legs and tail claspers
@@ -72,6 +77,11 @@ Megaphasma denticrus:
     fr: L'insecte le plus long des États-Unis se cache dans les chênes et les vignes, surtout dans le sud. Le mâle porte une grosse épine sous les cuisses du milieu et de derrière.
     es: El insecto más largo de Estados Unidos se oculta en robles y vides, sobre todo en el sur. El macho lleva una gran espina bajo los muslos medios y traseros.
     de: Das längste Insekt der USA versteckt sich vor allem im Süden in Eichen und Wildreben. Das Männchen trägt unter den Mittel- und Hinterschenkeln je einen großen Dorn.
+  mark:
+    en: Rows of spines under thick middle and back thighs
+    fr: Rangs d'épines sous les grosses cuisses du milieu et arrière
+    es: Filas de espinas bajo los gruesos muslos medios y traseros
+    de: Dornenreihen unter den dicken Mittel- und Hinterschenkeln
   look: huge wingless green and reddish-brown stick insect with thick spined thighs
 
 Pijnackeria masettii:

@@ -65,6 +65,11 @@ Clitarchus hookeri:
     fr: Vert ou brun, ce phasme de Nouvelle-Zélande mange les feuilles du manuka et du kanuka. Dans le sud, il n'y a souvent aucun mâle, et les œufs des femelles éclosent quand même.
     es: Verde o pardo, este insecto palo neozelandés come hojas de manuka y kanuka. En el sur a menudo no hay machos, y los huevos de las hembras eclosionan igualmente.
     de: Diese grüne oder braune Neuseeländerin frisst Manuka- und Kanukablätter. Im Süden gibt es oft keine Männchen, und aus den Eiern der Weibchen schlüpfen trotzdem Junge.
+  mark:
+    en: Green or brown twig shape with no big spines
+    fr: Brindille verte ou brune, sans grosses épines
+    es: Ramita verde o parda, sin espinas grandes
+    de: Grüne oder braune Zweigform ohne große Dornen
   look: smooth wingless bright green or brown stick insect with pinkish front leg bases
 
 Ctenomorpha marginipennis:

@@ -48,6 +48,11 @@ Anisomorpha buprestoides:
     fr: Il mange les arbustes la nuit, dans le sud-est des États-Unis. Le petit mâle reste des jours sur le dos de la femelle. Tous deux savent viser la tête d'un oiseau avec un jet laiteux.
     es: Come arbustos de noche en el sureste de Estados Unidos. El pequeño macho pasa días sobre la hembra. Ambos lanzan un líquido lechoso a la cara de un ave con muy buena puntería.
     de: Im Südosten der USA frisst sie nachts an Sträuchern. Das kleine Männchen reitet tagelang auf dem Weibchen. Beide können einem Vogel zielsicher milchigen Saft ins Gesicht spritzen.
+  mark:
+    en: Stout, with two pale stripes along the back
+    fr: Trapu, deux bandes pâles le long du dos
+    es: Robusto, con dos franjas claras a lo largo del dorso
+    de: Gedrungen, mit zwei hellen Längsstreifen am Rücken
   look: stout brown or black stick insect with two pale stripes, small male riding female
   forms:
     brown form: stout brown stick insect with two tan stripes, small male riding the female

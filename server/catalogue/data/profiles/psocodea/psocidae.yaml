@@ -33,6 +33,11 @@ Cerastipsocus venosus:
     fr: Ils broutent lichens et algues en troupeau serré sur les troncs, sans nuire à l'arbre. À la moindre alerte, le troupeau se disperse, puis se reforme doucement comme des vaches au pré.
     es: Pastan líquenes y algas en un rebaño apretado sobre los troncos, sin dañar el árbol. Si se asustan, se dispersan y luego vuelven a juntarse como el ganado.
     de: Als dichte Herde weiden sie Flechten und Algen an Stämmen ab, ohne dem Baum zu schaden. Bei Schreck stieben sie auseinander und sammeln sich dann wieder wie Kühe.
+  mark:
+    en: Blackish roof-like wings with a white triangle, often in herds
+    fr: Ailes noirâtres en toit à triangle blanc, souvent en troupeau
+    es: Alas negruzcas con triángulo blanco, a menudo en rebaño
+    de: Schwärzliche Dachflügel mit weißem Dreieck, oft in Herden
   look: dark barklice with blackish roof-like wings and long antennae, herded on bark
   larvaLook: dense herd of tiny wingless nymphs with dark and yellow banded abdomens on bark
 

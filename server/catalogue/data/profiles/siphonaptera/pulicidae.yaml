@@ -106,4 +106,9 @@ Xenopsylla cheopis:
     fr: Elle vit sur les rats des régions chaudes et boit leur sang, puis passe aux humains quand le rat meurt. C'est ainsi qu'elle a répandu la peste autrefois.
     es: Vive en las ratas de lugares cálidos y bebe su sangre, y pasa a las personas cuando la rata muere. Así propagó la peste hace mucho tiempo.
     de: Er lebt in warmen Gegenden auf Ratten, saugt ihr Blut und wechselt zum Menschen, wenn die Ratte stirbt. So verbreitete er einst die Pest.
+  mark:
+    en: Amber, with no dark combs on the head or neck
+    fr: Ambrée, sans peignes sombres à la tête ni au cou
+    es: Ámbar, sin peines oscuros en la cabeza ni el cuello
+    de: Bernsteinfarben, ohne dunkle Kämme an Kopf und Hals
   look: tiny amber flea without combs of spines on its head

@@ -43,4 +43,9 @@ Tunga penetrans:
     fr: C'est l'une des plus petites puces, passée en bateau de l'Amérique tropicale à l'Afrique. Dans un orteil, la femelle devient grosse comme un pois.
     es: Es una de las pulgas más pequeñas y viajó en barco de la América tropical a África. Dentro de un dedo del pie, la hembra crece como un guisante.
     de: Er ist einer der kleinsten Flöhe und kam per Schiff aus dem tropischen Amerika nach Afrika. In einem Zeh wird das Weibchen erbsengroß.
+  mark:
+    en: 'In the skin: a white bump with a black dot'
+    fr: 'Dans la peau : un bouton blanc à point noir'
+    es: 'En la piel: un bulto blanco con un punto negro'
+    de: 'In der Haut: eine weiße Beule mit schwarzem Punkt'
   look: minute red-brown flea with an angular head, or swollen into a white ball

@@ -36,6 +36,11 @@ Ctenolepisma lineata:
     fr: Ce lépisme à rayures vit sous les pierres et les écorces, mais aussi dans les greniers et les remises. Il mange la nuit des débris de plantes sèches. Ses écailles se détachent et l'aident à échapper aux araignées.
     es: Este pececillo rayado vive bajo piedras y cortezas, y también en desvanes y cobertizos. De noche come restos de plantas secas. Sus escamas sueltas lo ayudan a escurrirse de las arañas.
     de: Dieses gestreifte Fischchen lebt unter Steinen und Rinde, aber auch auf Dachböden und in Schuppen. Nachts frisst es trockene Pflanzenreste. Dank lockerer Schuppen entgleitet es Spinnen.
+  mark:
+    en: Dark and pale stripes along the body
+    fr: Rayures sombres et pâles le long du corps
+    es: Rayas oscuras y claras a lo largo del cuerpo
+    de: Dunkle und helle Längsstreifen am Körper
   look: brownish silverfish with dark and pale lengthwise stripes and three long tails
 
 Ctenolepisma longicaudata:
@@ -54,6 +59,11 @@ Ctenolepisma longicaudata:
     fr: À l'aise même dans les pièces sèches, il sort la nuit grignoter papier, carton et miettes. Il déménage souvent dans les colis. Il peut vivre sept ans, un très grand âge pour un insecte.
     es: Vive bien hasta en cuartos secos y sale de noche a roer papel, cartón y migas. Suele mudarse de casa dentro de paquetes. Puede vivir siete años, muchísimo para un insecto.
     de: Es fühlt sich auch in trockenen Zimmern wohl und knabbert nachts Papier, Pappe und Krümel. Oft zieht es in Paketen um. Es kann sieben Jahre alt werden, uralt für ein Insekt.
+  mark:
+    en: Speckled grey, with tails about as long as the body
+    fr: Gris moucheté, queues presque aussi longues que le corps
+    es: Gris moteado, con colas casi tan largas como el cuerpo
+    de: Grau gesprenkelt, Schwanzfäden etwa körperlang
   look: speckled grey bristly silverfish with antennae and tails as long as its body
 
 Lepisma saccharina:
@@ -70,6 +80,11 @@ Lepisma saccharina:
     fr: Allume la salle de bains, et il file dans une fente. Il aime l'humidité et mange amidon, sucre et peaux mortes. Il peut jeûner des mois.
     es: Enciende la luz del baño y correrá a una grieta. Le gusta la humedad y come almidón, azúcar y escamas de piel. Puede pasar meses sin comer.
     de: Machst du im Bad Licht, flitzt es in eine Ritze. Es liebt Feuchtigkeit und frisst Stärke, Zucker und Hautschuppen. Monatelang kann es hungern.
+  mark:
+    en: Plain shiny silver, with three short tails
+    fr: Argent brillant uni, trois queues courtes
+    es: Plateado liso y brillante, con tres colas cortas
+    de: Einfarbig silberglänzend, drei kurze Schwanzfäden
   look: shiny plain silver tapering wingless insect with three short tails
 
 Thermobia domestica:
