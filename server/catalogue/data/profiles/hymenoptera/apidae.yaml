@@ -766,7 +766,7 @@ Bombus pensylvanicus:
     es: Anida entre matas de hierba alta y alcanza flores profundas con su larga lengua. Antes era común en praderas y granjas, pero ha desaparecido de muchos lugares del norte.
     de: Sie nistet in hohen Grasbüscheln und reicht mit ihrer langen Zunge in tiefe Blüten. Früher war sie in Prärien häufig, doch im Norden ist sie vielerorts verschwunden.
   mark:
-    en: 'Female: yellow shoulders, black behind them, then wide yellow belt'
+    en: 'Female: yellow shoulders, then black, then a wide yellow belt'
     fr: 'Femelle : épaules jaunes, puis du noir, large ceinture jaune'
     es: 'Hembra: hombros amarillos, luego negro y ancha faja amarilla'
     de: 'Weibchen: gelbe Schultern, dann Schwarz, breiter gelber Gürtel'
