@@ -39,6 +39,11 @@ Acytolepis puspa:
     fr: Les mâles bleu brillant descendent boire sur le sol humide des forêts et des parcs d'Asie. Peu difficiles, les chenilles mangent les jeunes feuilles de nombreux arbres.
     es: Los machos, de azul brillante, bajan a beber al suelo húmedo de bosques y parques de Asia. Las orugas no son exigentes y comen hojas tiernas de muchos árboles.
     de: Die glänzend blauen Männchen trinken in Asiens Wäldern und Parks an feuchtem Boden. Die Raupen sind nicht wählerisch und fressen junge Blätter vieler Bäume.
+  mark:
+    en: 'Underside: white with bold, uneven dark spots'
+    fr: 'Dessous : blanc à grosses taches sombres inégales'
+    es: 'Por debajo: blanca con manchas oscuras marcadas y desiguales'
+    de: 'Unterseite: weiß mit kräftigen, ungleichen dunklen Flecken'
   look: shiny blue butterfly with a white underside marked by irregular bold dark spots
   forms:
     underside: small whitish butterfly with irregular bold dark spots and dashes on closed wings
@@ -128,6 +133,11 @@ Anthene emolus:
     fr: La femelle pond là où vivent les féroces fourmis tisserandes. Elles transportent ses chenilles et les gardent en échange de gouttes sucrées.
     es: La hembra pone sus huevos donde viven las feroces hormigas tejedoras. Ellas cargan y cuidan a sus orugas a cambio de gotas dulces.
     de: Das Weibchen legt seine Eier dort, wo wehrhafte Weberameisen leben. Die tragen die Raupen umher und bewachen sie für süße Tropfen.
+  mark:
+    en: 'Underside: white-edged bands, with tiny tufts instead of tails'
+    fr: 'Dessous : bandes lisérées de blanc, petites touffes au lieu de queues'
+    es: 'Por debajo: bandas de borde blanco y mechoncitos en vez de colas'
+    de: 'Unterseite: weiß gesäumte Binden, Haarbüschel statt Schwänzchen'
   look: purple blue with white-edged bands on a grey-brown underside and tiny hair tufts as tails
 
 Anthene larydas:
@@ -238,6 +248,11 @@ Aricia agestis:
     fr: 'Voici un azuré sans aucun bleu : mâle et femelle sont bruns, bordés de perles orange. Il vole bas sur les pelouses sèches et fleuries et paraît argenté au soleil. Ses chenilles mangent de l''hélianthème et des géraniums sauvages.'
     es: 'Es de la familia de las azules, pero no tiene nada de azul: macho y hembra son marrones, con cuentas naranjas en el borde. Vuela bajo por prados secos y al sol parece plateada. Sus orugas comen jarillas y geranios silvestres.'
     de: 'Das ist ein Bläuling ganz ohne Blau: Männchen und Weibchen sind braun, mit orangen Perlen am Rand. Er fliegt niedrig über trockene Blumenwiesen und wirkt in der Sonne silbrig. Seine Raupen fressen Sonnenröschen und Storchschnabel.'
+  mark:
+    en: Brown on top with orange edge spots, no blue
+    fr: Dessus brun à taches orange au bord, sans bleu
+    es: Parda por encima con manchas naranjas al borde, sin azul
+    de: Oben braun mit orangen Randflecken, ohne Blau
   look: dark brown butterfly with orange marginal crescents, white fringes and no blue
   forms:
     upperside: small dark brown butterfly with orange crescents and white fringes around open wings
@@ -259,6 +274,11 @@ Aricia cramera:
     fr: C'est un azuré, mais mâle et femelle sont bruns, avec une large bordure orange. Il vit dans les lieux secs et fleuris d'Espagne, du Portugal et d'Afrique du Nord.
     es: Es de la familia de las azules, pero macho y hembra son morenos con un vivo borde naranja. Vive en lugares secos y floridos de España, Portugal y el norte de África.
     de: Er ist ein Bläuling, doch beide Geschlechter sind braun mit kräftig orangem Rand. Er lebt an trockenen, blumigen Orten in Spanien, Portugal und Nordafrika.
+  mark:
+    en: Brown, with big orange edge spots reaching the wingtips
+    fr: Brun, à grosses taches orange jusqu'au bout des ailes
+    es: Parda, con grandes manchas naranjas hasta la punta del ala
+    de: Braun, große orange Randflecken bis zur Flügelspitze
   look: small brown butterfly with a bold complete band of orange marginal spots
 
 Aricia nicias:
@@ -283,6 +303,11 @@ Atlides halesus:
     fr: Quand ce papillon sombre s'envole, il lance un éclair bleu électrique. Il vit en haut des arbres, car ses chenilles ne mangent que le gui qui y pousse. Tu as plus de chances de le voir quand il descend butiner.
     es: Cuando esta mariposa oscura despega, lanza un destello azul eléctrico. Vive en lo alto de los árboles, porque sus orugas solo comen el muérdago que crece allí. Es más fácil verla cuando baja a beber en las flores.
     de: Wenn dieser dunkle Falter auffliegt, blitzt er leuchtend blau. Er lebt hoch in den Bäumen, denn seine Raupen fressen nur die Misteln dort oben. Am ehesten siehst du ihn, wenn er zum Trinken zu den Blüten herabkommt.
+  mark:
+    en: Black wings with red spots, and an orange belly
+    fr: Ailes noires à taches rouges, ventre orange
+    es: Alas negras con manchas rojas y vientre naranja
+    de: Schwarze Flügel mit roten Flecken, oranger Bauch
   look: large black hairstreak with an orange abdomen, red wing-base spots and brilliant blue upperwings
 
 Axiocerses tjoane:
@@ -330,6 +355,11 @@ Brephidium exilis:
     fr: 'C''est l''un des plus petits papillons de jour du monde : il tiendrait sur ton ongle. Il volette dans les marais salés, les déserts et les terrains vagues. Ses chenilles se régalent de plantes salées comme l''arroche.'
     es: Es una de las mariposas más pequeñas del mundo y cabría en tu uña. Revolotea por marismas, desiertos y terrenos baldíos. Sus orugas viven muy bien de plantas saladas que crecen allí.
     de: Er ist einer der kleinsten Tagfalter der Welt und hätte auf deinem Fingernagel Platz. Er flattert durch Salzwiesen, Wüsten und Brachland. Seine Raupen gedeihen an salzigen Pflanzen wie der Melde.
+  mark:
+    en: 'Underside: coppery, with a row of shiny black edge spots'
+    fr: 'Dessous : cuivré, à rang de taches noires brillantes au bord'
+    es: 'Por debajo: cobriza, con fila de puntos negros brillantes al borde'
+    de: 'Unterseite: kupfern, mit glänzend schwarzen Randflecken'
   look: minute copper-brown butterfly with blue wing bases and a row of metallic black hindwing spots
   forms:
     underside: minute copper and pale grey butterfly with a row of glittering black hindwing spots
@@ -366,6 +396,11 @@ Cacyreus marshalli:
     fr: Ce papillon d'Afrique du Sud est arrivé en Europe dans des plantes en pot, dans les années 1980. Il volette aujourd'hui autour des balcons des villes chaudes. Ses chenilles creusent les boutons et les tiges des géraniums de jardinière.
     es: Esta mariposa sudafricana llegó a Europa escondida en macetas en los años ochenta. Ahora revolotea por balcones y ventanas de las ciudades cálidas. Sus orugas taladran los capullos y tallos de los geranios.
     de: Dieser Falter aus Südafrika reiste in den 1980er-Jahren in Topfpflanzen nach Europa. Heute flattert er in warmen Städten um Balkone und Blumenkästen. Seine Raupen bohren sich in Knospen und Stängel der Geranien.
+  mark:
+    en: Bronze-brown with chequered edges and tails, marbled underneath
+    fr: Brun bronze, frange en damier, queues, dessous marbré
+    es: Pardo bronce, flecos a cuadros y colas; jaspeada por debajo
+    de: Bronzebraun mit Schecksaum und Schwänzchen, unten marmoriert
   look: small bronze-brown tailed butterfly with chequered fringes and a marbled grey-brown underside
   forms:
     underside: small tailed butterfly with closed wings marbled in grey, brown and white bands
@@ -418,6 +453,11 @@ Callophrys augustinus:
     fr: Ce petit papillon brun ne vole qu'au printemps, dans les tourbières, les landes et les pinèdes claires. Pour se réchauffer, il se penche, ailes fermées, comme un mini panneau solaire. Ses chenilles mangent les fleurs et les fruits des bleuets et d'autres arbustes.
     es: Esta mariposita parda solo vuela en primavera, en turberas, matorrales y pinares abiertos. Para calentarse se inclina con las alas cerradas, como un pequeño panel solar. Sus orugas comen flores y frutos de arándanos y otros arbustos.
     de: Dieser kleine braune Falter fliegt nur im Frühling, in Mooren, Heiden und lichten Kiefernwäldern. Zum Aufwärmen neigt er die geschlossenen Flügel wie ein winziges Solarmodul. Seine Raupen fressen Blüten und Früchte von Blaubeeren und anderen Sträuchern.
+  mark:
+    en: 'Underside: reddish brown, darker near the body, no tails'
+    fr: 'Dessous : brun-roux, plus sombre près du corps, sans queues'
+    es: 'Por debajo: pardo rojiza, más oscura junto al cuerpo, sin colas'
+    de: 'Unterseite: rotbraun, innen dunkler, ohne Schwänzchen'
   look: small tailless reddish-brown butterfly with a darker inner half to the hindwing
 
 Callophrys dumetorum:
@@ -430,6 +470,11 @@ Callophrys dumetorum:
     fr: Ailes vertes fermées, il ressemble à une jeune feuille sur les collines de Californie au printemps. Ses chenilles mangent des lotiers et des sarrasins sauvages.
     es: Con sus alas verdes cerradas parece una hoja nueva en las laderas de California en primavera. Sus orugas comen lotos y alforfones silvestres.
     de: Mit geschlossenen grünen Flügeln gleicht er im Frühling einem jungen Blatt an Kaliforniens Hängen. Seine Raupen fressen Hornklee und Wollknöterich.
+  mark:
+    en: 'Underside: green, with a brownish patch on the front wing'
+    fr: 'Dessous : vert, à plage brunâtre sur l''aile avant'
+    es: 'Por debajo: verde, con una zona parduzca en el ala delantera'
+    de: 'Unterseite: grün, mit bräunlichem Feld im Vorderflügel'
   look: small tailless green hairstreak with a few white dots and a brownish forewing patch
 
 Callophrys eryphon:
@@ -444,6 +489,11 @@ Callophrys eryphon:
     fr: Ses zigzags pointus le font ressembler à une écaille d'écorce de pin. Ses chenilles mangent de jeunes aiguilles, surtout dans les pinèdes de l'ouest de l'Amérique du Nord.
     es: Sus agudos zigzags la hacen parecer una escama de corteza de pino. Sus orugas comen agujas tiernas, sobre todo en los pinares del oeste norteamericano.
     de: Mit seinen spitzen Zacken gleicht er einem Stück Kiefernrinde. Seine Raupen fressen junge Nadeln, vor allem in den Kiefernwäldern des westlichen Nordamerika.
+  mark:
+    en: 'Underside: sharp black arrowheads along the back wing''s edge'
+    fr: 'Dessous : chevrons noirs pointus au bord de l''aile arrière'
+    es: 'Por debajo: flechas negras agudas al borde del ala trasera'
+    de: 'Unterseite: spitze schwarze Zacken am Hinterflügelrand'
   look: small tailless reddish-brown butterfly with sharp black zigzags under the hindwing
 
 Callophrys gryneus:
@@ -458,6 +508,11 @@ Callophrys gryneus:
     fr: Ce petit papillon passe presque toute sa vie sur les genévriers. Les mâles se postent près de la cime et jaillissent dès qu'un autre approche. La chenille, verte et blanche, ressemble trait pour trait aux rameaux qu'elle mange.
     es: Esta mariposita pasa casi toda su vida en los enebros. Los machos se posan cerca de la copa y salen disparados si se acerca otro. La oruga, verde y blanca, es idéntica a las ramitas que come.
     de: Dieser kleine Falter verbringt fast sein ganzes Leben am Wacholder. Die Männchen sitzen nahe der Spitze und wirbeln los, wenn ein anderes vorbeikommt. Die grün-weiße Raupe sieht genauso aus wie die schuppigen Zweige, die sie frisst.
+  mark:
+    en: 'Underside: a jagged white line on green or rust, tailed'
+    fr: 'Dessous : ligne blanche brisée sur vert ou roux, avec queues'
+    es: 'Por debajo: línea blanca quebrada sobre verde u óxido, con colas'
+    de: 'Unterseite: weiße Zackenlinie auf Grün oder Rost, mit Schwänzchen'
   look: green or rusty hairstreak with a jagged white hindwing line and short tails
   forms:
     green form: small green butterfly with rusty shading, a jagged white line and short tails
@@ -475,6 +530,11 @@ Callophrys henrici:
     fr: Il vole au début du printemps, quand les gainiers sont en fleurs. Selon la région, ses chenilles mangent du gainier, du houx ou des bleuets.
     es: Vuela al comenzar la primavera, cuando florecen los ciclamores. Según la región, sus orugas comen ciclamor, acebo o arándano.
     de: Er fliegt im zeitigen Frühling, wenn die Judasbäume blühen. Je nach Gegend fressen seine Raupen Judasbaum, Stechpalme oder Heidelbeere.
+  mark:
+    en: 'Underside: two-toned brown with a frosted edge and stubby tails'
+    fr: 'Dessous : deux tons de brun, bord givré, queues courtes'
+    es: 'Por debajo: dos tonos de pardo, borde escarchado, colas cortas'
+    de: 'Unterseite: zweifarbig braun, bereifter Rand, Stummelschwänzchen'
   look: small two-toned brown butterfly with stubby tails and a frosted hindwing edge
 
 Callophrys irus:
@@ -509,6 +569,11 @@ Callophrys niphon:
     fr: Il passe une bonne part du printemps dans les pins et descend pour les fleurs et les flaques. Sa chenille verte rayée de blanc disparaît parmi les aiguilles.
     es: Pasa buena parte de la primavera en lo alto de los pinos y baja a las flores y los charcos. Su oruga verde con rayas blancas se pierde entre las agujas.
     de: Er verbringt den Frühling meist oben in Kiefern und kommt zu Blüten und Pfützen herab. Seine grüne, weiß gestreifte Raupe verschwindet zwischen den Nadeln.
+  mark:
+    en: 'Underside: jagged brown bands, grey near the edge'
+    fr: 'Dessous : bandes brunes dentelées, bande grise près du bord'
+    es: 'Por debajo: bandas pardas quebradas y una gris junto al borde'
+    de: 'Unterseite: braune Zackenbinden, graue Binde am Rand'
   look: small tailless brown butterfly with jagged dark, grey and white-edged bands underneath
 
 Callophrys polios:
@@ -530,6 +595,11 @@ Callophrys rubi:
     fr: Ce papillon semble disparaître en se posant, car ses ailes fermées sont vertes comme une jeune feuille. Il se penche sur le côté pour prendre le soleil dans les landes et les buissons. Sa chrysalide grince assez fort pour qu'on l'entende.
     es: Esta mariposa parece esfumarse al posarse, pues sus alas cerradas son verdes como una hoja nueva. Se inclina de lado para tomar el sol en brezales y matorrales. Su crisálida chirría tan fuerte que una persona puede oírla.
     de: Beim Landen scheint dieser Falter zu verschwinden, denn seine geschlossenen Flügel sind grün wie junges Laub. Auf Heiden und buschigen Hängen kippt er zum Sonnen zur Seite. Seine Puppe kann so laut zirpen, dass man es hört.
+  mark:
+    en: 'Underside: bright green, often with a few white dots'
+    fr: 'Dessous : vert vif, souvent à quelques points blancs'
+    es: 'Por debajo: verde vivo, a menudo con unos puntos blancos'
+    de: 'Unterseite: leuchtend grün, oft mit weißen Pünktchen'
   look: small butterfly with bright green closed wings and a faint row of white dots
 
 Callophrys sheridanii:
@@ -567,6 +637,11 @@ Calycopis cecrops:
     fr: Un ruban rouge traverse les ailes de ce petit papillon des lisières. Il frotte ses ailes arrière pour faire bouger ses queues comme des antennes, ce qui trompe les araignées sauteuses. Chose rare, ses chenilles mangent des feuilles mortes.
     es: Una cinta roja cruza las alas de esta mariposita de los bordes del bosque. Frota las alas traseras para mover las colas como antenas y engañar a las arañas saltarinas. Sus orugas comen hojas caídas y podridas, algo poco común.
     de: Ein rotes Band ziert die Flügel dieses kleinen Waldrandfalters. Er reibt die Hinterflügel, bis die Schwänzchen wie Fühler zucken, und täuscht so Springspinnen. Seine Raupen fressen modriges Falllaub, was ungewöhnlich ist.
+  mark:
+    en: 'Underside: a red band edged with white across both wings'
+    fr: 'Dessous : bande rouge bordée de blanc sur les deux ailes'
+    es: 'Por debajo: banda roja con borde blanco en ambas alas'
+    de: 'Unterseite: rote, weiß gesäumte Binde über beide Flügel'
   look: grey-brown hairstreak with a bold white-edged red band and two pairs of tails
 
 Calycopis isobeon:
@@ -579,6 +654,11 @@ Calycopis isobeon:
     fr: Ses chenilles vivent au sol et mangent feuilles et fruits tombés, un menu rare chez les papillons. L'adulte agite ses queues pour faire croire à une tête.
     es: Sus orugas viven en el suelo y comen hojas y frutos caídos, algo raro en una mariposa. La adulta menea las colitas para que su parte trasera parezca una cabeza.
     de: Seine Raupen leben am Boden von Falllaub und Früchten, was bei Tagfaltern selten ist. Der Falter wackelt mit den Schwänzchen, sodass sein Hinterende wie ein Kopf wirkt.
+  mark:
+    en: 'Underside: a thin red band, widening near the tails'
+    fr: 'Dessous : fine bande rouge élargie près des queues'
+    es: 'Por debajo: banda roja fina que se ensancha junto a las colas'
+    de: 'Unterseite: dünne rote Binde, bei den Schwänzchen breiter'
   look: grey-brown hairstreak with a thin red band widening into a W near the tails
 
 Candalides:
@@ -605,6 +685,11 @@ Castalius rosimon:
     fr: Blanc à pois noirs, il est habillé comme Pierrot. Il volette près du sol autour des jujubiers épineux qui nourrissent ses chenilles.
     es: Blanca con lunares negros, va vestida como el payaso Pierrot. Revolotea cerca del suelo junto a los azufaifos espinosos que alimentan a sus orugas.
     de: Weiß mit schwarzen Tupfen ist er gekleidet wie der Clown Pierrot. Er flattert dicht am Boden um dornige Jujubensträucher, das Futter seiner Raupen.
+  mark:
+    en: White wings with bold black spots
+    fr: Ailes blanches à grosses taches noires
+    es: Alas blancas con manchas negras marcadas
+    de: Weiße Flügel mit kräftigen schwarzen Flecken
   look: small white tailed butterfly with bold black spots and blue-dusted wing bases
 
 Catochrysops:
@@ -628,6 +713,11 @@ Catochrysops strabo:
     fr: En anglais, ce papillon lilas porte le nom d'une fleur, le myosotis. Il vole vite en terrain ouvert, et ses chenilles mangent les boutons de pois et de haricots sauvages.
     es: En inglés, esta mariposa lila se llama como una flor, el nomeolvides. Vuela rápido en campo abierto, y sus orugas comen capullos de legumbres silvestres.
     de: 'Auf Englisch heißt dieser lila Falter wie eine Blume: Vergissmeinnicht. Er fliegt schnell durch offenes Land, und seine Raupen fressen Knospen wilder Hülsenfrüchte.'
+  mark:
+    en: 'Underside: pale grey, one dot on the front wing''s edge'
+    fr: 'Dessous : gris pâle, un point au bord de l''aile avant'
+    es: 'Por debajo: gris claro, un punto en el borde del ala delantera'
+    de: 'Unterseite: hellgrau, ein Punkt am Vorderrand des Vorderflügels'
   look: tailed lilac blue with a pale grey banded underside and an orange-capped eyespot
 
 Catopyrops:
@@ -662,6 +752,11 @@ Celastrina argiolus:
     fr: 'Un papillon bleu qui vole haut autour des buissons au printemps, c''est presque toujours lui. Ses chenilles mangent des boutons de fleurs et de jeunes baies. Leur menu change avec la saison : souvent du houx au printemps, du lierre en fin d''été.'
     es: 'Si en primavera una mariposa azul vuela alto entre los arbustos del jardín, suele ser esta. Sus orugas comen capullos de flores y bayas tiernas. Cambian de menú según la estación: a menudo acebo en primavera y hiedra al final del verano.'
     de: 'Fliegt im Frühling ein blauer Falter hoch um die Gartenbüsche, ist es meist dieser. Seine Raupen fressen Blütenknospen und junge Beeren. Ihr Speiseplan wechselt mit der Jahreszeit: im Frühling oft Stechpalme, im Spätsommer Efeu.'
+  mark:
+    en: 'Underside: silvery blue with tiny black flecks, no orange'
+    fr: 'Dessous : bleu argenté à petits traits noirs, sans orange'
+    es: 'Por debajo: azul plateado con motitas negras, sin naranja'
+    de: 'Unterseite: silberblau mit schwarzen Strichlein, ohne Orange'
   look: pale blue butterfly with a silvery underside, tiny black flecks and no orange
   forms:
     underside: small silvery blue-white butterfly with tiny black flecks on its closed wings
@@ -678,6 +773,11 @@ Celastrina echo:
     fr: Tel un bout de ciel, ce papillon flotte le long des canyons et des sentiers dès le début de l'année. Les mâles viennent boire des sels minéraux sur la boue. Les chenilles mangent les boutons des céanothes et d'autres arbustes, dont elles ont souvent la couleur.
     es: Como un pedacito de cielo, esta mariposa recorre cañones y senderos al comenzar el año. Los machos se juntan en el barro para beber minerales. Las orugas comen capullos de ceanoto y otros arbustos, y suelen tener su mismo color.
     de: Wie ein Stückchen Himmel schwebt dieser Falter früh im Jahr durch Schluchten und über Waldwege. Die Männchen trinken Mineralien an nassem Schlamm. Die Raupen fressen Knospen von Säckelblumen und anderen Sträuchern und haben oft deren Farbe.
+  mark:
+    en: 'Underside: chalky white with fine grey flecks, no orange'
+    fr: 'Dessous : blanc craie finement moucheté de gris, sans orange'
+    es: 'Por debajo: blanco tiza con finas motas grises, sin naranja'
+    de: 'Unterseite: kreideweiß, fein grau gesprenkelt, ohne Orange'
   look: violet-blue butterfly with a chalky white underside finely flecked with grey
   forms:
     underside: small chalky white butterfly with closed wings finely flecked with grey
@@ -693,6 +793,11 @@ Celastrina ladon:
     fr: C'est l'un des premiers papillons à éclore au printemps dans les bois de l'est des États-Unis. Ses chenilles mangent les fleurs du cornouiller.
     es: Es una de las primeras mariposas que nacen en primavera en los bosques del este de Estados Unidos. Sus orugas comen las flores del cornejo.
     de: Er schlüpft im Frühling als einer der ersten Falter in den Wäldern der östlichen USA. Seine Raupen fressen die Blüten des Hartriegels.
+  mark:
+    en: 'Underside: pale grey with dark flecks, no tails or orange'
+    fr: 'Dessous : gris pâle moucheté, sans queues ni orange'
+    es: 'Por debajo: gris claro con motas oscuras, sin colas ni naranja'
+    de: 'Unterseite: hellgrau, dunkel gefleckt, ohne Schwänzchen und Orange'
   look: small violet-blue spring butterfly with a pale grey, dark-flecked underside and no tails
 
 Celastrina lavendularis:
@@ -713,6 +818,11 @@ Celastrina lucia:
     fr: Dans les forêts du Nord, cet azuré vole parfois alors que la dernière neige fond encore. Il a attendu tout l'hiver en chrysalide. Cherche-le sur les chemins boueux et près des bleuets et des cerisiers sauvages, dont ses chenilles mangent les fleurs.
     es: En los bosques del norte, esta mariposita puede volar mientras aún se derrite la última nieve. Ha esperado todo el invierno como crisálida. Búscala en caminos con barro y cerca de arándanos y cerezos silvestres, cuyas flores comen sus orugas.
     de: In den Wäldern des Nordens fliegt dieser Bläuling oft schon, wenn der letzte Schnee noch taut. Er hat den ganzen Winter als Puppe gewartet. Such ihn auf matschigen Wegen und bei Blaubeeren und Wildkirschen, deren Blüten seine Raupen fressen.
+  mark:
+    en: 'Underside: grey, often with dark edges or a dark blotch'
+    fr: 'Dessous : gris, souvent à bords ou à tache sombres'
+    es: 'Por debajo: gris, a menudo con bordes o un borrón oscuros'
+    de: 'Unterseite: grau, oft mit dunklem Rand oder Klecks'
   look: small blue with a grey underside, dark margins and often a dark central hindwing blotch
   forms:
     underside: small grey butterfly with dark margins and brown blotches on closed wings
@@ -730,6 +840,11 @@ Celastrina neglecta:
     fr: Si pâle qu'il paraît parfois blanc, cet azuré volette tout l'été dans les jardins et les lisières. Ses chenilles mangent les fleurs du cornouiller et d'autres plantes. Il montre son bleu surtout en vol et se referme dès qu'il se pose.
     es: Tan pálida que puede parecer blanca, revolotea todo el verano por jardines y bordes de bosque. Sus orugas comen flores de cornejo y otras plantas. Enseña su lado azul sobre todo al volar y se cierra en cuanto se posa.
     de: Dieser Bläuling ist so blass, dass er weiß wirken kann, und flattert den ganzen Sommer durch Gärten und an Waldrändern. Seine Raupen fressen Blüten von Hartriegel und anderen Pflanzen. Sein Blau zeigt er vor allem im Flug, denn beim Landen klappt er zu.
+  mark:
+    en: 'Underside: nearly white with faint dashes and no tails'
+    fr: 'Dessous : presque blanc à tirets pâles, sans queues'
+    es: 'Por debajo: casi blanca con rayitas tenues, sin colas'
+    de: 'Unterseite: fast weiß mit zarten Strichen, ohne Schwänzchen'
   look: powdery pale blue butterfly with a white underside, faint dark dashes and no tails
   forms:
     underside: small chalk-white butterfly with faint dark dashes and zigzags on closed wings
@@ -765,6 +880,11 @@ Chilades lajus:
     fr: Peu d'azurés grandissent sur les citronniers et les orangers, mais lui, oui. En saison sèche, il porte une grosse tache brune sous l'aile arrière.
     es: Pocas azules se crían en limeros y naranjos, pero esta sí. En la estación seca lleva una gran mancha parda bajo el ala trasera.
     de: Nur wenige Bläulinge wachsen an Limetten- und Orangenbäumen auf, dieser schon. In der Trockenzeit trägt er einen großen braunen Fleck unter dem Hinterflügel.
+  mark:
+    en: 'Underside: bold dark spots, often a brown blotch, no tails'
+    fr: 'Dessous : taches sombres, souvent une plage brune, sans queues'
+    es: 'Por debajo: puntos oscuros, a menudo un borrón pardo, sin colas'
+    de: 'Unterseite: dunkle Punkte, oft brauner Klecks, ohne Schwänzchen'
   look: small tailless blue with a pale spotted underside, often with a brown hindwing blotch
 
 Chilades pandava:
@@ -778,6 +898,11 @@ Chilades pandava:
     fr: Ses chenilles mangent les jeunes frondes des cycas et peuvent les dénuder. En voyageant avec les plantes de jardin, il a gagné des îles loin de son Asie natale.
     es: Sus orugas comen las hojas nuevas de las cícadas y pueden dejarlas peladas. Viajando con plantas de jardín ha llegado a islas muy lejos de su Asia natal.
     de: Seine Raupen fressen die jungen Wedel von Palmfarnen, manchmal ratzekahl. Mit Gartenpflanzen ist er auf Inseln fern seiner asiatischen Heimat gelangt.
+  mark:
+    en: 'Underside: white-edged bands, black dots near the body, tails'
+    fr: 'Dessous : bandes lisérées de blanc, points noirs près du corps, queues'
+    es: 'Por debajo: bandas de borde blanco, puntos negros junto al cuerpo, colas'
+    de: 'Unterseite: weiß gesäumte Binden, innen schwarze Punkte, Schwänzchen'
   look: tailed lavender blue with white-edged bands, black dots and orange-capped eyespots, near cycads
 
 Chilades parrhasius:
@@ -812,6 +937,11 @@ Cigaritis lohita:
     fr: Des fils d'argent parcourent les bandes rouge sombre du dessous de ses ailes. Ses chenilles vivent dans des abris gardés par des fourmis.
     es: Unos hilos de plata recorren las bandas rojo oscuro del envés de sus alas. Sus orugas viven en refugios vigilados por hormigas.
     de: Silberlinien ziehen durch die dunkelroten Binden auf seiner Unterseite. Seine Raupen leben in Verstecken, die von Ameisen bewacht werden.
+  mark:
+    en: 'Underside: broad dark red or black stripes with silver centres'
+    fr: 'Dessous : larges rayures rouge sombre ou noires à cœur argenté'
+    es: 'Por debajo: franjas anchas granates o negras de centro plateado'
+    de: 'Unterseite: breite dunkelrote oder schwarze Streifen mit Silberkern'
   look: cream butterfly with long silver-centred dark red bands, an orange lobe and four tails
 
 Cigaritis natalensis:
@@ -836,6 +966,11 @@ Cigaritis vulcanus:
     fr: 'Dans les broussailles sèches de l''Inde et du Sri Lanka, il vole trop vite pour qu''on le suive. Posé, il trompe les chasseurs avec une fausse tête : quatre queues et une tache orange.'
     es: En el matorral seco de la India y Sri Lanka vuela tan rápido que no se la puede seguir. Al posarse, cuatro colitas y una mancha naranja forman una cabeza falsa.
     de: Im trockenen Busch Indiens und Sri Lankas fliegt er zu schnell fürs Auge. Im Sitzen täuschen vier dünne Schwänzchen und ein oranger Fleck einen Kopf vor.
+  mark:
+    en: 'Underside: black-edged orange-red stripes with silver centres'
+    fr: 'Dessous : rayures rouge orangé bordées de noir, à cœur argenté'
+    es: 'Por debajo: franjas rojizas de borde negro y centro plateado'
+    de: 'Unterseite: orangerote, schwarz gesäumte Streifen mit Silberkern'
   look: cream butterfly with silver-centred reddish bands and two pairs of thin tails
 
 Cupido:
@@ -860,6 +995,11 @@ Cupido amyntula:
     fr: Sa chenille perce la gousse d'un astragale ou d'un pois sauvage et bouche le trou avec de la soie. Bien à l'abri, elle mange les graines.
     es: Su oruga entra en la vaina de un astrágalo o de otra legumbre silvestre y tapa el agujero con seda. A salvo dentro, se come las semillas.
     de: Seine Raupe nagt sich in die Hülse eines Tragants oder einer wilden Erbse und verschließt das Loch mit Seide. Gut geschützt frisst sie die Samen.
+  mark:
+    en: 'Underside: chalky white, faint dots, one orange spot by tail'
+    fr: 'Dessous : blanc craie, points pâles, une tache orange près de la queue'
+    es: 'Por debajo: blanco tiza, puntos tenues, una mancha naranja junto a la cola'
+    de: 'Unterseite: kreideweiß, blasse Punkte, ein oranger Fleck am Schwänzchen'
   look: small tailed blue with a chalky white, faintly dotted underside and one small orange spot
   forms:
     underside: small chalky white tailed butterfly with faint dots and one little orange spot
@@ -878,6 +1018,11 @@ Cupido argiades:
     fr: Deux points orange et un brin de queue ornent chaque aile arrière de ce petit azuré. Il vit dans les prés, où ses chenilles mangent les fleurs du trèfle et de la luzerne. Les étés plus chauds l'ont aidé à gagner le nord de l'Europe.
     es: Dos puntos naranjas y una colita adornan cada ala trasera de esta mariposita. Vive en prados, donde sus orugas comen flores de trébol y alfalfa. Los veranos más cálidos la han ayudado a extenderse hacia el norte de Europa.
     de: Zwei orange Punkte und ein zartes Schwänzchen schmücken jeden Hinterflügel dieses Bläulings. Er lebt auf Wiesen, wo seine Raupen Blüten von Klee und Luzerne fressen. Wärmere Sommer haben ihm geholfen, sich in Europa nach Norden auszubreiten.
+  mark:
+    en: 'Underside: silvery, with two orange spots beside a tiny tail'
+    fr: 'Dessous : argenté, deux taches orange près d''une petite queue'
+    es: 'Por debajo: plateada, dos manchas naranjas junto a una colita'
+    de: 'Unterseite: silbrig, zwei orange Flecken am Schwänzchen'
   look: small violet blue with tiny tails and two orange spots on a silvery underside
   forms:
     underside: small silvery butterfly with black dots and two orange spots beside a tiny tail
@@ -896,6 +1041,11 @@ Cupido comyntas:
     fr: Accroupis-toi près du trèfle et tu verras peut-être les queues de ce papillon, fines comme des cheveux. Il vole rarement plus haut que tes genoux. Ses chenilles mangent des fleurs et des graines, et passent parfois l'hiver dans une gousse.
     es: Agáchate junto a los tréboles y quizá veas las colas de esta mariposa, finas como cabellos. Rara vez vuela más alto que tus rodillas. Sus orugas comen flores y semillas, y a veces pasan el invierno dentro de una vaina.
     de: Knie dich neben den Klee, dann siehst du vielleicht die haarfeinen Schwänzchen dieses Bläulings. Er fliegt selten höher als deine Knie. Die Raupen fressen Blüten und Samen und überwintern manchmal in einer Hülse.
+  mark:
+    en: Thin tails beside orange spots, black-dotted pale underside
+    fr: Fines queues près de taches orange, dessous pâle à points noirs
+    es: Colas finas junto a manchas naranjas; debajo, clara con puntos
+    de: Schwänzchen neben orangen Flecken, unten hell mit Punkten
   look: tiny blue with hair-like tails and a pale grey underside with orange hindwing spots
   forms:
     underside: tiny pale grey butterfly with black dots and orange spots beside a hair-like tail
@@ -914,6 +1064,11 @@ Cupido minimus:
     fr: C'est l'un des plus petits papillons d'Europe, plus couleur de suie que bleu. Ses chenilles vivent dans les fleurs laineuses de l'anthyllide.
     es: Es una de las mariposas más diminutas de Europa, más color hollín que azul. Sus orugas viven dentro de las flores lanosas de la vulneraria.
     de: Er ist einer der winzigsten Tagfalter Europas und eher rußig als blau. Seine Raupen leben in den wolligen Blütenköpfen des Wundklees.
+  mark:
+    en: Sooty brown on top, silver-grey with black dots underneath
+    fr: Dessus brun suie, dessous gris argent à points noirs
+    es: Pardo hollín por encima, gris plata con puntos por debajo
+    de: Oben rußbraun, unten silbergrau mit schwarzen Punkten
   look: tiny sooty-brown butterfly with a silver-grey underside and a row of small black dots
   forms:
     underside: tiny silver-grey butterfly with one row of small black dots on closed wings
@@ -955,6 +1110,11 @@ Cyaniris semiargus:
     fr: Les mâles, d'un bleu d'encre, patrouillent les prés humides et les alpages et se serrent sur les chemins boueux. La femelle, brune, enfonce ses œufs dans les fleurs du trèfle des prés. Ses chenilles les mangent ensuite de l'intérieur.
     es: Los machos, de un azul tinta, recorren prados húmedos y pastos de montaña y se juntan en los caminos con barro. La hembra, marrón, mete sus huevos en las flores del trébol rojo. Luego sus orugas se las comen por dentro.
     de: Die tintenblauen Männchen streifen über feuchte Wiesen und Bergweiden und drängen sich auf matschigen Wegen. Das braune Weibchen schiebt seine Eier in die Köpfchen des Rotklees. Die Raupen fressen die Blüte dann von innen.
+  mark:
+    en: 'Underside: grey-brown with one row of ringed dots, no orange'
+    fr: 'Dessous : gris-brun, un rang de points cerclés, sans orange'
+    es: 'Por debajo: pardo grisácea, una fila de puntos anillados, sin naranja'
+    de: 'Unterseite: graubraun, eine Reihe umringter Punkte, ohne Orange'
   look: deep violet-blue or brown butterfly with a plain grey-brown underside, ringed dots and no orange
   forms:
     underside: small grey-brown butterfly with one row of white-ringed black dots and bluish wing bases
@@ -1033,6 +1193,11 @@ Echinargus isola:
     fr: Un collier de perles noires sous l'aile avant signale ce petit azuré. Grand voyageur, il remonte certains étés du Mexique et du Texas jusqu'au Canada. Sur le trèfle et le mesquite, les fourmis gardent ses chenilles contre des gouttes sucrées.
     es: 'Un collar de cuentas negras bajo el ala delantera distingue a esta mariposita. Es muy viajera: algunos veranos llega desde México y Texas hasta Canadá. En tréboles y mezquites, las hormigas cuidan a sus orugas a cambio de gotas dulces.'
     de: Eine schwarze Perlenkette unter dem Vorderflügel kennzeichnet diesen kleinen Bläuling. In manchen Sommern wandert er von Mexiko und Texas bis nach Kanada. Ameisen bewachen seine Raupen auf Klee und Mesquite und bekommen dafür süße Tropfen.
+  mark:
+    en: 'Underside: a row of five bold black front-wing spots'
+    fr: 'Dessous : cinq gros points noirs alignés sur l''aile avant'
+    es: 'Por debajo: fila de cinco puntos negros en el ala delantera'
+    de: 'Unterseite: Reihe aus fünf schwarzen Punkten im Vorderflügel'
   look: small blue with a row of five bold white-ringed black spots under the forewing
   forms:
     underside: small grey-tan butterfly with a row of bold white-ringed black forewing spots
@@ -1067,6 +1232,11 @@ Eooxylides tharis:
     fr: De longues queues blanches flottent derrière lui dans l'ombre de la forêt tropicale. Il fréquente les jeunes pousses de salsepareille, que mangent ses chenilles.
     es: Unas largas colas blancas ondean tras ella en la sombra de la selva. Se reúne en los brotes de zarzaparrilla, donde comen sus orugas.
     de: Lange weiße Schwänze wehen ihm nach, wenn er durch den Regenwaldschatten hüpft. Er sammelt sich an jungen Stechwindentrieben, an denen seine Raupen fressen.
+  mark:
+    en: 'Underside: orange, black-and-white corner, long white tails'
+    fr: 'Dessous : orange, coin noir et blanc, longues queues blanches'
+    es: 'Por debajo: naranja, esquina blanca y negra, largas colas blancas'
+    de: 'Unterseite: orange, schwarz-weiße Ecke, lange weiße Schwänze'
   look: orange butterfly with a black and white hindwing patch and long white tails
 
 Erina:
@@ -1119,6 +1289,11 @@ Euchrysops cnejus:
     fr: Ses chenilles percent les fleurs et les gousses du haricot mungo et du niébé. L'adulte a deux ocelles coiffés d'orange près de chaque petite queue.
     es: Sus orugas perforan flores y vainas de frijol mungo y de caupí. La adulta tiene dos ocelos con gorro naranja junto a cada colita.
     de: Seine Raupen bohren sich in Blüten und Hülsen von Mung- und Augenbohnen. Der Falter hat neben jedem Schwänzchen zwei orange gekrönte Augenflecken.
+  mark:
+    en: 'Underside: two equal orange-capped black spots by the tail'
+    fr: 'Dessous : deux points noirs égaux coiffés d''orange près de la queue'
+    es: 'Por debajo: dos puntos negros iguales con naranja junto a la cola'
+    de: 'Unterseite: zwei gleiche schwarz-orange Flecken am Schwänzchen'
   look: tailed lilac blue with a pale buff underside and two orange-capped black spots
   forms:
     underside: small pale buff tailed butterfly with grey dashes and two orange-capped black spots
@@ -1159,6 +1334,11 @@ Eumaeus atala:
     fr: On l'a cru disparu de Floride quand sa plante, un petit cycas, s'est faite rare. Les jardiniers l'ont replantée, et le papillon est revenu.
     es: Se la creyó extinta en Florida cuando escaseó su planta, la zamia. Los jardineros volvieron a plantarla y la mariposa regresó.
     de: In Florida galt er als ausgestorben, als seine Futterpflanze, ein kleiner Palmfarn, selten wurde. Gärtner pflanzten sie wieder an, und der Falter kam zurück.
+  mark:
+    en: Black with shiny blue dots and a red belly
+    fr: Noir à points bleu brillant, ventre rouge
+    es: Negra con puntos azules brillantes y vientre rojo
+    de: Schwarz mit blau glänzenden Punkten und rotem Bauch
   look: velvet-black butterfly with rows of shiny blue spots, a red hindwing patch and red abdomen
 
 Eumaeus childrenae:
@@ -1200,6 +1380,11 @@ Euphilotes bernardino:
     fr: Toute sa vie tourne autour du sarrasin de Californie. Les adultes en butinent les fleurs, et les chenilles les mangent.
     es: Toda su vida gira en torno al alforfón de California. Las adultas liban sus flores y las orugas se las comen.
     de: Sein ganzes Leben dreht sich um den Kalifornischen Wollknöterich. Die Falter saugen an den Blüten, und die Raupen fressen sie.
+  mark:
+    en: 'Underside: square black spots, orange band without sparkles'
+    fr: 'Dessous : taches noires carrées, bande orange sans paillettes'
+    es: 'Por debajo: manchas negras cuadradas y banda naranja sin brillos'
+    de: 'Unterseite: eckige schwarze Flecken, orange Binde ohne Glitzer'
   look: tiny blue with square black spots and an orange hindwing band, on wild buckwheat
 
 Euphilotes enoptes:
@@ -1231,6 +1416,11 @@ Favonius quercus:
     fr: 'Il vit en haut des chênes et boit le miellat que les pucerons laissent sur les feuilles. Lève les yeux un soir d''été : de petits éclats argentés s''y poursuivent.'
     es: Vive en lo alto de robles y encinas y bebe la melaza que dejan los pulgones. Mira hacia arriba una tarde de verano y verás motas plateadas persiguiéndose.
     de: 'Er lebt hoch in Eichen und trinkt den Honigtau der Blattläuse. Schau an einem warmen Sommerabend hinauf: Dort jagen sich silberne Pünktchen.'
+  mark:
+    en: 'Underside: silver-grey with a white line and an orange eyespot'
+    fr: 'Dessous : gris argent, ligne blanche et œil orange'
+    es: 'Por debajo: gris plata con línea blanca y un ojo naranja'
+    de: 'Unterseite: silbergrau mit weißer Linie und orangem Augenfleck'
   look: silver-grey hairstreak with a white line and orange eyespot, dark with purple sheen above
 
 Feniseca tarquinius:
@@ -1245,6 +1435,11 @@ Feniseca tarquinius:
     fr: C'est le seul papillon de jour d'Amérique du Nord dont la chenille soit carnivore. Elle chasse les pucerons laineux des aulnes, souvent cachée sous leur duvet blanc. L'adulte délaisse les fleurs et boit le miellat sucré des pucerons.
     es: 'Es la única mariposa diurna de Norteamérica con oruga carnívora. Caza pulgones lanosos en los alisos, a menudo oculta bajo su pelusa blanca. El adulto no visita flores: bebe el líquido dulce de los pulgones.'
     de: Er ist der einzige Tagfalter Nordamerikas, dessen Raupe Fleisch frisst. Sie jagt Wollläuse an Erlen, oft unter deren weißem Flaum versteckt. Der Falter meidet Blüten und trinkt stattdessen den süßen Honigtau der Läuse.
+  mark:
+    en: 'Underside: reddish brown with fine silvery rings'
+    fr: 'Dessous : brun-roux à fins anneaux argentés'
+    es: 'Por debajo: pardo rojiza con finos anillos plateados'
+    de: 'Unterseite: rotbraun mit feinen silbrigen Ringen'
   look: small orange and black butterfly with fine silvery rings on a reddish-brown underside
 
 Flos:
@@ -1287,6 +1482,11 @@ Glaucopsyche alexis:
     fr: Un voile turquoise couvre le dessous de ses ailes arrière, et de gros points noirs ornent celles de devant. Il vole au printemps parmi les vesces et les sainfoins.
     es: Un baño turquesa cubre el envés de sus alas traseras, y las delanteras llevan grandes puntos negros. Vuela en primavera por laderas con vezas y esparcetas.
     de: Die Hinterflügel sind unten türkis überhaucht, die Vorderflügel tragen große schwarze Punkte. Er fliegt im Frühling an Hängen mit Wicken und Esparsetten.
+  mark:
+    en: 'Underside: big black front-wing spots, turquoise on the back wing'
+    fr: 'Dessous : gros points noirs à l''avant, turquoise à l''arrière'
+    es: 'Por debajo: grandes puntos negros delante, turquesa en el ala trasera'
+    de: 'Unterseite: vorn große schwarze Punkte, hinten türkis'
   look: blue with big black forewing spots and a turquoise flush under the hindwing
 
 Glaucopsyche lygdamus:
@@ -1301,6 +1501,11 @@ Glaucopsyche lygdamus:
     fr: Parmi les premiers papillons du printemps, cet azuré luit comme du métal poli. Cherche-le près des lupins et des vesces, dont ses chenilles mangent les fleurs. Elles paient les fourmis en gouttes sucrées, et celles-ci chassent guêpes et mouches.
     es: Es de las primeras mariposas de la primavera y reluce como metal pulido. Búscala cerca de lupinos y vezas, cuyas flores comen sus orugas. Estas pagan con gotas dulces a las hormigas, que espantan a avispas y moscas.
     de: Als einer der ersten Frühlingsfalter glänzt dieser Bläuling wie poliertes Metall. Such ihn bei Lupinen und Wicken, deren Blüten seine Raupen fressen. Sie bezahlen Ameisen mit Zuckertropfen, und die vertreiben Wespen und Fliegen.
+  mark:
+    en: 'Underside: grey with one row of white-ringed black dots'
+    fr: 'Dessous : gris, un rang de points noirs cerclés de blanc'
+    es: 'Por debajo: gris con una fila de puntos negros de aro blanco'
+    de: 'Unterseite: grau mit einer Reihe weiß umringter schwarzer Punkte'
   look: shining blue butterfly with a grey underside and one row of round white-ringed black spots
   forms:
     underside: small grey butterfly with a single row of round white-ringed black spots
@@ -1325,6 +1530,11 @@ Habrodais grunus:
     fr: Aux heures chaudes, il se repose à l'ombre des chênes des canyons et ne visite guère les fleurs. En fin d'après-midi, il sort danser autour des branches.
     es: En las horas de calor descansa a la sombra de los encinos de los cañones y apenas visita flores. Al caer la tarde sale a bailar entre las ramas.
     de: In der Tageshitze ruht er im Schatten der Schluchteichen und besucht kaum Blüten. Am späten Nachmittag tanzt er um die Zweige.
+  mark:
+    en: 'Underside: golden brown with faint silvery curves at the edge'
+    fr: 'Dessous : brun doré à légers croissants argentés au bord'
+    es: 'Por debajo: pardo dorada con tenues curvas plateadas al borde'
+    de: 'Unterseite: goldbraun mit zarten Silberbögen am Rand'
   look: golden-brown hairstreak with short tails and faint silvery crescents underneath
 
 Heliophorus:
@@ -1341,6 +1551,11 @@ Heliophorus epicles:
     fr: Fermé, il est jaune ourlé de rouge ; ouvert, le mâle brille d'un violet profond. Ses chenilles mangent la renouée de Chine au bord des sentiers.
     es: Cerrada es amarilla con ribete rojo; abierto, el macho brilla de morado intenso. Sus orugas comen polígono chino junto a los senderos del bosque.
     de: Geschlossen ist er gelb mit rotem Saum, geöffnet glänzt das Männchen tiefviolett. Seine Raupen fressen an Waldwegen Chinesischen Knöterich.
+  mark:
+    en: 'Underside: yellow, with red borders running along both wings'
+    fr: 'Dessous : jaune, bordé de rouge le long des deux ailes'
+    es: 'Por debajo: amarilla, con borde rojo a lo largo de ambas alas'
+    de: 'Unterseite: gelb, mit rotem Rand entlang beider Flügel'
   look: tailed butterfly with a yellow underside edged by a broad white-dusted red border
 
 Heliophorus ila:
@@ -1353,6 +1568,11 @@ Heliophorus ila:
     fr: À Taïwan, on voit ce papillon jaune et rouge toute l'année le long des sentiers des collines. Ses chenilles grattent de petites fenêtres dans les feuilles de renouée.
     es: En Taiwán, esta mariposa amarilla y roja se ve todo el año junto a los senderos de montaña. Sus orugas raspan ventanitas en las hojas de polígono.
     de: Auf Taiwan sieht man diesen gelb-roten Falter das ganze Jahr an Bergwegen. Seine Raupen schaben kleine Fenster in Knöterichblätter.
+  mark:
+    en: 'Underside: deep yellow with a white-edged red border'
+    fr: 'Dessous : jaune foncé à bordure rouge lisérée de blanc'
+    es: 'Por debajo: amarillo intenso con borde rojo ribeteado de blanco'
+    de: 'Unterseite: sattgelb mit weiß gesäumtem rotem Rand'
   look: tailed butterfly with a deep yellow underside and red marginal band edged in white
 
 Heliophorus sena:
@@ -1377,6 +1597,11 @@ Hemiargus ceraunus:
     fr: C'est à hauteur de cheville qu'il faut chercher cet azuré, sur les pelouses et les talus ensoleillés. Un faux œil pailleté attire les attaques vers le bord de son aile. Ses chenilles mangent des boutons de pois sauvages et s'y cachent très bien.
     es: Busca esta mariposita azul a la altura del tobillo, en céspedes y bordes de camino soleados. Un falso ojo brillante desvía los ataques hacia el borde del ala. Sus orugas comen capullos de leguminosas silvestres y se camuflan entre ellos.
     de: Diesen winzigen Bläuling suchst du am besten in Knöchelhöhe, über Rasen und sonnigen Wegrändern. Ein glitzernder Augenfleck lenkt Angreifer zum Flügelrand. Seine Raupen fressen Knospen wilder Erbsengewächse und sind dort kaum zu entdecken.
+  mark:
+    en: 'Underside: grey dashes, two black dots atop the back wing'
+    fr: 'Dessous : tirets gris, deux points noirs en haut de l''aile arrière'
+    es: 'Por debajo: rayitas grises, dos puntos negros en lo alto del ala trasera'
+    de: 'Unterseite: graue Striche, zwei schwarze Punkte oben am Hinterflügel'
   look: tiny blue with a grey dashed underside, two black front dots and an orange-rimmed eyespot
   forms:
     underside: tiny grey butterfly with white-edged dashes, black dots and an orange-rimmed eyespot
@@ -1421,6 +1646,11 @@ Hypolycaena erylus:
     fr: Les fourmis tisserandes couvrent ses chenilles, mais en gardes du corps payées en gouttes sucrées. L'adulte vit souvent dans les mangroves et porte quatre queues à bout blanc.
     es: Las hormigas tejedoras cubren a sus orugas, pero como guardaespaldas pagadas con gotas dulces. La adulta suele vivir en manglares y tiene cuatro colitas de punta blanca.
     de: Weberameisen wimmeln auf seinen Raupen, aber als Leibwache, bezahlt mit süßen Tropfen. Der Falter lebt oft in Mangroven und hat vier Schwänzchen mit weißer Spitze.
+  mark:
+    en: 'Underside: grey with one thin orange-brown line, four tails'
+    fr: 'Dessous : gris à fine ligne brun orangé, quatre queues'
+    es: 'Por debajo: gris con una fina línea pardo anaranjada, cuatro colas'
+    de: 'Unterseite: grau mit feiner orangebrauner Linie, vier Schwänzchen'
   look: grey butterfly with a thin orange-brown line, eyespots and two pairs of white-tipped tails
 
 Hypolycaena othona:
@@ -1458,6 +1688,11 @@ Icaricia acmon:
     fr: Cet azuré de l'Ouest américain porte une bande orange aux ailes arrière, pailletée en dessous. Il vole du printemps à l'automne sur les champs secs et les talus. Ses chenilles mangent du sarrasin sauvage et de petites légumineuses, avec des fourmis pour gardes du corps.
     es: Esta mariposita del oeste norteamericano luce una banda naranja en las alas traseras, con destellos por debajo. Vuela de primavera a otoño por campos secos. Sus orugas comen alforfón silvestre y pequeñas leguminosas, con hormigas como guardaespaldas.
     de: Dieser Bläuling des amerikanischen Westens trägt ein oranges Band auf den Hinterflügeln, das unten funkelt. Er fliegt von Frühling bis Herbst über trockene Felder. Seine Raupen fressen wilden Buchweizen und kleine Erbsengewächse, mit Ameisen als Leibwache.
+  mark:
+    en: A pink-orange band on the back wings only
+    fr: Bande rose orangé sur les ailes arrière seulement
+    es: Banda rosa anaranjada solo en las alas traseras
+    de: Rosa-orange Binde nur auf den Hinterflügeln
   look: small blue or brown butterfly with a pink-orange hindwing band and black-dotted whitish underside
   forms:
     underside: small whitish butterfly with black dots and an orange hindwing band with metallic flecks
@@ -1474,6 +1709,11 @@ Icaricia icarioides:
     fr: Trouve des lupins dans les collines de l'Ouest américain, et cet azuré ne sera pas loin. Ses chenilles ne mangent rien d'autre. Encore petites, elles se cachent au pied de la plante et dorment de l'été jusqu'au printemps suivant.
     es: Donde haya lupinos en las colinas del oeste norteamericano, esta mariposa no andará lejos. Sus orugas no comen otra cosa. A medio crecer se esconden al pie de la planta y duermen desde el verano hasta la primavera siguiente.
     de: Wo in den Hügeln des amerikanischen Westens Lupinen wachsen, ist dieser Bläuling selten weit. Seine Raupen fressen nichts anderes. Halb erwachsen verstecken sie sich am Fuß der Pflanze und schlafen vom Sommer bis zum nächsten Frühling.
+  mark:
+    en: 'Underside: front-wing spots black, back-wing spots mostly white'
+    fr: 'Dessous : points noirs à l''avant, surtout blancs à l''arrière'
+    es: 'Por debajo: puntos negros delante y casi blancos en el ala trasera'
+    de: 'Unterseite: Punkte vorn schwarz, hinten überwiegend weiß'
   look: largish blue with a grey underside, black forewing spots and mostly white hindwing spots
   forms:
     underside: small pale grey butterfly with black forewing spots and white-haloed hindwing dots
@@ -1490,6 +1730,11 @@ Icaricia lupini:
     fr: 'Son nom est trompeur : ses chenilles mangent du sarrasin sauvage, pas des lupins. Il vole sur les pentes rocheuses de l''ouest de l''Amérique du Nord.'
     es: 'Su nombre engaña: sus orugas comen alforfón silvestre, no lupinos. Vuela por laderas rocosas del oeste de Norteamérica.'
     de: Sein Name führt in die Irre, denn seine Raupen fressen Wollknöterich, keine Lupinen. Er fliegt an felsigen Hängen im Westen Nordamerikas.
+  mark:
+    en: 'Male: wide dark borders and a black-edged orange back-wing band'
+    fr: 'Mâle : larges bords sombres, bande arrière orange lisérée de noir'
+    es: 'Macho: bordes oscuros anchos, banda trasera naranja con filo negro'
+    de: 'Männchen: breite dunkle Ränder, hinten schwarz gesäumte orange Binde'
   look: small blue with dark borders and a black-edged orange hindwing band
 
 Icaricia saepiolus:
@@ -1504,6 +1749,11 @@ Icaricia saepiolus:
     fr: Il reste près du trèfle, dans les prés humides des montagnes et du nord. Les œufs sont glissés dans les fleurs, que les chenilles mangent ensuite.
     es: No se aleja del trébol en los prados húmedos de la montaña y del norte. Mete los huevos entre las flores, que luego se comen las orugas.
     de: Er bleibt auf feuchten Wiesen der Berge und des Nordens nah beim Klee. Die Eier stecken in den Blütenköpfen, die später die Raupen fressen.
+  mark:
+    en: 'Underside: rows of black spots, often greenish near the body'
+    fr: 'Dessous : rangs de points noirs, souvent verdâtre près du corps'
+    es: 'Por debajo: filas de puntos negros, a menudo verdosa junto al cuerpo'
+    de: 'Unterseite: Reihen schwarzer Punkte, innen oft grünlich'
   look: silvery blue or brown butterfly with a grey black-spotted underside and greenish wing bases
   forms:
     underside: small grey butterfly with rows of black spots and blue-green wing bases
@@ -1562,6 +1812,11 @@ Jamides alecto:
     fr: Ses ailes luisent comme du métal bleu pâle le long des lisières. Ses chenilles mangent les fleurs et les fruits de la cardamome et d'autres gingembres.
     es: Sus alas relucen como metal azul claro en los bordes del bosque. Sus orugas comen flores y frutos del cardamomo y de otros jengibres.
     de: Seine Flügel schimmern an Waldrändern wie hellblaues Metall. Seine Raupen fressen Blüten und Kapseln von Kardamom und anderen Ingwergewächsen.
+  mark:
+    en: 'Underside: broken white lines and a big orange eyespot'
+    fr: 'Dessous : lignes blanches brisées et grand œil orange'
+    es: 'Por debajo: líneas blancas cortadas y un gran ojo naranja'
+    de: 'Unterseite: unterbrochene weiße Linien, großer oranger Augenfleck'
   look: metallic pale blue tailed butterfly with broken white lines and a large orange eyespot underneath
 
 Jamides bochus:
@@ -1574,6 +1829,11 @@ Jamides bochus:
     fr: En vol, le mâle clignote comme une lumière bleu foncé. Dès qu'il se pose et ferme ses ailes brunes, il semble disparaître.
     es: En vuelo, el macho parpadea como una luz azul oscuro. En cuanto se posa y cierra sus alas pardas, parece esfumarse.
     de: Im Flug blinkt das Männchen wie ein dunkelblaues Licht. Sobald es landet und die braunen Flügel schließt, scheint es zu verschwinden.
+  mark:
+    en: Brown with fine lines underneath; male dazzling dark blue above
+    fr: Dessous brun finement rayé ; mâle bleu foncé éclatant dessus
+    es: Parda con líneas finas debajo; macho azul intenso por encima
+    de: Unten braun, fein liniert; Männchen oben leuchtend dunkelblau
   look: tailed butterfly, brown with fine pale lines below and dazzling dark blue above
 
 Jamides celeno:
@@ -1586,6 +1846,11 @@ Jamides celeno:
     fr: Si pâle qu'il paraît blanc en vol, il longe haies et sentiers toute l'année. Son dessous porte de fines lignes à la saison des pluies, des bandes floues en saison sèche.
     es: Tan pálida que parece blanca al volar, recorre setos y senderos todo el año. Su envés lleva líneas finas en época de lluvias y bandas borrosas en la seca.
     de: So blass, dass er im Flug weiß wirkt, flattert er ganzjährig an Hecken und Waldwegen. Unten trägt er zur Regenzeit feine Linien, zur Trockenzeit fleckige Binden.
+  mark:
+    en: Milky blue on top, long straight white lines underneath
+    fr: Dessus bleu laiteux, longues lignes blanches droites dessous
+    es: Azul lechoso por encima, líneas blancas rectas por debajo
+    de: Oben milchblau, unten lange, gerade weiße Linien
   look: milky blue tailed butterfly with white lines on a grey-brown underside and an orange eyespot
 
 Jamides phaseli:
@@ -1621,6 +1886,11 @@ Lampides boeticus:
     fr: Petit mais infatigable, cet azuré franchit mers et montagnes et vit de l'Europe à l'Australie. Il file autour des pois, des haricots et des genêts. Sa chenille grandit dans une gousse en mangeant les graines, et arrive ainsi parfois en cuisine.
     es: Pequeña pero incansable, cruza mares y montañas y vive desde Europa hasta Australia. Vuela rápido entre retamas y otras legumbres. Su oruga crece dentro de una vaina comiendo las semillas, así que a veces aparece en la cocina.
     de: Klein, aber unermüdlich überquert dieser Bläuling Berge und Meere und lebt von Europa bis Australien. Er saust um Erbsen, Bohnen und Ginster. Seine Raupe frisst in einer Hülse die Samen und landet so manchmal in der Küche.
+  mark:
+    en: 'Underside: tan ripples with one broad white stripe'
+    fr: 'Dessous : ondulations beiges et une large rayure blanche'
+    es: 'Por debajo: ondas canela con una franja blanca ancha'
+    de: 'Unterseite: hellbraune Wellen mit einem breiten weißen Streifen'
   look: tailed blue with a fawn rippled underside, a white hindwing stripe and two eyespots
   forms:
     underside: small fawn butterfly with pale ripples, a white stripe and two eyespots by the tail
@@ -1647,6 +1917,11 @@ Leptotes cassius:
     fr: Ce petit azuré rayé ne tient presque jamais en place. Il danse toute l'année autour des haies des jardins chauds, surtout le plumbago bleu. Ses chenilles mangent les boutons et les graines, parmi lesquels elles sont presque invisibles.
     es: Esta mariposita rayada casi nunca se queda quieta. Baila todo el año junto a los setos de los jardines cálidos, sobre todo el plumbago azul. Sus orugas comen capullos y semillas, y entre ellos son casi invisibles.
     de: Dieser gestreifte kleine Bläuling sitzt fast nie still. In warmen Gärten tanzt er das ganze Jahr um Hecken, am liebsten um blaue Bleiwurz. Seine Raupen fressen Knospen und Samen und sind dazwischen fast unsichtbar.
+  mark:
+    en: 'Underside: broken brown stripes with plenty of white between'
+    fr: 'Dessous : rayures brunes brisées, avec beaucoup de blanc'
+    es: 'Por debajo: rayas pardas cortadas, con mucho blanco entre ellas'
+    de: 'Unterseite: unterbrochene braune Streifen mit viel Weiß'
   look: small blue with a white underside, broken brown zebra stripes and two hindwing eyespots
   forms:
     underside: small white butterfly with broken brown stripes and two blue-flecked black eyespots
@@ -1665,6 +1940,11 @@ Leptotes marina:
     fr: Des rayures ondulent comme des vagues sous les ailes de ce petit azuré remuant. Il tourne autour des mesquites du désert et des haies de plumbago, dont ses chenilles mangent les boutons. En été, certains partent à des centaines de kilomètres vers le nord.
     es: Unas rayas ondulan como olas bajo las alas de esta inquieta mariposita. Ronda los mezquites del desierto y los setos de plumbago, cuyos capullos comen sus orugas. En verano, algunas viajan cientos de kilómetros al norte.
     de: Wellenstreifen ziehen über die Unterseite dieses rastlosen kleinen Bläulings. Er umkreist Mesquitesträucher in der Wüste und Bleiwurzhecken in der Stadt, deren Knospen seine Raupen fressen. Im Sommer wandern manche Hunderte Kilometer nach Norden.
+  mark:
+    en: 'Underside: close tan stripes running right across the front wing'
+    fr: 'Dessous : rayures beiges serrées sur toute l''aile avant'
+    es: 'Por debajo: rayas canela apretadas por toda el ala delantera'
+    de: 'Unterseite: dichte hellbraune Streifen quer über den Vorderflügel'
   look: small violet blue with tan and white wavy stripes and two eyespots underneath
   forms:
     underside: small butterfly with tan and white wavy stripes and two hindwing eyespots
@@ -1685,6 +1965,11 @@ Leptotes pirithous:
     fr: Commun en Afrique et autour de la Méditerranée, cet azuré marbré franchit parfois les Alpes. Cherche-le en fin d'été dans les jardins et les champs de luzerne. Ses chenilles mangent des fleurs, du romarin au plumbago.
     es: Común en África y en torno al Mediterráneo, esta mariposita jaspeada a veces cruza los Alpes. Búscala al final del verano en jardines y campos de alfalfa. Sus orugas comen flores, desde el romero hasta el plumbago.
     de: Dieser marmorierte Bläuling ist in Afrika und am Mittelmeer häufig und verirrt sich manchmal über die Alpen. Such ihn im Spätsommer in Gärten und Luzernefeldern. Seine Raupen fressen Blüten, von Rosmarin bis Bleiwurz.
+  mark:
+    en: 'Underside: evenly marbled brown and white, no broad white stripe'
+    fr: 'Dessous : marbré de brun et blanc, sans large rayure blanche'
+    es: 'Por debajo: jaspeada de pardo y blanco, sin franja blanca ancha'
+    de: 'Unterseite: braun-weiß marmoriert, ohne breiten weißen Streifen'
   look: small tailed violet blue with a brown and white marbled underside and two eyespots
   forms:
     underside: small tailed butterfly marbled in brown and white with two shiny eyespots
@@ -1701,6 +1986,11 @@ Leptotes plinius:
     fr: Des zébrures couvrent le dessous de ses ailes. Il tourne autour des dentelaires des jardins, car ses chenilles en mangent les boutons et les fleurs.
     es: Unas rayas de cebra cubren el envés de sus alas. Ronda los plumbagos de los jardines, porque sus orugas comen los capullos y las flores.
     de: Zebrastreifen bedecken die Unterseite seiner Flügel. Er umkreist Bleiwurzbüsche in Gärten, denn seine Raupen fressen die Knospen und Blüten.
+  mark:
+    en: 'Underside: uneven dark brown zebra bands on white'
+    fr: 'Dessous : zébrures inégales brun foncé sur blanc'
+    es: 'Por debajo: bandas de cebra desiguales, pardas sobre blanco'
+    de: 'Unterseite: ungleiche dunkelbraune Zebrabinden auf Weiß'
   look: small tailed violet blue with irregular brown and white zebra bands underneath
   forms:
     underside: small tailed butterfly with irregular brown and white zebra bands on closed wings
@@ -1721,6 +2011,11 @@ Loxura atymnus:
     fr: Ce papillon orange traîne deux longues queues torsadées. Il grandit sur les jeunes pousses d'igname et de salsepareille, sous la garde des fourmis.
     es: Esta mariposa naranja arrastra dos largas colas retorcidas. Se cría en brotes de ñame y zarzaparrilla, cuidada por hormigas.
     de: Dieser orange Falter zieht zwei lange, gedrehte Schwänze nach. Er wächst an jungen Yams- und Stechwindentrieben auf, von Ameisen bewacht.
+  mark:
+    en: Orange wings with very long, white-tipped tails
+    fr: Ailes orange à très longues queues au bout blanc
+    es: Alas naranjas con colas muy largas de punta blanca
+    de: Orange Flügel mit sehr langen Schwänzen mit weißer Spitze
   look: orange butterfly with black forewing tips and very long white-tipped tails
 
 Lucia limbaria:
@@ -1745,6 +2040,11 @@ Lycaena alciphron:
     fr: Un reflet violet couvre les ailes cuivrées du mâle et change quand il tourne. Il garde un coin ensoleillé près des oseilles que mangent les chenilles.
     es: Un brillo violeta cubre las alas cobrizas del macho y cambia cuando gira. Vigila un rincón soleado cerca de las acederas que comen las orugas.
     de: Über den Kupferflügeln des Männchens liegt ein violetter Schiller, der sich beim Drehen ändert. Es bewacht einen Sonnenplatz beim Sauerampfer, dem Raupenfutter.
+  mark:
+    en: 'Male: dark-spotted orange wings with a violet sheen'
+    fr: 'Mâle : ailes orange tachées de sombre, à reflet violet'
+    es: 'Macho: alas naranjas con puntos oscuros y brillo violeta'
+    de: 'Männchen: orange, dunkel gefleckt, mit violettem Schiller'
   look: orange copper with a violet sheen, dark spots and a grey dotted underside
 
 Lycaena arota:
@@ -1757,6 +2057,11 @@ Lycaena arota:
     fr: Contrairement à la plupart des cuivrés d'Amérique, il a de petites queues. Ses chenilles mangent les feuilles des groseilliers sauvages.
     es: A diferencia de casi todas las cobrizas americanas, tiene colitas. Sus orugas comen hojas de groselleros silvestres.
     de: Anders als die meisten Feuerfalter Amerikas hat er Schwänzchen wie ein Zipfelfalter. Seine Raupen fressen Blätter wilder Stachel- und Johannisbeeren.
+  mark:
+    en: 'Underside: dark scrawls, a white band and short tails'
+    fr: 'Dessous : griffonnages sombres, bande blanche, queues courtes'
+    es: 'Por debajo: garabatos oscuros, banda blanca y colas cortas'
+    de: 'Unterseite: dunkle Kritzel, weiße Binde, kurze Schwänzchen'
   look: tailed copper with a grey-brown underside marked by dark scrawls and a white band
 
 Lycaena bleusei:
@@ -1782,6 +2087,11 @@ Lycaena dispar:
     fr: Sur les marais et les prés humides, le mâle flamboie comme une étincelle. Les chenilles mangent des oseilles sauvages et peuvent survivre des semaines sous les crues d'hiver. Ce papillon a disparu de Grande-Bretagne au XIXe siècle, quand ses marais ont été asséchés.
     es: Sobre pantanos y prados húmedos, el macho brilla como una chispa. Las orugas comen romazas y pueden sobrevivir semanas bajo las crecidas del invierno. Esta mariposa desapareció de Gran Bretaña en el siglo XIX, cuando secaron sus pantanos.
     de: Über Sümpfen und Feuchtwiesen leuchtet das Männchen wie ein Funke. Die Raupen fressen Ampfer und können im Winter wochenlang unter Hochwasser überleben. In Großbritannien starb der Falter im 19. Jahrhundert aus, als man seine Sümpfe trockenlegte.
+  mark:
+    en: 'Underside: pale blue-grey back wing with an orange band'
+    fr: 'Dessous : aile arrière gris-bleu pâle à bande orange'
+    es: 'Por debajo: ala trasera gris azulada con banda naranja'
+    de: 'Unterseite: Hinterflügel hell blaugrau mit oranger Binde'
   look: brilliant orange copper with a pale blue-grey hindwing underside, black dots and an orange band
   forms:
     male: brilliant orange butterfly with thin black edges and one small dash on each forewing
@@ -1801,6 +2111,11 @@ Lycaena gorgon:
     fr: Le mâle a des reflets pourpres, la femelle un damier crème. Ils volent à la fin du printemps sur les talus secs de Californie et de l'Oregon, près des sarrasins sauvages.
     es: El macho tiene reflejos morados y la hembra, cuadros crema. Vuelan a finales de primavera en taludes secos de California y Oregón, junto al alforfón silvestre.
     de: Das Männchen schimmert purpurbraun, das Weibchen ist cremefarben gescheckt. Sie fliegen im späten Frühling an trockenen Böschungen Kaliforniens und Oregons beim Wollknöterich.
+  mark:
+    en: 'Underside: pale, black-dotted, with a row of red edge spots'
+    fr: 'Dessous : pâle à points noirs, rang de taches rouges au bord'
+    es: 'Por debajo: clara con puntos negros y manchas rojas al borde'
+    de: 'Unterseite: hell, schwarz gepunktet, mit roten Randflecken'
   look: purplish-brown or yellow-chequered copper with a pale underside, black dots and red marginal spots
 
 Lycaena helle:
@@ -1817,6 +2132,11 @@ Lycaena helloides:
     fr: Le mâle paraît brun, jusqu'à ce que le soleil le rende violet. Ce cuivré se contente de friches humides à patiences et renouées, de la mer à la montagne.
     es: El macho parece pardo hasta que el sol lo vuelve morado. Le bastan los herbazales húmedos con acederas y polígonos, desde el mar hasta la montaña.
     de: Das Männchen wirkt braun, bis die Sonne es violett färbt. Diesem Feuerfalter genügen feuchte Brachen mit Ampfer und Knöterich, vom Meer bis ins Gebirge.
+  mark:
+    en: An orange zigzag along the back wing's edge
+    fr: Zigzag orange au bord de l'aile arrière
+    es: Zigzag naranja en el borde del ala trasera
+    de: Oranges Zickzack am Hinterflügelrand
   look: purple-glossed brown or orange copper with a thin orange zigzag along the hindwing
 
 Lycaena heteronea:
@@ -1829,6 +2149,11 @@ Lycaena heteronea:
     fr: 'C''est un cuivré déguisé : le mâle est plus bleu que bien des azurés. Cherche-le sur les sarrasins sauvages des montagnes de l''ouest de l''Amérique du Nord.'
     es: 'Es una cobriza disfrazada: el macho es más azul que muchas azules de verdad. Búscala en el alforfón silvestre de las montañas del oeste norteamericano.'
     de: 'Er ist ein verkleideter Feuerfalter: Das Männchen ist blauer als viele echte Bläulinge. Such ihn auf Wollknöterich in den Bergen des westlichen Nordamerika.'
+  mark:
+    en: 'Male: bright blue with dark veins, whitish underneath'
+    fr: 'Mâle : bleu vif à nervures sombres, dessous blanchâtre'
+    es: 'Macho: azul vivo con venas oscuras, blanquecino por debajo'
+    de: 'Männchen: leuchtend blau mit dunklen Adern, unten weißlich'
   look: bright blue dark-veined butterfly with a whitish underside and black forewing spots
 
 Lycaena hippothoe:
@@ -1843,6 +2168,11 @@ Lycaena hippothoe:
     fr: Le mâle rouge feu a des bords sombres à reflets violets. Il lui faut des prés humides et fleuris avec de l'oseille, et il disparaît si on les draine ou les engraisse trop.
     es: El macho, rojo fuego, tiene bordes oscuros con brillo morado. Necesita prados húmedos con acederas, y desaparece si se desecan o se abonan mucho.
     de: Das feuerrote Männchen hat dunkle, lila schillernde Ränder. Er braucht feuchte Blumenwiesen mit Sauerampfer und verschwindet, wenn man sie entwässert oder stark düngt.
+  mark:
+    en: 'Male: deep red-orange with dark, often purple-glossed borders'
+    fr: 'Mâle : rouge orangé à bords sombres, souvent violacés'
+    es: 'Macho: rojo anaranjado con bordes oscuros, a menudo violáceos'
+    de: 'Männchen: tief orangerot, dunkle Ränder oft mit Lilaschiller'
   look: deep red-orange copper with purple-glossed dark borders and a grey dotted underside
 
 Lycaena hyllus:
@@ -1857,6 +2187,11 @@ Lycaena hyllus:
     fr: Ce grand cuivré se tient bas dans les marais et les fossés, près des patiences que mangent ses chenilles. Une large bande orange borde son aile arrière presque blanche.
     es: Esta cobriza grande se posa baja en pantanos y zanjas, junto a las acederas que comen sus orugas. Una ancha banda naranja bordea su ala trasera casi blanca.
     de: Dieser große Feuerfalter sitzt tief in Sümpfen und Gräben, nah beim Ampfer, den seine Raupen fressen. Ein breites oranges Band säumt den fast weißen Hinterflügel.
+  mark:
+    en: 'Underside: off-white back wing with a broad orange border'
+    fr: 'Dessous : aile arrière blanchâtre à large bordure orange'
+    es: 'Por debajo: ala trasera blanquecina con ancho borde naranja'
+    de: 'Unterseite: weißlicher Hinterflügel mit breitem orangem Rand'
   look: large copper with an off-white black-dotted hindwing underside and broad orange border
 
 Lycaena mariposa:
@@ -1869,6 +2204,11 @@ Lycaena mariposa:
     fr: Son nom, mariposa, veut simplement dire papillon en espagnol. Il vit dans les tourbières et clairières du nord-ouest américain, où ses chenilles mangent des airelles.
     es: Su nombre científico es, sin más, la palabra española mariposa. Vive en turberas y claros del noroeste norteamericano, donde sus orugas comen hojas de arándano.
     de: Sein Name mariposa ist einfach das spanische Wort für Schmetterling. Er lebt in Mooren und Lichtungen Nordwestamerikas, wo seine Raupen Heidelbeerblätter fressen.
+  mark:
+    en: 'Underside: mottled ash-grey back wing with chequered edges'
+    fr: 'Dessous : aile arrière marbrée gris cendre, frange en damier'
+    es: 'Por debajo: ala trasera moteada de gris ceniza, flecos a cuadros'
+    de: 'Unterseite: aschgrau gescheckter Hinterflügel mit Schecksaum'
   look: small copper with a mottled ash-grey hindwing underside and chequered fringes
 
 Lycaena ottomanus:
@@ -1892,6 +2232,11 @@ Lycaena phlaeas:
     fr: Brillant comme une pièce neuve, le mâle se poste sur une pierre chaude et fonce sur tout insecte qui passe. Cherche-le dans les herbes sèches et ensoleillées. Ses chenilles broutent le dessous des feuilles d'oseille et y laissent de petites fenêtres.
     es: Brillante como una moneda nueva, el macho se posa en una piedra caliente y se lanza contra todo insecto que pasa. Búscalo en herbazales secos y soleados. Las orugas raspan por debajo las hojas de acedera y dejan ventanitas.
     de: Blank wie eine neue Münze sitzt das Männchen auf einem warmen Stein und schießt auf jedes Insekt los. Such es an trockenen, sonnigen Grasplätzen. Die Raupen weiden Ampferblätter von unten ab und hinterlassen kleine Fenster.
+  mark:
+    en: Orange front wings; back wings plain grey-brown underneath
+    fr: Ailes avant orange ; ailes arrière gris-brun uni dessous
+    es: Alas delanteras naranjas; traseras pardo grisáceas por debajo
+    de: Vorderflügel orange, Hinterflügel unten schlicht graubraun
   look: small butterfly with shiny black-spotted orange forewings and dark hindwings with an orange band
   forms:
     upperside: small butterfly with shiny black-spotted orange forewings and dark orange-banded hindwings
@@ -1919,6 +2264,11 @@ Lycaena tityrus:
     fr: Le mâle a l'air d'être passé par une cheminée, tandis que la femelle garde un éclat de cuivre. Tous deux butinent marguerites et thym dans les prés fleuris. Leurs chenilles mangent de l'oseille et passent l'hiver au pied de la plante.
     es: El macho parece haber bajado por una chimenea, mientras que la hembra conserva algo de brillo cobrizo. Ambos visitan margaritas y tomillos en prados floridos. Sus orugas comen acedera y pasan el invierno al pie de la planta.
     de: Das Männchen sieht aus, als wäre es durch einen Kamin geflogen, das Weibchen hat noch etwas Kupferglanz. Beide besuchen Margeriten und Thymian auf Blumenwiesen. Ihre Raupen fressen Sauerampfer und überwintern am Fuß der Pflanze.
+  mark:
+    en: 'Underside: yellowish grey with many bold black dots'
+    fr: 'Dessous : gris jaunâtre à nombreux points noirs nets'
+    es: 'Por debajo: gris amarillenta con muchos puntos negros'
+    de: 'Unterseite: gelblich grau mit vielen kräftigen schwarzen Punkten'
   look: sooty brown or orange-patched copper with a yellowish-grey underside covered in black dots
   forms:
     male: small sooty-brown butterfly with black spots, faint orange crescents and white fringes
@@ -1937,6 +2287,11 @@ Lycaena virgaureae:
     fr: Le mâle rougeoie comme une braise dans les clairières fleuries et les prés de montagne. Cherche-le en plein été sur la verge d'or, le thym et l'achillée. Les œufs passent l'hiver sur des tiges sèches, et les chenilles mangent de l'oseille au printemps.
     es: El macho arde como una brasa en claros floridos y prados de montaña. Búscalo en pleno verano sobre la vara de oro, el tomillo y la milenrama. Los huevos pasan el invierno en tallos secos, y las orugas comen acedera en primavera.
     de: Das Männchen leuchtet wie Glut auf blütenreichen Lichtungen und Bergwiesen. Such es im Hochsommer auf Goldrute, Thymian und Schafgarbe. Die Eier überwintern an trockenen Stängeln, und im Frühling fressen die Raupen Sauerampfer.
+  mark:
+    en: 'Underside: white flecks on a yellow-orange back wing'
+    fr: 'Dessous : mouchetures blanches sur l''aile arrière jaune orangé'
+    es: 'Por debajo: motas blancas en el ala trasera amarillo anaranjada'
+    de: 'Unterseite: weiße Fleckchen im gelborangen Hinterflügel'
   look: fiery orange butterfly with black edges and white flecks on a yellowish hindwing underside
   forms:
     male: shining fiery orange butterfly with unspotted open wings and black edges
@@ -1953,6 +2308,11 @@ Lycaena xanthoides:
     fr: C'est l'un des plus grands cuivrés, mais il est surtout gris-brun. Il vole en Californie et en Oregon au début de l'été, et ses œufs attendent le printemps près des patiences.
     es: Es una de las cobrizas más grandes, aunque es más bien gris parduzca. Vuela en California y Oregón a principios de verano, y sus huevos esperan la primavera junto a las acederas.
     de: Er ist einer der größten Feuerfalter, aber eher graubraun. Er fliegt im Frühsommer in Kalifornien und Oregon, und seine Eier warten beim Ampfer auf den Frühling.
+  mark:
+    en: Grey-brown on top; pale with thin orange scallops underneath
+    fr: Dessus gris-brun ; dessous pâle à fins festons orange
+    es: Pardo grisácea encima; clara con finas ondas naranjas debajo
+    de: Oben graubraun, unten hell mit feinen orangen Bögen
   look: large grey-brown copper with a pale black-dotted underside and thin orange hindwing scallops
 
 Mahathala ameria:
@@ -1971,6 +2331,11 @@ Megisba malaya:
     fr: Bien que ce soit un azuré, il est brun foncé dessus et blanc dessous. Les minuscules mâles boivent sur le sol mouillé et les fientes des sentiers forestiers.
     es: Aunque es de las azules, es parda oscura por arriba y blanca por debajo. Los diminutos machos sorben del suelo mojado y de excrementos de ave en los senderos.
     de: Obwohl er ein Bläuling ist, ist er oben dunkelbraun und unten weiß. Die winzigen Männchen saugen auf Waldwegen an nassem Boden und Vogelkot.
+  mark:
+    en: White with black dots underneath, dark brown on top
+    fr: Dessous blanc à points noirs, dessus brun foncé
+    es: Blanca con puntos negros debajo, pardo oscura encima
+    de: Unten weiß mit schwarzen Punkten, oben dunkelbraun
   look: tiny butterfly, white with black dots and grey dashes below, dark brown above
 
 Ministrymon:
@@ -2030,6 +2395,11 @@ Nacaduba kurava:
     fr: Les ailes violettes du mâle sont si fines qu'on voit à travers les lignes blanches du dessous. Il vole en lisière de forêt tropicale, de l'Inde à l'Australie.
     es: Las alas violetas del macho son tan finas que se transparentan las líneas blancas del envés. Vuela en los bordes de la selva, desde la India hasta Australia.
     de: Die violetten Flügel des Männchens sind so dünn, dass die weißen Linien der Unterseite durchscheinen. Er fliegt an Regenwaldrändern von Indien bis Australien.
+  mark:
+    en: 'Underside: many fine white lines, even close to the body'
+    fr: 'Dessous : nombreuses fines lignes blanches, jusque près du corps'
+    es: 'Por debajo: muchas líneas blancas finas, hasta junto al cuerpo'
+    de: 'Unterseite: viele feine weiße Linien, bis nah an den Körper'
   look: tailed violet blue with many fine white lines on a grey-brown underside
 
 Neolucia:
@@ -2103,6 +2473,11 @@ Parrhasius m-album:
     fr: Une fine ligne blanche dessine un M sous son aile arrière. Il vit en haut des chênes et ne montre son dessus bleu éclatant qu'en vol.
     es: Una fina línea blanca dibuja una M bajo su ala trasera. Vive en lo alto de los robles y solo enseña su deslumbrante dorso azul al volar.
     de: Eine feine weiße Linie zeichnet ein M unter seinen Hinterflügel. Er lebt oben in Eichen und zeigt seine strahlend blaue Oberseite nur im Flug.
+  mark:
+    en: 'Underside: a white M beside one red spot'
+    fr: 'Dessous : un M blanc près d''une tache rouge'
+    es: 'Por debajo: una M blanca junto a una mancha roja'
+    de: 'Unterseite: ein weißes M neben einem roten Fleck'
   look: grey-brown hairstreak with a white M, a red spot and brilliant blue upperwings
 
 Parrhasius moctezuma:
@@ -2194,6 +2569,11 @@ Plebejus argus:
     fr: De petits clous métalliques brillent sous les ailes de cet azuré des landes et des prés secs. Il pond près des nids de fourmis noires, qui abritent ses chenilles. Elles montent même la garde pendant que le jeune papillon sèche ses ailes.
     es: Unos puntitos metálicos relucen bajo las alas de esta mariposa de brezales y prados secos. Pone sus huevos junto a nidos de hormigas negras, que alojan a las orugas. Incluso montan guardia mientras la nueva mariposa seca sus alas.
     de: Winzige Metallpunkte blinken unter den Flügeln dieses Bläulings der Heiden und Trockenrasen. Er legt seine Eier nahe bei schwarzen Ameisen ab, die die Raupen aufnehmen. Sie halten sogar Wache, während der frische Falter seine Flügel trocknet.
+  mark:
+    en: 'Underside: shiny blue studs in the back wing''s edge spots'
+    fr: 'Dessous : clous bleus brillants dans les taches du bord arrière'
+    es: 'Por debajo: brillos azules en los puntos del borde trasero'
+    de: 'Unterseite: glänzend blaue Kerne in den hinteren Randflecken'
   look: small blue with wide dark borders and shiny blue studs in the orange underside band
   forms:
     male: small deep blue butterfly with wide black borders and white fringes
@@ -2219,6 +2599,11 @@ Plebejus idas:
     fr: Il vit dans les landes et les montagnes tout autour du nord du globe. Des fourmis soignent ses chenilles, qui se changent souvent en chrysalides dans la fourmilière.
     es: Vive en brezales y montañas por todo el norte del mundo. Las hormigas cuidan a sus orugas, que a menudo se vuelven crisálidas dentro del hormiguero.
     de: Er lebt in Heiden und Bergen rund um den Norden der Erde. Ameisen umsorgen seine Raupen, die sich oft im Ameisennest verpuppen.
+  mark:
+    en: 'Male: narrow dark borders, with shiny edge spots underneath'
+    fr: 'Mâle : bords sombres étroits, taches brillantes au bord dessous'
+    es: 'Macho: bordes oscuros estrechos; debajo, puntos brillantes al borde'
+    de: 'Männchen: schmale dunkle Ränder, unten glänzende Randflecken'
   look: small blue with narrow dark borders and orange crescents with metallic spots underneath
 
 Plebejus melissa:
@@ -2233,6 +2618,11 @@ Plebejus melissa:
     fr: Une bande orange court sous ses quatre ailes. Ses chenilles ne mangeaient que des lupins sauvages et leurs cousins, puis elles ont adopté la luzerne des champs.
     es: Una banda naranja recorre el envés de sus cuatro alas. Sus orugas solo comían lupinos silvestres y plantas afines, pero se han aficionado a la alfalfa.
     de: Ein oranges Band läuft unter beiden Flügelpaaren entlang. Seine Raupen fraßen einst nur wilde Lupinen und deren Verwandte, heute auch die Luzerne der Bauern.
+  mark:
+    en: 'Underside: an orange band along both front and back wings'
+    fr: 'Dessous : bande orange le long des ailes avant et arrière'
+    es: 'Por debajo: banda naranja en las alas delanteras y traseras'
+    de: 'Unterseite: orange Binde entlang der Vorder- und Hinterflügel'
   look: blue or brown butterfly with a continuous orange band and metallic spots under both wings
   forms:
     male: small violet-blue butterfly with thin black edges and white fringes on open wings
@@ -2250,6 +2640,11 @@ Plebejus samuelis:
     fr: Cet azuré menacé a besoin du lupin sauvage des sols sableux, seul aliment de ses chenilles. Il a été nommé par le romancier Vladimir Nabokov, qui étudiait aussi les papillons.
     es: Esta azul amenazada necesita el lupino silvestre de los arenales, único alimento de sus orugas. Le puso nombre el novelista Vladimir Nabokov, que también estudiaba mariposas.
     de: Dieser bedrohte Bläuling braucht wilde Lupinen auf Sand, das einzige Futter seiner Raupen. Benannt hat ihn der Schriftsteller Vladimir Nabokov, der auch Falter erforschte.
+  mark:
+    en: 'Underside: orange half-moons beside shiny spots on silver-grey'
+    fr: 'Dessous : demi-lunes orange et points brillants sur gris argent'
+    es: 'Por debajo: medias lunas naranjas y puntos brillantes sobre gris plata'
+    de: 'Unterseite: orange Halbmonde und Glanzpunkte auf Silbergrau'
   look: small violet blue with orange crescents and metallic spots on a silver-grey underside
 
 Polyommatus:
@@ -2269,6 +2664,11 @@ Polyommatus amandus:
     fr: Grand pour un azuré, le mâle plane sur les hautes prairies au début de l'été. Cherche-le là où la vesce violette grimpe dans l'herbe.
     es: Grande para ser una azul, el macho planea sobre los prados altos a principios de verano. Búscala donde la veza morada trepa entre la hierba.
     de: Für einen Bläuling groß, segelt das Männchen im Frühsommer über hohe Wiesen. Such ihn dort, wo die violette Vogel-Wicke durchs Gras klettert.
+  mark:
+    en: 'Male: sky blue, fading into smoky dark borders'
+    fr: 'Mâle : bleu ciel fondu dans des bords enfumés'
+    es: 'Macho: azul cielo que se funde en bordes ahumados'
+    de: 'Männchen: himmelblau mit rauchig verlaufenden Rändern'
   look: large sky-blue butterfly with smoky borders and few orange spots on a grey underside
 
 Polyommatus bellargus:
@@ -2285,6 +2685,11 @@ Polyommatus bellargus:
     fr: Peu de papillons sont d'un bleu aussi éclatant que ce mâle. Il vit sur les pelouses rases et chaudes où pousse l'hippocrépide, la plante de ses chenilles. Les fourmis les gardent jour et nuit, et enterrent parfois la chrysalide pour la protéger.
     es: Pocas mariposas tienen un azul tan deslumbrante como este macho. Vive en pastos cortos y cálidos donde crece la hierba de herradura que comen sus orugas. Las hormigas las cuidan día y noche, y a veces entierran la crisálida para protegerla.
     de: Kaum ein Falter ist so strahlend blau wie dieses Männchen. Es lebt auf warmem, kurzem Rasen, wo Hufeisenklee für die Raupen wächst. Ameisen bewachen sie Tag und Nacht und vergraben manchmal sogar die Puppe zu ihrem Schutz.
+  mark:
+    en: 'Male: brilliant sky blue, white edges crossed by black lines'
+    fr: 'Mâle : bleu ciel éclatant, frange blanche barrée de noir'
+    es: 'Macho: azul cielo intenso, flecos blancos cruzados de negro'
+    de: 'Männchen: leuchtend himmelblau, weißer Saum schwarz gestrichelt'
   look: brilliant sky-blue or brown butterfly with white fringes crossed by black lines
   forms:
     male: small electric sky-blue butterfly with white fringes crossed by black lines
@@ -2310,6 +2715,11 @@ Polyommatus coridon:
     fr: En plein été, les coteaux calcaires scintillent parfois de centaines de ces papillons bleu laiteux. Les mâles boivent sur les fleurs, la terre humide et même les crottes. Les chenilles sortent le soir manger l'hippocrépide, escortées de fourmis.
     es: En pleno verano, las laderas calizas pueden brillar con cientos de estas mariposas de un azul lechoso. Los machos beben en flores, tierra húmeda y hasta estiércol. Las orugas salen al anochecer a comer hierba de herradura, escoltadas por hormigas.
     de: Im Hochsommer flimmern Kalkhänge manchmal von Hunderten dieser milchig blauen Falter. Die Männchen saugen an Blüten, feuchter Erde und sogar an Kot. Die Raupen fressen in der Dämmerung Hufeisenklee, begleitet von Ameisen.
+  mark:
+    en: 'Male: milky silver-blue with dark borders and chequered edges'
+    fr: 'Mâle : bleu argenté laiteux, bords sombres, frange en damier'
+    es: 'Macho: azul plateado lechoso, bordes oscuros, flecos a cuadros'
+    de: 'Männchen: milchig silberblau, dunkle Ränder, Schecksaum'
   look: milky silver-blue or brown butterfly with dark borders and chequered fringes
   forms:
     male: milky silver-blue butterfly with dusky borders and chequered fringes on open wings
@@ -2357,6 +2767,11 @@ Polyommatus icarus:
     fr: Les mâles brillent d'un bleu de ciel sur les prés d'été, tandis que les femelles sont souvent brunes. Leurs chenilles mangent du trèfle et du lotier. Le soir, cherche de petits groupes endormis sur les herbes, tous la tête en bas.
     es: Los machos destellan azul cielo en los prados de verano, mientras que las hembras suelen ser marrones. Sus orugas comen trébol y cuernecillo. Al atardecer, busca grupitos dormidos en los tallos de hierba, todos cabeza abajo.
     de: Die Männchen blitzen himmelblau über Sommerwiesen, die Weibchen sind oft braun. Ihre Raupen fressen Klee und Hornklee. Such am Abend kleine Gruppen, die an Grashalmen schlafen, alle mit dem Kopf nach unten.
+  mark:
+    en: 'Underside: front wing has an extra spot near the body'
+    fr: 'Dessous : un point de plus sur l''aile avant, près du corps'
+    es: 'Por debajo: un punto más en el ala delantera, junto al cuerpo'
+    de: 'Unterseite: Vorderflügel mit zusätzlichem Punkt nah am Körper'
   look: violet-blue or brown butterfly with plain white fringes, ringed black spots and orange crescents underneath
   forms:
     male: small violet-blue butterfly with thin black edges and plain white fringes
@@ -2395,6 +2810,11 @@ Prosotas dubiosa:
     fr: Contrairement à ses sosies, ce minuscule azuré n'a pas de queues. Il tourbillonne autour des acacias et d'autres arbres en fleurs, dont ses chenilles mangent les boutons.
     es: A diferencia de sus dobles, esta diminuta azul no tiene colitas. Gira en torno a acacias y otros árboles en flor, cuyos capullos comen sus orugas.
     de: Anders als seine Doppelgänger hat dieser winzige Bläuling keine Schwänzchen. Er wirbelt um blühende Akazien und andere Bäume, deren Knospen seine Raupen fressen.
+  mark:
+    en: 'Underside: pale-edged bands and a black eyespot, but no tail'
+    fr: 'Dessous : bandes lisérées de clair et œil noir, sans queue'
+    es: 'Por debajo: bandas de borde claro y un ojo negro, sin cola'
+    de: 'Unterseite: hell gesäumte Binden, schwarzes Auge, kein Schwänzchen'
   look: tiny tailless blue with pale-edged bands on a grey-brown underside and one black eyespot
 
 Prosotas nora:
@@ -2407,6 +2827,11 @@ Prosotas nora:
     fr: Les minuscules mâles, aux deux queues fines comme un fil, boivent en foule sur le sable mouillé. Les chenilles se cachent dans les pompons des acacias et des mimosas.
     es: Los diminutos machos, con dos colitas como hilos, beben en grupo en la arena mojada. Las orugas se esconden en las flores esponjosas de acacias y mimosas.
     de: Scharen der winzigen Männchen mit ihren zwei Fadenschwänzchen trinken auf nassem Sand. Die Raupen verstecken sich in den flauschigen Blüten von Akazien und Mimosen.
+  mark:
+    en: 'Underside: dark-edged bands on yellowish brown, with a thin tail'
+    fr: 'Dessous : bandes lisérées de sombre sur brun-jaune, fine queue'
+    es: 'Por debajo: bandas de borde oscuro sobre ocre, con cola fina'
+    de: 'Unterseite: dunkel gesäumte Binden auf Gelbbraun, mit Schwänzchen'
   look: tiny tailed blue with dark-edged bands on a yellowish-brown underside and an orange-rimmed eyespot
 
 Pseudolycaena:
@@ -2449,6 +2874,11 @@ Pseudozizeeria maha:
     fr: Même les villes d'Asie les plus animées ont une place pour ce petit azuré. Il volette au ras des trottoirs, des pelouses et des pots de fleurs. Ses chenilles n'ont besoin que d'oxalis jaune, une herbe qui pousse dans les fissures.
     es: Hasta las ciudades más bulliciosas de Asia tienen sitio para esta mariposita. Revolotea a ras de aceras, céspedes y macetas. Sus orugas solo necesitan acederilla amarilla, una hierba que brota en las grietas.
     de: Selbst die vollsten Städte Asiens haben Platz für diesen kleinen Bläuling. Er flattert dicht über Gehwege, Rasen und Blumentöpfe. Seine Raupen brauchen nur gelben Sauerklee, der aus jeder Ritze sprießt.
+  mark:
+    en: 'Underside: pale grey, spots darker on front wing than back'
+    fr: 'Dessous : gris pâle, points plus sombres à l''avant qu''à l''arrière'
+    es: 'Por debajo: gris claro, puntos más oscuros delante que detrás'
+    de: 'Unterseite: hellgrau, Punkte vorn dunkler als hinten'
   look: small pale blue with a greyish underside dotted with pale-ringed dark spots and no tails
   forms:
     underside: small pale grey-buff butterfly with arcs of pale-ringed dark spots on closed wings
@@ -2522,6 +2952,11 @@ Rekoa palegon:
   name:
     en: Gold-bordered Hairstreak
   regions: [central-america, south-america]
+  mark:
+    en: 'Underside: grey and golden brown with many thin dark lines'
+    fr: 'Dessous : gris et brun doré à nombreuses fines lignes sombres'
+    es: 'Por debajo: gris y pardo dorada con muchas líneas oscuras finas'
+    de: 'Unterseite: grau und goldbraun mit vielen feinen dunklen Linien'
   look: grey hairstreak butterfly with thin dark lines and golden-brown bands underneath
 
 Remelana:
@@ -2558,6 +2993,11 @@ Satyrium acadica:
     fr: Ce porte-queue gris argent reste dans les prés humides et près des ruisseaux à saules, que mangent ses chenilles. En plein été, il butine souvent l'asclépiade.
     es: Esta mariposa gris plata vive en prados húmedos y riberas con sauces, alimento de sus orugas. En pleno verano suele libar en los algodoncillos.
     de: Dieser silbergraue Zipfelfalter hält sich an nasse Wiesen und Ufer mit Weiden, dem Futter seiner Raupen. Im Hochsommer saugt er oft an Seidenpflanzen.
+  mark:
+    en: 'Underside: silver-grey, black dots, orange-capped blue spot'
+    fr: 'Dessous : gris argent à points noirs, tache bleue coiffée d''orange'
+    es: 'Por debajo: gris plata con puntos negros, mancha azul con naranja'
+    de: 'Unterseite: silbergrau, schwarze Punkte, blauer Fleck mit oranger Kappe'
   look: silver-grey hairstreak with round black dots and an orange-capped blue tail spot
 
 Satyrium auretorum:
@@ -2574,6 +3014,11 @@ Satyrium behrii:
     fr: C'est un porte-queue sans queue, orange sur le dessus. Il vit sur les pentes sèches de l'Ouest américain, parmi les purshies où ses œufs passent l'hiver.
     es: No tiene las colitas de sus parientes y es naranja por arriba. Vive en laderas secas del oeste norteamericano, entre arbustos de purshia donde invernan sus huevos.
     de: Er ist ein Zipfelfalter ohne Zipfel und oben orange. Er lebt an trockenen Hängen des amerikanischen Westens zwischen Antilopensträuchern, an denen seine Eier überwintern.
+  mark:
+    en: No tails; orange on top, white-edged black marks underneath
+    fr: Sans queues ; dessus orange, marques noir et blanc dessous
+    es: Sin colas; naranja encima, marcas negras y blancas debajo
+    de: Ohne Schwänzchen; oben orange, unten schwarz-weiße Zeichen
   look: tailless grey-brown hairstreak with white-edged black marks and tawny orange upperwings
 
 Satyrium calanus:
@@ -2588,6 +3033,11 @@ Satyrium calanus:
     fr: Pendant quelques semaines, au début de l'été, les mâles se poursuivent en spirale dans les trouées des bois. Ils descendent butiner l'asclépiade et l'apocyn. Les œufs attendent environ neuf mois sur les rameaux de chêne ou de caryer avant d'éclore.
     es: Durante unas semanas, al empezar el verano, los machos se persiguen en espiral por los claros del bosque. Bajan a beber en algodoncillos y otras flores. Los huevos esperan unos nueve meses en ramitas de roble o nogal antes de abrirse.
     de: Im Frühsommer umkreisen sich die Männchen ein paar Wochen lang in sonnigen Waldlücken. Zum Trinken kommen sie zu Seidenpflanzen und anderen Blüten herab. Die Eier warten etwa neun Monate an Eichen- und Hickoryzweigen, bis die Raupen schlüpfen.
+  mark:
+    en: 'Underside: white-edged dark dashes, blue spot with no orange cap'
+    fr: 'Dessous : tirets sombres lisérés de blanc, tache bleue sans orange'
+    es: 'Por debajo: rayitas oscuras de borde blanco, mancha azul sin naranja'
+    de: 'Unterseite: weiß gesäumte Striche, blauer Fleck ohne orange Kappe'
   look: grey-brown hairstreak with white-edged dark dashes and orange and blue spots by the tails
 
 Satyrium californica:
@@ -2600,6 +3050,11 @@ Satyrium californica:
     fr: Au début de l'été, il se presse sur les fleurs de pavier et de sarrasin sauvage des collines de l'Ouest américain. Ses chenilles mangent chênes, céanothes et d'autres arbustes.
     es: A principios de verano se agolpa en las flores de castaño de California y de alforfón silvestre. Sus orugas comen roble, ceanoto y otros arbustos.
     de: Im Frühsommer drängt er sich in Amerikas westlichem Hügelland auf Rosskastanien- und Wollknöterichblüten. Seine Raupen fressen Eiche, Säckelblume und andere Sträucher.
+  mark:
+    en: 'Underside: grey-brown with black dots and orange edge half-moons'
+    fr: 'Dessous : gris-brun à points noirs et demi-lunes orange au bord'
+    es: 'Por debajo: pardo grisácea con puntos negros y lunas naranjas al borde'
+    de: 'Unterseite: graubraun, schwarze Punkte, orange Randmonde'
   look: grey-brown hairstreak with a row of black dots and orange marginal crescents
 
 Satyrium caryaevorus:
@@ -2618,6 +3073,11 @@ Satyrium edwardsii:
     fr: Le jour, ses grandes chenilles se cachent au pied d'un petit chêne, dans un abri bâti par des fourmis. La nuit, elles montent manger sous leur escorte.
     es: De día, sus orugas mayores se esconden al pie de un roble bajo, en un refugio hecho por hormigas. De noche suben a comer escoltadas por ellas.
     de: Tagsüber verstecken sich seine älteren Raupen am Fuß einer kleinen Eiche in einem Bau der Ameisen. Nachts klettern sie mit ihnen als Geleit zum Fressen hinauf.
+  mark:
+    en: 'Underside: a band of separate white-ringed dark ovals'
+    fr: 'Dessous : bande d''ovales sombres séparés, cerclés de blanc'
+    es: 'Por debajo: banda de óvalos oscuros separados, con aro blanco'
+    de: 'Unterseite: Binde einzelner, weiß umringter dunkler Ovale'
   look: pale brown hairstreak with a band of separate white-ringed dark oval spots
 
 Satyrium esculi:
@@ -2636,6 +3096,11 @@ Satyrium favonius:
     fr: Il passe presque toute sa courte saison de printemps en haut des chênes, si bien qu'on le rate souvent. Un W blanc est dessiné près de ses queues.
     es: Pasa casi toda su corta temporada de primavera en lo alto de los robles, y es fácil no verla. Lleva una W blanca junto a las colitas.
     de: Seine kurze Flugzeit im Frühling verbringt er meist oben in Eichen, darum übersieht man ihn leicht. Neben den Schwänzchen steht ein weißes W.
+  mark:
+    en: 'Underside: a white W beside orange, on grey-brown'
+    fr: 'Dessous : un W blanc près d''une tache orange, sur gris-brun'
+    es: 'Por debajo: una W blanca junto a naranja, sobre pardo grisáceo'
+    de: 'Unterseite: ein weißes W neben Orange, auf Graubraun'
   look: grey-brown hairstreak with a white W-shaped line and orange patch by the tails
 
 Satyrium ilicis:
@@ -2654,6 +3119,11 @@ Satyrium liparops:
     fr: Des lignes blanches bien écartées rayent le dessous de ses ailes. On le rencontre en général seul, près des fourrés de cerisiers, d'aubépines ou de bleuets.
     es: Unas líneas blancas muy separadas rayan su envés. Suele verse de una en una, cerca de matorrales de cerezo silvestre, espino o arándano.
     de: Weit auseinanderstehende weiße Linien lassen seine Unterseite gestreift wirken. Meist trifft man ihn einzeln an Gebüschen aus Wildkirsche, Weißdorn oder Heidelbeere.
+  mark:
+    en: 'Underside: widely spaced white stripes, orange-capped blue spot'
+    fr: 'Dessous : rayures blanches espacées, tache bleue coiffée d''orange'
+    es: 'Por debajo: rayas blancas separadas, mancha azul con naranja'
+    de: 'Unterseite: weit getrennte weiße Streifen, blauer Fleck mit oranger Kappe'
   look: brown hairstreak with widely spaced white stripes and an orange-capped blue spot
 
 Satyrium pruni:
@@ -2670,6 +3140,11 @@ Satyrium saepium:
     fr: Brun terne quand il est posé, il brille en vol comme une pièce de cuivre neuve. Ses chenilles mangent les céanothes des collines broussailleuses.
     es: Posada es parda y lisa, pero al volar brilla como una moneda de cobre nueva. Sus orugas comen ceanotos en laderas de matorral.
     de: Im Sitzen schlicht braun, glänzt er im Flug wie eine neue Kupfermünze. Seine Raupen fressen Säckelblumen an buschigen Hängen.
+  mark:
+    en: 'Underside: plain brown, one thin jagged line, hardly any orange'
+    fr: 'Dessous : brun uni, fine ligne brisée, presque sans orange'
+    es: 'Por debajo: pardo liso, fina línea quebrada, casi sin naranja'
+    de: 'Unterseite: schlicht braun, feine Zackenlinie, kaum Orange'
   look: plain brown hairstreak with a thin jagged line, a faint blue spot and coppery upperwings
 
 Satyrium semiluna:
@@ -2688,6 +3163,11 @@ Satyrium spini:
     fr: Une grosse tache bleue près de la queue le distingue des autres théclas bruns d'Europe. Il pond sur les petits nerpruns des pentes chaudes et pierreuses.
     es: Una gran mancha azul junto a la colita la distingue de sus parientes pardas de Europa. Pone los huevos en aladiernos y espinos bajos de laderas cálidas y pedregosas.
     de: Ein großer blauer Fleck am Schwänzchen unterscheidet ihn von Europas anderen braunen Zipfelfaltern. Er legt seine Eier an niedrigen Kreuzdorn auf heißen, steinigen Hängen.
+  mark:
+    en: 'Underside: a white line, and a big blue corner spot'
+    fr: 'Dessous : ligne blanche et grosse tache bleue dans le coin'
+    es: 'Por debajo: línea blanca y gran mancha azul en la esquina'
+    de: 'Unterseite: weiße Linie und großer blauer Eckfleck'
   look: grey-brown hairstreak with a bold white line and a big blue spot by the tail
 
 Satyrium sylvinus:
@@ -2700,6 +3180,11 @@ Satyrium sylvinus:
     fr: Dans l'Ouest américain aride, ce porte-queue pâle suit les saules qui bordent les ruisseaux. Il les quitte surtout pour butiner les asclépiades.
     es: En el seco oeste norteamericano, esta mariposa pálida sigue los sauces que bordean los arroyos. Los deja sobre todo para libar en los algodoncillos.
     de: Im trockenen Westen Amerikas folgt dieser blasse Zipfelfalter den Weiden an den Bächen. Er verlässt sie vor allem, um an Seidenpflanzen zu saugen.
+  mark:
+    en: 'Underside: whitish grey with small black dots, very little orange'
+    fr: 'Dessous : gris blanchâtre à petits points noirs, très peu d''orange'
+    es: 'Por debajo: gris blanquecina con puntitos negros, muy poco naranja'
+    de: 'Unterseite: weißgrau mit schwarzen Pünktchen, sehr wenig Orange'
   look: pale grey hairstreak with small black dots and a little orange beside a blue spot
 
 Satyrium titus:
@@ -2714,6 +3199,11 @@ Satyrium titus:
     fr: Il n'a pas de queues, mais un rang de perles rouge corail borde son aile arrière. Il adore l'asclépiade orange, et ses chenilles mangent le cerisier sauvage.
     es: No tiene colitas, pero luce un collar rojo coral en el ala trasera. Su flor favorita es el algodoncillo naranja, y sus orugas comen cerezo silvestre.
     de: Er hat keine Schwänzchen, aber eine korallenrote Perlenreihe am Hinterflügel. Seine Lieblingsblume ist die orange Seidenpflanze, und die Raupen fressen Wildkirsche.
+  mark:
+    en: 'Underside: a row of coral-red spots and no tails'
+    fr: 'Dessous : rang de taches rouge corail, sans queues'
+    es: 'Por debajo: fila de manchas rojo coral, sin colas'
+    de: 'Unterseite: Reihe korallenroter Flecken, ohne Schwänzchen'
   look: tailless grey-brown hairstreak with a row of coral-red spots along the hindwing edge
 
 Satyrium w-album:
@@ -2790,6 +3280,11 @@ Strymon istapa:
     fr: Ce petit papillon gris habite les friches ensoleillées, où ses chenilles mangent des mauves sauvages. Il se pose souvent la tête en bas et frotte ses ailes arrière. Ses queues remuent alors, et on prend l'arrière pour l'avant.
     es: Esta mariposita gris vive en rincones soleados con maleza, donde sus orugas comen malvas silvestres. Suele posarse cabeza abajo y frotar las alas traseras. Así agita las colas, y su parte de atrás parece la de delante.
     de: Sonnige, verwilderte Ecken sind das Zuhause dieses grauen Falters, dessen Raupen wilde Malven fressen. Oft sitzt er kopfunter und reibt die Hinterflügel aneinander. Dann winken die Schwänzchen, und hinten sieht aus wie vorn.
+  mark:
+    en: 'Underside: two dark dots near the back wing''s base'
+    fr: 'Dessous : deux points sombres à la base de l''aile arrière'
+    es: 'Por debajo: dos puntos oscuros en la base del ala trasera'
+    de: 'Unterseite: zwei dunkle Punkte am Ansatz des Hinterflügels'
   look: pale grey hairstreak with a curved row of dark spots and two dots near the hindwing base
 
 Strymon martialis:
@@ -2811,6 +3306,11 @@ Strymon melinus:
     fr: Les queues et les taches orange de ses ailes imitent une deuxième tête. Ce papillon les agite en butinant, et l'araignée qui le guette peut sauter du mauvais côté. Il vit presque partout au soleil, car ses chenilles mangent les fleurs de nombreuses plantes.
     es: Las colitas y manchas naranjas de esta mariposa parecen una segunda cabeza. Las mueve mientras come, y así una araña puede saltar al extremo equivocado. Aparece en casi cualquier sitio soleado, pues sus orugas comen flores de muchas plantas.
     de: Die Schwänzchen und orangen Flecken dieses Falters sehen wie ein zweiter Kopf aus. Beim Trinken wackelt er damit, sodass eine Spinne oft das falsche Ende anspringt. Er lebt fast überall, wo es sonnig ist, denn seine Raupen fressen die Blüten vieler Pflanzen.
+  mark:
+    en: 'Underside: plain grey, one black-and-white line, orange spots'
+    fr: 'Dessous : gris uni, une ligne noir et blanc, taches orange'
+    es: 'Por debajo: gris liso, una línea blanca y negra, manchas naranjas'
+    de: 'Unterseite: schlicht grau, eine schwarz-weiße Linie, orange Flecken'
   look: grey hairstreak with a black and white line, orange hindwing spots and thin tails
   forms:
     underside: small pale grey tailed butterfly with a black and white line and orange spots
@@ -2863,6 +3363,11 @@ Talicada nyseus:
     fr: Sa chenille creuse des galeries dans les feuilles épaisses et juteuses des kalanchoés. Voilà pourquoi ce papillon noir, blanc et orange visite les pots de fleurs.
     es: Su oruga hace túneles dentro de las hojas gruesas y jugosas del kalanchoe. Por eso esta mariposa negra, blanca y naranja aparece entre las macetas.
     de: Seine Raupe gräbt Gänge in den dicken, saftigen Blättern der Kalanchoe. Darum taucht der schwarz-weiß-orange Falter oft bei Blumentöpfen auf.
+  mark:
+    en: 'Underside: black-spotted white with a broad orange-red border'
+    fr: 'Dessous : blanc taché de noir, à large bordure rouge orangé'
+    es: 'Por debajo: blanca con puntos negros y ancho borde rojo anaranjado'
+    de: 'Unterseite: weiß, schwarz gefleckt, mit breitem orangerotem Rand'
   look: small black-spotted white butterfly with a broad orange-red hindwing border
 
 Taraka:
@@ -2953,6 +3458,11 @@ Thecla betulae:
     fr: 'Les adultes se cachent à la cime des arbres en fin d''été, et on les voit peu. Ses œufs se trouvent mieux : en hiver, de minuscules oursins blancs aux fourches des prunelliers.'
     es: Las adultas se esconden en las copas a finales de verano y se ven poco. Es más fácil hallar sus huevos en invierno, como ericitos blancos en las ramas del endrino.
     de: 'Die Falter leben im Spätsommer versteckt in Baumkronen. Leichter findet man im Winter die Eier: winzige weiße Seeigel in den Astgabeln der Schlehe.'
+  mark:
+    en: 'Underside: golden orange with two thin white lines'
+    fr: 'Dessous : orange doré à deux fines lignes blanches'
+    es: 'Por debajo: naranja dorado con dos líneas blancas finas'
+    de: 'Unterseite: goldorange mit zwei feinen weißen Linien'
   look: tailed butterfly with a golden-orange underside crossed by two white lines, dark brown above
 
 Theclinesthes:
@@ -3029,6 +3539,11 @@ Zizeeria karsandra:
     fr: Il volette à hauteur de cheville sur les pelouses sèches et les friches, de l'Afrique du Nord à l'Australie. Ses chenilles mangent des herbes basses comme l'amarante et le tribule.
     es: Revolotea a la altura del tobillo por céspedes secos y baldíos, del norte de África a Australia. Sus orugas comen hierbas bajas, como el amaranto y el abrojo.
     de: Er flattert in Knöchelhöhe über trockene Rasen und Brachen, von Nordafrika bis Australien. Seine Raupen fressen niedrige Kräuter wie Amarant und Erd-Burzeldorn.
+  mark:
+    en: 'Underside: a bold arc of black dots on grey-brown'
+    fr: 'Dessous : arc net de points noirs sur gris-brun'
+    es: 'Por debajo: arco marcado de puntos negros sobre pardo grisáceo'
+    de: 'Unterseite: kräftiger Bogen schwarzer Punkte auf Graubraun'
   look: tiny tailless dull blue with a grey-brown underside and bold arc of black dots
 
 Zizeeria knysna:
@@ -3045,6 +3560,11 @@ Zizeeria knysna:
     fr: Très commun sur les pelouses d'Afrique, il vit aussi en Espagne et au Portugal. Il vole si bas qu'il semble se faufiler dans l'herbe.
     es: Es de las mariposas más comunes en los céspedes de África, y vive también en España y Portugal. Vuela tan bajo que parece colarse entre la hierba.
     de: Er ist einer der häufigsten Falter auf Afrikas Rasenflächen und lebt auch in Spanien und Portugal. Er fliegt so tief, dass er durchs Gras zu kriechen scheint.
+  mark:
+    en: Wide dark borders on top; black dots, no orange underneath
+    fr: Larges bords sombres dessus ; points noirs sans orange dessous
+    es: Bordes oscuros anchos encima; puntos negros sin naranja debajo
+    de: Oben breite dunkle Ränder, unten Punkte ohne Orange
   look: tiny tailless violet blue with broad dark borders and a grey-brown dotted underside
 
 Zizina:
@@ -3064,6 +3584,11 @@ Zizina labradus:
     fr: En Australie, presque chaque pelouse ou terrain de sport où pousse du trèfle a ce petit papillon lilas. Ses chenilles grignotent aussi la luzerne et les haricots.
     es: En Australia, casi todo césped o campo de juego con trébol tiene esta mariposita lila. Sus orugas también mordisquean alfalfa y frijoles.
     de: In Australien hat fast jeder Rasen und Sportplatz mit Klee diesen kleinen lila Falter. Seine Raupen knabbern auch an Luzerne und Gartenbohnen.
+  mark:
+    en: 'Underside: pale grey-brown with only faint spots, no tails'
+    fr: 'Dessous : gris-brun pâle à taches effacées, sans queues'
+    es: 'Por debajo: pardo grisácea clara con manchas tenues, sin colas'
+    de: 'Unterseite: hell graubraun mit blassen Flecken, ohne Schwänzchen'
   look: small tailless lilac blue with a pale grey-brown, faintly spotted underside
 
 Zizina otis:
@@ -3076,6 +3601,11 @@ Zizina otis:
     fr: Tu pourrais traverser une pelouse sans remarquer ce minuscule azuré près de tes chaussures. Il sautille de fleurette en fleurette, juste au-dessus de l'herbe. Ses chenilles mangent de petits cousins du trèfle, dont la sensitive, qui se replie quand on la touche.
     es: Podrías cruzar un césped sin notar a esta mariposita junto a tus zapatos. Va de florecita en florecita, apenas por encima de la hierba. Sus orugas comen pequeños parientes del trébol, como la mimosa que se cierra al tocarla.
     de: Du könntest über einen Rasen gehen, ohne diesen Winzling neben deinen Schuhen zu bemerken. Knapp über dem Gras hüpft er von Blümchen zu Blümchen. Seine Raupen fressen kleine Verwandte des Klees, auch die Mimose, die bei Berührung zuklappt.
+  mark:
+    en: 'Underside: one dot out of line in back wing''s arc'
+    fr: 'Dessous : un point décalé dans l''arc de l''aile arrière'
+    es: 'Por debajo: un punto fuera de línea en el arco del ala trasera'
+    de: 'Unterseite: ein Punkt im Bogen des Hinterflügels ist versetzt'
   look: tiny lilac blue with a pale grey underside and a broken arc of small dark spots
   forms:
     underside: tiny pale grey-buff butterfly with a broken arc of small dark spots
@@ -3109,6 +3639,11 @@ Zizula hylax:
     fr: C'est l'un des plus petits papillons du monde. Une fois posé, il balance souvent ses ailes fermées de gauche à droite.
     es: Es una de las mariposas más pequeñas del mundo. Al posarse suele mecer de lado a lado sus alas cerradas.
     de: Er ist einer der kleinsten Tagfalter der Welt. Nach der Landung wiegt er oft die geschlossenen Flügel hin und her.
+  mark:
+    en: 'Underside: fine dots, two on the long front wing''s edge'
+    fr: 'Dessous : points fins, dont deux au bord de la longue aile avant'
+    es: 'Por debajo: puntos finos, dos en el borde de la larga ala delantera'
+    de: 'Unterseite: feine Punkte, zwei am Vorderrand des langen Vorderflügels'
   look: minute long-winged blue with a pale grey finely dotted underside and slim abdomen
   forms:
     underside: minute pale grey butterfly with long closed wings marked with fine dark dots

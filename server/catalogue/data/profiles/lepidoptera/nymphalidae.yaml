@@ -74,6 +74,11 @@ Acraea horta:
     fr: On voit à travers le bout des ailes de ce papillon d'Afrique du Sud. Il flotte lentement dans les jardins, où ses chenilles grouillent sur certains arbres. La plupart des oiseaux les trouvent infectes, mais les coucous s'en régalent.
     es: Se puede ver a través de las puntas de las alas de esta mariposa sudafricana. Flota despacio por los jardines, donde sus orugas cubren ciertos árboles. A casi todas las aves les dan asco, pero los cucos las devoran.
     de: Durch die Flügelspitzen dieses südafrikanischen Falters kannst du hindurchsehen. Langsam schwebt er durch Gärten, wo seine Raupen auf manchen Bäumen wimmeln. Die meisten Vögel finden sie eklig, doch Kuckucke verschlingen sie.
+  mark:
+    en: Brick-orange wings with see-through tips
+    fr: Ailes orange brique à bout transparent
+    es: Alas naranja ladrillo con puntas transparentes
+    de: Ziegelorange Flügel mit durchsichtigen Spitzen
   look: brick-orange butterfly with see-through forewing tips and black-spotted hindwings
   forms:
     male: brick-red butterfly with see-through forewing tips and black-spotted hindwings
@@ -89,6 +94,11 @@ Acraea issoria:
     fr: Il flotte lentement sur ses longues ailes jaunes, car les oiseaux savent qu'il a mauvais goût. Ses chenilles épineuses mangent en groupe la ramie et d'autres cousines de l'ortie.
     es: Flota despacio con sus largas alas amarillas, porque las aves saben que sabe mal. Sus orugas espinosas comen en grupo ramio y otros parientes de la ortiga.
     de: Er gleitet gemächlich auf langen gelben Flügeln, denn Vögel wissen, dass er schlecht schmeckt. Seine dornigen Raupen fressen in Scharen an Ramie und anderen Nesselgewächsen.
+  mark:
+    en: Long yellow wings with dark veins and zigzag borders
+    fr: Longues ailes jaunes à nervures sombres et bords en zigzag
+    es: Alas largas y amarillas con venas oscuras y borde en zigzag
+    de: Lange gelbe Flügel mit dunklen Adern und Zickzackrand
   look: long-winged yellow-ochre butterfly with dark veins and a zigzag dark and orange border
 
 Acraea natalica:
@@ -116,6 +126,11 @@ Acraea serena:
     fr: Ce petit papillon orange danse sur les savanes de presque toute l'Afrique au sud du Sahara. Les mâles se ressemblent, mais les femelles vont de l'orange au presque transparent.
     es: Esta mariposita naranja baila sobre los pastizales de casi toda África al sur del Sahara. Los machos son parecidos, pero las hembras van del naranja a lo casi transparente.
     de: Dieser kleine orange Falter tanzt in fast ganz Afrika südlich der Sahara über Grasland. Die Männchen gleichen sich, die Weibchen reichen von orange bis fast durchsichtig.
+  mark:
+    en: Orange wings with orange spots in the black borders
+    fr: Ailes orange à bordures noires tachées d'orange
+    es: Alas naranjas con manchas naranjas en el borde negro
+    de: Orange Flügel mit orangen Flecken im schwarzen Rand
   look: small narrow-winged orange butterfly with orange-spotted black borders and a dotted cream underside
 
 Acraea terpsicore:
@@ -128,6 +143,11 @@ Acraea terpsicore:
     fr: Lent et sans crainte, il flotte sur les herbes, protégé par un liquide huileux que les oiseaux détestent. Ses chenilles mangent en groupe sur les passiflores. En quelques dizaines d'années, il s'est répandu de l'Inde jusqu'en Australie.
     es: Lenta y sin miedo, flota sobre los herbazales, protegida por un líquido aceitoso que las aves odian. Sus orugas comen en grupo sobre pasionarias. En pocas décadas se ha extendido desde la India hasta Australia.
     de: Langsam und furchtlos treibt er über Grasland, geschützt durch eine ölige Flüssigkeit, die Vögel verabscheuen. Seine Raupen fressen in Gruppen an Passionsblumen. In wenigen Jahrzehnten hat er sich von Indien bis Australien ausgebreitet.
+  mark:
+    en: Black-spotted tawny wings with a white-spotted black back border
+    fr: Ailes fauves à points noirs, bord arrière noir taché de blanc
+    es: Alas leonadas con puntos negros, borde trasero negro con blanco
+    de: Orangebraun mit schwarzen Punkten, Hinterrand schwarz-weiß
   look: narrow-winged tawny butterfly with black spots and a white-spotted black hindwing border
   forms:
     upperside: narrow-winged tawny orange butterfly with black spots and a white-dotted black hindwing border
@@ -185,6 +205,11 @@ Adelpha californica:
     fr: Les ailes à plat, ce papillon plane dans les canyons à chênes de Californie et de l'Oregon. Ses chenilles mangent les feuilles de ces arbres. Il descend boire au bord des ruisseaux et sur les fruits tombés, dans un costume qui rappelle celui d'une religieuse.
     es: Con las alas planas, planea por los cañones con robles de California y Oregón. Sus orugas comen las hojas de esos árboles. Baja a beber a los arroyos y a la fruta caída, con un traje que recuerda al hábito de una monja.
     de: Auf flachen Flügeln gleitet dieser Falter durch die Eichenschluchten Kaliforniens und Oregons. Seine Raupen fressen Eichenlaub. Zum Trinken kommt er an Bäche und Fallobst, in einem Kleid, das an eine Nonnentracht erinnert.
+  mark:
+    en: A white band, and orange patches just inside the wingtips
+    fr: Bande blanche, tache orange juste avant le bout de l'aile
+    es: Banda blanca y mancha naranja justo antes de la punta
+    de: Weiße Binde, oranger Fleck kurz vor der Flügelspitze
   look: dark brown butterfly with a white band and a big orange patch near each forewing tip
   forms:
     upperside: dark brown butterfly with a white band and large orange forewing patches
@@ -205,6 +230,11 @@ Adelpha eulalia:
     fr: Il plane dans les canyons où les chênes nourrissent ses chenilles, et se pose pour boire dans la boue. On l'a longtemps confondu avec son jumeau de Californie.
     es: Planea por cañones de montaña donde los encinos alimentan a sus orugas, y baja a beber al lodo. Durante mucho tiempo se la confundió con su gemela de California.
     de: Er gleitet durch Bergschluchten, wo Eichen seine Raupen ernähren, und trinkt am Schlamm. Lange hielt man ihn für seinen Zwilling aus Kalifornien.
+  mark:
+    en: White band and orange patches, with blue-grey bands underneath
+    fr: Bande blanche et taches orange, bandes gris-bleu dessous
+    es: Banda blanca y manchas naranjas, bandas azuladas debajo
+    de: Weiße Binde und orange Flecken, unten blaugraue Binden
   look: large dark brown butterfly with a white band, orange forewing patches and bluish underside bars
   forms:
     upperside: large blackish-brown butterfly with a white band and orange patches near the tips
@@ -220,6 +250,11 @@ Adelpha fessonia:
     fr: Sa bande blanche monte jusqu'au bord avant de l'aile, ce qui est rare chez ses proches. Il boit aux fleurs et aux fruits tombés, jusqu'à la pointe sud du Texas.
     es: Su banda blanca llega hasta el borde delantero del ala, algo raro entre sus parientes. Liba flores y fruta caída, y llega hasta la punta sur de Texas.
     de: Sein weißes Band reicht bis an den Vorderrand des Flügels, anders als bei den meisten Verwandten. Er saugt an Blüten und Fallobst, nordwärts bis zur Südspitze von Texas.
+  mark:
+    en: White band runs right to the wing's front edge
+    fr: La bande blanche atteint le bord avant de l'aile
+    es: La banda blanca llega al borde delantero del ala
+    de: Die weiße Binde reicht bis zum Vorderrand
   look: brown butterfly with a white band reaching the front edge and an orange forewing patch
 
 Adelpha iphicleola:
@@ -227,6 +262,11 @@ Adelpha iphicleola:
   regions: [central-america, south-america]
   habitats: [tropical-forests]
   danger: harmless
+  mark:
+    en: White band stops short of a big orange spot
+    fr: La bande blanche s'arrête avant une grosse tache orange
+    es: La banda blanca acaba antes de una gran mancha naranja
+    de: Die weiße Binde endet vor einem großen orangen Fleck
   look: brown butterfly with a broad white band stopping short of a large orange forewing spot
 
 Adelpha iphiclus:
@@ -295,6 +335,11 @@ Aglais io:
     fr: Fermé, on dirait une feuille morte, mais en cas d'alerte il montre quatre yeux énormes et siffle en frottant ses ailes. Il butine au jardin et dort tout l'hiver dans les remises et les arbres creux. Ses chenilles noires vivent en bande sur les orties.
     es: Cerrada parece una hoja seca, pero si se asusta enseña cuatro ojos enormes y sisea frotando las alas. Visita jardines y duerme todo el invierno en cobertizos y árboles huecos. Sus orugas negras viven en grupo sobre las ortigas.
     de: Geschlossen gleicht es einem welken Blatt, doch bei Gefahr zeigt es vier riesige Augen und zischt mit den Flügeln. Es besucht Gartenblumen und verschläft den Winter in Schuppen und hohlen Bäumen. Seine schwarzen Raupen leben in Scharen auf Brennnesseln.
+  mark:
+    en: A big eyespot on each dark red wing
+    fr: Un grand œil sur chaque aile rouge sombre
+    es: Un gran ojo en cada ala rojo oscuro
+    de: Ein großer Augenfleck auf jedem dunkelroten Flügel
   look: deep red butterfly with four large blue and yellow eyespots and a blackish underside
   forms:
     upperside: deep red butterfly with a large blue and yellow eyespot on each wing
@@ -313,6 +358,11 @@ Aglais milberti:
     fr: Une bande comme un cercle de feu entoure ses ailes sombres. Ce papillon va des prés humides aux sommets et dort l'hiver sous une écorce ou dans une grange. La femelle entasse des centaines d'œufs sous une feuille d'ortie.
     es: Una banda como un aro de fuego rodea sus alas oscuras. Vive desde los prados húmedos hasta las cumbres y duerme en invierno bajo cortezas o en graneros. La hembra amontona cientos de huevos bajo una hoja de ortiga.
     de: Ein Band wie ein Feuerring umläuft seine dunklen Flügel. Er lebt von der Feuchtwiese bis zum Gipfel und verschläft den Winter unter Rinde oder in Scheunen. Das Weibchen häuft Hunderte Eier unter ein Brennnesselblatt.
+  mark:
+    en: Dark wings with a broad yellow-to-orange outer band
+    fr: Ailes sombres à large bande externe jaune et orange
+    es: Alas oscuras con ancha banda externa amarilla y naranja
+    de: Dunkle Flügel mit breiter gelb-oranger Außenbinde
   look: blackish-brown butterfly with a broad yellow to orange outer band and two orange forewing bars
   forms:
     upperside: blackish butterfly with a broad yellow and orange band around its open wings
@@ -330,6 +380,11 @@ Aglais urticae:
     fr: Parmi les premiers papillons du printemps, il a souvent dormi tout l'hiver dans une remise ou un grenier. Il butine des jardins jusqu'aux sommets. Ses jeunes chenilles partagent une toile sur les orties et sursautent toutes ensemble si on les dérange.
     es: Es de las primeras mariposas de la primavera, y a menudo ha dormido todo el invierno en un desván. Visita flores desde los jardines hasta las cumbres. Sus orugas jóvenes comparten una tela en las ortigas y se sacuden a la vez si algo las molesta.
     de: Er ist einer der ersten Falter im Frühling und hat den Winter oft im Schuppen oder auf dem Dachboden verschlafen. Er besucht Blüten vom Garten bis zum Berggipfel. Seine jungen Raupen teilen ein Gespinst auf Brennnesseln und zucken bei Störung alle zugleich.
+  mark:
+    en: Orange wings edged with a row of blue spots
+    fr: Ailes orange bordées d'un rang de taches bleues
+    es: Alas naranjas con una fila de manchas azules al borde
+    de: Orange Flügel mit einer Reihe blauer Randflecken
   look: orange butterfly with black and yellow forewing bars and a border of blue crescents
   forms:
     upperside: orange butterfly with black and yellow bars and a border of blue crescents
@@ -362,6 +417,11 @@ Agraulis vanillae:
     fr: De longues taches d'argent brillent sous ce papillon orange quand il court de fleur en fleur. Plante une passiflore, et ses chenilles orange à épines arriveront vite. La chrysalide pend tout près, pareille à une feuille morte recroquevillée.
     es: Largas manchas de plata destellan bajo esta mariposa naranja cuando va de flor en flor. Planta una pasionaria y pronto aparecerán sus orugas naranjas con espinas. La crisálida cuelga cerca, igual que una hoja seca enroscada.
     de: Lange Silberflecken blitzen unter diesem orangen Falter, wenn er von Blüte zu Blüte eilt. Pflanz eine Passionsblume, und bald sind seine dornigen orangen Raupen da. Die Puppe hängt in der Nähe und gleicht einem eingerollten welken Blatt.
+  mark:
+    en: Three black-ringed white dots on each orange front wing
+    fr: Trois points blancs cerclés de noir sur l'aile avant orange
+    es: Tres puntos blancos con aro negro en el ala delantera naranja
+    de: Drei schwarz umringte weiße Punkte im orangen Vorderflügel
   look: bright orange long-winged butterfly with three black-ringed white dots and long silver spots underneath
   larvaLook: glossy orange caterpillar with grey stripes and rows of black branched spines, on passion vine
 
@@ -426,6 +486,11 @@ Anaea aidea:
     fr: Rouge flamme quand il est ouvert, il devient une feuille morte grise en fermant les ailes. Il préfère la sève et les fruits pourris aux fleurs, et ses chenilles mangent des crotons.
     es: Abierta es rojo fuego, y al cerrar las alas se vuelve una hoja seca y gris. Prefiere la savia y la fruta podrida a las flores, y sus orugas comen crotones.
     de: Offen ist er flammend rot, geschlossen ein graues welkes Blatt. Baumsaft und faules Obst mag er lieber als Blüten, und seine Raupen fressen Kroton.
+  mark:
+    en: Orange wings with slightly toothed edges beside the tails
+    fr: Ailes orange un peu dentelées près des queues
+    es: Alas naranjas algo dentadas junto a las colas
+    de: Orange Flügel, neben den Schwänzchen leicht gezähnt
   look: red-orange butterfly with hooked tips, short tails and a grey dead-leaf underside
 
 Anaea andria:
@@ -438,6 +503,11 @@ Anaea andria:
     fr: Un instant c'est un éclair orange, l'instant d'après une simple feuille morte. Ce papillon boit la sève et les fruits pourris, et passe l'hiver à l'état adulte. Sa chenille roule une feuille de croton en tube pour y habiter.
     es: En un momento es un rayo naranja y al siguiente, solo una hoja seca en una rama. Bebe savia y fruta podrida, y pasa el invierno como adulta. Su oruga enrolla una hoja de crotón para vivir dentro.
     de: Eben noch ein oranger Blitz, ist er im nächsten Moment nur ein welkes Blatt am Zweig. Er saugt Baumsaft und faules Obst und überwintert als Falter. Seine Raupe rollt sich ein Krotonblatt zur Wohnröhre.
+  mark:
+    en: Pointed orange wings with smooth edges and short tails
+    fr: Ailes orange pointues, à bord lisse et queues courtes
+    es: Alas naranjas agudas, de borde liso y colas cortas
+    de: Spitze orange Flügel, glatter Rand, kurze Schwänzchen
   look: red-orange butterfly with pointed forewings, short tails and a grey-brown dead-leaf underside
   forms:
     underside: grey-brown butterfly with pointed closed wings and short tails, like a dead leaf
@@ -457,6 +527,11 @@ Anartia amathea:
     fr: Ses taches écarlates rendent le mâle facile à repérer au bord des rivières et des fossés d'Amérique du Sud. La femelle est d'un brun orangé plus doux. Ils volettent bas de fleur en fleur, et leurs chenilles mangent des plantes des sols humides.
     es: Sus manchas escarlatas hacen que el macho se vea enseguida junto a ríos y zanjas de Sudamérica. La hembra es de un pardo anaranjado más suave. Revolotean bajo de flor en flor, y sus orugas comen hierbas de suelos húmedos.
     de: An seinen scharlachroten Flecken entdeckst du das Männchen an Südamerikas Flüssen und Gräben sofort. Das Weibchen ist sanfter orangebraun. Sie flattern niedrig von Blüte zu Blüte, und ihre Raupen fressen Kräuter feuchter Böden.
+  mark:
+    en: Broad red patches on dark wings with white spots
+    fr: Larges plages rouges sur ailes sombres tachées de blanc
+    es: Amplias zonas rojas en alas oscuras con puntos blancos
+    de: Breite rote Felder auf dunklen, weiß gefleckten Flügeln
   look: dark butterfly with broad scarlet patches and white spots on the outer wings
   forms:
     upperside: black butterfly with broad scarlet patches and white spots on open wings
@@ -474,6 +549,11 @@ Anartia fatima:
     fr: Au bord des routes d'Amérique centrale, peu de papillons sont plus faciles à trouver. Il volette bas entre les fleurs, près des ruellies que mangent ses chenilles. Ses bandes, souvent jaune crème au début, blanchissent avec l'âge.
     es: En los caminos de Centroamérica hay pocas mariposas más fáciles de encontrar. Revolotea bajo entre las flores, cerca de las ruelias que comen sus orugas. Sus bandas suelen empezar de color crema y se vuelven blancas con la edad.
     de: An Mittelamerikas Wegrändern ist kaum ein Falter leichter zu finden. Er flattert niedrig von Blüte zu Blüte, nahe den Ruellien, die seine Raupen fressen. Seine Binden sind anfangs oft cremegelb und werden mit dem Alter weiß.
+  mark:
+    en: Brown with a cream band and red back-wing spots
+    fr: Brun à bande crème et taches rouges à l'arrière
+    es: Parda con banda crema y manchas rojas detrás
+    de: Braun mit heller Binde und roten Flecken hinten
   look: dark brown butterfly with a white or cream band and red hindwing spots
 
 Anartia jatrophae:
@@ -489,6 +569,11 @@ Anartia jatrophae:
     fr: Pâle comme un fantôme, ce papillon plane bas au bord des mares, des fossés et des pelouses humides. Chaque mâle garde un tapis des plantes rampantes que mangent les chenilles. Il en chasse les autres insectes et y attend une femelle.
     es: Pálida como un fantasma, planea bajo junto a charcas, zanjas y céspedes húmedos. Cada macho vigila un rincón con las plantas rastreras que comen las orugas. Echa de allí a otros insectos y espera a una hembra.
     de: Blass wie ein Gespenst gleitet dieser Falter niedrig an Teichen, Gräben und feuchten Wiesen entlang. Jedes Männchen bewacht ein Fleckchen der Kriechpflanzen, die die Raupen fressen. Dort verjagt es andere Insekten und wartet auf ein Weibchen.
+  mark:
+    en: Whitish wings with three black dots on each side
+    fr: Ailes blanchâtres à trois points noirs de chaque côté
+    es: Alas blanquecinas con tres puntos negros a cada lado
+    de: Weißliche Flügel mit drei schwarzen Punkten je Seite
   look: whitish butterfly with brown scrawls, orange margins and three black dots on each side
 
 Anthanassa:
@@ -525,6 +610,11 @@ Anthanassa texana:
     fr: Le bord de chaque aile avant semble avoir été un peu croqué. Ce petit papillon sombre vole bas le long des ravins, des ruisseaux et des jardins. Les mâles guettent depuis une pierre ou un rameau et foncent sur ce qui passe.
     es: Al borde de cada ala delantera parece faltarle un mordisquito. Esta mariposita oscura vuela bajo por barrancos, arroyos y jardines. Los machos vigilan desde piedras o ramas y salen tras lo que pasa.
     de: Der Rand jedes Vorderflügels sieht aus wie leicht angebissen. Der kleine dunkle Falter fliegt niedrig durch Schluchten, an Bächen und in Gärten. Die Männchen spähen von Steinen oder Zweigen und schießen auf alles los, was vorbeikommt.
+  mark:
+    en: Blackish with white spots, rusty red near the body
+    fr: Noirâtre à taches blanches, roux près du corps
+    es: Negruzca con manchas blancas, rojiza junto al cuerpo
+    de: Schwärzlich mit weißen Flecken, am Körper rostrot
   look: small blackish butterfly with white spots, rusty wing bases and a notched forewing edge
   forms:
     upperside: small blackish butterfly with white spots, rusty wing bases and notched forewings
@@ -541,6 +631,11 @@ Anthanassa tulcis:
     fr: La plupart de ses cousins sont orange, mais lui est sombre avec une bande crème. Il vole bas dans les clairières en friche, du sud du Texas à l'Amérique centrale.
     es: Casi todas sus parientes son naranjas, pero ella es oscura con una banda crema. Vuela bajo por claros con maleza, desde el sur de Texas hasta Centroamérica.
     de: Die meisten seiner Verwandten sind orange, er aber ist dunkel mit cremefarbenem Band. Er fliegt niedrig über krautige Lichtungen von Südtexas bis Mittelamerika.
+  mark:
+    en: Dark brown with a broad cream band, no rusty red
+    fr: Brun foncé à large bande crème, sans roux
+    es: Pardo oscura con ancha banda crema, sin rojizo
+    de: Dunkelbraun mit breiter Cremebinde, ohne Rostrot
   look: small dark brown butterfly with cream spots and a cream hindwing band
 
 Antillea pelops:
@@ -565,6 +660,11 @@ Apatura ilia:
     fr: Le mâle paraît brun, puis il tourne et ses ailes s'embrasent de violet. Il vit en haut des peupliers, près des rivières, et descend le matin boire sur les flaques et les crottes. Sa chenille ressemble à une limace verte à deux cornes.
     es: El macho parece marrón hasta que gira, y entonces sus alas se encienden de violeta. Vive en lo alto de los álamos junto a los ríos y baja por la mañana a beber en charcos y estiércol. La oruga parece una babosa verde con dos cuernos.
     de: Das Männchen wirkt braun, bis es sich dreht und seine Flügel violett aufleuchten. Es lebt hoch in Pappeln an Flüssen und saugt morgens unten an Pfützen und Kot. Die Raupe sieht aus wie eine grüne Nacktschnecke mit zwei Hörnern.
+  mark:
+    en: An orange-ringed dark spot on each front wing
+    fr: Une tache sombre cerclée d'orange sur l'aile avant
+    es: Una mancha oscura con aro naranja en el ala delantera
+    de: Ein orange umringter dunkler Fleck im Vorderflügel
   look: dark butterfly with violet sheen, white or orange bands and an orange-ringed forewing eyespot
   forms:
     typical form: dark butterfly with violet sheen, white bands and an orange-ringed eyespot on each wing
@@ -584,6 +684,11 @@ Apatura iris:
     fr: Les ailes du mâle ne brillent de violet que sous le bon angle. Il règne sur la cime des arbres et dédaigne les fleurs, mais descend pour les flaques et les crottes.
     es: Las alas del macho solo destellan de morado si la luz les da en el ángulo justo. Reina en las copas e ignora las flores, pero baja a los charcos y al estiércol.
     de: Die Flügel des Männchens schillern nur im richtigen Licht blauviolett. Es herrscht über die Baumkronen und meidet Blüten, kommt aber zu Pfützen und Kot herab.
+  mark:
+    en: White band with a sharp tooth on the back wing
+    fr: Bande blanche à dent pointue sur l'aile arrière
+    es: Banda blanca con un diente agudo en el ala trasera
+    de: Weiße Binde mit spitzem Zahn im Hinterflügel
   look: large dark butterfly with purple-blue sheen, a toothed white band and an orange-ringed hindwing eyespot
   forms:
     male: large butterfly with glowing purple-blue wings, white bands and small orange hindwing rings
@@ -595,6 +700,11 @@ Apatura metis:
   name:
     de: Donau-Schillerfalter
   regions: [europe, northern-asia]
+  mark:
+    en: Orange band with a step in it on back wing
+    fr: Bande orange en marche d'escalier sur l'aile arrière
+    es: Banda naranja con un escalón en el ala trasera
+    de: Orange Binde mit einer Stufe im Hinterflügel
   look: brown butterfly with a purple sheen, orange bands and small eyespots
 
 Aphantopus hyperantus:
@@ -609,6 +719,11 @@ Aphantopus hyperantus:
     fr: Une chaîne de petits anneaux dorés orne le dessous de ce papillon chocolat. Ses ailes sombres se réchauffent vite, si bien qu'il vole sous les nuages et même sous la bruine. Cherche-le sur les ronces, près des herbes humides que mangent ses chenilles.
     es: Una cadena de anillitos dorados adorna el reverso de esta mariposa color chocolate. Sus alas oscuras se calientan pronto, así que vuela con nubes e incluso con llovizna. Búscala en las zarzas, cerca de la hierba húmeda que comen sus orugas.
     de: Eine Kette goldener Ringe schmückt die Unterseite dieses schokoladenbraunen Falters. Seine dunklen Flügel werden schnell warm, darum fliegt er auch bei Wolken und Nieselregen. Such ihn auf Brombeerblüten nahe dem feuchten Gras, das seine Raupen fressen.
+  mark:
+    en: 'Underside: yellow-ringed eyespots on plain dark brown'
+    fr: 'Dessous : yeux cerclés de jaune sur brun foncé uni'
+    es: 'Por debajo: ojos con aro amarillo sobre pardo oscuro liso'
+    de: 'Unterseite: gelb umringte Augenflecken auf schlichtem Braun'
   look: dark velvety brown butterfly with a chain of yellow-ringed eyespots underneath and white fringes
   forms:
     underside: brown butterfly with a chain of yellow-ringed eyespots on its closed wings
@@ -635,6 +750,11 @@ Araschnia levana:
     fr: Au printemps, ces papillons sont orange, mais leurs enfants d'été sont noir et blanc. Les lignes du dessous rappellent les routes d'une carte. La femelle suspend ses œufs sous les feuilles d'ortie, en petits chapelets verts.
     es: En primavera estas mariposas son naranjas, pero sus hijas de verano son blancas y negras. Las líneas del reverso parecen caminos en un mapa. La hembra cuelga sus huevos bajo las hojas de ortiga, como collares de cuentas verdes.
     de: Im Frühling sind diese Falter orange, ihre Sommerkinder aber schwarz-weiß. Die Linien auf der Unterseite sehen aus wie Straßen auf einer Karte. Das Weibchen hängt seine Eier wie grüne Perlenschnüre unter Brennnesselblätter.
+  mark:
+    en: 'Underside: a web of white lines like a map'
+    fr: 'Dessous : réseau de lignes blanches comme une carte'
+    es: 'Por debajo: red de líneas blancas, como un mapa'
+    de: 'Unterseite: weißes Liniennetz wie eine Landkarte'
   look: small butterfly, orange with black spots or black with white band, map-like lines underneath
   forms:
     spring form: small orange butterfly with black blotches and a few white forewing spots
@@ -683,6 +803,11 @@ Argynnis adippe:
     fr: Vif et flamboyant, ce papillon traverse les clairières et s'arrête sur les chardons et les ronces. Ses œufs passent l'hiver dans les feuilles mortes, chacun avec une petite chenille déjà prête. Elles éclosent au printemps et mangent des violettes.
     es: Rápida y encendida, cruza los claros soleados y se para en cardos y zarzas. Sus huevos pasan el invierno entre hojas secas, cada uno con una oruguita ya lista. Nacen en primavera y comen violetas.
     de: Schnell und feurig fegt dieser Falter über Lichtungen und hält an Disteln und Brombeeren. Seine Eier liegen den Winter über im Laub, jedes mit einem fertigen Räupchen darin. Im Frühling schlüpfen sie und fressen Veilchen.
+  mark:
+    en: 'Underside: row of rusty rings with silver centres'
+    fr: 'Dessous : rang d''anneaux roux à cœur argenté'
+    es: 'Por debajo: fila de anillos rojizos de centro plateado'
+    de: 'Unterseite: Reihe rostroter Ringe mit Silberkern'
   look: orange black-spotted butterfly with silver spots and a row of rust-ringed dots underneath
   forms:
     upperside: golden-orange butterfly with black spots and marginal crescents on open wings
@@ -698,6 +823,11 @@ Argynnis hyperbius:
     fr: La femelle a le bout des ailes sombre barré de blanc, pour imiter le Petit Monarque toxique. Les chenilles noir et rouge mangent des violettes, et même les pensées des jardins.
     es: La hembra tiene puntas oscuras con una barra blanca, que imitan a la venenosa mariposa tigre. Las orugas, negras y rojas, comen violetas y hasta pensamientos de jardín.
     de: Das Weibchen ahmt mit dunklen, weiß gebänderten Spitzen den giftigen Kleinen Monarchen nach. Die schwarz-roten Raupen fressen Veilchen, sogar Stiefmütterchen im Garten.
+  mark:
+    en: Black-edged back wings; female has white-barred dark tips
+    fr: Ailes arrière bordées de noir ; femelle à bouts noirs barrés de blanc
+    es: Alas traseras de borde negro; hembra con barra blanca en la punta
+    de: Hinten schwarzer Rand; Weibchen mit weißem Balken in der Spitze
   look: orange leopard-spotted butterfly with black hindwing edges, the female with white-barred blue-black tips
   forms:
     male: orange butterfly with black leopard spots and dark blue-flecked hindwing edges
@@ -707,6 +837,11 @@ Argynnis hyperbius:
 
 Argynnis laodice:
   regions: [europe, northern-asia]
+  mark:
+    en: 'Underside: back wing half yellow-green, half purple-brown'
+    fr: 'Dessous : aile arrière mi-vert jaune, mi-brun violacé'
+    es: 'Por debajo: ala trasera mitad verdosa, mitad pardo violácea'
+    de: 'Unterseite: Hinterflügel halb gelbgrün, halb violettbraun'
   look: orange black-spotted butterfly with hindwing underside half yellow-green and half violet-brown
 
 Argynnis niobe:
@@ -726,6 +861,11 @@ Argynnis pandora:
     fr: Il cache une tache rouge cardinal sous chaque aile avant. Ce grand nacré verdâtre des pays chauds adore les fleurs de chardon.
     es: Esconde una mancha rojo cardenal bajo cada ala delantera. Esta gran mariposa verdosa de tierras cálidas adora las flores de cardo.
     de: Unter jedem Vorderflügel verbirgt er ein kardinalrotes Feld. Der große, grünliche Perlmuttfalter warmer Länder liebt Distelblüten.
+  mark:
+    en: 'Underside: rose-red front wing and green back wing'
+    fr: 'Dessous : aile avant rouge rosé, aile arrière verte'
+    es: 'Por debajo: ala delantera rojo rosado y trasera verde'
+    de: 'Unterseite: Vorderflügel rosenrot, Hinterflügel grün'
   look: large greenish-orange black-spotted butterfly with a rose-red forewing and green hindwing underneath
   forms:
     upperside: large orange butterfly washed with olive-green and covered in black spots
@@ -743,6 +883,11 @@ Argynnis paphia:
     fr: Ce grand papillon orange plane dans les allées forestières et s'arrête sur les ronces et les chardons. Le mâle fait des loopings autour de la femelle. Elle pond sur l'écorce des arbres, et au printemps les chenilles doivent descendre chercher des violettes.
     es: Esta gran mariposa naranja planea por los caminos del bosque y se para en zarzas y cardos. El macho da vueltas en el aire alrededor de la hembra. Ella pone los huevos en la corteza, y en primavera las orugas deben bajar a buscar violetas.
     de: Dieser große orange Falter segelt über sonnige Waldwege und rastet an Brombeeren und Disteln. Das Männchen fliegt beim Werben Schleifen um das Weibchen. Die Eier liegen an Baumrinde, sodass die Raupen im Frühling zu den Veilchen hinabklettern müssen.
+  mark:
+    en: 'Underside: silver streaks on green, with no rose-red'
+    fr: 'Dessous : traînées argentées sur vert, sans rouge rosé'
+    es: 'Por debajo: rayas plateadas sobre verde, sin rojo rosado'
+    de: 'Unterseite: Silberstreifen auf Grün, ohne Rosenrot'
   look: large orange butterfly with black spots and streaks, green underneath with silver washes
   forms:
     male: large bright orange butterfly with black spots and thick black streaks along forewing veins
@@ -783,6 +928,11 @@ Ariadne ariadne:
     fr: De fines lignes ondulent sur ses ailes rousses et anguleuses. Il s'éloigne rarement des ricins, que mangent ses chenilles.
     es: Unas finas líneas onduladas recorren sus alas rojizas y angulosas. Rara vez se aleja de los ricinos, de los que comen sus orugas.
     de: Feine Wellenlinien kräuseln sich über seine rostroten, eckigen Flügel. Er segelt selten weit vom Rizinus fort, an dem seine Raupen fressen.
+  mark:
+    en: Angular rusty wings with thin, wavy black lines
+    fr: Ailes rousses anguleuses à fines lignes noires ondulées
+    es: Alas rojizas angulosas con finas líneas negras onduladas
+    de: Eckige rostrote Flügel mit feinen schwarzen Wellenlinien
   look: rusty butterfly with angular wings, thin wavy black lines and one white tip dot
 
 Ariadne merione:
@@ -809,6 +959,11 @@ Asterocampa celtis:
     fr: Si un papillon se pose sur ton bras près d'un micocoulier, c'est peut-être lui, venu lécher le sel de ta peau. Il vole vite et préfère la sève et les fruits pourris aux fleurs. Sa chenille verte porte deux minuscules bois de cerf.
     es: Si una mariposa se posa en tu brazo cerca de un almez, quizá sea esta, que viene a lamer la sal de tu piel. Vuela rápido y prefiere la savia y la fruta podrida a las flores. Su oruga verde lleva dos diminutas astas de ciervo.
     de: Landet bei einem Zürgelbaum ein Falter auf deinem Arm, ist es wohl dieser, der Salz von deiner Haut leckt. Er fliegt schnell und mag Baumsaft und faules Obst lieber als Blüten. Seine grüne Raupe trägt ein winziges Geweih.
+  mark:
+    en: 'Front wing: a black eyespot, and one bar broken up'
+    fr: 'Aile avant : un œil noir et une barre coupée en deux'
+    es: 'Ala delantera: un ojo negro y una barra partida'
+    de: 'Vorderflügel: schwarzer Augenfleck, ein Balken geteilt'
   look: olive-brown butterfly with white-spotted dark tips, one black forewing eyespot and a hindwing row
   forms:
     upperside: olive-brown butterfly with white-spotted dark tips and a black eyespot on each forewing
@@ -826,6 +981,11 @@ Asterocampa clyton:
     fr: Ce papillon fauve règne sur les micocouliers et en descend pour la sève, la boue et les fruits pourris. La femelle empile des centaines d'œufs en un tas bien net. Ses chenilles restent ensemble et passent l'hiver blotties dans une feuille morte.
     es: Esta mariposa leonada reina en los almeces y baja en busca de savia, barro y fruta podrida. La hembra apila cientos de huevos en un montón ordenado. Sus orugas siguen juntas y pasan el invierno acurrucadas en una hoja seca.
     de: Dieser gelbbraune Falter residiert in Zürgelbäumen und kommt für Baumsaft, Schlamm und faules Obst herab. Das Weibchen stapelt Hunderte Eier zu einem ordentlichen Haufen. Die Raupen bleiben zusammen und überwintern dicht gedrängt in einem welken Blatt.
+  mark:
+    en: 'Front wing: two solid dark bars and no eyespot'
+    fr: 'Aile avant : deux barres sombres entières, sans œil'
+    es: 'Ala delantera: dos barras oscuras enteras, sin ojo'
+    de: 'Vorderflügel: zwei ganze dunkle Balken, kein Augenfleck'
   look: tawny butterfly with two dark forewing bars, black hindwing spots and no forewing eyespot
   forms:
     upperside: tawny orange butterfly with dark forewing bars and a row of black hindwing spots
@@ -845,6 +1005,11 @@ Asterocampa leilia:
     fr: Les ruisseaux à sec du désert sont le royaume de ce papillon. Le matin, chaque mâle garde une place au sol près d'un micocoulier épineux, où naîtront des femelles. Quand le sable devient brûlant, il monte dans les branches.
     es: Los cauces secos del desierto son el reino de esta mariposa. Por la mañana, cada macho vigila un sitio en el suelo junto a un granjeno, donde nacerán las hembras. Cuando la arena quema, sube a las ramas.
     de: Trockene Bachbetten in der Wüste sind das Reich dieses Falters. Morgens bewacht jedes Männchen einen Platz am Boden neben einem dornigen Zürgelstrauch, wo Weibchen schlüpfen werden. Wird der Sand zu heiß, zieht es in die Zweige um.
+  mark:
+    en: 'Front wing: two solid brown bars and two eyespots'
+    fr: 'Aile avant : deux barres brunes entières et deux yeux'
+    es: 'Ala delantera: dos barras pardas enteras y dos ojos'
+    de: 'Vorderflügel: zwei ganze braune Balken, zwei Augenflecken'
   look: chestnut butterfly with two solid brown forewing bars, white spots and black eyespots
   forms:
     upperside: chestnut butterfly with two brown forewing bars, white spots and black eyespots
@@ -915,6 +1080,11 @@ Athyma selenophora:
     fr: 'Le mâle porte une large bande blanche et la femelle trois rayures : on dirait deux espèces. Il monte la garde sur une feuille au soleil, au bord d''un sentier.'
     es: El macho lleva una gran banda blanca y la hembra tres rayas, así que parecen especies distintas. Él vigila desde una hoja soleada junto a un sendero.
     de: Das Männchen trägt ein kräftiges weißes Band, das Weibchen drei Streifen, als wären es zwei Arten. Er hält auf einem sonnigen Blatt am Waldweg Wache.
+  mark:
+    en: 'Male: black with one broad blue-edged white band'
+    fr: 'Mâle : noir à large bande blanche lisérée de bleu'
+    es: 'Macho: negro con una ancha banda blanca de borde azul'
+    de: 'Männchen: schwarz mit einer breiten, blau gesäumten weißen Binde'
   look: black butterfly with one bluish-white band, or three white stripes, and a brown underside
 
 Auca coctei:
@@ -940,6 +1110,11 @@ Biblis hyperia:
     fr: Le liseré rouge de ses ailes noires se voit bien quand il passe lentement. Ses chenilles mangent une liane qui pique comme l'ortie.
     es: El ribete rojo de sus alas negras se ve muy bien cuando pasa aleteando despacio. Sus orugas comen una enredadera que pica como la ortiga.
     de: Der rote Saum seiner schwarzen Hinterflügel fällt auf, wenn er langsam vorbeiflattert. Seine Raupen fressen eine Ranke, die wie eine Nessel brennt.
+  mark:
+    en: Black with a red band along the back wings
+    fr: Noir à bande rouge le long des ailes arrière
+    es: Negra con banda roja a lo largo de las alas traseras
+    de: Schwarz mit roter Binde entlang der Hinterflügel
   look: brownish-black butterfly with a bright red band along the scalloped hindwing edge
 
 Bicyclus:
@@ -963,6 +1138,11 @@ Bicyclus safitza:
     fr: En Afrique, il a de gros ocelles à la saison des pluies, mais ceux qui naissent en saison sèche n'en ont presque pas. Il sautille dans l'herbe ombragée et boit aux fruits tombés.
     es: En África tiene grandes ocelos en época de lluvias, pero las que nacen en la seca casi no los tienen. Brinca por la hierba sombreada y sorbe fruta caída.
     de: In Afrikas Regenzeit hat er große Augenflecken, die Falter der Trockenzeit dagegen kaum welche. Er hüpft durch schattiges Gras und saugt an Fallobst.
+  mark:
+    en: 'Underside: brown, with a straight pale line beside the eyespots'
+    fr: 'Dessous : brun, ligne pâle droite le long des yeux'
+    es: 'Por debajo: parda, con línea clara recta junto a los ojos'
+    de: 'Unterseite: braun, gerade helle Linie neben den Augenflecken'
   look: plain brown butterfly with a pale straight line and a row of eyespots underneath
 
 Bicyclus vulgaris:
@@ -995,6 +1175,11 @@ Boloria bellona:
     fr: Le bout de ses ailes semble coupé aux ciseaux. Ce petit papillon zigzague bas sur les pâturages humides et les prés de fauche, et s'arrête sur les fleurs jaunes. Ses chenilles mangent des violettes, surtout la nuit.
     es: Las puntas de sus alas parecen cortadas con tijeras. Esta mariposita zigzaguea bajo sobre pastos húmedos y se detiene en las flores amarillas. Sus orugas comen violetas, sobre todo de noche.
     de: Seine Flügelspitzen sehen aus wie mit der Schere gekappt. Der kleine Falter fliegt im Zickzack über feuchte Weiden und Heuwiesen und hält an gelben Blüten. Seine Raupen fressen Veilchen, meist im Dunkeln.
+  mark:
+    en: Squared-off wingtips, and no heavy black border
+    fr: Bout des ailes tronqué, sans grosse bordure noire
+    es: Puntas recortadas, sin borde negro grueso
+    de: Gestutzte Flügelspitzen, kein kräftiger schwarzer Rand
   look: small orange black-spotted butterfly with squared wing tips and a purplish-brown underside without silver
   forms:
     upperside: small orange butterfly with black spots and squared tips on open wings
@@ -1012,6 +1197,11 @@ Boloria chariclea:
     fr: 'Peu de papillons vivent plus au nord : il vole même au Groenland. Là où l''été est court, sa chenille met deux ans à grandir.'
     es: 'Pocas mariposas viven más al norte: vuela incluso en Groenlandia. Donde el verano es corto, su oruga tarda dos años en crecer.'
     de: 'Kaum ein Tagfalter lebt weiter nördlich: Er fliegt sogar auf Grönland. Wo der Sommer kurz ist, braucht seine Raupe zwei Jahre zum Wachsen.'
+  mark:
+    en: 'Underside: purplish rust with thin white dashes along the edge'
+    fr: 'Dessous : roux violacé à fins tirets blancs au bord'
+    es: 'Por debajo: óxido violáceo con rayitas blancas al borde'
+    de: 'Unterseite: violett-rostrot mit feinen weißen Randstrichen'
   look: small orange black-marked butterfly with a purplish-rust underside and thin white marginal dashes
 
 Boloria dia:
@@ -1026,6 +1216,11 @@ Boloria dia:
     fr: Ce petit nacré est violet dessous, et ses chenilles mangent justement des violettes. Avec deux ou trois générations, il vole du printemps au début de l'automne.
     es: Esta pequeña mariposa es violeta por debajo, y sus orugas comen justamente violetas. Con dos o tres generaciones, vuela de la primavera a principios de otoño.
     de: Dieser kleine Perlmuttfalter ist unten violett, und seine Raupen fressen Veilchen. Mit zwei oder drei Generationen fliegt er vom Frühling bis in den Frühherbst.
+  mark:
+    en: 'Underside: angular violet-brown back wing with silver spots'
+    fr: 'Dessous : aile arrière anguleuse, brun violet à taches argentées'
+    es: 'Por debajo: ala trasera angulosa, pardo violeta con manchas de plata'
+    de: 'Unterseite: eckiger violettbrauner Hinterflügel mit Silberflecken'
   look: small orange black-spotted butterfly with an angular violet-brown hindwing underside and silver spots
   forms:
     upperside: small orange butterfly with heavy round black spots on its open wings
@@ -1041,6 +1236,11 @@ Boloria epithore:
     fr: Il cherche des violettes dans les clairières humides proches de la côte Pacifique. Son dessous est violet et jaune, sans l'argent de bien des nacrés.
     es: Busca violetas en los claros húmedos cercanos a la costa norteamericana del Pacífico. Su envés es morado y amarillo, sin la plata de muchas parientes.
     de: Er sucht auf feuchten Lichtungen nahe Nordamerikas Pazifikküste nach Veilchen. Seine Unterseite ist violett und gelb, ohne das Silber vieler Perlmuttfalter.
+  mark:
+    en: Rounded wingtips; purple and yellow underneath, without silver
+    fr: Bouts arrondis ; dessous violet et jaune, sans argent
+    es: Puntas redondeadas; violeta y amarilla debajo, sin plata
+    de: Runde Spitzen, unten violett und gelb, ohne Silber
   look: small round-winged orange butterfly with black spots and a purple and yellow underside
 
 Boloria eunomia:
@@ -1060,6 +1260,11 @@ Boloria euphrosyne:
     fr: Sept perles d'argent bordent le dessous de chaque aile arrière. Il vole au printemps dans les coupes forestières, où ses chenilles se chauffent sur les feuilles mortes près des violettes.
     es: Siete perlas de plata bordean el envés de cada ala trasera. Vuela en primavera por claros del bosque, donde sus orugas toman el sol en la hojarasca junto a las violetas.
     de: Sieben Silberperlen säumen die Unterseite jedes Hinterflügels. Er fliegt im Frühling auf Waldschlägen, wo sich seine Raupen auf welkem Laub neben Veilchen sonnen.
+  mark:
+    en: 'Underside: silver edge pearls and one silver middle patch'
+    fr: 'Dessous : perles argentées au bord, une tache argentée au milieu'
+    es: 'Por debajo: perlas plateadas al borde y una mancha plateada en medio'
+    de: 'Unterseite: Silberperlen am Rand, ein Silberfleck in der Mitte'
   look: orange black-spotted butterfly with a reddish underside, silver border pearls and one central silver patch
   forms:
     upperside: small orange butterfly with black zigzags, dots and marginal triangles on open wings
@@ -1106,6 +1311,11 @@ Boloria selene:
     fr: Un rang de perles d'argent borde le dessous de ses ailes. Ce papillon volette et plane bas sur les prés humides et les tourbières. Ses chenilles discrètes mangent des violettes et dorment tout l'hiver dans les feuilles mortes.
     es: Una hilera de perlas de plata bordea el reverso de sus alas. Aletea y planea bajo sobre prados húmedos y turberas. Sus tímidas orugas comen violetas y duermen todo el invierno entre hojas secas.
     de: Eine Reihe silberner Perlen säumt die Unterseite seiner Flügel. Der Falter flattert und gleitet niedrig über nasse Wiesen und Moore. Seine scheuen Raupen fressen Veilchen und verschlafen den Winter im welken Laub.
+  mark:
+    en: 'Underside: many silver patches and one bold black dot'
+    fr: 'Dessous : nombreuses taches argentées et un gros point noir'
+    es: 'Por debajo: muchas manchas plateadas y un punto negro marcado'
+    de: 'Unterseite: viele Silberflecken und ein kräftiger schwarzer Punkt'
   look: small orange black-spotted butterfly with many silver patches and a silver-spotted border underneath
   forms:
     upperside: small orange butterfly with black dots and dark chevrons joined to the border
@@ -1149,6 +1359,11 @@ Brenthis daphne:
     fr: 'La ronce lui donne tout : des feuilles pour les chenilles, des fleurs pour les adultes. Avec les étés plus chauds, il gagne le nord de l''Europe.'
     es: 'La zarza se lo da todo: hojas para las orugas y flores para las adultas. Con los veranos más cálidos, avanza hacia el norte de Europa.'
     de: 'Die Brombeere gibt ihm alles: Blätter für die Raupen und Blüten für die Falter. Mit den wärmeren Sommern breitet er sich in Europa nach Norden aus.'
+  mark:
+    en: 'Underside: back wing half yellow, half marbled violet'
+    fr: 'Dessous : aile arrière mi-jaune, mi-marbrée de violet'
+    es: 'Por debajo: ala trasera mitad amarilla, mitad jaspeada de violeta'
+    de: 'Unterseite: Hinterflügel halb gelb, halb violett marmoriert'
   look: round-winged orange black-spotted butterfly with a half yellow, half violet-marbled hindwing underside
 
 Brenthis hecate:
@@ -1170,6 +1385,11 @@ Brenthis ino:
     fr: Il volette doucement sur les prés humides qu'on ne fauche plus. Ses chenilles mangent la reine-des-prés, et non les violettes comme la plupart des nacrés.
     es: Revolotea con suavidad sobre prados húmedos sin segar. Sus orugas comen ulmaria, y no violetas como casi todas sus parientes.
     de: Er flattert gemächlich über feuchte, ungemähte Wiesen. Seine Raupen fressen Mädesüß statt der Veilchen, die die meisten Perlmuttfalter brauchen.
+  mark:
+    en: 'Underside: yellowish with a violet smudge and no silver'
+    fr: 'Dessous : jaunâtre à traînée violette, sans argent'
+    es: 'Por debajo: amarillenta con un borrón violeta, sin plata'
+    de: 'Unterseite: gelblich mit violettem Wisch, ohne Silber'
   look: small orange black-spotted butterfly with a solid dark margin and yellowish, violet-tinged underside
   forms:
     upperside: small orange butterfly with black spots and a solid thin black margin
@@ -1187,6 +1407,11 @@ Brintesia circe:
     fr: Ce grand papillon noir et blanc plane sur les prés secs et les bois clairs. Dès qu'il se pose sur un tronc, il semble se changer en écorce. La femelle laisse tomber ses œufs dans l'herbe, parfois en plein vol.
     es: Esta gran mariposa blanca y negra planea sobre prados secos y bosques abiertos. En cuanto se posa en un tronco, parece volverse corteza. La hembra deja caer sus huevos en la hierba, a veces en pleno vuelo.
     de: Dieser große schwarz-weiße Falter gleitet über trockene Wiesen und durch lichte Wälder. Kaum landet er an einem Stamm, scheint er zu Rinde zu werden. Das Weibchen lässt seine Eier ins Gras fallen, manchmal im Flug.
+  mark:
+    en: 'Underside: a white band, plus a short one further in'
+    fr: 'Dessous : bande blanche, et une plus courte vers le corps'
+    es: 'Por debajo: banda blanca y otra corta más adentro'
+    de: 'Unterseite: weiße Binde und eine kurze weiter innen'
   look: large blackish butterfly with a broad white band and a bark-like underside
   forms:
     underside: large butterfly with closed wings mottled like grey bark, white bands and one eyespot
@@ -1233,6 +1458,11 @@ Caligo telamonius:
     fr: Le jour, posé sur un tronc, il montre une tache en œil de hibou ; au crépuscule, il vole vers les fruits pourris. Ses énormes chenilles mangent bananiers et héliconias.
     es: De día se posa en un tronco y enseña una mancha como un ojo de búho; al anochecer vuela a la fruta podrida. Sus enormes orugas comen hojas de plátano y heliconia.
     de: Tagsüber sitzt er am Stamm und zeigt einen Fleck wie ein Eulenauge, in der Dämmerung fliegt er zu faulem Obst. Seine riesigen Raupen fressen Bananen- und Helikonienblätter.
+  mark:
+    en: 'Underside: one huge owl eye on rippled brown'
+    fr: 'Dessous : un énorme œil de hibou sur brun ondulé'
+    es: 'Por debajo: un enorme ojo de búho sobre pardo ondulado'
+    de: 'Unterseite: ein riesiges Eulenauge auf gewelltem Braun'
   look: huge butterfly with a rippled brown underside and one big owl-like eye on the hindwing
 
 Caligo uranus:
@@ -1376,6 +1606,11 @@ Cercyonis pegala:
     fr: D'un vol sautillant, ce papillon brun traverse les hautes prairies et plonge dans l'herbe si on le poursuit. Ses chenilles mangent des graminées. Il entend avec ses ailes, grâce à de minuscules oreilles à la base de nervures gonflées.
     es: Esta mariposa parda cruza los prados altos a saltitos y se deja caer si la persiguen. Sus orugas comen hierba. Oye con las alas, gracias a unos oídos diminutos en la base de unas venas hinchadas.
     de: Hüpfend fliegt dieser braune Falter durch hohe Wiesen und taucht ab, wenn man ihn verfolgt. Seine Raupen fressen Gras. Er hört mit den Flügeln, denn am Ansatz verdickter Adern sitzen winzige Ohren.
+  mark:
+    en: Two big front-wing eyespots, often in a yellow patch
+    fr: Deux grands yeux à l'avant, souvent dans une plage jaune
+    es: Dos grandes ojos delante, a menudo en una zona amarilla
+    de: Zwei große Augenflecken vorn, oft in gelbem Feld
   look: brown butterfly with two large yellow-ringed forewing eyespots, often in a yellow patch
   forms:
     yellow-patched form: brown butterfly with two black eyespots inside a big yellow forewing patch
@@ -1439,6 +1674,11 @@ Charaxes bernardus:
     fr: C'est l'un des papillons les plus rapides des forêts d'Asie, mais il s'arrête pour la sève, les crottes et les fruits pourris. Sa chenille verte a quatre cornes de petit dragon.
     es: Es de las mariposas más veloces de los bosques de Asia, pero se detiene por savia, estiércol y fruta podrida. Su oruga verde tiene cuatro cuernos, como un dragoncito.
     de: Er ist einer der schnellsten Falter in Asiens Wäldern, hält aber für Baumsaft, Kot und faules Obst. Seine grüne Raupe hat vier Hörner wie ein kleiner Drache.
+  mark:
+    en: Tawny wings with black tips and short pointed tails
+    fr: Ailes fauves à bout noir et courtes queues pointues
+    es: Alas leonadas con puntas negras y colas cortas
+    de: Orangebraune Flügel, schwarze Spitzen, kurze Schwänzchen
   look: stout tawny butterfly with black forewing borders, often a white band, and short tails
 
 Charaxes candiope:
@@ -1459,6 +1699,11 @@ Charaxes jasius:
     fr: Ce grand papillon méditerranéen grandit sur l'arbousier. Il raffole des figues trop mûres et se pose même sur un verre de vin.
     es: Esta gran mariposa mediterránea se cría en el madroño. Le encantan los higos pasados y hasta se posa en un vaso de vino.
     de: Dieser große Mittelmeerfalter wächst am Erdbeerbaum auf. Er liebt überreife Feigen und landet sogar auf einem Glas Wein.
+  mark:
+    en: Orange borders and two tails on each back wing
+    fr: Bordures orange et deux queues par aile arrière
+    es: Bordes naranjas y dos colas en cada ala trasera
+    de: Orange Ränder und zwei Schwänze je Hinterflügel
   look: large dark butterfly with orange borders, four tails and a maze-patterned white-banded underside
   larvaLook: green caterpillar with four red-tipped head horns and two small eyespots on its back
 
@@ -1526,6 +1771,11 @@ Chlosyne acastus:
     fr: Il suit les ravines sèches des steppes à armoise de l'Ouest américain. Ses chenilles noires et épineuses mangent des asters du désert et des buissons voisins.
     es: Vuela por cauces secos en las estepas de artemisa del oeste norteamericano. Sus orugas, negras y espinosas, comen ásteres del desierto y arbustos afines.
     de: Er fliegt durch trockene Rinnen in den Beifußsteppen des amerikanischen Westens. Seine schwarzen Dornraupen fressen Wüstenastern und verwandte Sträucher.
+  mark:
+    en: Pale orange chequers on top, chalk-white bands underneath
+    fr: Damier orange pâle dessus, bandes blanches dessous
+    es: Cuadros naranja claro encima, bandas blancas debajo
+    de: Oben hellorange gewürfelt, unten weiße Binden
   look: pale orange chequered butterfly with glossy white and orange bands underneath
 
 Chlosyne californica:
@@ -1545,6 +1795,11 @@ Chlosyne ehrenbergii:
     fr: Noir à rayons pâles, il ne vit qu'au Mexique, jusqu'en pleine capitale. Ses chenilles mangent en groupe sur les buddleias.
     es: Negra con rayos claros, solo vive en México, incluso en plena capital. Sus orugas comen en grupo en los tepozanes.
     de: Schwarz mit hellen Strahlen lebt er nur in Mexiko, sogar mitten in der Hauptstadt. Seine Raupen fressen in Scharen an Sommerflieder.
+  mark:
+    en: Black wings with cream rays between the veins
+    fr: Ailes noires à rayons crème entre les nervures
+    es: Alas negras con rayos crema entre las venas
+    de: Schwarze Flügel mit hellen Strahlen zwischen den Adern
   look: black butterfly with cream-white rays between the veins
 
 Chlosyne erodyle:
@@ -1566,6 +1821,11 @@ Chlosyne gabbii:
     fr: Il vole au printemps dans les collines et les canyons du sud de la Californie. Les bandes claires sous ses ailes brillent comme de la nacre.
     es: Vuela en primavera por los cerros y cañones del sur de California. Las bandas claras de su envés brillan como el nácar.
     de: Er fliegt im Frühling in den Hügeln und Schluchten Südkaliforniens. Die hellen Binden unter seinen Flügeln glänzen wie Perlmutt.
+  mark:
+    en: 'Underside: shiny pearl-white bands between orange ones'
+    fr: 'Dessous : bandes blanc nacré brillant entre des bandes orange'
+    es: 'Por debajo: bandas blancas nacaradas entre otras naranjas'
+    de: 'Unterseite: perlweiß glänzende Binden zwischen orangen'
   look: bright orange and black chequered butterfly with pearly white bands underneath
 
 Chlosyne gorgone:
@@ -1578,6 +1838,11 @@ Chlosyne gorgone:
     fr: Un zigzag de flèches blanches marque le dessous de ce papillon des Prairies. Ses jeunes chenilles mangent côte à côte sur les tournesols sauvages.
     es: Un zigzag de flechas blancas marca el envés de esta mariposa de las praderas. Sus orugas jóvenes comen juntas en los girasoles silvestres.
     de: Ein Zickzack aus weißen Pfeilspitzen ziert die Unterseite dieses Präriefalters. Seine jungen Raupen fressen Seite an Seite an wilden Sonnenblumen.
+  mark:
+    en: 'Underside: a zigzag band of white arrowheads'
+    fr: 'Dessous : bande en zigzag de chevrons blancs'
+    es: 'Por debajo: banda en zigzag de flechas blancas'
+    de: 'Unterseite: Zickzackbinde aus weißen Pfeilspitzen'
   look: orange and black butterfly with a zigzag band of white arrowheads under the hindwing
 
 Chlosyne harrisii:
@@ -1592,6 +1857,11 @@ Chlosyne harrisii:
     fr: Ses chenilles ne mangent qu'une plante, l'aster à ombelles des prés humides. Jeunes, elles partagent une toile de soie.
     es: Sus orugas comen una sola planta, un áster blanco de los prados húmedos. De jóvenes comparten una tela de seda.
     de: Seine Raupen fressen nur eine Pflanze, die Schirm-Aster nasser Wiesen. Solange sie jung sind, teilen sie ein Gespinst.
+  mark:
+    en: 'Underside: brick-red and white bands, with a red outer edge'
+    fr: 'Dessous : bandes rouge brique et blanches, bord externe rouge'
+    es: 'Por debajo: bandas rojo ladrillo y blancas, con borde externo rojo'
+    de: 'Unterseite: ziegelrote und weiße Binden, roter Außenrand'
   look: orange black-bordered butterfly with complete bands of white and brick-red checks underneath
 
 Chlosyne hippodrome:
@@ -1613,6 +1883,11 @@ Chlosyne janais:
     fr: Une grande tache cramoisie brille sur chaque aile arrière noire. Ses chenilles pâles à épines noires mangent en groupe et peuvent dénuder un buisson d'acanthacée.
     es: Un gran parche carmesí brilla en cada ala trasera negra. Sus orugas, pálidas con espinas negras, comen en grupo y pueden pelar un arbusto de la familia del acanto.
     de: Auf jedem schwarzen Hinterflügel leuchtet ein großer karminroter Fleck. Seine hellen, schwarz bedornten Raupen fressen in Gruppen manchen Akanthusstrauch kahl.
+  mark:
+    en: White-dotted black, with a big red patch on back wings
+    fr: Noir à points blancs, grande tache rouge à l'arrière
+    es: Negra con puntos blancos y gran mancha roja detrás
+    de: Schwarz mit weißen Punkten, hinten ein großer roter Fleck
   look: black butterfly with small white forewing dots and a big red hindwing patch
   forms:
     upperside: black butterfly with white forewing dots and a large red patch on each hindwing
@@ -1630,6 +1905,11 @@ Chlosyne lacinia:
     fr: 'Il n''y en a presque pas deux pareils : leurs taches orange sont larges, fines ou absentes. Ces papillons butinent dans les champs et au bord des routes. Leurs chenilles mangent en foule sur les tournesols et changent une feuille en dentelle.'
     es: Casi no hay dos iguales, pues sus parches naranjas pueden ser anchos, finos o faltar. Estas mariposas visitan flores en campos y caminos. Sus orugas comen en multitud sobre los girasoles y dejan las hojas como un encaje.
     de: Kaum zwei dieser Falter sehen gleich aus, denn ihre orangen Flecken sind breit, schmal oder fehlen ganz. Sie besuchen Blüten auf Feldern und an Straßen. Ihre Raupen fressen in Scharen an Sonnenblumen und machen aus Blättern Spitzendeckchen.
+  mark:
+    en: Black wings with white dots and an orange band
+    fr: Ailes noires à points blancs et bande orange
+    es: Alas negras con puntos blancos y banda naranja
+    de: Schwarze Flügel mit weißen Punkten und oranger Binde
   look: black butterfly with a broad orange or cream band and rows of white dots
   forms:
     upperside: black butterfly with a broad orange band and rows of tiny white dots
@@ -1659,6 +1939,11 @@ Chlosyne nycteis:
     fr: Un damier blanc argenté orne le dessous de ce papillon des ruisseaux et des clairières humides. Ses chenilles mangent côte à côte sur les tournesols et les rudbeckies. Si on heurte leur feuille, elles s'enroulent et se laissent tomber.
     es: Unos cuadros plateados adornan el reverso de esta mariposa de arroyos y claros húmedos. Sus orugas comen una junto a otra en girasoles y flores parecidas. Si algo golpea su hoja, se enroscan y se dejan caer.
     de: Silberweiße Karos zieren die Unterseite dieses Falters der Bachufer und feuchten Lichtungen. Seine Raupen fressen Seite an Seite an Sonnenblumen und Sonnenhut. Stößt etwas an ihr Blatt, rollen sie sich ein und purzeln zu Boden.
+  mark:
+    en: Row of black back-wing dots, some with pale centres
+    fr: Rang de points noirs à l'arrière, certains à cœur clair
+    es: Fila de puntos negros detrás, algunos de centro claro
+    de: Hinten eine Reihe schwarzer Punkte, manche hell gekernt
   look: orange butterfly with wide black borders and hindwing dots, some with pale centres
   forms:
     upperside: small orange butterfly with wide black borders and a row of black hindwing dots
@@ -1674,6 +1959,11 @@ Chlosyne palla:
     fr: Les mâles sont orange, mais certaines femelles sont presque noires à taches crème. Il vit dans les clairières de l'Ouest américain, où ses chenilles mangent des asters.
     es: Los machos son naranjas, pero algunas hembras son casi negras con manchas crema. Vive en claros del oeste norteamericano, donde sus orugas comen ásteres.
     de: Die Männchen sind orange, manche Weibchen aber fast schwarz mit cremefarbenen Flecken. Er lebt auf Lichtungen im Westen Amerikas, wo seine Raupen Astern fressen.
+  mark:
+    en: 'Underside: cream-yellow bands between brick-red ones'
+    fr: 'Dessous : bandes jaune crème entre des bandes rouge brique'
+    es: 'Por debajo: bandas amarillo crema entre otras rojo ladrillo'
+    de: 'Unterseite: cremegelbe Binden zwischen ziegelroten'
   look: orange and black chequered butterfly with cream and brick-red bands underneath
   forms:
     upperside: small red-orange butterfly chequered with black lines and paler orange bands
@@ -1694,6 +1984,11 @@ Chlosyne theona:
     fr: Des rangs de carreaux crème et orange couvrent ses ailes comme une mosaïque. Au Texas et dans le nord du Mexique, ses chenilles mangent le cenizo, un buisson argenté.
     es: Filas de azulejos crema y naranja cubren sus alas como un mosaico. En Texas y el norte de México, sus orugas comen cenizo.
     de: Reihen cremefarbener und oranger Kacheln bedecken seine Flügel wie ein Mosaik. In Texas und Nordmexiko fressen seine Raupen am silbrigen Cenizo-Strauch.
+  mark:
+    en: A row of cream blocks beside a row of orange
+    fr: Un rang de pavés crème contre un rang orange
+    es: Una fila de bloques crema junto a otra naranja
+    de: Eine Reihe cremefarbener Kästchen neben einer orangen
   look: dark butterfly with bands of cream and orange rectangles, banded white and orange underneath
   forms:
     upperside: small dark butterfly with bands of cream and orange rectangles on open wings
@@ -1785,6 +2080,11 @@ Coenonympha arcania:
     fr: Une bande crème, une rangée de faux yeux et un fil d'argent ornent ce petit papillon. Il sautille le long des buissons des lisières ensoleillées et se pose ailes fermées. Ses chenilles vertes mangent des herbes.
     es: Una banda crema, una fila de ojos falsos y un hilo de plata adornan a esta mariposita. Va a saltitos entre los arbustos del borde del bosque y se posa con las alas cerradas. Sus orugas verdes comen hierbas.
     de: Eine cremeweiße Binde, eine Reihe Augenflecken und ein Silberfaden schmücken diesen kleinen Falter. Er hüpft an sonnigen Waldrändern die Büsche entlang und sitzt mit geschlossenen Flügeln. Seine grünen Raupen fressen Gräser.
+  mark:
+    en: 'Underside: a broad cream band beside the back wing''s eyespots'
+    fr: 'Dessous : large bande crème le long des yeux de l''aile arrière'
+    es: 'Por debajo: ancha banda crema junto a los ojos del ala trasera'
+    de: 'Unterseite: breite Cremebinde neben den Augen des Hinterflügels'
   look: small butterfly with orange forewings and a broad cream band beside eyespots under the hindwing
 
 Coenonympha california:
@@ -1821,6 +2121,11 @@ Coenonympha glycerion:
     fr: Le mâle est marron dessus, mais tu ne le verras guère, car il se pose toujours ailes fermées. Il vit dans les vieilles prairies sans engrais.
     es: El macho es castaño por arriba, pero apenas lo verás, porque siempre se posa con las alas cerradas. Vive en prados viejos sin abonar.
     de: Das Männchen ist oben rotbraun, doch das siehst du kaum, denn es sitzt immer mit geschlossenen Flügeln. Er lebt auf alten, ungedüngten Wiesen.
+  mark:
+    en: 'Underside: eyespots on the back wing, usually none in front'
+    fr: 'Dessous : yeux sur l''aile arrière, en général aucun à l''avant'
+    es: 'Por debajo: ojos en el ala trasera, casi nunca en la delantera'
+    de: 'Unterseite: Augenflecken im Hinterflügel, vorn meist keine'
   look: small chestnut butterfly with a plain forewing and eyespots beside white patches under the hindwing
 
 Coenonympha haydenii:
@@ -1848,6 +2153,11 @@ Coenonympha pamphilus:
     fr: Ce petit papillon n'ouvre presque jamais les ailes une fois posé. Il se penche pour prendre le soleil, puis range son faux œil et se fond dans l'herbe sèche. Cherche-le dans les prés ras, où ses chenilles vertes mangent des herbes fines.
     es: Esta mariposita casi nunca abre las alas al posarse. Se inclina para tomar el sol, y luego esconde su falso ojo y se confunde con la hierba seca. Búscala en prados bajos, donde sus orugas verdes comen hierbas finas.
     de: Dieser kleine Falter öffnet im Sitzen fast nie die Flügel. Er neigt sich zur Sonne, versteckt dann seinen Augenfleck und verschwindet im trockenen Gras. Such ihn auf kurzen Wiesen, wo seine grünen Raupen feine Gräser fressen.
+  mark:
+    en: 'Underside: one eyespot on orange, plain grey-brown back wing'
+    fr: 'Dessous : un œil sur l''orange, aile arrière gris-brun uni'
+    es: 'Por debajo: un ojo sobre naranja, ala trasera pardo grisácea lisa'
+    de: 'Unterseite: ein Auge auf Orange, Hinterflügel schlicht graubraun'
   look: small closed-winged butterfly with an orange forewing, one eyespot and a grey-brown hindwing
 
 Coenonympha tullia:
@@ -1861,6 +2171,11 @@ Coenonympha tullia:
     fr: En Europe, il vit dans les tourbières, où ses chenilles mangent des linaigrettes. Il vole même par temps gris, et a plus ou moins d'ocelles selon la région.
     es: En Europa vive en turberas, donde sus orugas comen hierba algodonera. Vuela incluso con cielo gris, y tiene más o menos ocelos según la región.
     de: In Europa lebt er in nassen Mooren, wo seine Raupen Wollgras fressen. Er fliegt auch bei trübem Wetter und hat je nach Gegend mehr oder weniger Augenflecken.
+  mark:
+    en: 'Underside: a broken white band, often beside small eyespots'
+    fr: 'Dessous : bande blanche brisée, souvent près de petits yeux cerclés'
+    es: 'Por debajo: banda blanca cortada, a menudo junto a ojitos anillados'
+    de: 'Unterseite: unterbrochene weiße Binde, oft neben kleinen Augenflecken'
   look: small closed-winged ochre and grey butterfly with a broken white band and small eyespots
 
 Colobura:
@@ -1883,6 +2198,11 @@ Colobura dirce:
     fr: Il se pose tête en bas sur les troncs et montre un labyrinthe de zébrures. Il boit aux fruits pourris, et ses chenilles mangent les feuilles du bois-canon.
     es: Se posa cabeza abajo en los troncos y muestra un laberinto de rayas de cebra. Sorbe fruta podrida, y sus orugas comen hojas de guarumo.
     de: Er sitzt kopfunter an Stämmen und zeigt ein Labyrinth aus Zebrastreifen. Er saugt an faulem Obst, und seine Raupen fressen Blätter des Ameisenbaums.
+  mark:
+    en: 'Underside: a maze of cream and dark zebra stripes'
+    fr: 'Dessous : labyrinthe de zébrures crème et sombres'
+    es: 'Por debajo: laberinto de rayas de cebra crema y oscuras'
+    de: 'Unterseite: Labyrinth aus hellen und dunklen Zebrastreifen'
   look: butterfly with a zebra-striped cream and dark underside, resting head down on trunks
 
 Consul:
@@ -1909,6 +2229,11 @@ Cupha erymanthis:
     fr: Jamais tranquille, il longe les lisières et tourne sur lui-même une fois posé. Une large bande jaune éclaire chaque aile avant à bout noir.
     es: 'Nunca está quieta: recorre los bordes del bosque y sigue girando aun posada. Una ancha banda amarilla ilumina cada ala delantera de punta negra.'
     de: Er hält nie lange still, huscht an Waldrändern entlang und dreht sich sogar im Sitzen. Ein breites gelbes Band erhellt jeden Vorderflügel mit schwarzer Spitze.
+  mark:
+    en: Tawny with a broad yellow band beside black wingtips
+    fr: Fauve, à large bande jaune contre le bout noir
+    es: Leonada con ancha banda amarilla junto a la punta negra
+    de: Orangebraun mit breiter gelber Binde vor schwarzer Spitze
   look: tawny butterfly with a broad yellow forewing band and black tips
   forms:
     upperside: tawny brown butterfly with a broad yellow forewing band and black tips
@@ -1935,6 +2260,11 @@ Cyllopsis gemma:
     fr: Au lieu de gros ocelles, il porte de minuscules bijoux noir et argent. Ses chenilles sont vertes en été et brunes en automne, comme l'herbe qu'elles mangent.
     es: En vez de grandes ocelos lleva unas joyitas negras y plateadas. Sus orugas son verdes en verano y pardas en otoño, como la hierba que comen.
     de: Statt großer Augenflecken trägt er winzige schwarz-silberne Juwelen. Seine Raupen sind im Sommer grün und im Herbst braun wie das Gras, das sie fressen.
+  mark:
+    en: 'Underside: a silvery edge patch holding tiny black dots'
+    fr: 'Dessous : plage argentée à petits points noirs au bord'
+    es: 'Por debajo: zona plateada con puntitos negros en el borde'
+    de: 'Unterseite: silbriger Randfleck mit schwarzen Pünktchen'
   look: small soft brown butterfly with a silvery patch of tiny black gems at the hindwing edge
 
 Cyllopsis pertepida:
@@ -1983,6 +2313,11 @@ Cyrestis thyodamas:
     fr: De fines lignes parcourent ses ailes blanches comme les routes d'une carte. Il les étale sur les pierres mouillées pour boire, et ses chenilles mangent des feuilles de figuier.
     es: Unas finas líneas cruzan sus alas blancas como caminos en un mapa. Las extiende sobre piedras mojadas para beber, y sus orugas comen hojas de higuera.
     de: Feine Linien ziehen über seine weißen Flügel wie Straßen auf einer Landkarte. Zum Trinken breitet er sie auf nassen Steinen aus, und seine Raupen fressen Feigenblätter.
+  mark:
+    en: White wings with fine dark lines like a map
+    fr: Ailes blanches à fines lignes sombres, comme une carte
+    es: Alas blancas con finas líneas oscuras, como un mapa
+    de: Weiße Flügel mit feinen dunklen Linien wie eine Landkarte
   look: white flat-winged butterfly with fine map-like dark lines, short tails and orange corners
 
 Danaus:
@@ -2020,6 +2355,11 @@ Danaus chrysippus:
     fr: Il vole sans se presser sur les terrains secs, car les oiseaux savent qu'il les rend malades. Ses chenilles tirent leur poison des asclépiades. Un artiste égyptien a peint ce papillon dans un tombeau il y a plus de 3 000 ans.
     es: Vuela sin prisa por terrenos secos y abiertos, pues las aves saben que les sienta mal. Sus orugas sacan el veneno de los algodoncillos. Un artista egipcio la pintó en una tumba hace más de 3000 años.
     de: Gemächlich fliegt er über trockenes Land, denn Vögel haben gelernt, dass ihnen von ihm übel wird. Seine Raupen holen ihr Gift aus Seidenpflanzen. Ein ägyptischer Künstler malte ihn vor über 3000 Jahren an eine Grabwand.
+  mark:
+    en: Black wingtips with a white bar, no thick black veins
+    fr: Bouts noirs barrés de blanc, sans grosses nervures noires
+    es: Puntas negras con barra blanca, sin gruesas venas negras
+    de: Schwarze Spitzen mit weißem Balken, keine dicken schwarzen Adern
   look: tawny-orange butterfly with black forewing tips crossed by white, and a few black hindwing spots
   forms:
     upperside: tawny orange butterfly with open wings and black tips crossed by a white band
@@ -2038,6 +2378,11 @@ Danaus eresimus:
     fr: Ce cousin sombre du Monarque a un rang de taches pâles sous l'aile arrière. Ses chenilles mangent des asclépiades grimpantes, qui le rendent toxique pour les oiseaux.
     es: Esta prima oscura de la monarca tiene una fila de manchas tenues bajo el ala trasera. Sus orugas comen algodoncillos trepadores, que la hacen venenosa para las aves.
     de: Dieser dunklere Vetter des Monarchen hat eine Reihe blasser Flecken unter dem Hinterflügel. Seine Raupen fressen kletternde Seidenpflanzen, die ihn für Vögel giftig machen.
+  mark:
+    en: 'Underside: a band of faint pale blotches on back wing'
+    fr: 'Dessous : bande de taches pâles et floues sur l''aile arrière'
+    es: 'Por debajo: banda de manchas claras tenues en el ala trasera'
+    de: 'Unterseite: Binde blasser Flecken im Hinterflügel'
   look: chestnut butterfly with thin dark veins, white-dotted borders and pale blotches under the hindwing
 
 Danaus erippus:
@@ -2052,6 +2397,11 @@ Danaus erippus:
     fr: L'Amérique du Sud a son propre monarque, presque jumeau de celui du Nord. Lui aussi voyage au fil des saisons, mais ses trajets restent mystérieux. Ses chenilles rayées mangent de l'asclépiade et deviennent des chrysalides vert jade à points d'or.
     es: Sudamérica tiene su propia monarca, casi gemela de la del norte. También viaja con las estaciones, aunque sus rutas aún guardan misterios. Sus orugas rayadas comen asclepias y se vuelven crisálidas verde jade con puntos de oro.
     de: Südamerika hat seinen eigenen Monarchfalter, fast ein Zwilling des nördlichen. Auch er wandert mit den Jahreszeiten, doch seine Wege sind noch rätselhaft. Seine gestreiften Raupen fressen Seidenpflanzen und werden zu jadegrünen Puppen mit Goldpunkten.
+  mark:
+    en: Black-veined orange; front wing's rear edge orange, not black
+    fr: Orange nervuré de noir ; bord arrière de l'aile avant orange
+    es: Naranja con venas negras; borde posterior del ala delantera naranja
+    de: Orange, schwarz geadert; Hinterrand des Vorderflügels orange
   look: large orange black-veined butterfly with white-dotted borders and an orange rear forewing edge
 
 Danaus genutia:
@@ -2064,6 +2414,11 @@ Danaus genutia:
     fr: Ses rayures de tigre conseillent aux oiseaux de chercher un autre repas. Ce cousin asiatique du monarque vole lentement dans les jardins, et ses chenilles mangent des lianes toxiques. Les mâles se pressent sur des plantes fanées pour y récolter de quoi faire leur parfum.
     es: Sus rayas de tigre aconsejan a las aves buscar otra comida. Esta prima asiática de la monarca vuela despacio por los jardines, y sus orugas comen enredaderas tóxicas. Los machos se apiñan en plantas marchitas para reunir los ingredientes de su perfume.
     de: Seine Tigerstreifen raten Vögeln, sich anderes Futter zu suchen. Der asiatische Vetter des Monarchfalters fliegt langsam durch Gärten, und seine Raupen fressen giftige Kletterpflanzen. Die Männchen sammeln an welken Pflanzen Zutaten für ihren Duft.
+  mark:
+    en: Thick black veins, and a white band across black tips
+    fr: Grosses nervures noires, bande blanche sur le bout noir
+    es: Gruesas venas negras y banda blanca en la punta negra
+    de: Dicke schwarze Adern, weiße Binde in der schwarzen Spitze
   look: orange butterfly with thick black veins and a white band across black forewing tips
 
 Danaus gilippus:
@@ -2078,6 +2433,11 @@ Danaus gilippus:
     fr: Ce cousin plus sombre du monarque plane sur les champs chauds et les déserts. Ses chenilles mangent de l'asclépiade, qui leur donne un goût affreux pour les oiseaux. Pour séduire, le mâle sort deux petits pinceaux et poudre la femelle de parfum.
     es: Prima más oscura de la monarca, la reina planea sobre campos cálidos y desiertos. Sus orugas comen algodoncillo, que les da un sabor horrible para las aves. Al cortejar, el macho saca dos pincelitos y espolvorea perfume sobre la hembra.
     de: Dieser dunklere Vetter des Monarchfalters segelt über warme Felder und Wüsten. Seine Raupen fressen Seidenpflanzen und schmecken Vögeln darum scheußlich. Beim Werben streckt das Männchen zwei Pinselchen aus und pudert das Weibchen mit Duft.
+  mark:
+    en: Chestnut wings with white dots scattered on the brown
+    fr: Ailes châtain à points blancs semés sur le brun
+    es: Alas castañas con puntos blancos sobre el pardo
+    de: Kastanienbraune Flügel mit weißen Punkten im Braun
   look: chestnut-orange butterfly with white forewing spots, black borders and no black veins above
   forms:
     upperside: plain chestnut butterfly with white forewing spots and black borders on open wings
@@ -2100,6 +2460,11 @@ Danaus petilia:
     fr: Il vagabonde dans presque toute l'Australie, même le centre aride. Contrairement au Monarque, il y est chez lui depuis toujours, et sa chenille a trois paires de cornes molles.
     es: Vaga por casi toda Australia, incluso por el árido centro. A diferencia de la monarca, es nativa de allí, y su oruga tiene tres pares de cuernos blandos.
     de: Er wandert durch fast ganz Australien, selbst die trockene Mitte. Anders als der größere Monarch ist er dort heimisch, und seine Raupe hat drei Paar weiche Hörner.
+  mark:
+    en: White-barred black wingtips, nearly plain dark back border
+    fr: Bouts noirs barrés de blanc, bord arrière sombre presque uni
+    es: Puntas negras con barra blanca, borde trasero oscuro casi liso
+    de: Schwarze Spitzen mit weißem Balken, Hinterrand kaum gefleckt
   look: tawny butterfly with white-barred black forewing tips and a plain dark hindwing border
 
 Danaus plexippus:
@@ -2115,6 +2480,11 @@ Danaus plexippus:
     fr: Chaque automne, des millions de monarques parcourent jusqu'à 4 000 kilomètres pour hiverner dans les montagnes du Mexique. Aucun d'eux n'y est jamais allé. Cherche-les près de l'asclépiade, dont les chenilles rayées gardent le poison pour dégoûter les oiseaux.
     es: Cada otoño, millones de monarcas vuelan hasta 4000 kilómetros para invernar en los bosques de montaña de México. Ninguna ha estado allí antes. Búscalas cerca del algodoncillo, cuyo veneno guardan las orugas rayadas para ahuyentar a las aves.
     de: Jeden Herbst fliegen Millionen Monarchfalter bis zu 4000 Kilometer weit, um in Mexikos Bergwäldern zu überwintern. Keiner von ihnen war je zuvor dort. Such sie an Seidenpflanzen, deren Gift die gestreiften Raupen zum Schutz vor Vögeln speichern.
+  mark:
+    en: Thick black veins on all four orange wings
+    fr: Grosses nervures noires sur les quatre ailes orange
+    es: Gruesas venas negras en las cuatro alas naranjas
+    de: Dicke schwarze Adern auf allen vier orangen Flügeln
   look: large orange butterfly with thick black veins and white-dotted black borders
   forms:
     upperside: large bright orange butterfly with open wings, black veins and white-dotted black borders
@@ -2140,6 +2510,11 @@ Diaethria anna:
     fr: Le nombre 88 semble écrit sous chaque aile arrière. Dans les forêts de montagne, les mâles se posent sur le sol mouillé, et parfois sur les gens, pour boire des sels.
     es: Parece llevar escrito el número 88 bajo cada ala trasera. En los bosques de montaña, los machos se posan en el suelo mojado, y a veces en la gente, para sorber sales.
     de: Unter jedem Hinterflügel scheint die Zahl 88 zu stehen. In Bergwäldern landen die Männchen auf nassem Boden und manchmal auf Menschen, um Salz zu saugen.
+  mark:
+    en: 'Underside: a black 88 on white, with red in front'
+    fr: 'Dessous : un 88 noir sur blanc, du rouge à l''avant'
+    es: 'Por debajo: un 88 negro sobre blanco, con rojo delante'
+    de: 'Unterseite: eine schwarze 88 auf Weiß, vorn Rot'
   look: small butterfly with a black 88 on white hindwings and a red forewing patch underneath
 
 Diaethria astala:
@@ -2204,6 +2579,11 @@ Dione juno:
     fr: Orange dessus et éclaboussé d'argent dessous, ce papillon butine dans les jardins tropicaux. Ses chenilles vivent serrées et font tout ensemble. Une seule troupe peut dévorer toutes les feuilles d'un pied de fruit de la passion.
     es: Naranja por arriba y salpicada de plata por debajo, visita las flores de los jardines tropicales. Sus orugas viven muy juntas y lo hacen todo en grupo. Una sola tropa puede dejar sin hojas una planta de maracuyá.
     de: Oben orange, unten silbern gefleckt, besucht dieser Falter Blüten in tropischen Gärten. Seine Raupen leben dicht gedrängt und tun alles gemeinsam. Ein einziger Trupp kann eine Maracujapflanze kahl fressen.
+  mark:
+    en: Long orange wings, solid black borders, silver spots underneath
+    fr: Longues ailes orange à bord noir plein, taches argentées dessous
+    es: Alas largas naranjas de borde negro liso, con plata debajo
+    de: Lange orange Flügel mit schwarzem Rand, unten Silberflecken
   look: long-winged orange butterfly with black borders and elongated silver spots underneath
   forms:
     upperside: long-winged orange butterfly with black borders and two dark forewing bars
@@ -2222,6 +2602,11 @@ Dione moneta:
     fr: Sous ses ailes, de grandes taches d'argent brillent au soleil comme des pièces. Ce papillon vit surtout en montagne, du Mexique aux Andes, et butine au bord des routes. Ses chenilles mangent des passiflores.
     es: Bajo sus alas hay grandes manchas de plata que relucen al sol como monedas. Vive sobre todo en las montañas, desde México hasta los Andes, y visita las flores de los caminos. Sus orugas comen pasionarias.
     de: Unter seinen Flügeln blinken große Silberflecken wie Münzen in der Sonne. Er lebt vor allem im Gebirge, von Mexiko bis zu den Anden, und besucht Blumen am Wegrand. Seine Raupen fressen Passionsblumen.
+  mark:
+    en: Black-veined orange wings, darker brown near the body
+    fr: Ailes orange nervurées de noir, brunes près du corps
+    es: Alas naranjas con venas negras, pardas junto al cuerpo
+    de: Orange, schwarz geaderte Flügel, am Körper braun
   look: long-winged orange butterfly with dark veins, brown wing bases and big silver spots underneath
   forms:
     upperside: long-winged orange butterfly with black veins and chestnut brown wing bases
@@ -2237,6 +2622,11 @@ Dira clytus:
     fr: Pendant l'automne sud-africain, ces papillons sombres flottent en nombre au ras de l'herbe. La femelle sème simplement ses œufs parmi les tiges.
     es: En el otoño sudafricano, estas mariposas oscuras flotan en gran número a ras de la hierba. La hembra simplemente deja caer sus huevos entre los tallos.
     de: Im südafrikanischen Herbst schweben diese dunklen Falter zahlreich dicht über dem Gras. Das Weibchen streut seine Eier einfach zwischen die Halme.
+  mark:
+    en: Dark brown with a row of orange-ringed back-wing eyespots
+    fr: Brun foncé, rang d'yeux cerclés d'orange à l'arrière
+    es: Pardo oscura con fila de ojos de aro naranja detrás
+    de: Dunkelbraun, hinten eine Reihe orange umringter Augen
   look: velvety dark brown butterfly with blue-pupilled forewing eyespots and orange-ringed hindwing spots
 
 Dircenna:
@@ -2292,6 +2682,11 @@ Doleschallia bisaltide:
     fr: Quand il ferme ses ailes orange, il devient une feuille morte, avec sa nervure et sa tige. Il n'y en a guère deux qui aient le même dessous.
     es: Al cerrar sus alas naranjas se convierte en una hoja seca, con nervio y tallo incluidos. Casi no hay dos con el mismo dibujo por debajo.
     de: Schließt er die orangen Flügel, wird er zum welken Blatt samt Mittelrippe und Stiel. Kaum zwei sind unten gleich gezeichnet.
+  mark:
+    en: 'Underside: a dead leaf, with a middle line and stalk'
+    fr: 'Dessous : une feuille morte, avec nervure centrale et tige'
+    es: 'Por debajo: una hoja seca, con nervio central y tallo'
+    de: 'Unterseite: ein welkes Blatt mit Mittelrippe und Stiel'
   look: orange black-tipped butterfly with a short tail and dead-leaf underside with a midrib
 
 Doxocopa:
@@ -2320,6 +2715,11 @@ Doxocopa laure:
     fr: Son dessous brille comme l'argent, et le mâle a un reflet violet dessus. Il boit sève et fruits pourris avec une trompe verte, et grandit sur les micocouliers.
     es: Su envés brilla como la plata, y el macho tiene un reflejo morado por arriba. Sorbe savia y fruta podrida con una trompa verde, y se cría en los almeces.
     de: Seine Unterseite glänzt wie Silber, und das Männchen schillert oben violett. Er saugt mit grünem Rüssel an Baumsaft und faulem Obst und wächst am Zürgelbaum auf.
+  mark:
+    en: A white band meeting orange in front, silvery underneath
+    fr: Bande blanche rejoignant l'orange à l'avant, dessous argenté
+    es: Banda blanca con naranja delante, plateada por debajo
+    de: Weiße Binde mit Orange vorn, unten silbrig
   look: dark butterfly with a white band turning orange on the forewing and a silvery underside
 
 Doxocopa laurentia:
@@ -2359,6 +2759,11 @@ Dryadula phaetusa:
     fr: Ses rayures de tigre préviennent les oiseaux de son mauvais goût. Il aime les pâtures marécageuses, et la nuit plusieurs dorment ensemble dans l'herbe.
     es: Sus rayas de tigre avisan a las aves de que sabe mal. Le gustan los pastizales pantanosos, y de noche duermen varias juntas entre la hierba.
     de: Seine Tigerstreifen warnen Vögel, dass er schlecht schmeckt. Er mag offene, sumpfige Weiden, und nachts schlafen mehrere gemeinsam tief im Gras.
+  mark:
+    en: Orange with thick black tiger stripes and no yellow
+    fr: Orange à grosses rayures noires, sans jaune
+    es: Naranja con gruesas rayas negras, sin amarillo
+    de: Orange mit dicken schwarzen Tigerstreifen, ohne Gelb
   look: bright orange butterfly with thick black tiger stripes across elongated wings
 
 Dryas:
@@ -2389,6 +2794,11 @@ Dryas iulia:
     fr: Telle une flamme volante, ce papillon aux longues ailes file de fleur en fleur le long des lisières. Ses chenilles mangent des passiflores. En Amazonie, on l'a vu boire les larmes salées des tortues et des caïmans.
     es: Como una llama voladora, esta mariposa de alas largas va de flor en flor por el borde de la selva. Sus orugas comen pasionarias. En la Amazonia se la ha visto beber las lágrimas saladas de tortugas y caimanes.
     de: Wie eine fliegende Flamme eilt dieser langflügelige Falter am Waldrand von Blüte zu Blüte. Seine Raupen fressen Passionsblumen. Am Amazonas hat man ihn salzige Tränen aus den Augen von Schildkröten und Kaimanen trinken sehen.
+  mark:
+    en: Long, narrow, nearly plain orange wings without silver spots
+    fr: Longues ailes étroites, orange presque uni, sans argent
+    es: Alas largas y estrechas, naranja casi liso, sin plata
+    de: Lange, schmale, fast rein orange Flügel ohne Silber
   look: bright orange butterfly with very long narrow wings and few dark marks
   forms:
     male: vivid orange butterfly with long narrow open wings and few black marks
@@ -2405,6 +2815,11 @@ Dymasia dymas:
     fr: Ce minuscule damier volette mollement le long des oueds du désert. Il peut apparaître en très grand nombre après les pluies d'été.
     es: Esta diminuta mariposa a cuadros revolotea débilmente por los arroyos del desierto. Puede aparecer en gran número tras las lluvias de verano.
     de: Dieser winzige Scheckenfalter flattert schwach an Wüstenbachbetten entlang. Nach den Sommerregen kann er in großer Zahl erscheinen.
+  mark:
+    en: 'Underside: back wing''s outer edge has white spots, not orange'
+    fr: 'Dessous : bord de l''aile arrière taché de blanc, pas d''orange'
+    es: 'Por debajo: borde del ala trasera con manchas blancas, no naranjas'
+    de: 'Unterseite: Hinterflügelrand mit weißen statt orangen Flecken'
   look: tiny narrow-winged orange butterfly with fine black lines and white marginal spots underneath
 
 Dynamine:
@@ -2432,6 +2847,11 @@ Dynamine postverta:
     fr: Le mâle est vert métallique, la femelle brune rayée de blanc comme une marinière. Tous deux ont deux ocelles à cœur bleu sous chaque aile arrière.
     es: El macho es verde metálico, y la hembra, parda con rayas blancas de marinero. Ambos tienen dos ocelos de centro azul bajo cada ala trasera.
     de: Das Männchen ist metallisch grün, das Weibchen braun und weiß gestreift wie ein Matrosenhemd. Beide haben zwei blau gekernte Augenflecken unter jedem Hinterflügel.
+  mark:
+    en: 'Underside: two blue-centred eyespots among white and brown bands'
+    fr: 'Dessous : deux yeux à cœur bleu parmi des bandes blanches et brunes'
+    es: 'Por debajo: dos ojos de centro azul entre bandas blancas y pardas'
+    de: 'Unterseite: zwei blau gekernte Augen zwischen weiß-braunen Binden'
   look: small metallic green or white-banded butterfly with two blue eyespots on a banded underside
 
 Dynamine tithia:
@@ -2465,6 +2885,11 @@ Elymnias hypermnestra:
     fr: Cherche ce papillon sombre à l'ombre des palmiers, posé ailes fermées. Ses chenilles vertes et cornues mangent les palmes, même en pot. Dans certaines régions, la femelle est orange et imite un papillon toxique.
     es: Busca a esta mariposa oscura a la sombra de las palmeras, posada con las alas cerradas. Sus orugas verdes con cuernos comen hojas de palma, incluso en macetas. En algunas regiones, la hembra es naranja e imita a una mariposa tóxica.
     de: Such diesen dunklen Falter im Schatten von Palmen, wo er zugeklappt ruht. Seine gehörnten grünen Raupen fressen Palmblätter, sogar an Topfpflanzen. In manchen Gegenden ist das Weibchen orange und ahmt einen giftigen Falter nach.
+  mark:
+    en: 'Underside: finely rippled red-brown, with a pale wingtip patch'
+    fr: 'Dessous : brun-rouge finement strié, tache pâle au bout'
+    es: 'Por debajo: pardo rojiza con finas ondas y mancha clara en la punta'
+    de: 'Unterseite: fein gerieseltes Rotbraun, heller Fleck an der Spitze'
   look: scalloped dark brown butterfly with blue forewing spots and a finely rippled reddish underside
   forms:
     underside: scalloped reddish-brown butterfly with finely rippled closed wings and a pale tip patch
@@ -2548,6 +2973,11 @@ Erebia aethiops:
     fr: Quand le soleil paraît, ces papillons de velours sortent de l'herbe, et au premier nuage ils y replongent. Ils volent en fin d'été dans les prés de montagne et les bois clairs. Ils aiment le sel et se posent parfois sur une main en sueur.
     es: Cuando sale el sol, estas mariposas aterciopeladas se alzan de la hierba, y con la primera nube vuelven a ella. Vuelan al final del verano en prados de montaña y bosques abiertos. Les gusta la sal y pueden posarse en una mano sudada.
     de: Kommt die Sonne, steigen diese samtigen Falter aus dem Gras, und bei der ersten Wolke tauchen sie wieder ab. Sie fliegen im Spätsommer auf Bergwiesen und in lichten Wäldern. Sie mögen Salz und landen gern auf einer verschwitzten Hand.
+  mark:
+    en: Plain grey-brown wing edges, with no white chequers
+    fr: Bord des ailes gris-brun uni, sans damier blanc
+    es: Flecos pardo grisáceos lisos, sin cuadros blancos
+    de: Flügelsaum schlicht graubraun, nicht weiß gescheckt
   look: velvety dark brown butterfly with rusty bands holding white-pupilled eyespots and a grey-banded underside
   forms:
     upperside: velvety dark brown butterfly with white-pupilled eyespots set in rusty orange bands
@@ -2587,6 +3017,11 @@ Erebia epipsodea:
     fr: C'est le moiré qu'on croise le plus dans les prés des Rocheuses au début de l'été. Ses chenilles mangent de l'herbe et dorment tout l'hiver sous la neige.
     es: Es la mariposa pardo oscura más frecuente en los prados de las Rocosas a principios de verano. Sus orugas comen hierba y pasan el invierno dormidas bajo la nieve.
     de: Er ist im Frühsommer der häufigste Mohrenfalter auf den Wiesen der Rocky Mountains. Seine Raupen fressen Gras und verschlafen den Winter unter dem Schnee.
+  mark:
+    en: Dark brown with white-centred eyespots in orange patches
+    fr: Brun foncé, yeux à cœur blanc dans des taches orange
+    es: Pardo oscura con ojos de centro blanco en manchas naranjas
+    de: Dunkelbraun, weiß gekernte Augen in orangen Flecken
   look: dark brown butterfly with white-centred eyespots in orange patches on all wings
 
 Erebia euryale:
@@ -2602,6 +3037,11 @@ Erebia euryale:
     fr: Il abonde sur les chemins des forêts d'épicéas en montagne et vient boire la sueur des randonneurs. Il met deux ans à grandir, et n'est souvent commun qu'un été sur deux.
     es: Abunda en los caminos de los bosques de montaña y se posa en los excursionistas para sorber sudor. Tarda dos años en crecer, y en muchos sitios solo abunda un verano de cada dos.
     de: Er wimmelt auf Wegen im Bergfichtenwald und saugt gern den Schweiß von Wanderern. Er wächst zwei Jahre heran und ist daher vielerorts nur jeden zweiten Sommer häufig.
+  mark:
+    en: Chequered wing edges, and only small dots in rusty bands
+    fr: Frange en damier, petits points dans les bandes rousses
+    es: Flecos a cuadros y solo puntitos en las bandas rojizas
+    de: Schecksaum, nur kleine Punkte in den rostroten Binden
   look: dark brown mountain butterfly with small dots in rusty bands and chequered fringes
 
 Erebia gorge:
@@ -2621,6 +3061,11 @@ Erebia ligea:
     fr: Une éclaboussure blanche sous son aile arrière ressemble à du lait renversé. Son nom anglais vient de l'île écossaise d'Arran, où nul n'a prouvé qu'il ait vécu.
     es: Una salpicadura blanca bajo su ala trasera parece leche derramada. Su nombre inglés viene de la isla escocesa de Arran, aunque nadie ha probado que viviera allí.
     de: Ein weißer Spritzer unter dem Hinterflügel sieht aus wie verschüttete Milch. Sein englischer Name stammt von der schottischen Insel Arran, wo er nie sicher nachgewiesen wurde.
+  mark:
+    en: Chequered wing edges and a white streak underneath
+    fr: Frange en damier et trait blanc dessous
+    es: Flecos a cuadros y una raya blanca por debajo
+    de: Gescheckter Saum und unten ein weißer Streif
   look: dark brown butterfly with eyespots in red bands, chequered fringes and a white underside streak
   forms:
     upperside: dark brown butterfly with eyespots in orange-red bands and chequered fringes
@@ -2640,6 +3085,11 @@ Erebia medusa:
     fr: La plupart des moirés volent en haute montagne au cœur de l'été. Celui-ci paraît dès le mois de mai et vit aussi dans les prés des plaines et des collines.
     es: Casi todas sus oscuras parientes vuelan en la alta montaña en pleno verano. Esta aparece ya en mayo y vive también en prados de llanuras y colinas.
     de: Die meisten Mohrenfalter fliegen im Hochsommer im Gebirge. Dieser erscheint schon im Mai und lebt auch auf Wiesen im Flach- und Hügelland.
+  mark:
+    en: Orange-ringed eyespots, the same on top and underneath
+    fr: Yeux cerclés d'orange, pareils dessus et dessous
+    es: Ojos con aro naranja, iguales por encima y por debajo
+    de: Orange umringte Augenflecken, oben und unten gleich
   look: dark brown butterfly with orange-ringed white-pupilled eyespots alike on both sides
 
 Erebia melampus:
@@ -2768,6 +3218,11 @@ Eueides isabella:
     fr: 'Il porte les mêmes rayures de tigre que d''autres papillons au mauvais goût : les oiseaux n''ont qu''un signal à retenir. Ses chenilles mangent des passiflores.'
     es: Lleva las mismas rayas de tigre que otras mariposas de mal sabor, así que las aves solo deben aprender un aviso. Sus orugas comen hojas de pasionaria.
     de: Er trägt dieselben Tigerstreifen wie andere übel schmeckende Falter, so müssen Vögel nur eine Warnung lernen. Seine Raupen fressen Passionsblumenblätter.
+  mark:
+    en: Tiger-striped long wings, with white dots along the back edge
+    fr: Longues ailes tigrées, points blancs au bord arrière
+    es: Alas largas atigradas, con puntos blancos en el borde trasero
+    de: Lange getigerte Flügel, weiße Punkte am Hinterrand
   look: long-winged orange and black striped butterfly with yellow forewing patches and white marginal dots
 
 Eulaceura:
@@ -2796,6 +3251,11 @@ Eunica monima:
     fr: Il paraît brun terne, jusqu'à ce que le soleil révèle une lueur violette. Ses chenilles mangent le gommier rouge, et certaines années les adultes migrent en masse.
     es: Parece parda y apagada hasta que el sol le saca un brillo morado. Sus orugas comen palo mulato, y algunos años las adultas migran en masa.
     de: Er wirkt mattbraun, bis die Sonne einen violetten Schimmer weckt. Seine Raupen fressen am Weißgummibaum, und in manchen Jahren wandern die Falter in Massen.
+  mark:
+    en: Dull brown with a faint purple gloss, blurry white spots
+    fr: Brun terne à léger reflet violet, taches blanches floues
+    es: Pardo apagado con leve brillo morado y manchas blancas borrosas
+    de: Mattbraun mit zartem Lilaglanz, verwaschene weiße Flecken
   look: dull brown butterfly with a faint purple gloss, blurred white spots and grey underside
 
 Eunica tatila:
@@ -2846,6 +3306,11 @@ Euphydryas aurinia:
     fr: Ses ailes ressemblent à un vitrail. Les chenilles noires partagent une toile sur la succise ou le chèvrefeuille et se serrent au soleil du printemps pour se réchauffer.
     es: Sus alas parecen una vidriera. Las orugas negras comparten una tela de seda sobre escabiosas o madreselvas y se apiñan al sol de primavera para calentarse.
     de: Seine Flügel gleichen einem Kirchenfenster. Die schwarzen Raupen teilen ein Gespinst an Teufelsabbiss oder Geißblatt und wärmen sich dicht gedrängt in der Frühlingssonne.
+  mark:
+    en: Orange and cream chequers, black dots in an orange band
+    fr: Damier orange et crème, points noirs dans une bande orange
+    es: Cuadros naranjas y crema, puntos negros en una banda naranja
+    de: Orange-creme gewürfelt, schwarze Punkte in oranger Binde
   look: orange, cream and brown chequered butterfly with black dots in an orange hindwing band
   forms:
     upperside: butterfly chequered orange, cream and brown with black dots in the hindwing band
@@ -2861,6 +3326,11 @@ Euphydryas chalcedona:
     fr: Selon l'endroit, ces papillons sont surtout noirs ou surtout rouges. Ils butinent sur les collines de l'Ouest américain, et leurs chenilles mangent des mimules et des plantes voisines. Si l'année est sèche, une chenille peut se rendormir et attendre un meilleur printemps.
     es: Según dónde vivan, unas son casi negras y otras casi rojas. Visitan flores en las laderas del oeste norteamericano, y sus orugas comen mímulos y plantas parecidas. En un año seco, la oruga puede volver a dormirse y esperar una primavera mejor.
     de: Je nach Wohnort sind diese Falter eher schwarz oder eher rot. Sie besuchen Blüten an den Hängen des amerikanischen Westens, und ihre Raupen fressen Gauklerblumen und Ähnliches. In einem trockenen Jahr kann eine Raupe wieder einschlafen und auf einen besseren Frühling warten.
+  mark:
+    en: Cream and red chequers, often white dots along the body
+    fr: Damier crème et rouge, souvent des points blancs sur le corps
+    es: Cuadros crema y rojos, a menudo puntos blancos en el cuerpo
+    de: Creme-rot gewürfelt, oft weiße Punkte am Hinterleib
   look: black butterfly chequered with cream and red spots, with yellow antenna clubs
   forms:
     upperside: black butterfly with rows of cream spots, red edge marks and yellow antenna clubs
@@ -2888,6 +3358,11 @@ Euphydryas editha:
     fr: Des chercheurs suivent ses colonies dans l'Ouest américain depuis plus de cinquante ans. C'est l'un des premiers animaux qu'on a vus gagner le nord et l'altitude avec le réchauffement.
     es: Los científicos siguen sus colonias en el oeste norteamericano desde hace más de cincuenta años. Fue de los primeros animales en que se vio el avance al norte y a las cumbres por el calentamiento.
     de: Forscher beobachten seine Kolonien im Westen Amerikas seit über fünfzig Jahren. An ihm zeigte man früh, dass Tiere mit der Erwärmung nach Norden und bergauf ausweichen.
+  mark:
+    en: Red, black and cream bands; no white dots on body
+    fr: Bandes rouges, noires et crème ; corps sans points blancs
+    es: Bandas rojas, negras y crema; cuerpo sin puntos blancos
+    de: Rote, schwarze und helle Binden, Körper ohne weiße Punkte
   look: round-winged butterfly chequered in bands of red, black and cream
 
 Euphydryas intermedia:
@@ -2913,6 +3388,11 @@ Euphydryas phaeton:
     fr: Le noir, l'orange et le crème préviennent les oiseaux que ce papillon est amer. Il vit dans les prés humides, où ses chenilles partagent un nid de soie sur la galane. Elles cessent de manger en été et attendent le printemps pour finir de grandir.
     es: El negro, el naranja y el crema avisan a las aves de que esta mariposa es amarga. Vive en prados húmedos, donde sus orugas comparten un nido de seda. Dejan de comer en verano y esperan a la primavera para terminar de crecer.
     de: Schwarz, Orange und Creme warnen Vögel, dass dieser Falter bitter schmeckt. Er lebt auf nassen Wiesen, wo seine Raupen ein Seidennest auf der Schildblume teilen. Im Sommer hören sie auf zu fressen und wachsen erst im Frühling zu Ende.
+  mark:
+    en: Black with cream dots and an orange-red border
+    fr: Noir à points crème et bordure rouge orangé
+    es: Negra con puntos crema y borde rojo anaranjado
+    de: Schwarz mit cremeweißen Punkten und orangerotem Rand
   look: black butterfly with rows of cream spots, an orange-red border and orange antenna clubs
   forms:
     upperside: black butterfly with rows of small cream spots and an orange-red border
@@ -2946,6 +3426,11 @@ Euploea core:
     fr: Ce papillon sombre plane sans hâte dans les jardins, car les oiseaux connaissent son mauvais goût. Ses chenilles mangent du laurier-rose et du figuier. Sa chrysalide brille comme de l'argent ou de l'or, petit miroir pendu sous une feuille.
     es: Esta mariposa oscura planea sin prisa por los jardines, pues las aves saben que sabe muy mal. Sus orugas comen hojas de adelfa e higuera. La crisálida brilla como plata u oro, un espejito colgado bajo una hoja.
     de: Träge segelt dieser dunkle Falter durch Gärten, denn Vögel wissen, wie übel er schmeckt. Seine Raupen fressen Oleander und Feigenblätter. Die Puppe glänzt wie Silber oder Gold, ein kleiner Spiegel unter einem Blatt.
+  mark:
+    en: Dark brown with white edge spots and no blue gloss
+    fr: Brun foncé à taches blanches au bord, sans reflet bleu
+    es: Pardo oscura con manchas blancas al borde, sin brillo azul
+    de: Dunkelbraun mit weißen Randflecken, ohne Blauglanz
   look: glossy dark brown butterfly with rows of white marginal spots and a white-dotted body
   larvaLook: orange-brown caterpillar with black and white rings and four pairs of long black filaments
 
@@ -2976,6 +3461,11 @@ Euploea midamus:
     fr: Ses ailes avant sombres brillent de bleu quand il plane lentement. À Hong Kong, ils passent l'hiver en foule dans des bois abrités.
     es: Sus oscuras alas delanteras brillan de azul cuando planea despacio. En Hong Kong pasan el invierno en multitud en bosques resguardados.
     de: Seine dunklen Vorderflügel glänzen blau, wenn er langsam vorbeisegelt. In Hongkong überwintern sie in Scharen in geschützten Wäldern.
+  mark:
+    en: Blue-glossed front wings, two rows of white back-wing dots
+    fr: Ailes avant à reflet bleu, deux rangs de points blancs à l'arrière
+    es: Brillo azul delante, dos filas de puntos blancos detrás
+    de: Vorn Blauglanz, hinten zwei Reihen weißer Punkte
   look: dark brown butterfly with blue-glossed forewings and double rows of white marginal dots
 
 Euploea mulciber:
@@ -2990,6 +3480,11 @@ Euploea mulciber:
     fr: Le mâle a des reflets bleus, et la femelle de fines raies blanches sur les ailes arrière. Les oiseaux les évitent, et plusieurs papillons inoffensifs les imitent.
     es: El macho reluce de azul y la hembra tiene finas rayas blancas en las alas traseras. Las aves los evitan, y varias mariposas inofensivas los imitan.
     de: Das Männchen schillert blau, das Weibchen hat feine weiße Streifen auf den Hinterflügeln. Vögel meiden sie, und mehrere harmlose Falter ahmen sie nach.
+  mark:
+    en: Spotted shiny blue front wings; female white-streaked behind
+    fr: Ailes avant bleu brillant tachetées ; femelle striée à l'arrière
+    es: Azul brillante con puntos delante; hembra con rayas blancas detrás
+    de: Vorn glänzend blau mit Punkten; Weibchen hinten weiß gestreift
   look: dark butterfly with white-dotted shining blue forewings, the female with white-streaked hindwings
 
 Euploea phaenareta:
@@ -3022,6 +3517,11 @@ Euploea tulliolus:
     fr: C'est l'un des plus petits de son groupe, avec un reflet violet. À Taïwan, il descend vers le sud pour hiverner par milliers dans des vallées tièdes.
     es: Es de las más pequeñas de su grupo, con un brillo morado. En Taiwán vuela al sur para invernar por millares en valles templados.
     de: Er ist einer der kleinsten Krähenfalter und glänzt violett. Auf Taiwan zieht er nach Süden und überwintert zu Tausenden in warmen Tälern.
+  mark:
+    en: Rounded purple-glossed front wings with bold white edge spots
+    fr: Ailes avant rondes à reflet violet, taches blanches au bord
+    es: Alas delanteras redondeadas, brillo morado y manchas blancas
+    de: Runde Vorderflügel mit Lilaglanz und weißen Randflecken
   look: smallish dark brown butterfly with purple-glossed forewings and white marginal spots
 
 Euptoieta:
@@ -3042,6 +3542,11 @@ Euptoieta claudia:
     fr: Méfiant et rapide, ce papillon file au ras des champs et se laisse difficilement approcher. Ses chenilles mangent des violettes et des passiflores. Sa chrysalide ressemble à un bijou, blanc nacré avec de petites pointes dorées.
     es: Desconfiada y veloz, esta mariposa vuela bajo por los campos y cuesta acercarse a ella. Sus orugas comen violetas y pasionarias. La crisálida parece una joya, blanca como una perla y con puntitas doradas.
     de: Scheu und flink huscht dieser Falter über die Felder und lässt kaum jemanden heran. Seine Raupen fressen Veilchen und Passionsblumen. Die Puppe sieht aus wie ein Schmuckstück, perlweiß mit goldenen Spitzchen.
+  mark:
+    en: Black zigzags across all wings, and no silver underneath
+    fr: Zigzags noirs sur toutes les ailes, sans argent dessous
+    es: Zigzags negros en todas las alas, sin plata por debajo
+    de: Schwarzes Zickzack auf allen Flügeln, unten kein Silber
   look: tawny butterfly with black zigzags, a pale middle band, black dots and no silver spots
   forms:
     upperside: tawny butterfly with black zigzags, a pale middle band and a row of black dots
@@ -3060,6 +3565,11 @@ Euptoieta hegesia:
     fr: Toujours pressé, ce papillon orange fait frémir ses ailes même en butinant. Il vole bas sur les champs et les jardins de l'Amérique tropicale. Ses chenilles rouges et luisantes mangent des passiflores et des turnéras.
     es: Siempre con prisa, esta mariposa naranja agita las alas incluso mientras bebe. Vuela bajo por campos y jardines soleados de la América tropical. Sus orugas, rojas y brillantes, comen pasionarias y damianas.
     de: Immer in Eile, zittert dieser orange Falter selbst beim Trinken mit den Flügeln. Er fliegt niedrig über sonnige Felder und Gärten im tropischen Amerika. Seine glänzend roten Raupen fressen Passionsblumen und Safranmalven.
+  mark:
+    en: Back wings plain orange, except along the edge
+    fr: Ailes arrière orange uni, sauf au bord
+    es: Alas traseras de naranja liso, salvo en el borde
+    de: Hinterflügel bis auf den Rand einfarbig orange
   look: orange butterfly with black-marked forewings and plain orange inner hindwings, without silver spots
   forms:
     upperside: orange butterfly with black-marked forewings and plain inner hindwings bordered by dots
@@ -3094,6 +3604,11 @@ Euthalia aconthea:
     fr: Sa chenille verte et plumeuse s'allonge au milieu d'une feuille de manguier et devient presque invisible. L'adulte boit aux fruits tombés des jardins.
     es: Su oruga, verde y plumosa, se tiende en el centro de una hoja de mango y casi desaparece. La adulta sorbe fruta caída en los jardines.
     de: Seine gefiederte grüne Raupe legt sich auf die Mitte eines Mangoblatts und wird fast unsichtbar. Der Falter saugt in Gärten an Fallobst.
+  mark:
+    en: Olive brown with a short arc of white spots
+    fr: Brun olive à court arc de taches blanches
+    es: Pardo oliva con un arco corto de manchas blancas
+    de: Olivbraun mit kurzem Bogen weißer Flecken
   look: stout olive-brown butterfly with a short arc of white forewing spots and a green tongue
   forms:
     male: stout dark olive-brown butterfly with a short arc of small white forewing spots
@@ -3162,6 +3677,11 @@ Faunis eumeus:
     fr: Il reste dans la pénombre du sous-bois et fait de petits vols entre les feuilles mortes. Un chapelet de points crème court sous ses ailes brunes et rondes.
     es: Se queda en la penumbra del suelo del bosque, con vuelos cortos entre la hojarasca. Un collar de puntos crema recorre el envés de sus alas pardas y redondas.
     de: Er bleibt am dämmrigen Waldboden und fliegt nur kurz von Laub zu Laub. Eine gebogene Kette cremefarbener Punkte läuft unter seinen runden braunen Flügeln entlang.
+  mark:
+    en: 'Underside: reddish brown with a curved row of cream dots'
+    fr: 'Dessous : brun-roux avec un arc de points crème'
+    es: 'Por debajo: pardo rojiza con un arco de puntos crema'
+    de: 'Unterseite: rotbraun mit einem Bogen cremeweißer Punkte'
   look: round-winged reddish-brown butterfly with a curved row of cream dots underneath
 
 Fountainea:
@@ -3194,6 +3714,11 @@ Geitoneura klugii:
     fr: En été, il volette dans les bois herbeux du sud de l'Australie. Quand il se laisse tomber au sol, ailes fermées, on dirait un bout d'écorce.
     es: En verano revolotea por los bosques herbosos del sur de Australia. Cuando se deja caer al suelo y cierra las alas, parece un trozo de corteza.
     de: Im Sommer huscht er durch die grasigen Wälder Südaustraliens. Lässt er sich zu Boden fallen und schließt die Flügel, gleicht er einem Stück Rinde.
+  mark:
+    en: 'Underside: marbled grey-brown back wing without bold eyespots'
+    fr: 'Dessous : aile arrière marbrée de gris-brun, sans yeux nets'
+    es: 'Por debajo: ala trasera jaspeada de gris pardo, sin ojos marcados'
+    de: 'Unterseite: Hinterflügel graubraun marmoriert, ohne deutliche Augen'
   look: orange and black patterned butterfly with one eyespot per wing and marbled grey underside
 
 Greta:
@@ -3264,6 +3789,11 @@ Hamadryas amphinome:
     fr: Marbré de bleu dessus, il cache du rouge brique sous ses ailes arrière. Les mâles se posent tête en bas sur les troncs et crépitent en se poursuivant.
     es: Jaspeada de azul por arriba, esconde un rojo ladrillo bajo las alas traseras. Los machos se posan cabeza abajo en los troncos y truenan al perseguirse.
     de: Oben blau marmoriert, verbirgt er unten ziegelrote Hinterflügel. Die Männchen sitzen kopfunter an Stämmen und knattern, wenn sie einander jagen.
+  mark:
+    en: Blue-marbled with a white band, brick red underneath
+    fr: Marbré de bleu à bande blanche, dessous rouge brique
+    es: Jaspeada de azul con banda blanca, rojo ladrillo debajo
+    de: Blau marmoriert mit weißer Binde, unten ziegelrot
   look: blue-marbled black butterfly with a white forewing band and brick-red hindwing underside
 
 Hamadryas arete:
@@ -3295,6 +3825,11 @@ Hamadryas februa:
     fr: 'Écoute ce crépitement : les mâles font claquer leurs ailes en se poursuivant. Puis ils se posent la tête en bas, à plat sur un tronc, et disparaissent sur l''écorce. Ils se nourrissent de fruits pourris plutôt que de fleurs.'
     es: 'Escucha ese chasquido: los machos hacen tronar las alas mientras se persiguen. Luego se posan cabeza abajo, pegados a un tronco, y desaparecen en la corteza. Se alimentan de fruta podrida en vez de flores.'
     de: 'Horch auf ein Knattern in der Luft: Die Männchen knacken laut mit den Flügeln, wenn sie sich jagen. Dann landen sie kopfunter flach an einem Stamm und verschwinden auf der Rinde. Statt an Blüten saugen sie an faulem Obst.'
+  mark:
+    en: Mottled grey, with red half-moons in the back-wing eyespots
+    fr: Gris marbré, demi-lunes rouges dans les yeux arrière
+    es: Gris jaspeada, con lunas rojas en los ojos traseros
+    de: Grau gescheckt, rote Halbmonde in den hinteren Augen
   look: mottled grey butterfly flat on bark, with red crescents in its hindwing eyespots
 
 Hamadryas feronia:
@@ -3307,6 +3842,11 @@ Hamadryas feronia:
     fr: Ses ailes sont une mosaïque de gris et de bleu, comme du lichen sur un tronc. Les mâles attendent la tête en bas et s'élancent en claquant. Charles Darwin les a entendus au Brésil, étonné qu'un papillon puisse faire du bruit.
     es: Sus alas son un mosaico gris y azul, igual que el liquen de un tronco. Los machos esperan cabeza abajo y salen volando con fuertes chasquidos. Charles Darwin los oyó en Brasil y se asombró de que una mariposa hiciera ruido.
     de: Seine Flügel sind ein Mosaik aus Grau und Blau, wie Flechten am Stamm. Die Männchen warten kopfunter an Bäumen und fliegen laut klickend los. Charles Darwin hörte sie in Brasilien und staunte, dass ein Falter Lärm machen kann.
+  mark:
+    en: Blue-grey mosaic; back-wing eyespots have no red
+    fr: Mosaïque gris-bleu ; yeux de l'aile arrière sans rouge
+    es: Mosaico gris azulado; ojos del ala trasera sin rojo
+    de: Blaugraues Mosaik, hintere Augenflecken ohne Rot
   look: blue-grey, brown and white mosaic butterfly flat on bark, with a red forewing bar
 
 Hamadryas fornax:
@@ -3328,6 +3868,11 @@ Hamadryas guatemalena:
     fr: Plaqué sur un tronc au Mexique ou en Amérique centrale, il passe pour du lichen. Puis il fonce vers un passant en faisant claquer ses ailes.
     es: Pegada a un tronco en México o Centroamérica, parece una mancha de liquen. De pronto se lanza hacia quien pasa, tronando las alas.
     de: Flach an einen Stamm in Mexiko oder Mittelamerika gedrückt, gleicht er einer Flechte. Dann schießt er mit laut klickenden Flügeln auf Vorbeikommende zu.
+  mark:
+    en: Grey-brown mosaic with big, blue-ringed back-wing eyespots
+    fr: Mosaïque gris-brun, grands yeux cerclés de bleu à l'arrière
+    es: Mosaico pardo grisáceo con grandes ojos de aro azul detrás
+    de: Graubraunes Mosaik, hinten große, blau umringte Augen
   look: large grey, brown and blue calico butterfly flat on bark, with ringed hindwing eyespots
 
 Hamadryas laodamia:
@@ -3377,6 +3922,11 @@ Heliconius charithonia:
     fr: Contrairement à la plupart des papillons, il mange du pollen en plus du nectar, et vit ainsi des mois. Il flotte lentement dans les jardins ombragés, près des passiflores de ses chenilles. Chaque soir, un groupe revient dormir sur le même rameau.
     es: A diferencia de casi todas las mariposas, come polen además de néctar, y por eso vive meses. Flota despacio por jardines sombreados, cerca de las pasionarias de sus orugas. Cada tarde, un grupo vuelve a la misma ramita para dormir.
     de: Anders als die meisten Falter frisst er neben Nektar auch Pollen und lebt darum monatelang. Langsam schwebt er durch schattige Gärten, nahe den Passionsblumen seiner Raupen. Jeden Abend kehrt eine Gruppe zum Schlafen an denselben Zweig zurück.
+  mark:
+    en: Long black wings with pale yellow zebra stripes
+    fr: Longues ailes noires zébrées de jaune pâle
+    es: Alas largas y negras con rayas de cebra amarillas
+    de: Lange schwarze Flügel mit hellgelben Zebrastreifen
   look: long narrow black wings with pale yellow zebra stripes
   larvaLook: white caterpillar with black dots and long black spines, on passion vine
 
@@ -3406,6 +3956,11 @@ Heliconius erato:
     fr: Comme un facteur, il fait chaque jour la même tournée de fleurs. Il mange du pollen en plus du nectar, ce qui lui permet de vivre des mois.
     es: Como un cartero, hace cada día la misma ronda de flores. Come polen además de néctar, y por eso vive varios meses.
     de: Wie ein Postbote macht er jeden Tag dieselbe Runde von Blüte zu Blüte. Er frisst neben Nektar auch Pollen und lebt dadurch monatelang.
+  mark:
+    en: Long black wings, usually with a red band in front
+    fr: Longues ailes noires, en général à bande rouge à l'avant
+    es: Alas largas y negras, casi siempre con banda roja delante
+    de: Lange schwarze Flügel, vorn meist mit roter Binde
   look: long-winged black butterfly with a red forewing band and often a yellow hindwing stripe
   forms:
     upperside: long-winged black butterfly with a red forewing band and a yellow hindwing stripe
@@ -3458,6 +4013,11 @@ Hermeuptychia hermes:
     fr: Ce petit papillon brun sautille sur l'herbe ombragée d'Amérique tropicale. L'ADN a montré que plusieurs espèces sosies se cachaient sous son nom.
     es: Esta mariposita parda brinca sobre la hierba sombreada de la América tropical. El ADN reveló que bajo su nombre se escondían varias especies casi iguales.
     de: Dieser kleine braune Falter hüpft im tropischen Amerika über schattiges Gras. Erbgut-Tests zeigten, dass sich unter seinem Namen mehrere Doppelgänger verbargen.
+  mark:
+    en: 'Underside: two thin lines and a row of small eyespots'
+    fr: 'Dessous : deux fines lignes et un rang de petits yeux'
+    es: 'Por debajo: dos líneas finas y una fila de ojitos'
+    de: 'Unterseite: zwei feine Linien und eine Reihe kleiner Augenflecken'
   look: small grey-brown butterfly with two thin lines and a row of ringed eyespots underneath
 
 Hermeuptychia hermybius:
@@ -3482,6 +4042,11 @@ Hermeuptychia sosybius:
     fr: Tout brun dessus, ce petit papillon cache dessous une rangée de petits yeux. Il sautille lentement sur les sentiers et les pelouses ombragés, à peine plus haut que tes chevilles. Il boit la sève et les fruits tombés, et ses chenilles mangent de l'herbe.
     es: Toda marrón por arriba, esta mariposita guarda debajo una fila de ojitos. Avanza a saltos lentos por senderos y céspedes con sombra, apenas sobre tus tobillos. Bebe savia y jugo de fruta caída, y sus orugas comen hierba.
     de: Oben schlicht braun, trägt dieser kleine Falter unten eine Reihe winziger Augen. Langsam hüpft er über schattige Wege und Rasen, kaum höher als deine Knöchel. Er saugt an Baumsaft und Fallobst, und seine Raupen fressen Gras.
+  mark:
+    en: Plain brown on top, with eyespots only underneath
+    fr: Dessus brun uni, des yeux seulement dessous
+    es: Pardo liso por encima, con ojos solo por debajo
+    de: Oben schlicht braun, Augenflecken nur unten
   look: small plain brown butterfly with two dark lines and a row of yellow-ringed eyespots underneath
 
 Herona:
@@ -3509,6 +4074,11 @@ Hestina assimilis:
     fr: Des anneaux rouges ourlent ses ailes arrière comme une jupe, et il boit la sève avec une trompe jaune. Ses chenilles cornues mangent les feuilles du micocoulier.
     es: Unos anillos rojos ribetean sus alas traseras como una falda, y bebe savia con una trompa amarilla. Sus orugas cornudas comen hojas de almez.
     de: Rote Ringe säumen seine Hinterflügel wie einen Rock, und er trinkt Baumsaft mit gelbem Rüssel. Seine gehörnten Raupen fressen Zürgelbaumblätter.
+  mark:
+    en: Black-veined pale wings, usually with red back-wing rings
+    fr: Ailes pâles nervurées de noir, souvent à anneaux rouges
+    es: Alas claras con venas negras, casi siempre con anillos rojos
+    de: Helle, schwarz geaderte Flügel, hinten meist rote Ringe
   look: black-veined greenish-white butterfly with red rings along the hindwing edge and a yellow tongue
 
 Hestina persimilis:
@@ -3544,6 +4114,11 @@ Heteronympha merope:
     fr: À la fin du printemps, les mâles envahissent les bois herbeux du sud de l'Australie. Les femelles somnolent à l'ombre pendant les chaleurs et ne pondent qu'en automne. La pluie fait alors pousser de l'herbe fraîche pour les chenilles.
     es: A finales de la primavera, los machos llenan los bosques herbosos del sur de Australia. Las hembras dormitan a la sombra durante el calor y no ponen huevos hasta el otoño. Para entonces, la lluvia trae hierba fresca a las orugas.
     de: Im späten Frühling bevölkern die Männchen die grasigen Wälder Südaustraliens. Die Weibchen verdösen die Sommerhitze im Schatten und legen erst im Herbst Eier. Dann bringt der Regen frisches Gras für die Raupen.
+  mark:
+    en: One eyespot per orange wing; female has cream-spotted black tips
+    fr: Un œil par aile orange ; femelle à bouts noirs tachés de crème
+    es: Un ojo por ala naranja; hembra con puntas negras y crema
+    de: Ein Auge je orangem Flügel; Weibchen mit schwarz-hellen Spitzen
   look: orange-brown butterfly with dark scrolls or black and cream tips and one eyespot per wing
   forms:
     male: orange butterfly with dark brown scrolls and one small eyespot on each wing
@@ -3617,6 +4192,11 @@ Hipparchia semele:
     fr: Il se pose sur le sol nu, rentre ses ocelles et disparaît. Il se penche même vers le soleil, si bien qu'il ne fait presque pas d'ombre.
     es: Se posa en el suelo desnudo, esconde sus ocelos y desaparece. Hasta se inclina hacia el sol, de modo que casi no da sombra.
     de: Er landet auf kahlem Boden, versteckt seine Augenflecken und verschwindet. Er neigt sich sogar zur Sonne, sodass er kaum Schatten wirft.
+  mark:
+    en: 'Underside: bark-like back wing, and two eyespots on orange'
+    fr: 'Dessous : aile arrière couleur d''écorce, deux yeux sur orange'
+    es: 'Por debajo: ala trasera como corteza y dos ojos sobre naranja'
+    de: 'Unterseite: Hinterflügel wie Rinde, zwei Augenflecken auf Orange'
   look: closed-winged butterfly with a marbled grey hindwing and two eyespots on an orange forewing
 
 Hipparchia statilinus:
@@ -3631,6 +4211,11 @@ Hipparchia statilinus:
     fr: Il vole tard en été, dans les lieux chauds, sableux ou pierreux, aux arbres épars. Ses ailes gris sombre se voient mal sur le sol ou l'écorce.
     es: Vuela al final del verano en lugares cálidos, arenosos o pedregosos, con árboles dispersos. Sus alas gris oscuro apenas se ven en el suelo o la corteza.
     de: Er fliegt spät im Sommer an heißen, sandigen oder steinigen Orten mit einzelnen Bäumen. Seine düstergrauen Flügel sind auf Boden und Rinde kaum zu sehen.
+  mark:
+    en: 'Underside: dusky grey, two white dots between two eyespots'
+    fr: 'Dessous : gris sombre, deux points blancs entre deux yeux'
+    es: 'Por debajo: gris oscura, dos puntos blancos entre dos ojos'
+    de: 'Unterseite: düster grau, zwei weiße Punkte zwischen zwei Augen'
   look: dusky grey-brown butterfly with two yellow-ringed eyespots and two white dots under the forewing
 
 Hipparchia syriaca:
@@ -3659,6 +4244,11 @@ Historis odius:
     fr: Ce grand voilier puissant plonge de la cime des arbres vers les mangues et les bananes pourries. Ses chenilles épineuses vivent sur le bois-canon.
     es: Esta voladora grande y potente baja de las copas en busca de mangos y plátanos podridos. Sus orugas espinosas viven en los guarumos.
     de: Dieser große, kräftige Flieger stürzt für faule Mangos und Bananen aus den Baumkronen herab. Seine dornigen Raupen leben auf Ameisenbäumen.
+  mark:
+    en: Hooked black wingtips with one white spot, orange further in
+    fr: Bouts noirs crochus à tache blanche, orange vers le corps
+    es: Puntas negras en gancho con mancha blanca, naranja hacia dentro
+    de: Schwarze Hakenspitzen mit weißem Fleck, innen orange
   look: very large butterfly with orange forewing bases, hooked black tips and a leaf-like underside
 
 Hypanartia:
@@ -3717,6 +4307,11 @@ Hypocysta metirius:
     fr: Il sautille mollement sur l'herbe des lisières de l'est de l'Australie. Au soleil, il montre une tache orange et un ocelle sur chaque aile arrière.
     es: Brinca débilmente sobre la hierba en los bordes del bosque del este de Australia. Al tomar el sol enseña una mancha naranja y un ocelo en cada ala trasera.
     de: Er hüpft an Ostaustraliens Waldrändern matt über das Gras. Beim Sonnen zeigt er auf jedem Hinterflügel ein oranges Feld und einen Augenfleck.
+  mark:
+    en: Brown front wings, and an orange patch on back wings
+    fr: Ailes avant brunes, plage orange sur les ailes arrière
+    es: Alas delanteras pardas y mancha naranja en las traseras
+    de: Braune Vorderflügel, oranger Fleck auf den Hinterflügeln
   look: small brown butterfly with an orange hindwing patch and two silver-ringed eyespots underneath
 
 Hypolimnas:
@@ -3752,6 +4347,11 @@ Hypolimnas bolina:
     fr: Les taches blanches du mâle sont cerclées d'un éclat violet, visible seulement sous certains angles. Il garde plusieurs jours le même perchoir, dans un jardin ou une clairière. Les femelles, très différentes, imitent souvent des papillons au mauvais goût.
     es: Las manchas blancas del macho tienen un halo violeta que solo se ve desde ciertos ángulos. Vigila durante días el mismo sitio soleado de un jardín o un claro. Las hembras son muy distintas y a menudo imitan a mariposas de mal sabor.
     de: Die weißen Flecken des Männchens umgibt ein violetter Schein, den man nur aus manchen Winkeln sieht. Tagelang bewacht es denselben Sonnenplatz im Garten oder auf einer Lichtung. Die Weibchen sehen ganz anders aus und ahmen vielerorts übel schmeckende Falter nach.
+  mark:
+    en: 'Underside: dark brown with a row of white edge spots'
+    fr: 'Dessous : brun foncé à rang de taches blanches au bord'
+    es: 'Por debajo: pardo oscura con fila de manchas blancas al borde'
+    de: 'Unterseite: dunkelbraun mit einer Reihe weißer Randflecken'
   look: black butterfly with white oval patches ringed in shining violet-blue, or brown with white edging
   forms:
     male: black butterfly with large white ovals ringed in shining violet-blue
@@ -3770,6 +4370,11 @@ Hypolimnas misippus:
     fr: Le mâle est noir avec des taches blanches en forme d'œuf, mais la femelle est orange. Elle copie presque parfaitement un monarque toxique, et les oiseaux la laissent tranquille. Cherche-les dans les lieux chauds et ouverts, où les chenilles mangent du pourpier.
     es: El macho es negro con manchas blancas en forma de huevo, pero la hembra es naranja. Copia casi a la perfección a una monarca tóxica, y las aves la dejan en paz. Búscalos en terrenos cálidos y abiertos, donde las orugas comen verdolaga.
     de: Das Männchen ist schwarz mit weißen Eiflecken, das Weibchen aber orange. Es gleicht fast perfekt einem giftigen Monarchfalter, darum lassen Vögel es in Ruhe. Such sie in warmem, offenem Land, wo die Raupen Portulak fressen.
+  mark:
+    en: 'Male: crisp, round white patches; female: orange with black tips'
+    fr: 'Mâle : taches blanches rondes et nettes ; femelle : orange à bouts noirs'
+    es: 'Macho: manchas blancas redondas; hembra: naranja con puntas negras'
+    de: 'Männchen: runde weiße Flecken; Weibchen: orange, Spitzen schwarz'
   look: black butterfly with violet-edged white ovals, or orange with black and white tips
   forms:
     male: black butterfly with big violet-edged white ovals on its open wings
@@ -3889,6 +4494,11 @@ Ideopsis similis:
     fr: Ses stries bleu pâle ressemblent à du verre teinté. Dans les îles du sud du Japon, ils passent les jours froids suspendus en groupe aux brindilles.
     es: Sus rayas azul claro parecen de vidrio teñido. En las islas del sur de Japón pasan los días fríos colgadas en grupo de las ramitas.
     de: Seine hellblauen Streifen wirken wie getöntes Glas. Auf Japans südlichen Inseln hängen sie an kalten Tagen in Gruppen an Zweigen.
+  mark:
+    en: Pale blue streaks, one thin along the wing's front edge
+    fr: Stries bleu pâle, dont une fine au bord avant de l'aile
+    es: Rayas azul claro, una fina en el borde delantero del ala
+    de: Hellblaue Streifen, ein dünner am Vorderrand des Flügels
   look: dark brown butterfly with translucent pale blue streaks and a thin line along the forewing edge
 
 Ideopsis vulgaris:
@@ -3910,6 +4520,11 @@ Issoria lathonia:
     fr: De grandes taches d'argent brillent comme des miroirs sous ses ailes. Ce papillon se chauffe sur les chemins, les dunes et les chaumes, et peut voyager loin. Ses chenilles mangent des pensées sauvages.
     es: Grandes manchas de plata brillan como espejos bajo sus alas. Toma el sol en caminos, dunas y rastrojos, y puede viajar muy lejos. Sus orugas comen pensamientos silvestres.
     de: Große Silberflecken glänzen wie Spiegel unter seinen Flügeln. Der Falter sonnt sich auf Feldwegen, Dünen und Stoppeläckern und kann weit wandern. Seine Raupen fressen wilde Stiefmütterchen.
+  mark:
+    en: 'Underside: huge silver patches like mirrors'
+    fr: 'Dessous : énormes taches argentées comme des miroirs'
+    es: 'Por debajo: enormes manchas plateadas como espejos'
+    de: 'Unterseite: riesige Silberflecken wie Spiegel'
   look: orange butterfly with round black spots and very large silver mirrors under the hindwing
   forms:
     upperside: angular orange butterfly with rows of round black spots and greenish wing bases
@@ -3955,6 +4570,11 @@ Junonia almana:
     fr: Deux grands yeux sur ses ailes orange lui font un visage attentif. Ce papillon se chauffe près des rizières, des mares et des jardins. Ceux qui grandissent à la saison sèche ont des ailes pointues qui se ferment en parfaite feuille morte.
     es: Dos grandes ojos en sus alas naranjas le dan aspecto de cara vigilante. Toma el sol junto a arrozales, charcas y jardines. Las que crecen en la estación seca tienen alas puntiagudas que, cerradas, son una perfecta hoja muerta.
     de: Zwei große Augen auf orangen Flügeln lassen ihn wie ein wachsames Gesicht aussehen. Er sonnt sich an Reisfeldern, Teichen und in Gärten. Wer in der Trockenzeit aufwächst, hat spitze Flügel, die sich zum perfekten welken Blatt schließen.
+  mark:
+    en: Bright orange wings with big eyespots
+    fr: Ailes orange vif à grands yeux
+    es: Alas naranja vivo con grandes ojos
+    de: Leuchtend orange Flügel mit großen Augenflecken
   look: orange butterfly with large peacock eyespots on the hindwings and smaller ones on the forewings
   forms:
     upperside: orange butterfly with large peacock eyespots and dark bars along the front edge
@@ -3971,6 +4591,11 @@ Junonia atlites:
     fr: Gris tendre et parcouru de lignes ondulées, ce papillon semble dessiné au crayon. Il plane bas autour des rizières et des marais. Ses chenilles mangent des plantes des rives, et il s'éloigne donc peu de l'eau.
     es: Gris suave y con líneas onduladas, parece dibujada a lápiz. Planea bajo en torno a arrozales y pantanos. Sus orugas comen plantas de la orilla, así que rara vez se aleja del agua.
     de: Zartgrau mit Wellenlinien sieht dieser Falter aus wie mit Bleistift gezeichnet. Er gleitet niedrig um Reisfelder und Sümpfe. Seine Raupen fressen Uferpflanzen, darum ist er selten weit vom Wasser.
+  mark:
+    en: Pale grey wings with wavy lines and an eyespot row
+    fr: Ailes gris pâle à lignes ondulées et rang d'yeux
+    es: Alas gris claro con líneas onduladas y una fila de ojos
+    de: Hellgraue Flügel mit Wellenlinien und einer Augenreihe
   look: pale lavender-grey butterfly with wavy brown lines and a row of orange and black eyespots
   forms:
     upperside: lavender-grey butterfly with wavy brown lines and a row of orange and black eyespots
@@ -3993,6 +4618,11 @@ Junonia coenia:
     fr: De grands faux yeux te fixent depuis ses ailes et peuvent effrayer un oiseau affamé. Les mâles se postent sur les chemins et foncent sur tout ce qui vole. Les chenilles mangent du plantain et des mufliers, et en automne les adultes filent vers le sud.
     es: Grandes ojos falsos miran desde sus alas y pueden asustar a un pájaro hambriento. Los machos se posan en los caminos y se lanzan contra todo lo que vuela. Las orugas comen llantén y boca de dragón, y en otoño los adultos viajan al sur.
     de: Große falsche Augen starren von seinen Flügeln und können einen hungrigen Vogel erschrecken. Die Männchen sitzen auf Wegen und stürzen sich auf alles, was vorbeifliegt. Die Raupen fressen Wegerich und Löwenmäulchen, und im Herbst ziehen die Falter nach Süden.
+  mark:
+    en: A cream band curling around the front wing's big eyespot
+    fr: Bande crème enroulée autour du grand œil de l'aile avant
+    es: Banda crema que rodea el gran ojo del ala delantera
+    de: Helle Binde um das große Auge des Vorderflügels
   look: brown butterfly with large multicoloured eyespots, two orange bars and a cream forewing band
   forms:
     upperside: brown butterfly with large multicoloured eyespots, orange bars and a cream forewing band
@@ -4020,6 +4650,11 @@ Junonia genoveva:
     fr: Ce papillon sud-américain se chauffe sur le sol nu en montrant ses gros ocelles. Il ressemble tant à ses cousins que les savants ont longtemps mélangé leurs noms.
     es: Esta mariposa sudamericana toma el sol en el suelo luciendo sus grandes ocelos. Se parece tanto a sus parientes que los científicos confundieron sus nombres durante años.
     de: Dieser Südamerikaner sonnt sich auf kahlem Boden und zeigt seine großen Augenflecken. Er gleicht seinen Verwandten so sehr, dass Forscher die Namen jahrelang vertauschten.
+  mark:
+    en: An orange-tinted band beside the front wing's big eyespot
+    fr: Bande teintée d'orange près du grand œil de l'aile avant
+    es: Banda anaranjada junto al gran ojo del ala delantera
+    de: Orange getönte Binde am großen Auge des Vorderflügels
   look: brown butterfly with eyespots, orange bars and a pale orange-tinted forewing band
 
 Junonia gregorii:
@@ -4043,6 +4678,11 @@ Junonia hedonia:
     fr: Les marais et les jardins humides plaisent à ce papillon couleur rouille. De petits faux yeux s'alignent sur ses ailes comme des boutons. Les mâles défendent une feuille au soleil, et les chenilles mangent des plantes qui poussent les pieds dans l'eau.
     es: Los pantanos y jardines húmedos le gustan a esta mariposa color óxido. Unos ojitos falsos recorren sus alas como una fila de botones. Los machos defienden una hoja soleada, y las orugas comen plantas de suelo encharcado.
     de: Sümpfe und feuchte Gärten gefallen diesem rostfarbenen Falter. Kleine Augenflecken reihen sich wie Knöpfe auf seinen Flügeln. Die Männchen verteidigen ein sonniges Blatt, und die Raupen fressen Pflanzen, die im Nassen wurzeln.
+  mark:
+    en: Rusty wings with a row of small reddish eyespots
+    fr: Ailes rousses à rang de petits yeux rougeâtres
+    es: Alas color óxido con una fila de ojitos rojizos
+    de: Rostbraune Flügel mit einer Reihe kleiner rötlicher Augen
   look: rusty-brown butterfly with a row of small reddish eyespots and a dark leaf-like underside
   forms:
     upperside: rusty orange-brown butterfly with dark lines and a row of small reddish eyespots
@@ -4059,6 +4699,11 @@ Junonia hierta:
     fr: Jaune et noir avec une tache bleue, il ressemble à une pensée tombée sur le chemin. Il aime les sols chauds, secs et pierreux d'Afrique et d'Asie.
     es: Amarilla y negra con una mancha azul, parece un pensamiento caído en el camino. Le encantan los suelos cálidos, secos y pedregosos de África y Asia.
     de: Gelb und schwarz mit einem blauen Fleck gleicht er einem Stiefmütterchen auf dem Weg. Er liebt heißen, trockenen, steinigen Boden in Afrika und Asien.
+  mark:
+    en: Big yellow patches; male has a blue back-wing spot
+    fr: Grandes plages jaunes ; mâle à tache bleue sur l'aile arrière
+    es: Grandes zonas amarillas; macho con mancha azul en el ala trasera
+    de: Große gelbe Felder; Männchen mit blauem Fleck im Hinterflügel
   look: butterfly with big yellow patches, black borders and a blue spot on each hindwing
 
 Junonia iphita:
@@ -4071,6 +4716,11 @@ Junonia iphita:
     fr: Couleur chocolat au lait et chocolat noir, ce papillon aime les sentiers humides et les lisières. Il se perche bas et revient sur la même feuille après une poursuite. Quand il ferme les ailes, une ligne imite la nervure d'une feuille.
     es: De color chocolate con leche y chocolate negro, prefiere senderos húmedos y bordes de bosque. Se posa bajo y vuelve a la misma hoja tras una persecución. Al cerrar las alas, una línea imita el nervio de una hoja.
     de: Gefärbt wie helle und dunkle Schokolade, mag dieser Falter feuchte Wege und Waldränder. Er sitzt niedrig und kehrt nach einer Jagd aufs selbe Blatt zurück. Schließt er die Flügel, sieht eine Linie darauf wie eine Blattrippe aus.
+  mark:
+    en: Chocolate brown with darker bands and only faint eyespots
+    fr: Brun chocolat à bandes sombres, yeux à peine visibles
+    es: Chocolate con bandas más oscuras y ojos muy tenues
+    de: Schokobraun mit dunkleren Binden und nur blassen Augen
   look: chocolate-brown butterfly with darker wavy bands, tiny eyespots and a leaf-like underside
   forms:
     upperside: chocolate-brown butterfly with darker wavy bands and tiny eyespots on open wings
@@ -4086,6 +4736,11 @@ Junonia lemonias:
     fr: Des mouchetures citron et de faux yeux vifs ornent ce papillon des jardins d'Asie. Il se chauffe près du sol, ailes grandes ouvertes, et chasse les intrus. Ceux de la saison sèche ont un dessous uni, couleur de feuille morte.
     es: Motas color limón y vivos ojos falsos adornan a esta mariposa de los jardines asiáticos. Toma el sol cerca del suelo con las alas abiertas y echa a los intrusos. Las de la estación seca tienen el reverso liso, como una hoja muerta.
     de: Zitronengelbe Tupfen und leuchtende Augenflecken schmücken diesen Falter asiatischer Gärten. Er sonnt sich weit geöffnet nah am Boden und verjagt Eindringlinge. Die Falter der Trockenzeit sind unten schlicht wie welkes Laub.
+  mark:
+    en: Brown wings with lemon-yellow spots and orange-ringed eyespots
+    fr: Ailes brunes à taches citron et yeux cerclés d'orange
+    es: Alas pardas con manchas limón y ojos de aro naranja
+    de: Braun mit zitronengelben Flecken und orange umringten Augen
   look: brown butterfly with lemon-yellow forewing spots and orange-ringed eyespots
   forms:
     upperside: brown butterfly with pale yellow forewing spots and orange-ringed eyespots
@@ -4102,6 +4757,11 @@ Junonia natalica:
     fr: Ses cousins d'Afrique aiment le plein soleil, mais lui préfère les bois ombragés. Des taches blanches au bout des ailes le trahissent ; fermé, c'est une feuille morte.
     es: Sus parientes africanas aman el campo abierto, pero ella prefiere el bosque sombreado. La delatan unas manchas blancas en las puntas; cerrada parece una hoja seca.
     de: Viele afrikanische Verwandte lieben offenes Land, er zieht schattigen Wald vor. Weiße Flecken an den Flügelspitzen verraten ihn, geschlossen gleicht er einem welken Blatt.
+  mark:
+    en: Brown with white spots, red bars and small reddish eyespots
+    fr: Brun à taches blanches, barres rouges et petits yeux roux
+    es: Parda con manchas blancas, barras rojas y ojitos rojizos
+    de: Braun mit weißen Flecken, roten Balken und rötlichen Äuglein
   look: brown butterfly with white forewing spots, orange-red bars and small reddish eyespots
 
 Junonia neildi:
@@ -4126,6 +4786,11 @@ Junonia oenone:
     fr: Une tache bleu profond brille sur chaque aile arrière noire. Dans les jardins d'Afrique, le mâle choisit un coin d'allée ou de pelouse et chasse tout papillon qui passe.
     es: Una mancha azul intenso brilla en cada ala trasera negra. En los jardines de África, el macho elige un trozo de camino o césped y echa a toda mariposa que pase.
     de: Auf jedem schwarzen Hinterflügel glänzt ein tiefblauer Fleck. In Afrikas Gärten besetzt das Männchen ein Stück Weg oder Rasen und verjagt jeden Falter.
+  mark:
+    en: One round blue patch on each black back wing
+    fr: Une tache bleue ronde sur l'aile arrière noire
+    es: Una mancha azul redonda en cada ala trasera negra
+    de: Ein runder blauer Fleck auf jedem schwarzen Hinterflügel
   look: black butterfly with a big blue hindwing patch, white forewing marks and red-ringed eyespots
 
 Junonia orithya:
@@ -4140,6 +4805,11 @@ Junonia orithya:
     fr: Le mâle étale ses ailes bleu vif sur le sol le plus chaud et le plus nu qu'il trouve. Si tu approches, il file et se repose quelques pas plus loin. Ce papillon vit de l'Afrique à l'Australie, et ses chenilles mangent des plantes basses.
     es: El macho extiende sus alas azul intenso en el suelo más caliente y pelado que encuentra. Si te acercas, se aleja y se posa unos pasos más allá. Vive desde África hasta Australia, y sus orugas comen hierbas bajas.
     de: Das Männchen breitet seine leuchtend blauen Flügel auf dem heißesten, kahlsten Boden aus. Kommst du näher, huscht es ein paar Schritte weiter. Der Falter lebt von Afrika bis Australien, und seine Raupen fressen niedrige Kräuter.
+  mark:
+    en: Back wings widely bright blue, with orange-ringed eyespots
+    fr: Ailes arrière largement bleu vif, à yeux cerclés d'orange
+    es: Alas traseras muy azules, con ojos de aro naranja
+    de: Hinterflügel weithin leuchtend blau, mit orange umringten Augen
   look: butterfly with bright blue hindwings, black and cream forewings and orange-ringed eyespots
   forms:
     male: butterfly with brilliant blue hindwings and black forewings barred with cream
@@ -4171,6 +4841,11 @@ Junonia terea:
     fr: Une large bande jaune orangé barre ses ailes brunes comme l'écharpe d'un soldat. Il vole bas le long des chemins et des clairières des forêts d'Afrique.
     es: Una ancha banda amarilla anaranjada cruza sus alas pardas como la faja de un soldado. Vuela bajo por caminos y claros de los bosques de África.
     de: Ein breites gelboranges Band zieht über seine braunen Flügel wie eine Soldatenschärpe. Er fliegt niedrig über Wege und Lichtungen in Afrikas Wäldern.
+  mark:
+    en: Dark brown with a broad yellow-orange band across both wings
+    fr: Brun foncé à large bande jaune orangé sur les deux ailes
+    es: Pardo oscura con ancha banda amarilla en ambas alas
+    de: Dunkelbraun mit breiter gelboranger Binde über beide Flügel
   look: dark brown butterfly with a broad yellow-orange band and tiny hindwing eyespots
 
 Junonia vestina:
@@ -4186,6 +4861,11 @@ Junonia villida:
     fr: Huit faux yeux te regardent quand ce papillon se chauffe sur les pelouses et les chemins d'Australie. Il s'éloigne en quelques battements et un vol plané, puis se repose. Ses chenilles noires mangent du plantain et d'autres plantes basses.
     es: Ocho ojos falsos te miran cuando toma el sol en céspedes y caminos de Australia. Se aleja con unos aleteos y un planeo, y vuelve a posarse. Sus orugas negras comen llantén y otras hierbas bajas.
     de: Acht Augenflecken schauen dich an, wenn er sich auf Australiens Rasen und Wegen sonnt. Mit ein paar Schlägen gleitet er davon und setzt sich wieder. Seine schwarzen Raupen fressen Wegerich und andere niedrige Kräuter.
+  mark:
+    en: Two blue-centred eyespots set in orange on each wing
+    fr: Deux yeux à cœur bleu dans l'orange de chaque aile
+    es: Dos ojos de centro azul sobre naranja en cada ala
+    de: Zwei blau gekernte Augen in Orange auf jedem Flügel
   look: brown butterfly with two orange-ringed blue-centred eyespots on each wing
   forms:
     upperside: brown butterfly with two blue-centred eyespots in orange patches on each wing
@@ -4233,6 +4913,11 @@ Kaniska canace:
     fr: Une bande bleu ciel fait le tour de ses ailes sombres et découpées. Il boit la sève et, dans les pays frais, dort tout l'hiver déguisé en écorce.
     es: Una banda celeste rodea sus alas oscuras y recortadas. Bebe savia y, en países fríos, duerme todo el invierno disfrazada de corteza.
     de: Ein himmelblaues Band läuft um seine zackigen, dunklen Flügel. Er trinkt Baumsaft und verschläft in kühlen Ländern den Winter als Rinde getarnt.
+  mark:
+    en: Jagged blue-black wings with a pale blue band
+    fr: Ailes découpées bleu-noir à bande bleu pâle
+    es: Alas recortadas negro azuladas con banda azul claro
+    de: Gezackte blauschwarze Flügel mit hellblauer Binde
   look: jagged blue-black butterfly with a pale blue outer band and a bark-like underside
 
 Kirinia:
@@ -4259,6 +4944,11 @@ Lasiommata maera:
     fr: 'Tu rencontreras ce papillon sur les pentes rocheuses et les chemins pierreux, où il s''abrite de la pluie sous les rochers. Ses chenilles mangent des herbes. Mâle et femelle ont chacun leur nom : lui, c''est le Némusien, et elle, l''Ariane.'
     es: Encontrarás a esta mariposa en laderas rocosas y caminos de piedra, donde se resguarda de la lluvia bajo los salientes. Sus orugas comen hierbas. Macho y hembra son tan distintos que en francés cada uno tiene su nombre.
     de: An Felshängen und Steinwegen triffst du diesen Falter, der bei Regen unter Vorsprüngen Schutz sucht. Seine Raupen fressen Gräser. Männchen und Weibchen sind so verschieden, dass sie auf Französisch je einen eigenen Namen haben.
+  mark:
+    en: Mostly brown, with orange around a big double-dotted eyespot
+    fr: Surtout brun, orange autour d'un grand œil à deux points
+    es: Casi toda parda, naranja en torno a un ojo de dos puntos
+    de: Meist braun, Orange um ein großes, doppelt gekerntes Auge
   look: brown butterfly with an orange patch around a large double-pupilled eyespot and grey ringed underside
   forms:
     upperside: brown butterfly with a large eyespot in an orange forewing patch and small hindwing eyespots
@@ -4277,6 +4967,11 @@ Lasiommata megera:
     fr: Murs, rochers et chemins pierreux servent de chaises longues à ce papillon. Quand tu arrives, il s'envole et se repose un peu plus loin, encore et encore. Ailes fermées, il se confond avec la pierre, et ses chenilles se cachent dans les touffes d'herbe.
     es: Muros, rocas y caminos de piedra son el solárium de esta mariposa. Cuando te acercas, vuela un poco y se posa más adelante, una y otra vez. Con las alas cerradas parece piedra, y sus orugas se esconden en matas de hierba.
     de: Mauern, Felsen und Steinwege sind die Sonnenliegen dieses Falters. Kommst du näher, fliegt er ein Stück voraus und landet wieder, immer aufs Neue. Zugeklappt gleicht er dem Stein, und seine Raupen verstecken sich in Grasbüscheln.
+  mark:
+    en: Orange wings with a brown grid and eyespots
+    fr: Ailes orange à quadrillage brun, avec des yeux
+    es: Alas naranjas con rejilla parda y ojos
+    de: Orange Flügel mit braunem Gitter und Augenflecken
   look: orange butterfly with a brown lattice pattern, eyespots and a finely marbled grey underside
   forms:
     upperside: orange butterfly with a dark brown lattice pattern and white-pupilled eyespots
@@ -4309,6 +5004,11 @@ Lebadea martha:
     fr: Les longues ailes avant du mâle semblent trempées dans la peinture blanche. Il se chauffe sur les feuilles des lisières ensoleillées d'Asie du Sud-Est.
     es: Las largas alas delanteras del macho parecen mojadas en pintura blanca por la punta. Toma el sol en las hojas de los bordes del bosque del sudeste asiático.
     de: Die langen Vorderflügel des Männchens sehen aus wie mit der Spitze in weiße Farbe getaucht. Es sonnt sich auf Blättern an Südostasiens Waldrändern.
+  mark:
+    en: Tawny brown with a narrow white band and whitish tips
+    fr: Brun fauve à bande blanche étroite et bouts blanchâtres
+    es: Leonada con banda blanca estrecha y puntas blanquecinas
+    de: Gelbbraun mit schmaler weißer Binde und weißlichen Spitzen
   look: tawny-brown butterfly with a narrow white band, zigzag lines and white-tipped pointed forewings
 
 Lethe:
@@ -4329,6 +5029,11 @@ Lethe anthedon:
     fr: Ce papillon aime l'ombre épaisse, se pose sur les troncs et vole jusqu'au crépuscule. Il ignore les fleurs et boit la sève, la boue et les crottes. Ses chenilles mangent les herbes des bois et portent sur la tête deux cornes à bout rouge.
     es: A esta mariposa le gusta la sombra, se posa en los troncos y vuela hasta el anochecer. Ignora las flores y bebe de savia, barro y excrementos. Sus orugas comen hierbas del bosque y tienen dos cuernos de punta roja.
     de: Dieser Falter mag tiefen Schatten, sitzt an Baumstämmen und fliegt bis zur Dämmerung. Blüten lässt er stehen und saugt an Baumsaft, Schlamm und Kot. Seine Raupen fressen Waldgräser und tragen zwei Hörner mit roten Spitzen.
+  mark:
+    en: Pearly eyespot rows; feeler tips black, ending in orange
+    fr: Rangs d'yeux nacrés ; bout des antennes noir puis orange
+    es: Filas de ojos nacarados; punta de las antenas negra y naranja
+    de: Perlige Augenreihen, Fühlerkolben schwarz mit oranger Spitze
   look: lilac-brown scalloped butterfly with rows of pale-ringed eyespots and black-based orange antenna clubs
   forms:
     underside: lilac-brown scalloped butterfly with rows of pale-ringed eyespots on closed wings
@@ -4346,6 +5051,11 @@ Lethe appalachia:
     fr: Il te faudra peut-être des bottes pour trouver ce papillon des marécages boisés. Il fait de petits vols sautillants et boit de la sève plutôt que du nectar. Ses fines chenilles vertes s'allongent sur les laîches qu'elles mangent.
     es: Quizá necesites botas para encontrar a esta mariposa de pantanos arbolados. Hace vuelos cortos a saltitos y bebe savia en vez de néctar. Sus finas orugas verdes se estiran sobre las juncias que comen.
     de: Für diesen Falter brauchst du vielleicht Gummistiefel, denn er lebt in schattigen Sumpfwäldern. Er fliegt kurz und hüpfend und trinkt Baumsaft statt Nektar. Seine schlanken grünen Raupen liegen längs auf den Seggen, die sie fressen.
+  mark:
+    en: 'Underside: a gently wavy dark line beside the eyespots'
+    fr: 'Dessous : ligne sombre doucement ondulée le long des yeux'
+    es: 'Por debajo: línea oscura suavemente ondulada junto a los ojos'
+    de: 'Unterseite: sanft gewellte dunkle Linie neben den Augenflecken'
   look: soft brown butterfly with white-ringed eyespots and gently wavy dark lines underneath
 
 Lethe chandica:
@@ -4362,6 +5072,11 @@ Lethe confusa:
     fr: Une bande blanche oblique marque ses ailes brunes quand il zigzague dans l'ombre. Il vit dans les forêts des collines d'Asie, où ses chenilles mangent des graminées.
     es: Una banda blanca inclinada destaca en sus alas pardas mientras zigzaguea por la sombra. Vive en bosques de colinas de Asia, donde sus orugas comen hierbas.
     de: Ein schräges weißes Band leuchtet auf seinen braunen Flügeln, wenn er durch den Schatten zuckt. Er lebt in Asiens Bergwäldern, wo seine Raupen Gräser fressen.
+  mark:
+    en: 'Underside: a slanting white band and round, ringed eyespots'
+    fr: 'Dessous : bande blanche oblique et yeux ronds cerclés'
+    es: 'Por debajo: banda blanca oblicua y ojos redondos anillados'
+    de: 'Unterseite: schräge weiße Binde und runde, umringte Augenflecken'
   look: brown butterfly with a slanting white forewing band, lilac lines and ringed eyespots
 
 Lethe creola:
@@ -4389,6 +5104,11 @@ Lethe europa:
     fr: Il se cache le jour dans les bambous et sort à l'aube et au crépuscule. Ses chenilles mangent les feuilles de bambou, et l'adulte aime les fruits pourris.
     es: De día se esconde entre los bambúes y sale al amanecer y al anochecer. Sus orugas comen hojas de bambú, y a la adulta le gusta la fruta podrida.
     de: Tagsüber versteckt er sich im Bambusdickicht und kommt in der Dämmerung heraus. Seine Raupen fressen Bambusblätter, der Falter mag faules Obst.
+  mark:
+    en: 'Underside: a straight white line and big smeared eyespots'
+    fr: 'Dessous : ligne blanche droite et grands yeux déformés'
+    es: 'Por debajo: línea blanca recta y grandes ojos emborronados'
+    de: 'Unterseite: gerade weiße Linie und große verwischte Augenflecken'
   look: brown butterfly with a straight white line and a chain of large smeared eyespots underneath
 
 Lethe eurydice:
@@ -4403,6 +5123,11 @@ Lethe eurydice:
     fr: Il se faufile mollement dans les marais à laîches et les quitte rarement. Sa chenille verte porte sur la tête des cornes à bout rouge.
     es: Se cuela con vuelo débil por los pantanos de juncias y rara vez los deja. Su oruga verde lleva en la cabeza cuernos de punta roja.
     de: Er schlängelt sich matt durch offene Seggensümpfe und verlässt sie selten. Seine grüne Raupe trägt Hörner mit roten Spitzen am Kopf.
+  mark:
+    en: 'Underside: a sharply zigzag dark line beside the eyespots'
+    fr: 'Dessous : ligne sombre en zigzag net le long des yeux'
+    es: 'Por debajo: línea oscura en zigzag marcado junto a los ojos'
+    de: 'Unterseite: scharf gezackte dunkle Linie neben den Augenflecken'
   look: pale brown marsh butterfly with rows of eyespots and a jagged dark line underneath
 
 Lethe mekara:
@@ -4419,6 +5144,11 @@ Lethe portlandia:
     fr: Il vit dans les marais ombragés du sud des États-Unis, parmi les bambous sauvages. Il délaisse les fleurs pour la sève et les fruits pourris, et vole souvent au crépuscule.
     es: Vive en pantanos sombríos del sur de Estados Unidos, entre cañas de bambú silvestre. Cambia las flores por savia y fruta podrida, y suele volar al anochecer.
     de: Er lebt in schattigen Sümpfen der südlichen USA zwischen wildem Bambus. Statt Blüten sucht er Baumsaft und faules Obst und fliegt oft in der Dämmerung.
+  mark:
+    en: Pearly eyespot rows; feeler tips all orange
+    fr: Rangs d'yeux nacrés ; bout des antennes tout orange
+    es: Filas de ojos nacarados; punta de las antenas toda naranja
+    de: Perlige Augenreihen, Fühlerkolben ganz orange
   look: pearly brown butterfly with rows of yellow-ringed eyespots and all-orange antenna clubs
 
 Lethe rohria:
@@ -4457,6 +5187,11 @@ Lexias pardalis:
     fr: Les taches jaunes de la femelle la cachent dans la lumière mouchetée du sous-bois. Le mâle est noir bordé de bleu, et tous deux se régalent de fruits tombés.
     es: Las motas amarillas de la hembra la ocultan entre las luces del suelo de la selva. El macho es negro con borde azul, y ambos se dan banquetes de fruta caída.
     de: Die gelben Tupfen tarnen das Weibchen im Lichtgesprenkel des Waldbodens. Das Männchen ist schwarz mit blauem Rand, und beide laben sich an Fallobst.
+  mark:
+    en: Orange feeler tips; male blue-bordered, female yellow-spotted
+    fr: Antennes à bout orange ; mâle bordé de bleu, femelle à points jaunes
+    es: Antenas de punta naranja; macho con borde azul, hembra moteada
+    de: Orange Fühlerspitzen; Männchen blau gerandet, Weibchen gelb gefleckt
   look: black butterfly with blue-green borders, or brown with many yellow spots, and orange antenna tips
 
 Libythea:
@@ -4496,6 +5231,11 @@ Libytheana carinenta:
     fr: 'Son long nez fait partie d''un déguisement : sur un rameau, les ailes imitent une feuille morte et le nez sa tige. Ses chenilles mangent du micocoulier. Après de bonnes pluies, des millions traversent parfois le Texas et le Mexique en nuages.'
     es: 'Su larga nariz es parte de un disfraz: en una rama, las alas parecen una hoja seca y la nariz, el tallo. Las orugas comen hojas de almez. Tras buenas lluvias, millones pueden cruzar Texas y México formando nubes.'
     de: 'Seine lange Nase gehört zur Tarnung: Am Zweig sehen die Flügel wie ein welkes Blatt aus und die Nase wie der Stiel. Die Raupen fressen am Zürgelbaum. Nach reichem Regen ziehen manchmal Millionen in Wolken durch Texas und Mexiko.'
+  mark:
+    en: A very long snout
+    fr: Un très long museau
+    es: Un hocico muy largo
+    de: Eine sehr lange Schnauze
   look: brown and orange butterfly with a very long snout and squared white-spotted wing tips
   forms:
     underside: mottled grey-brown butterfly like a dead leaf, with a long pointed snout
@@ -4519,6 +5259,11 @@ Limenitis archippus:
     fr: Il ressemble au monarque, à part une ligne noire en travers de chaque aile arrière. Tous deux ont mauvais goût pour les oiseaux, et porter le même costume les protège mieux. Cherche-le près des saules, où sa chenille se fait passer pour une fiente.
     es: Es igual que una monarca, salvo por una línea negra que cruza cada ala trasera. Las dos saben mal a las aves, y llevar el mismo traje las protege a ambas. Búscala cerca de los sauces, donde su oruga finge ser un excremento de pájaro.
     de: Er sieht aus wie ein Monarchfalter, bis auf eine schwarze Linie quer über jedem Hinterflügel. Beide schmecken Vögeln schlecht, und dasselbe Warnkleid hilft beiden. Such ihn bei Weiden am Wasser, wo seine Raupe sich als Vogelkot ausgibt.
+  mark:
+    en: A black line crossing the veins of each back wing
+    fr: Une ligne noire en travers des nervures de l'aile arrière
+    es: Una línea negra que cruza las venas del ala trasera
+    de: Eine schwarze Linie quer über die Adern des Hinterflügels
   look: orange black-veined butterfly like a monarch, with a black line across each hindwing
   forms:
     typical form: orange butterfly with black veins, white-dotted borders and a black line across each hindwing
@@ -4538,6 +5283,11 @@ Limenitis arthemis:
     fr: 'Ce papillon des bois a deux costumes : à bande blanche au nord, bleu chatoyant au sud. La forme bleue imite un porte-queue que les oiseaux détestent. Cherche-le sur la boue et les fruits tombés, près des cerisiers et des bouleaux de ses chenilles.'
     es: 'Esta mariposa del bosque tiene dos trajes: con banda blanca en el norte y azul brillante en el sur. La forma azul imita a otra mariposa que las aves detestan. Búscala en el barro y la fruta caída, cerca de los cerezos y abedules de sus orugas.'
     de: 'Dieser Waldfalter hat zwei Kostüme: im Norden mit weißer Binde, im Süden schillernd blau. Die blaue Form ahmt einen Ritterfalter nach, den Vögel nicht mögen. Such ihn auf Matsch und Fallobst, nahe den Kirschen und Birken seiner Raupen.'
+  mark:
+    en: Blue sheen on back wings, red-orange spots underneath
+    fr: Reflet bleu à l'arrière, taches rouge orangé dessous
+    es: Brillo azul detrás, manchas rojo anaranjadas por debajo
+    de: Hinten blauer Schimmer, unten orangerote Flecken
   look: black butterfly with iridescent blue hindwings or a broad white band, and red spots underneath
   forms:
     banded form: black butterfly with a broad white band and blue marks along the hindwing edge
@@ -4557,6 +5307,11 @@ Limenitis camilla:
     fr: Peu de papillons planent avec autant de grâce entre l'ombre et la lumière des bois. Il butine les fleurs de ronce. Sa jeune chenille grignote une feuille de chèvrefeuille par le bout et se repose sur la nervure nue, comme sur un plongeoir.
     es: Pocas mariposas planean con tanta gracia entre las luces y sombras del bosque. Bebe en las flores de zarza. Su oruga joven roe una hoja de madreselva desde la punta y descansa en el nervio pelado, como en un trampolín.
     de: Kaum ein Falter gleitet so elegant durch Licht und Schatten des Waldes. Er saugt an Brombeerblüten. Seine junge Raupe benagt ein Geißblatt von der Spitze her und ruht auf der kahlen Mittelrippe wie auf einem Sprungbrett.
+  mark:
+    en: Sooty brown with a white band and no blue shine
+    fr: Brun suie à bande blanche, sans reflet bleu
+    es: Pardo hollín con banda blanca, sin brillo azul
+    de: Rußbraun mit weißer Binde, ohne Blauglanz
   look: sooty-black butterfly with a white band and an orange-brown underside with two rows of dots
   forms:
     upperside: sooty black butterfly with a white band across its open wings
@@ -4578,6 +5333,11 @@ Limenitis lorquini:
     fr: Le mâle défend son bout de ruisseau avec tant d'ardeur qu'il fonce même sur les oiseaux. Cherche-le sur les saules et les peupliers, qui nourrissent les chenilles. Chacune passe l'hiver dans une feuille roulée, attachée au rameau par de la soie.
     es: El macho defiende su tramo de arroyo con tal genio que se lanza hasta contra los pájaros. Búscalo en los sauces y álamos que alimentan a las orugas. Cada una pasa el invierno en una hoja enrollada, atada a la rama con seda.
     de: Das Männchen verteidigt sein Stück Bach so heftig, dass es sogar Vögel anfliegt. Such es auf Weiden und Pappeln, an denen die Raupen fressen. Jede überwintert in einem gerollten Blatt, das sie mit Seide am Zweig festbindet.
+  mark:
+    en: Orange wingtips beyond a white band
+    fr: Bout des ailes orange au-delà d'une bande blanche
+    es: Puntas naranjas más allá de una banda blanca
+    de: Orange Flügelspitzen hinter einer weißen Binde
   look: black butterfly with a broad white band and narrow orange forewing tips
   forms:
     upperside: black butterfly with a broad white band and orange forewing tips
@@ -4593,6 +5353,11 @@ Limenitis populi:
     fr: C'est l'un des plus grands papillons d'Europe ; il reste dans les cimes, sauf quand les mâles descendent aux flaques et aux crottes. Sa chenille hiverne dans un bout de feuille de tremble roulé.
     es: Es de las mayores mariposas de Europa y vive en las copas, salvo cuando los machos bajan a charcos y estiércol. Su oruga inverna en un trozo enrollado de hoja de álamo temblón.
     de: Er ist einer der größten Tagfalter Europas und bleibt in den Kronen, nur die Männchen kommen zu Pfützen und Kot herab. Seine Raupe überwintert in einem gerollten Stück Espenblatt.
+  mark:
+    en: A row of orange half-moons along the back wings
+    fr: Rang de demi-lunes orange le long des ailes arrière
+    es: Fila de medias lunas naranjas en las alas traseras
+    de: Reihe oranger Halbmonde entlang der Hinterflügel
   look: very large dark butterfly with white spots, orange marginal crescents and an orange underside
 
 Limenitis reducta:
@@ -4608,6 +5373,11 @@ Limenitis reducta:
     fr: Un reflet bleu acier glisse sur ses ailes noires quand il plane le long des lisières chaudes. Les mâles reviennent sans cesse à leur branche préférée. La chenille mange du chèvrefeuille et passe l'hiver dans un petit sac de couchage en feuille.
     es: Un brillo azul acero recorre sus alas negras cuando planea por los bordes cálidos del bosque. Los machos vuelven una y otra vez a su rama favorita. La oruga come madreselva y pasa el invierno en un saquito de dormir hecho de hoja.
     de: Stahlblau schimmern seine schwarzen Flügel, wenn er an warmen Waldrändern entlanggleitet. Die Männchen kehren immer wieder auf ihren Lieblingszweig zurück. Die Raupe frisst Heckenkirsche und überwintert in einem winzigen Schlafsack aus Blatt.
+  mark:
+    en: Blue-black, with a bold white spot inside the white band
+    fr: Bleu-noir, grosse tache blanche entre le corps et la bande
+    es: Negro azulada, con mancha blanca entre el cuerpo y la banda
+    de: Blauschwarz, weißer Fleck zwischen Körper und weißer Binde
   look: blue-black butterfly with a band of white spots and a brick-red and white underside
   forms:
     upperside: blue-black butterfly with a band of white patches and tiny blue marginal dots
@@ -4628,6 +5398,11 @@ Limenitis weidemeyerii:
     fr: Les mâles noir et blanc gardent les bords de ruisseaux des Rocheuses et foncent sur tout ce qui vole. La chenille, sur un saule ou un tremble, imite une fiente d'oiseau.
     es: Los machos, blancos y negros, vigilan los arroyos de las Rocosas y se lanzan tras todo lo que vuela. La oruga, en sauces o álamos, parece un excremento de ave.
     de: Die schwarz-weißen Männchen bewachen Bachufer in den Rocky Mountains und stürzen sich auf alles, was fliegt. Die Raupe an Weide oder Espe sieht aus wie Vogelkot.
+  mark:
+    en: Wide white band, white edge dots and no orange tips
+    fr: Large bande blanche, points blancs au bord, sans bouts orange
+    es: Ancha banda blanca, puntos blancos al borde, sin puntas naranjas
+    de: Breite weiße Binde, weiße Randpunkte, keine orangen Spitzen
   look: large black butterfly with a broad white band and small white marginal dots
   forms:
     upperside: large black butterfly with a broad white band and small white marginal dots
@@ -4695,6 +5470,11 @@ Maniola jurtina:
     fr: Même par temps gris, quand les autres papillons se cachent, celui-ci volette sur les hautes herbes. Il butine chardons et centaurées, et ses chenilles broutent la nuit. Surpris, il lève son aile avant pour montrer un œil grand ouvert.
     es: Incluso en días grises, cuando otras mariposas se esconden, esta aletea sobre la hierba alta. Bebe en cardos y centáureas, y sus orugas pastan de noche. Si se asusta, levanta el ala delantera y enseña un ojo muy abierto.
     de: Selbst an trüben Tagen, wenn andere Falter sich verstecken, taumelt dieser über das hohe Gras. Er saugt an Disteln und Flockenblumen, und seine Raupen weiden nachts. Erschrickt er, hebt er den Vorderflügel und zeigt ein starrendes Auge.
+  mark:
+    en: One eyespot, usually with one white dot; brown back wings
+    fr: Un œil, souvent à un seul point blanc ; ailes arrière brunes
+    es: Un ojo, casi siempre con un punto blanco; alas traseras pardas
+    de: Ein Auge, meist mit einem weißen Punkt; Hinterflügel braun
   look: brown butterfly with an orange forewing patch and one black eyespot with a white pupil
   forms:
     underside: butterfly with a grey-brown hindwing and an orange forewing bearing one black eyespot
@@ -4724,6 +5504,11 @@ Marpesia chiron:
     fr: Avec ses queues en poignard, on le prendrait pour un petit machaon. Les mâles rayés se pressent sur le sable mouillé, et les chenilles mangent des cousins du figuier.
     es: Con sus colas como dagas podría pasar por una pequeña cola de golondrina. Los machos rayados se agolpan en la arena mojada, y las orugas comen parientes de la higuera.
     de: Mit seinen Dolchschwänzen könnte man ihn für einen kleinen Schwalbenschwanz halten. Die gestreiften Männchen drängen sich auf nassem Sand, die Raupen fressen Feigengewächse.
+  mark:
+    en: Long tails on brown wings with dark stripes
+    fr: Longues queues, ailes brunes à rayures sombres
+    es: Colas largas en alas pardas con rayas oscuras
+    de: Lange Schwänze an braunen, dunkel gestreiften Flügeln
   look: long-tailed brown butterfly with dark lengthwise stripes and a whitish inner underside
   forms:
     upperside: long-tailed brown butterfly with dark lengthwise stripes on open wings
@@ -4758,6 +5543,11 @@ Marpesia petreus:
     fr: Avec ses ailes crochues et ses deux queues en poignard, il semble découpé dans du papier orange. Il vole autour de la cime des figuiers, où mangent ses chenilles. Il descend vers les fleurs et les flaques, et se replie en feuille morte.
     es: Con alas ganchudas y dos colas como dagas, parece recortada en papel naranja. Vuela por las copas de las higueras, donde comen sus orugas. Baja a las flores y los charcos, y al cerrarse parece una hoja seca.
     de: Mit Hakenflügeln und zwei dolchförmigen Schwänzen wirkt er wie aus orangem Papier geschnitten. Er umfliegt die Kronen der Feigenbäume, wo seine Raupen fressen. Zu Blüten und Pfützen kommt er herab und faltet sich zum welken Blatt.
+  mark:
+    en: Long dagger tails on orange wings with thin stripes
+    fr: Longues queues en dague, ailes orange finement rayées
+    es: Largas colas de daga en alas naranjas con rayas finas
+    de: Lange Dolchschwänze an orangen, fein gestreiften Flügeln
   look: orange butterfly with thin dark stripes, hooked forewings and long dagger-like tails
   forms:
     upperside: orange butterfly with thin dark stripes, hooked forewings and long tails
@@ -4799,6 +5589,11 @@ Mechanitis polymnia:
     fr: Sa chrysalide brille comme du métal poli et reflète les feuilles voisines. L'adulte, lent et tigré, a si mauvais goût que les oiseaux le laissent tranquille.
     es: Su crisálida brilla como metal pulido y refleja las hojas de alrededor. La adulta, lenta y atigrada, sabe tan mal que las aves la dejan en paz.
     de: Seine Puppe glänzt wie poliertes Metall und spiegelt die Blätter ringsum. Der langsame, getigerte Falter schmeckt so schlecht, dass Vögel ihn in Ruhe lassen.
+  mark:
+    en: Tiger-striped narrow wings, a thin body and yellowish feelers
+    fr: Ailes étroites tigrées, corps fin, antennes jaunâtres
+    es: Alas estrechas atigradas, cuerpo fino, antenas amarillentas
+    de: Schmale getigerte Flügel, dünner Körper, gelbliche Fühler
   look: slender long-winged butterfly with orange, black and yellow tiger stripes and yellowish antennae
 
 Megisto cymela:
@@ -4813,6 +5608,11 @@ Megisto cymela:
     fr: On le dirait suspendu à un élastique quand il rebondit entre les buissons de la lisière. Ce papillon visite peu les fleurs et préfère la sève et le miellat. Ses chenilles sortent la nuit pour manger de l'herbe.
     es: Parece colgada de un elástico cuando rebota entre los arbustos del borde del bosque. Visita pocas flores y prefiere la savia y el líquido dulce de los pulgones. Sus orugas salen de noche a comer hierba.
     de: Wie an einem Gummiband hüpft dieser Falter durch die Büsche am Waldrand. Blüten besucht er selten, lieber saugt er Baumsaft und Honigtau. Seine Raupen kommen nachts hervor, um Gras zu fressen.
+  mark:
+    en: Two big yellow-ringed eyespots on each brown wing
+    fr: Deux grands yeux cerclés de jaune par aile brune
+    es: Dos grandes ojos de aro amarillo en cada ala parda
+    de: Zwei große, gelb umringte Augen auf jedem braunen Flügel
   look: soft brown butterfly with two yellow-ringed eyespots on each wing and two dark lines
 
 Megisto rubricata:
@@ -4825,6 +5625,11 @@ Megisto rubricata:
     fr: Une lueur rouge cuivré paraît sur ses ailes brunes quand il vole par bonds. Il reste à l'ombre des chênes et des genévriers du sud-ouest des États-Unis et du Mexique.
     es: Un rubor cobrizo asoma en sus alas pardas cuando vuela a saltos. Se queda a la sombra de encinos y enebros en el suroeste de Estados Unidos y en México.
     de: Beim hüpfenden Flug zeigt sich ein kupferroter Schein auf seinen braunen Flügeln. Er bleibt im Schatten von Eichen und Wacholdern im Südwesten der USA und in Mexiko.
+  mark:
+    en: A coppery red flush and one eyespot on each wing
+    fr: Une plage rouge cuivré et un œil sur chaque aile
+    es: Un tinte rojo cobre y un ojo en cada ala
+    de: Kupferroter Hauch und ein Auge auf jedem Flügel
   look: brown butterfly with a coppery red flush and one eyespot on each wing
 
 Melanargia:
@@ -4835,6 +5640,11 @@ Melanargia:
 
 Melanargia arge:
   regions: [europe]
+  mark:
+    en: Mostly white, with blue-centred eyespots on the back wings
+    fr: Surtout blanc, yeux à cœur bleu sur les ailes arrière
+    es: Casi toda blanca, con ojos de centro azul detrás
+    de: Überwiegend weiß, hinten blau gekernte Augenflecken
   look: white butterfly with sparse black markings and blue-centred hindwing eyespots
 
 Melanargia galathea:
@@ -4849,6 +5659,11 @@ Melanargia galathea:
     fr: Quadrillé comme un échiquier, ce papillon flotte sur les hautes prairies d'été et adore les fleurs violettes. La femelle ne colle pas ses œufs sur une plante. Elle les laisse simplement tomber dans l'herbe que mangeront ses chenilles.
     es: Cuadriculada como un tablero de ajedrez, flota sobre los prados altos del verano y adora las flores moradas. La hembra no pega sus huevos a una planta. Simplemente los deja caer en la hierba que comerán sus orugas.
     de: Schwarz-weiß kariert gaukelt dieser Falter über hohe Sommerwiesen und liebt lila Blüten. Das Weibchen klebt seine Eier nicht an eine Pflanze. Es lässt sie einfach ins Gras fallen, das seine Raupen fressen werden.
+  mark:
+    en: Chequered with about equal black and white
+    fr: Damier avec autant de noir que de blanc
+    es: A cuadros, con tanto negro como blanco
+    de: Schachbrett mit etwa gleich viel Schwarz und Weiß
   look: black and white chequered butterfly with small eyespots on a paler underside
   forms:
     upperside: butterfly with open wings boldly chequered in black and white
@@ -4871,6 +5686,11 @@ Melanargia lachesis:
     fr: C'est un Demi-deuil en plus blanc, qui vit en Espagne, au Portugal et dans le sud de la France. Malgré sa couleur, c'est un satyre, et ses chenilles mangent de l'herbe.
     es: Es más blanca que la medioluto norteña y vive en España, Portugal y el sur de Francia. Pese a su color es pariente de las mariposas pardas, y sus orugas comen hierba.
     de: Er ist ein weißeres Schachbrett aus Spanien, Portugal und Südfrankreich. Trotz seiner Farbe gehört er zu den Augenfaltern, und seine Raupen fressen Gras.
+  mark:
+    en: White near the body, black mostly at the edges
+    fr: Blanc près du corps, noir surtout aux bords
+    es: Blanca junto al cuerpo, negra sobre todo en los bordes
+    de: Am Körper weiß, Schwarz vor allem an den Rändern
   look: mostly white butterfly with black marbling concentrated towards the wing edges
   forms:
     upperside: white butterfly with black marbling towards the edges of its open wings
@@ -4878,6 +5698,11 @@ Melanargia lachesis:
 
 Melanargia larissa:
   regions: [europe, north-africa-middle-east]
+  mark:
+    en: Wings smoky grey near the body
+    fr: Ailes gris fumée près du corps
+    es: Alas gris humo junto al cuerpo
+    de: Flügel am Körper rauchgrau
   look: black and white chequered butterfly with heavily smoky wing bases
 
 Melanargia occitanica:
@@ -4906,6 +5731,11 @@ Melanitis leda:
     fr: Ce papillon se cache le jour dans les feuilles mortes et sort au crépuscule pour boire les fruits pourris. À la saison des pluies il porte de faux yeux, à la saison sèche il imite une feuille. Ses chenilles cornues mangent des herbes et du riz.
     es: Se esconde de día entre la hojarasca y sale al anochecer a beber de la fruta podrida. En la estación de lluvias tiene ojos falsos, y en la seca parece una hoja muerta. Sus orugas con cuernos comen hierbas y arroz.
     de: Tagsüber versteckt sich dieser Falter im Laub, in der Dämmerung saugt er an faulem Obst. In der Regenzeit trägt er Augenflecken, in der Trockenzeit gleicht er einem welken Blatt. Seine gehörnten Raupen fressen Gräser und Reis.
+  mark:
+    en: 'Underside: finely rippled with eyespots, or like a dead leaf'
+    fr: 'Dessous : finement strié avec des yeux, ou en feuille morte'
+    es: 'Por debajo: finas ondas con ojos, o como una hoja seca'
+    de: 'Unterseite: fein gerieselt mit Augenflecken oder wie welkes Laub'
   look: angular brown butterfly resembling a dead leaf, or finely rippled with a row of eyespots
   forms:
     dry-season form: angular mottled brown butterfly with closed wings like a dead leaf
@@ -4922,6 +5752,11 @@ Melanitis phedima:
     fr: Tout le jour, il reste parmi les feuilles mortes du sous-bois, et il s'envole quand la lumière baisse. Il est plus sombre et plus forestier que son cousin des jardins.
     es: Pasa el día entre la hojarasca del bosque y echa a volar cuando cae la luz. Es más oscura y más de bosque que su pariente de los jardines.
     de: Den ganzen Tag sitzt er im Laub am Waldboden und fliegt erst, wenn das Licht schwindet. Er ist dunkler als sein Verwandter aus den Gärten und bleibt mehr im Wald.
+  mark:
+    en: Very dark, angular dead-leaf wings with only tiny eyespots
+    fr: Ailes très sombres en feuille morte, à yeux minuscules
+    es: Alas muy oscuras de hoja seca, con ojos diminutos
+    de: Sehr dunkle, eckige Blattflügel mit winzigen Augenflecken
   look: very dark brown angular butterfly with a dead-leaf underside and tiny eyespots
 
 Melitaea:
@@ -4946,6 +5781,11 @@ Melitaea athalia:
     fr: En Angleterre, on disait qu'il suivait le bûcheron, car il s'installe dans les coupes fraîches. Ses chenilles y trouvent mélampyre et plantain.
     es: En Inglaterra decían que seguía al leñador, porque se instala en los claros recién talados. Allí sus orugas encuentran melampiro y llantén.
     de: In England hieß es, er folge dem Holzfäller, denn er zieht auf frische Waldschläge. Dort finden seine Raupen Wachtelweizen und Wegerich.
+  mark:
+    en: An even dark grid on orange, with no round dots
+    fr: Quadrillage sombre régulier sur orange, sans points ronds
+    es: Rejilla oscura regular sobre naranja, sin puntos redondos
+    de: Gleichmäßiges dunkles Gitter auf Orange, ohne runde Punkte
   look: orange butterfly with an even dark brown grid and cream and orange bands underneath
 
 Melitaea celadussa:
@@ -4964,6 +5804,11 @@ Melitaea cinxia:
     fr: Ses chenilles noires à tête rouge passent l'hiver ensemble sous une tente de soie et prennent le soleil en tas au printemps. Elles mangent du plantain dans les prés secs. Son nom anglais honore Eleanor Glanville, qui étudiait les insectes il y a 300 ans.
     es: Sus orugas negras de cabeza roja pasan el invierno juntas en una tienda de seda y en primavera toman el sol amontonadas. Comen llantén en prados secos. Su nombre inglés honra a Eleanor Glanville, que estudiaba insectos hace 300 años.
     de: Seine schwarzen, rotköpfigen Raupen überwintern gemeinsam in einem Seidenzelt und sonnen sich im Frühling auf einem Haufen. Sie fressen Wegerich auf trockenen Wiesen. Sein englischer Name ehrt Eleanor Glanville, die vor 300 Jahren Insekten erforschte.
+  mark:
+    en: Black dots inside a row of orange back-wing spots
+    fr: Points noirs dans un rang de taches orange à l'arrière
+    es: Puntos negros en una fila de manchas naranjas traseras
+    de: Schwarze Punkte in einer Reihe oranger Hinterflügelflecken
   look: orange and black chequered butterfly with a row of black dots in orange hindwing spots
   forms:
     upperside: orange butterfly with a black lattice and a row of black hindwing dots
@@ -4992,6 +5837,11 @@ Melitaea didyma:
     fr: Les mâles flamboient sur les pentes chaudes et sèches, tandis que les femelles sont souvent poudrées de gris. Ils dorment sur les fleurs en montrant leurs bandes crème et orange. Leurs chenilles mangent du plantain et de la linaire.
     es: Los machos brillan como el fuego en laderas secas y calurosas, y las hembras suelen ir empolvadas de gris. Duermen sobre las flores mostrando franjas crema y naranja. Sus orugas comen llantén y linaria.
     de: Die Männchen leuchten feuerrot über heißen, trockenen Hängen, die Weibchen sind oft grau bestäubt. Sie schlafen auf Blütenköpfen und zeigen dabei helle und orange Binden. Ihre Raupen fressen Wegerich und Leinkraut.
+  mark:
+    en: Fiery orange with separate black spots, not a grid
+    fr: Orange feu à taches noires séparées, sans quadrillage
+    es: Naranja fuego con manchas negras sueltas, sin rejilla
+    de: Feuerorange mit einzelnen schwarzen Flecken statt Gitter
   look: fiery orange butterfly with separate black spots and two orange bands on a cream underside
   forms:
     male: fiery red-orange butterfly with scattered black spots and black edges
@@ -5017,6 +5867,11 @@ Melitaea phoebe:
     fr: Ses ailes sont un patchwork de jaune, d'orange et de noir. Cherche-la sur les pentes chaudes où pousse la centaurée, qui nourrit le papillon comme la chenille. Les jeunes chenilles vivent ensemble sous une toile de soie.
     es: Sus alas son un mosaico de amarillo, naranja y negro. Búscala en laderas cálidas con centáureas, que alimentan tanto a la mariposa como a la oruga. Las orugas jóvenes viven juntas bajo una tela de seda.
     de: Seine Flügel sind ein Flickenteppich aus Gelb, Orange und Schwarz. Such ihn an warmen Hängen mit Flockenblumen, denn sie ernähren Falter und Raupe. Die jungen Raupen leben gemeinsam unter einem Seidengespinst.
+  mark:
+    en: One extra-big arrowhead along the front wing's edge
+    fr: Un chevron plus grand que les autres au bord de l'aile avant
+    es: Una flecha mayor que las demás al borde del ala delantera
+    de: Ein besonders großer Pfeilfleck am Rand des Vorderflügels
   look: chequered butterfly in several shades of orange and yellow, with one enlarged forewing marginal crescent
   forms:
     upperside: butterfly chequered in orange, yellow and black bands on open wings
@@ -5043,6 +5898,11 @@ Mestra amymone:
     fr: Ce papillon pâle flotte si doucement qu'il semble porté par la brise. Il s'égare pourtant parfois à des centaines de kilomètres au nord du Mexique et du Texas. Ses chenilles mangent une petite plante qui pique comme l'ortie.
     es: Esta pálida mariposa flota con tal suavidad que parece llevada por la brisa. Aun así, a veces se aleja cientos de kilómetros al norte de México y Texas. Sus orugas comen una plantita que pica como la ortiga.
     de: Dieser blasse Falter schwebt so sacht, als trüge ihn nur der Wind. Trotzdem gerät er manchmal von Mexiko und Texas Hunderte Kilometer nach Norden. Seine Raupen fressen ein Pflänzchen, das wie eine Nessel brennt.
+  mark:
+    en: Whitish-grey wings with an orange back border
+    fr: Ailes gris blanchâtre à bordure arrière orange
+    es: Alas gris blanquecino con borde trasero naranja
+    de: Weißgraue Flügel mit orangem Hinterrand
   look: delicate whitish-grey butterfly with an orange hindwing border and pale orange underside
   forms:
     upperside: delicate whitish butterfly with grey wing edges and an orange hindwing border
@@ -5093,6 +5953,11 @@ Microtia elva:
     fr: Ce petit lutin noir porte de larges barres orange sur ses ailes étroites. Il volette bas dans les forêts sèches du Mexique et d'Amérique centrale, surtout à la saison des pluies.
     es: Este duendecillo negro lleva anchas barras naranjas en sus alas estrechas. Vuela bajo por las selvas secas de México y Centroamérica, sobre todo en época de lluvias.
     de: Dieser kleine schwarze Kobold trägt breite orange Balken auf schmalen Flügeln. Er flattert vor allem zur Regenzeit niedrig durch die Trockenwälder Mexikos und Mittelamerikas.
+  mark:
+    en: Rounded black wings crossed by broad yellow-orange bars
+    fr: Ailes noires arrondies à larges barres jaune orangé
+    es: Alas negras redondeadas con anchas barras anaranjadas
+    de: Runde schwarze Flügel mit breiten gelborangen Balken
   look: tiny black butterfly with rounded wings crossed by broad yellow-orange bars
 
 Mimathyma:
@@ -5114,6 +5979,11 @@ Minois dryas:
     fr: Deux ocelles au cœur bleu ciel te regardent sur chaque aile avant sombre. En fin d'été, il vole lentement sur les hautes herbes des prés humides comme des coteaux secs.
     es: Dos ocelos de centro celeste miran desde cada oscura ala delantera. A finales de verano aletea despacio sobre la hierba alta, en prados húmedos y laderas secas.
     de: Zwei Augenflecken mit himmelblauem Kern blicken von jedem dunklen Vorderflügel. Im Spätsommer flattert er langsam über hohes Gras, auf Feuchtwiesen wie an trockenen Hängen.
+  mark:
+    en: Two blue-centred eyespots on each dark front wing
+    fr: Deux yeux à cœur bleu sur l'aile avant sombre
+    es: Dos ojos de centro azul en cada ala delantera oscura
+    de: Zwei blau gekernte Augen auf jedem dunklen Vorderflügel
   look: large dark brown butterfly with two blue-centred eyespots on each forewing
 
 Moduza procris:
@@ -5126,6 +5996,11 @@ Moduza procris:
     fr: Brun-rouge avec un rang de grosses taches blanches, il plane vite dans les clairières. Sa jeune chenille bâtit une barrière de crottes pour écarter les fourmis.
     es: Rojiza con una fila de grandes manchas blancas, planea veloz por los claros. Su oruga joven levanta una barrera con sus excrementos para alejar a las hormigas.
     de: Rotbraun mit einer Reihe großer weißer Flecken gleitet er schnell über Lichtungen. Seine junge Raupe baut aus ihrem Kot eine Sperre gegen Ameisen.
+  mark:
+    en: Reddish brown with a band of big white spots
+    fr: Brun-roux à bande de grosses taches blanches
+    es: Pardo rojiza con banda de grandes manchas blancas
+    de: Rotbraun mit einer Binde großer weißer Flecken
   look: reddish-brown butterfly with a band of large white spots and black marginal marks
 
 Morpho:
@@ -5174,6 +6049,11 @@ Morpho helenor:
     fr: 'Chaque battement d''ailes lance un éclair bleu dans la forêt tropicale. Ce n''est pas un pigment : de minuscules stries sur les écailles te renvoient la lumière bleue. Il se pose sur les fruits pourris pour boire et ne montre alors que du brun.'
     es: 'Cada aleteo lanza un destello azul por el sendero de la selva. El color no es pintura: unas estrías diminutas de las escamas te devuelven la luz azul. Se posa a beber en fruta podrida y, al cerrar las alas, solo muestra marrón.'
     de: 'Jeder Flügelschlag schickt einen blauen Blitz durch den Regenwald. Das ist kein Farbstoff: Winzige Rillen auf den Schuppen werfen blaues Licht zurück. Er landet zum Trinken auf faulem Obst und zeigt zugeklappt nur Braun.'
+  mark:
+    en: Shining blue with black borders; brown with eyespots underneath
+    fr: Bleu brillant bordé de noir ; dessous brun avec des yeux
+    es: Azul brillante con borde negro; parda con ojos por debajo
+    de: Glänzend blau mit schwarzem Rand, unten braun mit Augen
   look: huge shining blue butterfly with black borders and a brown underside with ringed eyespots
 
 Morpho menelaus:
@@ -5224,6 +6104,11 @@ Mycalesis mineus:
     fr: Pendant la mousson, il porte un rang de gros ocelles, et en saison sèche de simples points. Il sautille dans l'herbe ombragée d'Asie, rarement plus haut que tes genoux.
     es: En los meses de lluvia de Asia luce una fila de grandes ocelos, y en los secos, solo puntitos. Brinca por la hierba sombreada y rara vez sube más que tus rodillas.
     de: In Asiens Regenzeit trägt er eine Reihe kräftiger Augenflecken, in der Trockenzeit nur Punkte. Er hüpft durch schattiges Gras, selten höher als deine Knie.
+  mark:
+    en: 'Underside: a straight white line beside yellow-ringed eyespots'
+    fr: 'Dessous : ligne blanche droite le long d''yeux cerclés de jaune'
+    es: 'Por debajo: línea blanca recta junto a ojos de aro amarillo'
+    de: 'Unterseite: gerade weiße Linie neben gelb umringten Augen'
   look: brown butterfly with a straight white line and a row of ringed eyespots underneath
 
 Mycalesis mucianus:
@@ -5232,6 +6117,11 @@ Mycalesis mucianus:
   regions: [southern-asia]
   habitats: [woods]
   danger: harmless
+  mark:
+    en: Squared-off wingtips, with a pale line and eyespots underneath
+    fr: Bout des ailes tronqué, ligne pâle et yeux dessous
+    es: Puntas recortadas, con línea clara y ojos por debajo
+    de: Gestutzte Flügelspitzen, unten helle Linie und Augenflecken
   look: brown butterfly with slightly squared forewing tips, a pale line and eyespots underneath
 
 Mycalesis perseoides:
@@ -5289,6 +6179,11 @@ Myscelia ethusa:
     fr: Des rayures bleu électrique illuminent ses ailes ouvertes. Quand il les ferme sur un tronc, il se change en morceau d'écorce.
     es: Unas rayas azul eléctrico iluminan sus alas abiertas. Cuando las cierra sobre un tronco, se convierte en un trozo de corteza.
     de: Leuchtend blaue Streifen erhellen seine offenen Flügel. Schließt er sie an einem Stamm, wird er zu einem Stück Rinde.
+  mark:
+    en: Shining blue stripes across black wings
+    fr: Rayures bleu brillant sur ailes noires
+    es: Franjas azules brillantes sobre alas negras
+    de: Glänzend blaue Streifen auf schwarzen Flügeln
   look: black butterfly with shining blue stripes and white spots near the squared wing tips
 
 Myscelia orsis:
@@ -5347,6 +6242,11 @@ Neptis hylas:
     fr: 'Un coup d''ailes, puis une longue glissade à plat : ce papillon semble naviguer. Cherche ses rayures noires et blanches le long des sentiers et des lisières. Sa chenille se cache parmi des bouts de feuille fanée qu''elle a découpés elle-même.'
     es: 'Un golpe de alas y un largo planeo: esta mariposa parece navegar. Busca sus rayas blancas y negras por senderos soleados y bordes de bosque. Su oruga se esconde entre trocitos de hoja marchita que ella misma recorta.'
     de: 'Ein Flügelschlag, dann ein langes, flaches Gleiten: Dieser Falter scheint zu segeln. Such seine schwarz-weißen Streifen an sonnigen Wegen und Waldrändern. Seine Raupe versteckt sich zwischen welken Blattstückchen, die sie selbst zuschneidet.'
+  mark:
+    en: Three rows of white marks across black wings
+    fr: Trois rangs de marques blanches sur ailes noires
+    es: Tres filas de marcas blancas sobre alas negras
+    de: Drei Reihen weißer Flecken auf schwarzen Flügeln
   look: black butterfly with three rows of white bars and a golden-brown underside
   forms:
     upperside: black butterfly with three rows of white bars across its flat open wings
@@ -5391,6 +6291,11 @@ Neptis sappho:
     fr: Il donne un coup de ses ailes rayées, puis plane en les tenant à plat. En Europe, ses chenilles mangent la gesse printanière et ont aussi adopté le robinier.
     es: Da un golpe con sus alas rayadas y luego planea con ellas planas. En Europa sus orugas comen almortas de bosque y también se han aficionado a la falsa acacia.
     de: Er schlägt kurz mit den gestreiften Flügeln und gleitet dann flach dahin. In Europa fressen seine Raupen Frühlings-Platterbse und inzwischen auch Robinie.
+  mark:
+    en: Two white back-wing bands, and rusty red-brown underneath
+    fr: Deux bandes blanches à l'arrière, dessous brun-roux
+    es: Dos bandas blancas detrás, pardo rojiza por debajo
+    de: Hinten zwei weiße Binden, unten rostbraun
   look: black butterfly with two white hindwing bands, a white forewing streak and a rusty underside
 
 Neptis soma:
@@ -5441,6 +6346,11 @@ Nymphalis antiopa:
     fr: Ce papillon peut vivre près d'un an et dort pendant le gel derrière une écorce. Il vole parfois dès le premier redoux, quand la neige couvre encore les bois. Il préfère la sève aux fleurs, et ses chenilles mangent du saule, du bouleau et de l'orme.
     es: Esta mariposa puede vivir casi un año y duerme durante las heladas tras una corteza suelta. A veces vuela el primer día templado, con nieve aún en el bosque. Prefiere la savia a las flores, y sus orugas comen sauce, abedul y olmo.
     de: Dieser Falter kann fast ein Jahr alt werden und verschläft den Frost hinter loser Rinde. Oft fliegt er am ersten milden Tag, wenn im Wald noch Schnee liegt. Er mag Baumsaft lieber als Blüten, und seine Raupen fressen Weide, Birke und Ulme.
+  mark:
+    en: Dark maroon wings with cream borders
+    fr: Ailes bordeaux foncé à bordure crème
+    es: Alas granate oscuro con borde crema
+    de: Dunkel weinrote Flügel mit cremefarbenem Rand
   look: large dark maroon butterfly with cream-yellow borders and a row of blue spots
   forms:
     upperside: large dark maroon butterfly with cream-yellow borders and a row of blue spots
@@ -5458,6 +6368,11 @@ Nymphalis californica:
     fr: Certaines années on n'en voit presque pas, d'autres fois des millions déferlent sur les cols. Les chenilles mangent en foule sur les buissons de céanothe. Ailes fermées, le papillon ressemble à un éclat d'écorce.
     es: Algunos años apenas se ve una, y otros, millones cruzan los pasos de montaña. Las orugas comen en multitud sobre arbustos de ceanoto. Con las alas cerradas, la mariposa parece un trozo de corteza.
     de: In manchen Jahren findet man kaum einen, in anderen strömen Millionen über die Bergpässe. Die Raupen fressen in Scharen an Säckelblumen. Mit geschlossenen Flügeln sieht der Falter aus wie ein Stück Rinde.
+  mark:
+    en: Jagged orange wings with dark borders and few black spots
+    fr: Ailes orange découpées, bords sombres, peu de taches noires
+    es: Alas naranjas recortadas, borde oscuro y pocas manchas negras
+    de: Gezackte orange Flügel, dunkler Rand, wenige schwarze Flecken
   look: jagged-winged orange butterfly with black spots and borders and a dark bark-like underside
   forms:
     upperside: jagged orange butterfly with black forewing spots and dark borders
@@ -5478,6 +6393,11 @@ Nymphalis l-album:
     fr: Dans les forêts du Nord, ce grand papillon vit environ dix mois, dont beaucoup à dormir dans un arbre creux ou une cabane. Il se réveille pour boire la sève quand les arbres sont encore nus. Ses chenilles mangent en groupe sur le bouleau, le saule et le tremble.
     es: En los bosques del norte, esta gran mariposa vive unos diez meses, muchos de ellos dormida en un árbol hueco o una cabaña. Despierta para beber savia con los árboles aún desnudos. Sus orugas comen en grupo en abedules, sauces y álamos.
     de: In nördlichen Wäldern lebt dieser große Falter etwa zehn Monate und verschläft viele davon in hohlen Bäumen oder Hütten. Er erwacht und trinkt Baumsaft, wenn die Bäume noch kahl sind. Seine Raupen fressen in Gruppen an Birken, Weiden und Espen.
+  mark:
+    en: One white spot on the front edge of every wing
+    fr: Une tache blanche au bord avant de chaque aile
+    es: Una mancha blanca en el borde delantero de cada ala
+    de: Ein weißer Fleck am Vorderrand jedes Flügels
   look: large ragged rusty butterfly with black blotches and one white spot on each wing's front edge
   forms:
     upperside: ragged rusty and gold butterfly with black blotches and a white spot on each wing
@@ -5496,6 +6416,11 @@ Nymphalis polychloros:
     fr: Il dort tout l'hiver dans un arbre creux ou un tas de bois, puis butine les chatons de saule. Ses chenilles épineuses vivent en groupe sur les ormes, les saules et les cerisiers.
     es: Duerme todo el invierno en troncos huecos y leñeras, y luego liba en los sauces en flor. Sus orugas espinosas viven en grupo en olmos, sauces y cerezos.
     de: Er verschläft den Winter in hohlen Bäumen und Holzstapeln und saugt dann an Weidenkätzchen. Seine dornigen Raupen leben gesellig auf Ulmen, Weiden und Kirschbäumen.
+  mark:
+    en: Dark legs, and dull orange wings without white tip spots
+    fr: Pattes sombres, ailes orange terne sans tache blanche au bout
+    es: Patas oscuras, alas naranja apagado sin blanco en la punta
+    de: Dunkle Beine, mattorange Flügel ohne weißen Spitzenfleck
   look: large dull orange jagged butterfly with black blotches, dark legs and a bark-like underside
   forms:
     upperside: dull orange jagged butterfly with black blotches and dark borders with blue crescents
@@ -5512,6 +6437,11 @@ Nymphalis xanthomelas:
     fr: Ses pattes claires le distinguent de la Grande Tortue, aux pattes sombres. Certaines années, il déferle vers l'ouest de l'Europe, et en 2014 il a même atteint l'Angleterre.
     es: Sus patas claras la distinguen de la olmera, que las tiene oscuras. Algunos años avanza en masa hacia el oeste de Europa, y en 2014 llegó hasta Inglaterra.
     de: Helle Beine unterscheiden ihn vom dunkelbeinigen Großen Fuchs. In manchen Jahren strömt er westwärts durch Europa, 2014 sogar bis nach England.
+  mark:
+    en: Yellowish legs, and a whitish mark near each wingtip
+    fr: Pattes jaunâtres, marque blanchâtre près du bout de l'aile
+    es: Patas amarillentas y marca blanquecina cerca de la punta
+    de: Gelbliche Beine, weißlicher Fleck nahe der Flügelspitze
   look: large jagged bright orange butterfly with black blotches, a white tip mark and pale legs
   forms:
     upperside: bright orange jagged butterfly with black blotches, broad dark borders and white tip marks
@@ -5610,6 +6540,11 @@ Orsotriaena medus:
     fr: Une ligne blanche bien droite traverse son dessous sombre, comme tracée à la règle. Il vole mollement dans l'herbe humide, et ses chenilles mangent parfois du riz.
     es: Una línea blanca y recta cruza su envés oscuro, como trazada con regla. Vuela débilmente entre la hierba húmeda, y sus orugas a veces comen arroz.
     de: Eine gerade weiße Linie quert seine dunkle Unterseite wie mit dem Lineal gezogen. Er fliegt matt durch feuchtes Gras, und seine Raupen fressen manchmal Reis.
+  mark:
+    en: 'Underside: one bold white stripe and five eyespots on dark'
+    fr: 'Dessous : une nette rayure blanche et cinq yeux sur fond sombre'
+    es: 'Por debajo: una franja blanca marcada y cinco ojos sobre oscuro'
+    de: 'Unterseite: ein weißer Streifen und fünf Augen auf dunklem Grund'
   look: dark brown butterfly with one straight white stripe and five eyespots underneath
 
 Ortilia:
@@ -5697,6 +6632,11 @@ Parantica aglea:
     fr: La lumière traverse les stries vitreuses de ses ailes quand il flotte dans l'air. Sa chrysalide est verte, avec des taches brillantes comme des gouttes de métal.
     es: La luz atraviesa las rayas vidriosas de sus alas mientras flota en el aire. Su crisálida es verde, con manchas brillantes como gotas de metal.
     de: Licht scheint durch die glasigen Streifen seiner Flügel, wenn er dahinschwebt. Seine Puppe ist grün, mit glänzenden Flecken wie Metalltropfen.
+  mark:
+    en: Glassy whitish streaks, split by fine dark lines
+    fr: Stries vitreuses blanchâtres, fendues de fines lignes sombres
+    es: Rayas blanquecinas vidriosas, partidas por líneas oscuras
+    de: Glasig weißliche Streifen, von feinen dunklen Linien geteilt
   look: dark butterfly with translucent bluish-white streaks and rows of spots
 
 Parantica agleoides:
@@ -5744,6 +6684,11 @@ Pararge aegeria:
     fr: Chaque mâle s'approprie une tache de soleil dans le sous-bois. Si un autre arrive, tous deux montent en spirale jusqu'à ce que l'un cède, et le propriétaire gagne presque toujours. Ils lèchent le miellat des feuilles, et les chenilles mangent de l'herbe.
     es: Cada macho se adueña de una mancha de sol en el bosque. Si llega otro, suben los dos en espiral hasta que uno se rinde, y suele ganar el dueño. Beben el líquido dulce que los pulgones dejan en las hojas, y las orugas comen hierba.
     de: Jedes Männchen besetzt einen Sonnenfleck am Waldboden. Kommt ein anderes, schrauben sich beide in die Höhe, bis eines aufgibt, und meist gewinnt der Besitzer. Sie saugen Honigtau von Blättern, und die Raupen fressen Gras.
+  mark:
+    en: Brown wings dappled with cream or orange spots
+    fr: Ailes brunes parsemées de taches crème ou orange
+    es: Alas pardas salpicadas de manchas crema o naranjas
+    de: Braune Flügel mit cremegelben oder orangen Tupfen
   look: brown butterfly dappled with cream or orange spots and small black eyespots
   forms:
     northern form: dark brown butterfly dappled with cream spots and small black eyespots
@@ -5784,6 +6729,11 @@ Parthenos sylvia:
     fr: Il file sur ses ailes raides, aux taches blanches comme les voiles d'un navire. Selon la région, il est bleu, vert ou bronze.
     es: Navega veloz con las alas rígidas, con manchas blancas como las velas de un barco. Según dónde viva, es azul, verde o color bronce.
     de: Er segelt schnell auf steifen Flügeln, deren weiße Flecken Schiffssegeln gleichen. Je nach Heimat ist er blau, grün oder bronzefarben.
+  mark:
+    en: Big glassy white front-wing spots, and a striped body
+    fr: Grandes taches blanches vitrées à l'avant, corps rayé
+    es: Grandes manchas blancas vidriosas delante y cuerpo rayado
+    de: Vorn große glasig weiße Flecken, gestreifter Körper
   look: large striped blue, green or bronze butterfly with big glassy white forewing spots
 
 Paryphthimoides poltys:
@@ -5810,6 +6760,11 @@ Phaedyma columella:
     fr: Il plane sur ses ailes noir et blanc le long des lisières et dans les parcs d'Asie. La bande blanche de son aile arrière s'arrête avant le bord.
     es: Planea con sus alas blancas y negras por bordes de bosque y parques de Asia. La banda blanca de su ala trasera se corta antes de llegar al borde.
     de: Er gleitet auf flachen schwarz-weißen Flügeln an Waldrändern und durch Asiens Parks. Das weiße Band auf dem Hinterflügel endet vor dem Vorderrand.
+  mark:
+    en: Rounded white spots; back-wing band stops short of the edge
+    fr: Taches blanches rondes ; la bande arrière n'atteint pas le bord
+    es: Manchas blancas redondas; la banda trasera no llega al borde
+    de: Runde weiße Flecken; hintere Binde endet vor dem Rand
   look: black butterfly with rounded white spots and a white hindwing band stopping short of the edge
 
 Phaedyma shepherdi:
@@ -5837,6 +6792,11 @@ Phalanta phalantha:
     fr: Tacheté comme un léopard, ce papillon aime le plein soleil et tient rarement en place. Il file entre les fleurs du jardin et boit sur le sol humide. Sa chrysalide vert pâle est cloutée d'argent et de rouge.
     es: Moteada como un leopardo, adora el sol más fuerte y rara vez se está quieta. Corre entre las flores del jardín y bebe en el suelo húmedo. Su crisálida verde claro lleva adornos plateados y rojos.
     de: Gefleckt wie ein Leopard, liebt dieser Falter die pralle Sonne und hält selten still. Er saust zwischen Gartenblumen umher und trinkt an feuchten Stellen. Seine hellgrüne Puppe ist silbern und rot besetzt.
+  mark:
+    en: Orange with black leopard spots and wavy edge lines
+    fr: Orange à taches de léopard et lignes ondulées au bord
+    es: Naranja con manchas de leopardo y ondas al borde
+    de: Orange mit Leopardenflecken und welligen Randlinien
   look: tawny-orange butterfly with black leopard spots and wavy marginal lines
   forms:
     upperside: tawny orange butterfly with black leopard spots and wavy marginal lines
@@ -5884,6 +6844,11 @@ Phyciodes cocyta:
     fr: Pendant l'été nordique, ce petit papillon orange est partout sur les chemins et dans les clairières. Les mâles patrouillent bas et se réunissent aux flaques. Les chenilles mangent des asters, font une pause en hiver et finissent de grandir au printemps.
     es: En los veranos del norte, esta mariposita naranja abunda en caminos y claros. Los machos patrullan bajo y se reúnen en los charcos. Las orugas comen ásteres, descansan en invierno y terminan de crecer en primavera.
     de: Im nordischen Sommer ist dieser kleine orange Falter überall auf Wegen und Lichtungen. Die Männchen fliegen niedrig Streife und sammeln sich an Pfützen. Die Raupen fressen Astern, machen Winterpause und wachsen im Frühling zu Ende.
+  mark:
+    en: 'Male: wide unlined orange patches and orange feeler tips'
+    fr: 'Mâle : larges plages orange sans lignes, antennes à bout orange'
+    es: 'Macho: amplias zonas naranjas sin líneas, antenas de punta naranja'
+    de: 'Männchen: große orange Felder ohne Linien, orange Fühlerspitzen'
   look: small butterfly with wide open orange areas, black borders and orange antenna tips
   forms:
     upperside: small butterfly with wide clear orange areas, black borders and orange antenna tips
@@ -5899,6 +6864,11 @@ Phyciodes graphica:
     fr: De fines lignes noires couvrent ses ailes orange comme un dessin à la plume. Il vole au ras du sol dans les brousses sèches et au bord des routes, du Texas vers le sud.
     es: Finas líneas negras cubren sus alas naranjas como un dibujo a pluma. Vuela a ras de suelo en mezquitales secos y orillas de caminos, de Texas hacia el sur.
     de: Feine schwarze Linien bedecken seine orangen Flügel wie eine Federzeichnung. Er fliegt von Texas südwärts dicht am Boden durch trockenes Buschland und an Straßenrändern.
+  mark:
+    en: An even net of fine black lines on orange
+    fr: Réseau régulier de fines lignes noires sur orange
+    es: Red regular de finas líneas negras sobre naranja
+    de: Gleichmäßiges Netz feiner schwarzer Linien auf Orange
   look: small orange butterfly with an even net of fine black lines and hindwing dots
   forms:
     upperside: small orange butterfly evenly netted with fine black lines and hindwing dots
@@ -5914,6 +6884,11 @@ Phyciodes mylitta:
     fr: Les chardons piquants servent de crèche à ce petit papillon orange, dont les chenilles mangent leurs feuilles. Quand des chardons sont arrivés d'Europe, il les a ajoutés au menu. Les mâles longent fossés et chemins du début du printemps à l'automne.
     es: Los cardos son la guardería de esta mariposita naranja, cuyas orugas comen sus hojas. Cuando llegaron cardos de Europa, los añadió sin más al menú. Los machos recorren zanjas y senderos desde el inicio de la primavera hasta el otoño.
     de: Stachelige Disteln sind die Kinderstube dieses kleinen orangen Falters. Als neue Distelarten aus Europa kamen, setzten seine Raupen sie einfach mit auf den Speiseplan. Die Männchen gleiten vom Vorfrühling bis zum Herbst an Gräben und Wegen entlang.
+  mark:
+    en: Mostly bright orange, with fine lines and narrow dark borders
+    fr: Surtout orange vif, lignes fines et bords sombres étroits
+    es: Casi toda naranja, con líneas finas y borde oscuro estrecho
+    de: Überwiegend orange, feine Linien, schmale dunkle Ränder
   look: small bright orange butterfly with fine black lines and narrow dark borders
   forms:
     upperside: small bright orange butterfly with fine black lines and narrow dark borders
@@ -5932,6 +6907,11 @@ Phyciodes phaon:
     fr: Là où la verveine rampante forme un tapis, cherche ce tout petit papillon juste au-dessus. Les adultes butinent ses fleurs et les chenilles mangent ses feuilles. Une bande crème sur l'aile avant le distingue de ses cousins.
     es: Donde la verbena rastrera forma una alfombra, busca a esta mariposita justo encima. Los adultos beben de sus flores y las orugas comen sus hojas. Una franja crema en el ala delantera la distingue de sus primas.
     de: Wo die Teppichverbene den Boden bedeckt, fliegt dieser winzige Falter dicht darüber. Die Falter saugen an ihren Blüten, die Raupen fressen ihre Blätter. Ein cremefarbener Streifen auf dem Vorderflügel unterscheidet ihn von seinen Verwandten.
+  mark:
+    en: A cream band across each orange and black front wing
+    fr: Bande crème sur l'aile avant orange et noire
+    es: Banda crema en el ala delantera naranja y negra
+    de: Cremeweiße Binde im orange-schwarzen Vorderflügel
   look: small orange and black butterfly with a cream band across the forewing
   forms:
     upperside: small orange and black butterfly with a cream band across each forewing
@@ -5951,6 +6931,11 @@ Phyciodes pulchella:
     fr: Plus sombre que ses cousins, ce petit papillon vit dans les prés de l'Ouest américain, de la côte aux montagnes. Les mâles rasent l'herbe toute la journée en quête de femelles. Les chenilles mangent des asters et commencent leur vie en groupe.
     es: Más oscura que sus primas, vive en los prados del oeste norteamericano, de la costa a la alta montaña. Los machos vuelan todo el día a ras de la hierba buscando hembras. Las orugas comen ásteres y empiezan su vida en grupo.
     de: Dunkler als seine Verwandten, lebt dieser kleine Falter auf Wiesen des amerikanischen Westens, von der Küste bis ins Gebirge. Die Männchen suchen den ganzen Tag dicht über dem Gras nach Weibchen. Die Raupen fressen Astern und leben anfangs in Gruppen.
+  mark:
+    en: Mostly dark, with bands of orange and pale yellow spots
+    fr: Surtout sombre, à bandes de taches orange et jaune pâle
+    es: Casi toda oscura, con bandas de manchas naranjas y amarillas
+    de: Überwiegend dunkel mit orangen und hellgelben Fleckenbinden
   look: small mostly dark butterfly with orange and pale yellow spot bands and a yellowish underside
   forms:
     upperside: small blackish butterfly with bands of orange and pale yellow spots
@@ -5968,6 +6953,11 @@ Phyciodes tharos:
     fr: Sous chaque aile arrière se cache une petite lune nacrée. Ce papillon bat des ailes puis plane, juste au-dessus de l'herbe des champs et des talus. Ses chenilles éclosent en groupe et mangent ensemble des asters.
     es: Bajo cada ala trasera se esconde una pequeña media luna de nácar. Esta mariposa aletea y planea a ras de la hierba en campos y caminos. Sus orugas nacen en grupo y comen juntas en los ásteres.
     de: Unter jedem Hinterflügel versteckt sich ein kleiner Halbmond wie aus Perlmutt. Der Falter flattert und gleitet knapp über Wiesen und Wegränder. Seine Raupen schlüpfen in Scharen und fressen gemeinsam an Astern.
+  mark:
+    en: Orange with lacy black lines and wide dark borders
+    fr: Orange à dentelle noire et larges bords sombres
+    es: Naranja con encaje negro y anchos bordes oscuros
+    de: Orange mit feinem schwarzem Netz und breiten dunklen Rändern
   look: small orange butterfly with lacy black lines, dark borders and a row of hindwing dots
   forms:
     upperside: small orange butterfly with lacy black lines, dark borders and hindwing dots
@@ -6020,6 +7010,11 @@ Polygonia c-album:
     fr: 'Ses ailes semblent déchirées, mais c''est leur forme : elle le cache en hiver parmi les feuilles mortes. Cherche un petit C blanc dessous, quand il se régale de mûres ou de fruits tombés. Sur l''ortie et le houblon, sa chenille se déguise en fiente d''oiseau.'
     es: Sus alas parecen rotas, pero son así para esconderla en invierno entre hojas secas. Busca una pequeña C blanca por debajo mientras bebe de moras o fruta caída. Su oruga, en ortigas y lúpulos, se disfraza de excremento de pájaro.
     de: Seine Flügel wirken zerrissen, wachsen aber so und tarnen ihn im Winter zwischen welkem Laub. Such unten das kleine weiße C, wenn er an Brombeeren oder Fallobst saugt. Seine Raupe auf Brennnesseln und Hopfen ist als Vogelkot verkleidet.
+  mark:
+    en: 'Underside: a small white C on ragged wings'
+    fr: 'Dessous : un petit C blanc sur des ailes découpées'
+    es: 'Por debajo: una pequeña C blanca en alas recortadas'
+    de: 'Unterseite: ein kleines weißes C auf gezackten Flügeln'
   look: ragged-edged orange butterfly with dark spots and a white C on its bark-like underside
   forms:
     upperside: ragged-edged orange butterfly with dark brown spots and borders on open wings
@@ -6036,6 +7031,11 @@ Polygonia c-aureum:
     fr: Son nom latin signifie « C doré », à cause de la petite marque sous son aile arrière. Ses chenilles plient en tente les feuilles du houblon du Japon.
     es: Su nombre latino significa «C dorada», por la marquita bajo su ala trasera. Sus orugas doblan las hojas del lúpulo japonés como tiendas de campaña.
     de: Sein lateinischer Name bedeutet „goldenes C“, nach dem Zeichen unter dem Hinterflügel. Seine Raupen falten Blätter des Japanischen Hopfens zu Zelten.
+  mark:
+    en: Blue specks inside the back wing's black spots
+    fr: Points bleus dans les taches noires de l'aile arrière
+    es: Motas azules en las manchas negras del ala trasera
+    de: Blaue Tupfen in den schwarzen Hinterflügelflecken
   look: jagged yellow-orange butterfly with black spots, some dusted blue, and a pale C underneath
 
 Polygonia comma:
@@ -6050,6 +7050,11 @@ Polygonia comma:
     fr: Une petite virgule d'argent est imprimée sous chacune de ses ailes arrière découpées. Il dort tout l'hiver dans une fente d'arbre et sort aux premiers beaux jours boire de la sève. Ses chenilles se cachent dans des feuilles pliées d'ortie, de houblon ou d'orme.
     es: Lleva una pequeña coma de plata bajo cada una de sus recortadas alas traseras. Duerme todo el invierno en una grieta y sale los primeros días cálidos a beber savia. Sus orugas se ocultan en hojas dobladas de ortiga, lúpulo y olmo.
     de: Unter jedem seiner gezackten Hinterflügel steht ein kleines silbernes Komma. Er verschläft den Winter in einer Baumspalte und trinkt an den ersten warmen Tagen Baumsaft. Seine Raupen verstecken sich in gefalteten Blättern von Nesseln, Hopfen und Ulmen.
+  mark:
+    en: 'Underside: a silver comma, swollen at both ends, no dot'
+    fr: 'Dessous : virgule argentée renflée aux deux bouts, sans point'
+    es: 'Por debajo: coma plateada de extremos gruesos, sin punto'
+    de: 'Unterseite: Silberkomma mit verdickten Enden, ohne Punkt'
   look: ragged orange butterfly with dark spots and a silver comma hooked at both ends underneath
   forms:
     winter form: ragged orange butterfly with dark spots and brown borders dotted with yellow
@@ -6074,6 +7079,11 @@ Polygonia faunus:
     fr: Des touches de vert sous ses ailes déchiquetées imitent le lichen des écorces. Ce papillon vit dans les forêts fraîches et se chauffe sur les chemins de terre. Il boit la sève et la boue, et dort tout l'hiver à l'état adulte.
     es: Unas motas verdes bajo sus alas recortadas imitan los líquenes de la corteza. Vive en bosques frescos y toma el sol en caminos de tierra. Bebe savia y barro, y duerme todo el invierno como adulta.
     de: Grüne Sprenkel unter seinen zerzaust wirkenden Flügeln ahmen Flechten auf Rinde nach. Er lebt in kühlen Wäldern und sonnt sich auf Erdwegen. Er saugt Baumsaft und Schlamm und verschläft den Winter als Falter.
+  mark:
+    en: 'Underside: mossy green marks along very ragged edges'
+    fr: 'Dessous : marques vert mousse le long de bords très découpés'
+    es: 'Por debajo: marcas verde musgo junto a bordes muy recortados'
+    de: 'Unterseite: moosgrüne Flecken an stark gezackten Rändern'
   look: very ragged orange butterfly with dark borders and mossy green marks on a bark-like underside
   forms:
     upperside: very ragged orange butterfly with black blotches and wide dark borders holding yellow dots
@@ -6091,6 +7101,11 @@ Polygonia gracilis:
     fr: La moitié extérieure de son dessous est gris givré, comme du vieux bois. Il vit dans les forêts du nord et des montagnes, où ses chenilles mangent des gadelliers sauvages.
     es: La mitad exterior de su envés es gris escarcha, como madera vieja. Vive en bosques del norte y de montaña, donde sus orugas comen groselleros silvestres.
     de: Die äußere Hälfte seiner Unterseite ist reifgrau wie verwittertes Holz. Er lebt in Wäldern des Nordens und der Berge, wo seine Raupen wilde Johannisbeeren fressen.
+  mark:
+    en: 'Underside: dark near the body, frosty grey further out'
+    fr: 'Dessous : sombre près du corps, gris givré vers le bord'
+    es: 'Por debajo: oscura junto al cuerpo, gris escarcha hacia fuera'
+    de: 'Unterseite: innen dunkel, außen frostgrau'
   look: ragged orange butterfly with a two-toned underside, frosty grey on the outer half
 
 Polygonia interrogationis:
@@ -6106,6 +7121,11 @@ Polygonia interrogationis:
     fr: Sous chaque aile arrière, une courbe et un point d'argent dessinent un point d'interrogation. Ailes fermées, ce papillon des bois devient une feuille morte. Il boit la sève et les fruits pourris, et empile ses œufs en petites tours sur l'orme et le micocoulier.
     es: Bajo cada ala trasera, una curva y un punto de plata forman un signo de interrogación. Con las alas cerradas, esta mariposa del bosque parece una hoja seca. Bebe savia y fruta podrida, y apila sus huevos en torrecitas sobre olmos y almeces.
     de: Unter jedem Hinterflügel bilden ein silberner Bogen und ein Punkt ein Fragezeichen. Mit geschlossenen Flügeln wird dieser Waldfalter zum welken Blatt. Er saugt Baumsaft und faules Obst und stapelt seine Eier zu Türmchen auf Ulmen und Zürgelbäumen.
+  mark:
+    en: 'Underside: a silver curve and dot, like a question mark'
+    fr: 'Dessous : courbe et point argentés, en point d''interrogation'
+    es: 'Por debajo: curva y punto plateados, como un signo de interrogación'
+    de: 'Unterseite: Silberbogen und Punkt wie ein Fragezeichen'
   look: ragged hook-winged orange butterfly with violet edges and a silver curve and dot underneath
   forms:
     winter form: hook-winged orange butterfly with black spots, violet edges and short tails
@@ -6129,6 +7149,11 @@ Polygonia progne:
     fr: De fines stries grises donnent à ses ailes fermées l'air d'un vieux bois, signé d'un trait d'argent. Il se chauffe sur les chemins forestiers et boit la sève au début du printemps. Ses chenilles mangent les feuilles des groseilliers sauvages.
     es: Unas finas vetas grises hacen que sus alas cerradas parezcan madera vieja, firmada con un trazo de plata. Toma el sol en caminos del bosque y bebe savia al empezar la primavera. Sus orugas comen hojas de groselleros silvestres.
     de: Feine graue Striche lassen seine geschlossenen Flügel wie verwittertes Holz mit einem Silberhäkchen aussehen. Er sonnt sich auf Waldwegen und trinkt im Vorfrühling Baumsaft. Seine Raupen fressen an wilden Stachel- und Johannisbeeren.
+  mark:
+    en: 'Underside: finely streaked grey with a thin silver L'
+    fr: 'Dessous : gris finement strié, à mince L argenté'
+    es: 'Por debajo: gris con rayitas finas y una delgada L plateada'
+    de: 'Unterseite: fein gestricheltes Grau mit dünnem silbernem L'
   look: ragged orange butterfly with a finely streaked grey underside and a thin silver L
   forms:
     upperside: ragged orange butterfly with small black spots and wide dark hindwing borders
@@ -6146,6 +7171,11 @@ Polygonia satyrus:
     fr: Ce papillon doré aux ailes dentelées file dans les trouées de soleil, près des ruisseaux forestiers. Fermé, il ressemble à un copeau de bois. Sa chenille rabat autour d'elle les bords d'une feuille d'ortie, comme un parapluie.
     es: Esta mariposa dorada de alas dentadas cruza los claros soleados junto a los arroyos del bosque. Cerrada parece una astilla de madera. Su oruga baja los bordes de una hoja de ortiga a su alrededor, como un paraguas.
     de: Dieser goldene Falter mit gezackten Flügeln flitzt durch Sonnenlücken an Waldbächen. Zugeklappt sieht er aus wie ein Holzspan. Seine Raupe zieht die Ränder eines Nesselblatts wie einen Schirm um sich herab.
+  mark:
+    en: Ragged golden wings, with hardly any dark back border
+    fr: Ailes dorées découpées, presque sans bord arrière sombre
+    es: Alas doradas recortadas, casi sin borde trasero oscuro
+    de: Gezackte goldene Flügel, hinten kaum dunkler Rand
   look: ragged golden-orange butterfly with black spots and a wood-brown underside with a silver comma
   forms:
     upperside: ragged golden-orange butterfly with black spots and pale hindwing borders
@@ -6251,6 +7281,11 @@ Pyronia bathseba:
     fr: Une bande crème et un rang d'ocelles ornent son aile arrière. Il vole dès la fin du printemps dans les garrigues d'Espagne, du Portugal, du Midi et d'Afrique du Nord.
     es: Una lista crema y una fila de ocelos adornan su ala trasera. Vuela desde finales de primavera entre matorrales de España, Portugal, el sur de Francia y el norte de África.
     de: Ein cremefarbener Streifen und eine Reihe Augenflecken zieren seinen Hinterflügel. Er fliegt ab dem späten Frühling im Gebüsch Spaniens, Portugals, Südfrankreichs und Nordafrikas.
+  mark:
+    en: 'Underside: a cream stripe beside a row of eyespots'
+    fr: 'Dessous : rayure crème le long d''un rang d''yeux'
+    es: 'Por debajo: franja crema junto a una fila de ojos'
+    de: 'Unterseite: cremefarbener Streifen neben einer Augenreihe'
   look: orange and brown butterfly with a cream stripe and row of eyespots under the hindwing
 
 Pyronia cecilia:
@@ -6267,6 +7302,11 @@ Pyronia cecilia:
     fr: Dans la chaleur de l'été méditerranéen, il se glisse à l'ombre des buissons. Contrairement à ses cousins, il n'a pas d'ocelles sous son aile arrière marbrée de gris.
     es: Con el calor del verano mediterráneo se mete a la sombra de los arbustos. A diferencia de otros lobitos, no tiene ocelos bajo su ala trasera jaspeada de gris.
     de: In der Sommerhitze am Mittelmeer schlüpft er in den Schatten der Büsche. Anders als andere Ochsenaugen hat er keine Augenflecken unter dem grau marmorierten Hinterflügel.
+  mark:
+    en: 'Underside: marbled grey back wing with no dots'
+    fr: 'Dessous : aile arrière marbrée de gris, sans points'
+    es: 'Por debajo: ala trasera jaspeada de gris, sin puntos'
+    de: 'Unterseite: grau marmorierter Hinterflügel ohne Punkte'
   look: orange brown-bordered butterfly with a double-pupilled eyespot and marbled grey hindwing underside without spots
   forms:
     upperside: orange butterfly with brown borders and a double-pupilled eyespot on each forewing
@@ -6284,6 +7324,11 @@ Pyronia tithonus:
     fr: 'En plein été, ce papillon orange flâne le long des haies et butine les ronces et l''origan. Regarde bien son faux œil : il a deux pupilles blanches. Ses chenilles mangent l''herbe au pied des buissons.'
     es: 'En pleno verano, esta mariposa naranja ronda los setos y bebe en zarzas y oréganos. Mira bien su falso ojo: tiene dos pupilas blancas. Sus orugas comen la hierba que crece al pie de los arbustos.'
     de: 'Im Hochsommer bummelt dieser orange Falter an Hecken entlang und saugt an Brombeeren und Dost. Sieh dir seinen Augenfleck genau an: Er hat zwei weiße Pupillen. Seine Raupen fressen das Gras am Fuß der Büsche.'
+  mark:
+    en: 'Underside: small white dots on a brown back wing'
+    fr: 'Dessous : petits points blancs sur l''aile arrière brune'
+    es: 'Por debajo: puntitos blancos en el ala trasera parda'
+    de: 'Unterseite: kleine weiße Punkte im braunen Hinterflügel'
   look: orange butterfly with broad brown borders and a black forewing eyespot with two white pupils
   forms:
     upperside: orange butterfly with broad brown borders and a twin-pupilled black forewing eyespot
@@ -6357,6 +7402,11 @@ Siproeta epaphus:
     fr: Une raie blanche sépare ses ailes sombres de leurs pointes rouille. Il longe ruisseaux et lisières des collines d'Amérique tropicale, et on le voit souvent dans les serres à papillons.
     es: Una raya blanca separa sus alas oscuras de las puntas color óxido. Vuela por arroyos y bordes de bosque en las sierras de la América tropical, y es habitual en los mariposarios.
     de: Ein weißer Streifen trennt seine dunklen Flügel von den rostroten Spitzen. Er fliegt an Bächen und Waldrändern im Bergland des tropischen Amerika und oft in Schmetterlingshäusern.
+  mark:
+    en: A white band between blackish wings and rusty tips
+    fr: Bande blanche entre le noir et le bout roux des ailes
+    es: Banda blanca entre el negro y las puntas color óxido
+    de: Weiße Binde zwischen Schwarz und rostroten Spitzen
   look: large blackish butterfly with a white band and rusty-orange outer forewings
 
 Siproeta stelenes:
@@ -6373,6 +7423,11 @@ Siproeta stelenes:
     fr: Le soleil traverse ses taches vertes comme un vitrail. Ce papillon au nom de pierre précieuse flotte dans les vergers et les lisières. Il boit sur les fleurs et les fruits pourris, et dort suspendu sous une feuille.
     es: El sol atraviesa sus manchas verdes como si fueran de vidrio. Lleva el nombre de una piedra preciosa y flota por huertos y bordes de selva. Bebe de flores y fruta podrida, y duerme colgada bajo una hoja.
     de: Die Sonne scheint durch seine grünen Flecken wie durch buntes Glas. Er heißt nach einem Edelstein und schwebt durch Obstgärten und an Waldrändern. Er saugt an Blüten und faulem Obst und schläft unter einem Blatt hängend.
+  mark:
+    en: Big pale green patches on dark, scalloped wings
+    fr: Grandes taches vert pâle sur ailes sombres festonnées
+    es: Grandes manchas verde claro en alas oscuras onduladas
+    de: Große hellgrüne Flecken auf dunklen, gewellten Flügeln
   look: large butterfly with translucent green patches on dark brown and a rusty, pearly underside
   forms:
     upperside: large blackish butterfly with bright lime-green bands and spots on open wings
@@ -6388,6 +7443,11 @@ Smyrna blomfildia:
     fr: Son dessous est couvert de volutes comme du papier marbré. Il boit aux fruits pourris, et ses chenilles épineuses mangent des orties tropicales.
     es: Su envés está cubierto de remolinos, como papel jaspeado. Sorbe fruta podrida, y sus orugas espinosas comen ortigas tropicales.
     de: Seine Unterseite ist voller Wirbel wie Marmorpapier. Er saugt an faulem Obst, und seine dornigen Raupen fressen tropische Brennnesseln.
+  mark:
+    en: 'Underside: swirling brown and cream lines with eyespots'
+    fr: 'Dessous : volutes brunes et crème, avec des yeux'
+    es: 'Por debajo: remolinos pardos y crema, con ojos'
+    de: 'Unterseite: braun-cremefarbene Wirbel mit Augenflecken'
   look: stout orange butterfly with black tips and a swirling marbled underside with eyespots
 
 Speyeria:
@@ -6407,6 +7467,11 @@ Speyeria aglaja:
     fr: Même un vent fort n'arrête pas ce puissant voilier des coteaux, des dunes et des alpages. Il fait halte sur les chardons et montre des gouttes d'argent sur fond vert mousse. Ses chenilles noires à points rouges mangent des violettes.
     es: Ni el viento fuerte frena a esta gran voladora de laderas, dunas y prados de montaña. Se detiene en los cardos y muestra gotas de plata sobre verde musgo. Sus orugas, negras con puntos rojos, comen violetas.
     de: Selbst steifer Wind hält diesen starken Flieger an Hängen, in Dünen und auf Bergwiesen nicht auf. Auf Disteln zeigt er Silbertropfen auf Moosgrün. Seine schwarzen Raupen haben rote Seitenflecken und fressen Veilchen.
+  mark:
+    en: 'Underside: round silver spots on green, no rusty rings'
+    fr: 'Dessous : taches argentées rondes sur vert, sans anneaux roux'
+    es: 'Por debajo: manchas plateadas redondas sobre verde, sin anillos rojizos'
+    de: 'Unterseite: runde Silberflecken auf Grün, keine rostroten Ringe'
   look: orange black-spotted butterfly with round silver spots on a green-washed hindwing underside
   forms:
     upperside: orange butterfly with black spots and a chain of dark crescents along the edges
@@ -6425,6 +7490,11 @@ Speyeria aphrodite:
     fr: Ce papillon au nom de déesse grecque porte des taches d'argent sur fond cannelle. Il butine asclépiades et chardons dans les prairies et les clairières. La femelle retrouve l'endroit où poussent les violettes même quand elles sont fanées, et y pond.
     es: Lleva el nombre de una diosa griega y luce manchas de plata sobre color canela. Visita algodoncillos y cardos en praderas y claros. La hembra encuentra dónde crecen las violetas aunque ya estén secas, y allí pone sus huevos.
     de: Benannt nach einer griechischen Göttin, trägt dieser Falter Silberflecken auf Zimtbraun. Er besucht Seidenpflanzen und Disteln in Prärien und auf Lichtungen. Das Weibchen findet Veilchenplätze sogar, wenn alles verwelkt ist, und legt dort seine Eier.
+  mark:
+    en: 'Underside: silver spots on cinnamon, pale band thin or missing'
+    fr: 'Dessous : taches argentées sur cannelle, bande pâle fine ou absente'
+    es: 'Por debajo: manchas de plata sobre canela, banda clara fina o ausente'
+    de: 'Unterseite: Silberflecken auf Zimtbraun, helle Binde schmal oder fehlend'
   look: orange black-spotted butterfly with silver spots on a cinnamon underside and a narrow pale band
   forms:
     upperside: bright orange butterfly with black bars, dots and crescents on its open wings
@@ -6443,6 +7513,11 @@ Speyeria atlantis:
     fr: Les clairières fraîches et les prés tourbeux du Nord abritent ce papillon bordé de noir. De près, tu verras que ses yeux sont gris-bleu. La femelle sème ses œufs près des violettes, et les chenilles doivent trouver les feuilles au printemps.
     es: Los claros frescos y los prados encharcados del norte son el hogar de esta mariposa de borde negro. De cerca verás que tiene los ojos gris azulado. La hembra reparte sus huevos cerca de violetas, y las orugas deben hallarlas en primavera.
     de: Kühle Lichtungen und moorige Wiesen des Nordens sind die Heimat dieses schwarz gesäumten Falters. Aus der Nähe siehst du seine blaugrauen Augen. Das Weibchen verteilt die Eier bei Veilchen, und die Raupen müssen die Blätter im Frühling selbst finden.
+  mark:
+    en: Solid black wing edges, silver spots on chocolate underneath
+    fr: Bord des ailes tout noir, argent sur chocolat dessous
+    es: Bordes negros continuos; debajo, plata sobre chocolate
+    de: Durchgehend schwarzer Rand, unten Silber auf Schokobraun
   look: orange black-spotted butterfly with solid black margins and silver spots on a chocolate underside
   forms:
     upperside: orange butterfly with black spots and solid black margins on open wings
@@ -6459,6 +7534,11 @@ Speyeria callippe:
     fr: Les mâles tournent autour des sommets secs de l'Ouest américain en quête de femelles. Les chenilles éclosent en été, mais jeûnent jusqu'aux violettes du printemps.
     es: Los machos rondan las cimas secas del oeste norteamericano en busca de hembras. Las orugas nacen en verano, pero no comen hasta que brotan las violetas en primavera.
     de: Die Männchen umkreisen auf Weibchensuche trockene Kuppen im Westen Amerikas. Die Raupen schlüpfen im Sommer, fressen aber erst, wenn im Frühling die Veilchen sprießen.
+  mark:
+    en: 'Underside: long silver spots, with triangles along the edge'
+    fr: 'Dessous : taches argentées allongées, en triangles au bord'
+    es: 'Por debajo: manchas plateadas largas, triangulares en el borde'
+    de: 'Unterseite: längliche Silberflecken, am Rand dreieckig'
   look: tawny black-marked fritillary with long silver spots on a green or brown underside
 
 Speyeria coronis:
@@ -6478,6 +7558,11 @@ Speyeria cybele:
     fr: Des taches d'argent brillent sous ses ailes quand il butine l'asclépiade et les chardons. Ses chenilles naissent en automne et s'endorment sans avoir mangé une seule feuille. Elles se réveillent au printemps, juste quand poussent les violettes.
     es: Unas manchas de plata destellan bajo sus alas mientras bebe en algodoncillos y cardos. Sus orugas nacen en otoño y se duermen sin comer ni una hoja. Despiertan en primavera, justo cuando brotan las violetas.
     de: Silberflecken blitzen unter seinen Flügeln, wenn er an Seidenpflanzen und Disteln saugt. Seine Raupen schlüpfen im Herbst und schlafen ein, ohne ein einziges Blatt zu fressen. Im Frühling erwachen sie, gerade wenn die Veilchen sprießen.
+  mark:
+    en: 'Underside: a wide cream band between rows of silver spots'
+    fr: 'Dessous : large bande crème entre les rangs de taches argentées'
+    es: 'Por debajo: ancha banda crema entre filas de manchas plateadas'
+    de: 'Unterseite: breite Cremebinde zwischen Reihen von Silberflecken'
   look: large orange butterfly with dark wing bases, silver spots and a wide cream band underneath
   forms:
     upperside: large orange butterfly with black spots and darker brown wing bases
@@ -6518,6 +7603,11 @@ Speyeria idalia:
     fr: Orange devant et bleu-noir derrière, il survole les prairies d'herbes hautes d'Amérique du Nord. Avec la perte des herbages sauvages, il a disparu de presque tout l'Est.
     es: Naranja por delante y negro azulada por detrás, sobrevuela las praderas altas de Norteamérica. Al perderse los pastizales, desapareció de casi todo el este.
     de: Vorn orange und hinten blauschwarz segelt er über Nordamerikas Hochgrasprärien. Mit dem wilden Grasland verschwand er aus fast dem ganzen Osten.
+  mark:
+    en: Orange front wings, blue-black back wings with pale spots
+    fr: Ailes avant orange, ailes arrière bleu-noir à taches pâles
+    es: Alas delanteras naranjas, traseras negras con manchas claras
+    de: Vorn orange, hinten blauschwarz mit hellen Flecken
   look: large fritillary with orange forewings and blue-black hindwings bearing two rows of pale spots
 
 Speyeria mormonia:
@@ -6531,6 +7621,11 @@ Speyeria mormonia:
     fr: Cet argynne assez petit peut remplir les hauts prés des Rocheuses en fin d'été. Si la neige fond trop tôt, le gel tue ses fleurs et il pond moins d'œufs.
     es: Esta mariposa puede llenar los prados altos de las Rocosas a finales de verano. Si la nieve se derrite muy pronto, las heladas matan sus flores y pone menos huevos.
     de: Dieser eher kleine Perlmuttfalter füllt im Spätsommer die Hochwiesen der Rocky Mountains. Schmilzt der Schnee zu früh, erfrieren seine Blumen, und er legt weniger Eier.
+  mark:
+    en: Rounded wings with fine black marks, often greenish underneath
+    fr: Ailes arrondies à fins dessins noirs, dessous souvent verdâtre
+    es: Alas redondeadas con marcas finas, a menudo verdosas debajo
+    de: Runde, fein schwarz gezeichnete Flügel, unten oft grünlich
   look: smallish orange fritillary with fine black marks and a pale greenish, silver-spotted underside
 
 Speyeria zerene:
@@ -6570,6 +7665,11 @@ Symbrenthia lilaea:
     fr: Rayé de noir et d'orange comme un bouffon, il file le long des ruisseaux forestiers d'Asie. Ses chenilles mangent la ramie et d'autres cousines de l'ortie.
     es: Rayada de negro y naranja como un bufón, recorre veloz los arroyos de los bosques de Asia. Sus orugas comen ramio y otros parientes de la ortiga.
     de: Schwarz-orange gestreift wie ein Hofnarr flitzt er an Asiens Waldbächen entlang. Seine Raupen fressen Ramie und andere Nesselgewächse.
+  mark:
+    en: Three orange bands on black, and pointed back wings
+    fr: Trois bandes orange sur noir, ailes arrière à pointe
+    es: Tres bandas naranjas sobre negro, alas traseras con pico
+    de: Drei orange Binden auf Schwarz, Hinterflügel mit Zipfel
   look: black butterfly with three orange bands, a short hindwing point and marbled orange underside
 
 Tanaecia:
@@ -6607,6 +7707,11 @@ Tanaecia pelea:
     fr: Un rang de pointes de flèche pâles borde ses ailes brun clair. Il plane bas sur les sentiers des forêts de Malaisie et de Singapour et se pose sur les fruits tombés.
     es: Una fila de puntas de flecha pálidas bordea sus alas pardo claras. Planea bajo por los senderos de las selvas de Malasia y Singapur y se posa en la fruta caída.
     de: Eine Reihe heller Pfeilspitzen säumt seine hellbraunen Flügel. Er gleitet niedrig über Regenwaldpfade in Malaysia und Singapur und landet auf Fallobst.
+  mark:
+    en: Pale brown with a band of whitish arrowheads
+    fr: Brun pâle à bande de chevrons blanchâtres
+    es: Pardo claro con una banda de flechas blanquecinas
+    de: Hellbraun mit einer Binde weißlicher Pfeilspitzen
   look: pale brown flat-winged butterfly with a band of whitish arrowhead marks
 
 Taygetina:
@@ -6662,6 +7767,11 @@ Tegosa claudina:
     fr: Ces petits papillons orange boivent en groupe sur les chemins humides d'Amérique du Sud. Leurs chenilles mangent ensemble sur une liane, le guaco.
     es: Estas maripositas naranjas beben en grupo en los caminos húmedos de Sudamérica. Sus orugas comen juntas en el guaco, una enredadera.
     de: Gruppen dieser kleinen orangen Falter trinken auf feuchten Wegen Südamerikas. Ihre Raupen fressen gemeinsam an der Guaco-Ranke.
+  mark:
+    en: Plain yellow-orange with dark borders and one dark bar
+    fr: Jaune orangé uni, à bords sombres et une barre sombre
+    es: Amarillo anaranjado con bordes y una barra oscuros
+    de: Schlicht gelborange mit dunklem Rand und dunklem Balken
   look: small yellow-orange butterfly with dark brown borders and a dark forewing bar
 
 Tegosa guatemalena:
@@ -6701,6 +7811,11 @@ Texola elada:
     fr: Un filet noir serré couvre les ailes orange de ce minuscule papillon. Il reste près du sol dans les broussailles épineuses du Texas et du Mexique, sur les marguerites jaunes.
     es: Una tupida red negra cubre las alas naranjas de esta diminuta mariposa. Vuela a ras de suelo en el matorral espinoso de Texas y México, visitando margaritas amarillas.
     de: Ein dichtes schwarzes Netz bedeckt die orangen Flügel dieses Winzlings. Er bleibt im Dornbusch von Texas und Mexiko nah am Boden und besucht gelbe Korbblüten.
+  mark:
+    en: 'Underside: back wing''s outer edge is orange, not white'
+    fr: 'Dessous : bord de l''aile arrière orange, pas blanc'
+    es: 'Por debajo: borde del ala trasera naranja, no blanco'
+    de: 'Unterseite: Hinterflügelrand orange statt weiß'
   look: tiny orange butterfly with a dense black net and an orange outer edge underneath
 
 Texola perse:
@@ -6773,6 +7888,11 @@ Tirumala limniace:
     fr: Dans le sud de l'Inde, il migre en grands flots au rythme des moussons. Les mâles se rassemblent sur les crotalaires et héliotropes fanés pour y puiser de quoi faire leur parfum.
     es: En el sur de la India migra en grandes riadas con los monzones. Los machos se juntan en crotalarias y heliotropos marchitos para recoger los ingredientes de su perfume.
     de: In Südindien wandert er mit dem Monsun in großen Strömen. Die Männchen sammeln an welken Klapperhülsen und Sonnenwenden die Zutaten für ihren Duft.
+  mark:
+    en: Broad, pale blue streaks and spots on black
+    fr: Larges stries et taches bleu pâle sur noir
+    es: Rayas y manchas anchas, azul claro sobre negro
+    de: Breite hellblaue Streifen und Flecken auf Schwarz
   look: large black butterfly with broad pale blue streaks and spots and a dotted thorax
 
 Tirumala petiverana:
@@ -6791,6 +7911,11 @@ Tirumala septentrionis:
     fr: Ses stries bleues sont plus fines et plus sombres que celles de son cousin. Avant la mousson, il quitte en masse les montagnes de l'ouest de l'Inde pour les plaines plus sèches.
     es: Sus rayas azules son más finas y oscuras que las de su pariente. Antes del monzón, deja en masa las montañas del oeste de la India rumbo a llanuras más secas.
     de: Seine blauen Streifen sind schmaler und dunkler als beim nächsten Verwandten. Vor dem Monsun zieht er in Massen aus Indiens westlichen Bergen in trockenere Ebenen.
+  mark:
+    en: Narrow, deeper blue streaks with much black between
+    fr: Stries étroites d'un bleu soutenu, avec beaucoup de noir
+    es: Rayas estrechas de azul más vivo, con mucho negro
+    de: Schmale, kräftiger blaue Streifen mit viel Schwarz
   look: large blackish butterfly with narrow blue streaks and small blue spots
 
 Tisiphone abeona:
@@ -6803,6 +7928,11 @@ Tisiphone abeona:
     fr: Il vole lentement dans les ravins humides du sud-est de l'Australie, jamais loin des grandes laîches coupantes. Ses chenilles vertes se cachent au fond des touffes.
     es: Aletea despacio por barrancos húmedos del sureste de Australia, siempre cerca de unas juncias de hojas cortantes. Sus orugas verdes se esconden dentro de las matas.
     de: Er flattert langsam durch feuchte Senken Südostaustraliens, nie weit vom scharfblättrigen Schwertgras. Seine grünen Raupen verstecken sich tief in den Horsten.
+  mark:
+    en: Dark brown with an orange or cream band, blue-centred eyespots
+    fr: Brun foncé à bande orange ou crème, yeux à cœur bleu
+    es: Pardo oscura con banda naranja o crema y ojos de centro azul
+    de: Dunkelbraun, orange oder helle Binde, blau gekernte Augen
   look: dark brown butterfly with an orange or cream forewing band and blue-centred eyespots
 
 Tithorea:
@@ -6856,6 +7986,11 @@ Vanessa annabella:
     fr: Quatre petits points bleus bordent chaque aile arrière de ce papillon de l'Ouest américain. L'après-midi, les mâles attendent sur les chemins et les collines, puis se poursuivent en tourbillon. Les chenilles campent dans les feuilles de mauve, même en ville.
     es: Cuatro puntitos azules bordean cada ala trasera de esta mariposa del oeste norteamericano. Por la tarde, los machos esperan en caminos y cimas y se persiguen en remolino. Las orugas acampan en hojas de malva, incluso en la ciudad.
     de: Vier blaue Pünktchen säumen jeden Hinterflügel dieses Falters aus dem amerikanischen Westen. Nachmittags warten die Männchen auf Wegen und Hügeln und wirbeln einander nach. Die Raupen zelten in Malvenblättern, sogar mitten in der Stadt.
+  mark:
+    en: Orange bar, not white, near the squared-off wingtip
+    fr: Barre orange, pas blanche, près du bout tronqué de l'aile
+    es: Barra naranja, no blanca, cerca de la punta recortada
+    de: Oranger statt weißer Balken nahe der gestutzten Spitze
   look: orange butterfly with squared black tips, an orange forewing bar and four blue hindwing spots
   forms:
     upperside: orange butterfly with squared black tips, orange forewing bars and blue hindwing spots
@@ -6873,6 +8008,11 @@ Vanessa atalanta:
     fr: Ce papillon hardi adore les fruits tombés et les fleurs de lierre, et peut même se poser sur ton épaule. Sa chenille vit dans une tente en feuilles d'ortie. En automne, beaucoup partent vers le sud, parfois si haut que seul un radar peut les suivre.
     es: A esta atrevida mariposa le encantan la fruta caída y las flores de hiedra, y hasta puede posarse en tu hombro. Su oruga vive en un refugio de hojas de ortiga. En otoño muchas vuelan al sur, algunas tan alto que solo un radar puede seguirlas.
     de: Dieser kecke Falter liebt Fallobst und Efeublüten und landet vielleicht sogar auf deiner Schulter. Seine Raupe wohnt in einem Zelt aus Brennnesselblättern. Im Herbst ziehen viele nach Süden, manche so hoch, dass nur ein Radar ihnen folgen kann.
+  mark:
+    en: Red bands across black wings
+    fr: Bandes rouges sur ailes noires
+    es: Bandas rojas sobre alas negras
+    de: Rote Binden auf schwarzen Flügeln
   look: velvet-black butterfly with red-orange bands and white spots at the forewing tips
   forms:
     upperside: velvet black butterfly with red-orange bands and white spots at the forewing tips
@@ -6891,6 +8031,11 @@ Vanessa braziliensis:
     fr: Cette belle-dame d'Amérique du Sud a des reflets roses et deux gros ocelles sous chaque aile arrière. Ses chenilles font des nids laineux sur les gnaphales.
     es: Esta dama sudamericana tiene un tono rosado y dos grandes ocelos bajo cada ala trasera. Sus orugas hacen nidos lanosos en las marcelas y plantas afines.
     de: Dieser südamerikanische Distelfalter schimmert rosig und hat zwei große Augenflecken unter jedem Hinterflügel. Seine Raupen bauen wollige Nester an Ruhrkräutern.
+  mark:
+    en: Pinkish red; two big eyespots beside a white band underneath
+    fr: Ailes rouge rosé ; dessous, deux grands yeux et une bande blanche
+    es: Alas rojo rosado; debajo, dos grandes ojos y una banda blanca
+    de: Rosarote Flügel, unten zwei große Augen neben weißer Binde
   look: pinkish-orange butterfly with white-spotted black tips and two large eyespots under the hindwing
   forms:
     upperside: pinkish-orange butterfly with dark markings and white-spotted black wingtips
@@ -6908,6 +8053,11 @@ Vanessa cardui:
     fr: Aucun papillon ne voyage plus loin. En un an, plusieurs générations se relaient de l'Afrique tropicale au nord de l'Europe et retour, en traversant le Sahara. Cherche-le sur les chardons, qui nourrissent les adultes comme les chenilles.
     es: Ninguna mariposa viaja más lejos. En un año, varias generaciones se relevan desde el África tropical hasta el norte de Europa y de vuelta, cruzando el Sáhara. Búscala en los cardos, que alimentan a adultos y orugas.
     de: Kein Falter reist weiter. In einem Jahr fliegen mehrere Generationen wie beim Staffellauf vom tropischen Afrika nach Nordeuropa und zurück, quer über die Sahara. Such ihn auf Disteln, die Falter und Raupen ernähren.
+  mark:
+    en: White wingtip bar, and black dots along orange back wings
+    fr: Barre blanche au bout, points noirs sur l'aile arrière orange
+    es: Barra blanca en la punta, puntos negros en el ala trasera naranja
+    de: Weißer Spitzenbalken, schwarze Punkte im orangen Hinterflügel
   look: salmon-orange butterfly with white-spotted black tips and four or five small hindwing eyespots
   forms:
     upperside: salmon-orange butterfly with black blotches and white-spotted black forewing tips
@@ -6926,6 +8076,11 @@ Vanessa carye:
     fr: Des places des villes aux pentes des Andes, c'est l'un des papillons les plus familiers d'Amérique du Sud. Il a même atteint la lointaine île de Pâques. Les mâles se chauffent au sol l'après-midi, et les chenilles vivent dans des feuilles pliées de mauve ou d'ortie.
     es: De las plazas a las laderas de los Andes, es una de las mariposas más conocidas de Sudamérica. Ha llegado incluso a la lejana isla de Pascua. Los machos se asolean en el suelo por la tarde, y las orugas viven en hojas dobladas de malva y ortiga.
     de: Vom Stadtplatz bis hoch in die Anden ist er einer der bekanntesten Falter Südamerikas. Sogar die ferne Osterinsel hat er erreicht. Nachmittags sonnen sich die Männchen am Boden, und die Raupen leben in gefalteten Malven- und Nesselblättern.
+  mark:
+    en: Orange wingtip bar and four blue-centred back-wing spots
+    fr: Barre orange au bout, quatre taches à cœur bleu à l'arrière
+    es: Barra naranja en la punta, cuatro manchas de centro azul detrás
+    de: Oranger Spitzenbalken, hinten vier blau gekernte Flecken
   look: orange butterfly with squared black tips and four blue-centred spots on each hindwing
   forms:
     upperside: orange butterfly with squared black tips and four blue-centred spots on each hindwing
@@ -6942,6 +8097,11 @@ Vanessa gonerilla:
     fr: Il ne vit qu'en Nouvelle-Zélande, où son nom maori, kahukura, signifie « cape rouge ». Ses chenilles s'abritent dans les feuilles pliées d'une ortie géante très urticante.
     es: Solo vive en Nueva Zelanda, donde su nombre maorí, kahukura, significa «capa roja». Sus orugas se refugian en hojas dobladas de una ortiga arbustiva que pica muchísimo.
     de: Er lebt nur in Neuseeland, wo sein Māori-Name Kahukura „roter Umhang“ bedeutet. Seine Raupen wohnen in gefalteten Blättern der heftig brennenden Baumnessel.
+  mark:
+    en: Blue-centred black rings in a red back-wing patch
+    fr: Anneaux noirs à cœur bleu dans le rouge de l'aile arrière
+    es: Anillos negros de centro azul en el rojo del ala trasera
+    de: Blau gekernte schwarze Ringe im Rot des Hinterflügels
   look: black butterfly with red forewing bars and blue-centred rings in red hindwing patches
 
 Vanessa indica:
@@ -6956,6 +8116,11 @@ Vanessa indica:
     fr: Ce vulcain d'Asie a une bande rouge plus large et plus déchiquetée que son cousin d'Europe. Sa chenille plie une feuille de ramie ou d'ortie en bourse et vit dedans.
     es: Esta almirante de Asia tiene la banda roja más ancha e irregular que su prima europea. Su oruga dobla una hoja de ramio u ortiga como una bolsa y vive dentro.
     de: Asiens Admiral hat ein breiteres, zackigeres rotes Band als sein europäischer Vetter. Seine Raupe faltet ein Ramie- oder Nesselblatt zur Tasche und wohnt darin.
+  mark:
+    en: A broad, ragged orange-red band with black blotches in it
+    fr: Large bande rouge orangé irrégulière, tachée de noir
+    es: Ancha banda rojo anaranjada irregular, con manchas negras
+    de: Breite, unregelmäßige orangerote Binde mit schwarzen Flecken
   look: dark butterfly with a broad irregular orange-red forewing band and white-spotted black tips
 
 Vanessa itea:
@@ -6968,6 +8133,11 @@ Vanessa itea:
     fr: Ce papillon rapide se pose souvent la tête en bas sur un mur ou un tronc et dévoile ses taches jaunes. Il vit en Australie et en Nouvelle-Zélande. La femelle cherche des orties, où chaque chenille plie une feuille pour s'y cacher.
     es: Esta veloz mariposa suele posarse cabeza abajo en un muro o un tronco y enseñar sus manchas amarillas. Vive en Australia y Nueva Zelanda. La hembra busca ortigas, donde cada oruga dobla una hoja para esconderse.
     de: Dieser schnelle Flieger sitzt oft kopfunter an sonnigen Mauern oder Stämmen und zeigt seine gelben Flecken. Er lebt in Australien und Neuseeland. Das Weibchen sucht Brennnesseln, wo sich jede Raupe ein Blatt zum Versteck faltet.
+  mark:
+    en: A big pale yellow patch on each front wing
+    fr: Une grande tache jaune pâle sur l'aile avant
+    es: Una gran mancha amarillo claro en el ala delantera
+    de: Ein großer hellgelber Fleck auf jedem Vorderflügel
   look: dark butterfly with a big pale yellow forewing patch and rusty wing bases
   forms:
     upperside: dark butterfly with large pale yellow forewing patches and rusty wing bases
@@ -6985,6 +8155,11 @@ Vanessa kershawi:
     fr: Au printemps, ces papillons traversent l'Australie en grand nombre vers le sud. Le vent en emporte certains jusqu'en Nouvelle-Zélande, à environ 2 000 kilomètres. Cherche-les sur les immortelles, qui nourrissent leurs chenilles.
     es: En primavera, muchísimas de estas mariposas cruzan Australia hacia el sur. El viento lleva a algunas sobre el mar hasta Nueva Zelanda, a unos 2000 kilómetros. Búscalas en las siemprevivas, que alimentan a sus orugas.
     de: Im Frühling eilen diese Falter in großer Zahl südwärts durch Australien. Manche weht der Wind übers Meer bis ins rund 2000 Kilometer ferne Neuseeland. Such sie auf Strohblumen, an denen ihre Raupen fressen.
+  mark:
+    en: White wingtip bar and blue-centred spots on back wings
+    fr: Barre blanche au bout, taches à cœur bleu à l'arrière
+    es: Barra blanca en la punta, manchas de centro azul detrás
+    de: Weißer Spitzenbalken, hinten blau gekernte Flecken
   look: orange butterfly with white-spotted black tips and blue-centred spots on the hindwing
   forms:
     upperside: orange butterfly with white-spotted black tips and blue-centred hindwing spots
@@ -7013,6 +8188,11 @@ Vanessa virginiensis:
     fr: 'Compte les yeux sous l''aile arrière : cette vanesse en a deux gros, la belle-dame une rangée de petits. Elle butine dans les lieux ouverts et ensoleillés. Sa chenille se tisse un nid avec de la soie et le duvet des immortelles.'
     es: 'Cuenta los ojos bajo el ala trasera: esta vanesa tiene dos grandes, y la de los cardos, una fila de pequeños. Visita flores en sitios abiertos y soleados. Su oruga teje un nido con seda y la pelusa de las plantas que come.'
     de: 'Zähl die Augen unter dem Hinterflügel: Dieser Falter hat zwei große, der Distelfalter eine Reihe kleiner. Er besucht Blüten an offenen, sonnigen Orten. Seine Raupe webt ein Nest aus Seide und dem Flaum von Ruhrkräutern.'
+  mark:
+    en: 'Underside: two big eyespots on the back wing'
+    fr: 'Dessous : deux grands yeux sur l''aile arrière'
+    es: 'Por debajo: dos grandes ojos en el ala trasera'
+    de: 'Unterseite: zwei große Augenflecken im Hinterflügel'
   look: orange butterfly with black tips and two big eyespots under each cobweb-patterned hindwing
   forms:
     upperside: orange butterfly with white-spotted black tips and a row of blue-centred hindwing spots
@@ -7101,6 +8281,11 @@ Ypthima baldus:
     fr: Des ocelles cerclés de jaune vont par paires sous son aile arrière, réduits à des points en saison sèche. Il sautille tout le jour dans l'herbe et se chauffe souvent ailes ouvertes.
     es: Bajo su ala trasera hay ocelos de aro amarillo en parejas, que se reducen a puntos en la época seca. Brinca todo el día por la hierba y suele asolearse con las alas abiertas.
     de: Gelb geringte Augenflecken sitzen paarweise unter dem Hinterflügel und schrumpfen in der Trockenzeit zu Punkten. Er hüpft den ganzen Tag durchs Gras und sonnt sich oft mit offenen Flügeln.
+  mark:
+    en: 'Underside: back wing''s eyespots come in three pairs'
+    fr: 'Dessous : yeux de l''aile arrière groupés en trois paires'
+    es: 'Por debajo: ojos del ala trasera en tres parejas'
+    de: 'Unterseite: Augen des Hinterflügels in drei Paaren'
   look: small finely rippled grey-brown butterfly with one big forewing eyespot and paired hindwing rings
   forms:
     underside: small rippled grey-brown butterfly with one big forewing eyespot and paired hindwing rings
@@ -7125,6 +8310,11 @@ Ypthima huebneri:
     fr: 'Compte les anneaux sous son aile arrière : un en haut, trois en bas. Ce petit papillon gris vole rarement plus haut que l''herbe que mangent ses chenilles.'
     es: 'Cuenta los anillos bajo su ala trasera: uno arriba y tres abajo. Esta mariposita gris rara vez vuela más alto que la hierba que comen sus orugas.'
     de: 'Zähl die Ringe unter seinem Hinterflügel: einer oben und drei unten. Der kleine graue Falter fliegt selten höher als das Gras, das seine Raupen fressen.'
+  mark:
+    en: 'Underside: four back-wing eyespots, one apart and three together'
+    fr: 'Dessous : quatre yeux à l''arrière, un isolé et trois groupés'
+    es: 'Por debajo: cuatro ojos detrás, uno aparte y tres juntos'
+    de: 'Unterseite: hinten vier Augen, eins einzeln und drei beisammen'
   look: small rippled grey butterfly with one large forewing eyespot and four hindwing rings
   forms:
     underside: small finely rippled grey butterfly with one large eyespot and four hindwing rings

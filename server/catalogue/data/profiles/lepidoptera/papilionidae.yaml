@@ -69,6 +69,11 @@ Battus philenor:
     fr: 'Ses chenilles mangent des aristoloches toxiques, et le papillon garde ce poison toute sa vie. Les oiseaux l''évitent si bien que plusieurs autres papillons copient son habit noir et bleu. Observe-le sur les fleurs : ses ailes ne cessent de battre.'
     es: 'Sus orugas comen aristoloquias tóxicas, y la mariposa conserva el veneno toda la vida. Las aves la evitan tanto que otras mariposas copian su traje negro y azul. Obsérvala en las flores: nunca deja de aletear.'
     de: Seine Raupen fressen giftige Pfeifenwinden, und der Falter behält das Gift sein Leben lang. Vögel meiden ihn so sehr, dass andere Falter sein schwarz-blaues Kleid nachahmen. Beobachte ihn an Blüten, wo seine Flügel nie stillstehen.
+  mark:
+    en: 'Underside: one curved row of orange spots on shiny blue'
+    fr: 'Dessous : un seul arc de taches orange sur bleu brillant'
+    es: 'Por debajo: un solo arco de manchas naranjas sobre azul brillante'
+    de: 'Unterseite: ein Bogen oranger Flecken auf glänzendem Blau'
   look: black swallowtail with shiny blue hindwings and one curved row of orange spots underneath
   forms:
     male: black swallowtail butterfly with shining blue-green hindwings and a row of small white spots
@@ -88,6 +93,11 @@ Battus polydamas:
     fr: Un liseré d'or borde ce porte-queue noir, qui n'a justement pas de queues. Il vole vite dans les jardins tropicaux. Ses chenilles, qu'on dirait en caoutchouc, mangent en groupe des aristoloches dont le poison les protège des oiseaux.
     es: Un borde de oro rodea a esta mariposa negra y sin colas. Vuela rápido por los jardines tropicales. Sus orugas, que parecen de goma, comen en grupo aristoloquias, cuyo veneno las protege de las aves.
     de: Ein Goldrand säumt diesen schwarzen Ritterfalter, der gar keine Schwänze hat. Er fliegt rasch durch tropische Gärten. Seine gummiartig wirkenden Raupen fressen in Gruppen an Pfeifenwinden, deren Gift sie vor Vögeln schützt.
+  mark:
+    en: Black with a yellow edge band and no tails
+    fr: Noir à bande jaune au bord, sans queues
+    es: Negra con banda amarilla al borde, sin colas
+    de: Schwarz mit gelber Randbinde, ohne Schwänze
   look: tailless black swallowtail with a yellow marginal band and red marks on body and underside
   forms:
     upperside: tailless black butterfly with a band of yellow spots around its open wings
@@ -155,6 +165,11 @@ Eurytides marcellus:
     fr: Avec ses rayures de zèbre et ses queues en épée, impossible de le confondre. Il reste près des asiminiers, seule nourriture de ses chenilles. Les papillons d'été sont plus grands et ont des queues plus longues que ceux du printemps.
     es: Sus rayas de cebra y sus colas como espadas la hacen inconfundible. Vive cerca de las asiminas, el único alimento de sus orugas. Las de verano son más grandes y tienen colas más largas que las de primavera.
     de: Zebrastreifen und Schwänze wie Schwerter machen ihn unverwechselbar. Er bleibt bei Papau-Bäumen, dem einzigen Futter seiner Raupen. Die Sommerfalter sind größer und haben längere Schwänze als die des Frühlings.
+  mark:
+    en: Zebra stripes with red spots near the long tails
+    fr: Zébrures et taches rouges près des longues queues
+    es: Rayas de cebra y manchas rojas junto a las largas colas
+    de: Zebrastreifen, rote Flecken nahe den langen Schwänzen
   look: greenish-white swallowtail with black zebra stripes, red hindwing spots and very long tails
 
 Eurytides philolaus:
@@ -177,6 +192,11 @@ Graphium agamemnon:
     fr: Moucheté de vert pomme, ce papillon ne semble jamais se reposer. Ses ailes vibrent même quand il boit dans une fleur. Il est commun dans les villes d'Asie, où ses chenilles mangent les feuilles des corossoliers et d'arbres des rues.
     es: Moteada de verde manzana, parece no descansar nunca. Sus alas siguen vibrando hasta cuando bebe de una flor. Es común en las ciudades de Asia, donde sus orugas comen hojas de anonas y de árboles de la calle.
     de: Apfelgrün getupft, scheint dieser Falter nie zu ruhen. Selbst beim Trinken an einer Blüte schwirren seine Flügel weiter. Er ist in Asiens Städten häufig, wo seine Raupen an Zimtapfel- und Straßenbäumen fressen.
+  mark:
+    en: Black wings covered in apple-green spots
+    fr: Ailes noires couvertes de taches vert pomme
+    es: Alas negras cubiertas de manchas verde manzana
+    de: Schwarze Flügel voller apfelgrüner Flecken
   look: black butterfly covered in apple-green spots, with short tails
   forms:
     upperside: black butterfly covered with apple-green spots, with short stubby tails
@@ -214,6 +234,11 @@ Graphium doson:
     fr: Il est si agité que ses ailes tachées de bleu vibrent même quand il boit. Les mâles se pressent sur le sable mouillé, et les chenilles mangent magnolias et cousins de l'anone.
     es: Es tan inquieta que sus alas de manchas azules tiemblan hasta cuando bebe. Los machos se agolpan en la arena mojada, y las orugas comen magnolias y parientes de la chirimoya.
     de: Er ist so rastlos, dass seine blau gefleckten Flügel selbst beim Trinken zittern. Die Männchen drängen sich auf nassem Sand, die Raupen fressen Magnolien und Annonengewächse.
+  mark:
+    en: A pale blue band, plus blue spots along every edge
+    fr: Bande bleu pâle et taches bleues sur tous les bords
+    es: Banda azul claro y manchas azules en todos los bordes
+    de: Hellblaue Binde und blaue Flecken an allen Rändern
   look: black tailless butterfly with a pale blue band, marginal blue spots and red underside marks
   forms:
     underside: brown butterfly with a silvery blue-green band, pale spots and small red marks
@@ -250,6 +275,11 @@ Graphium sarpedon:
     fr: On n'en voit souvent qu'un éclair turquoise autour des cimes. Les mâles ne s'arrêtent que pour boire sur le sable mouillé, en rejetant l'eau en trop par l'arrière. Les chenilles mangent des feuilles de camphrier et de cannelier.
     es: A menudo solo se ve un rayo turquesa entre las copas. Los machos solo se detienen para beber en la arena mojada, y expulsan por detrás el agua que sobra. Las orugas comen hojas de alcanforero y de canelo.
     de: Oft siehst du von ihm nur einen türkisen Blitz um die Baumkronen. Die Männchen halten nur still, wenn sie an nassem Sand trinken, und spritzen das übrige Wasser hinten hinaus. Die Raupen fressen Kampfer- und Zimtblätter.
+  mark:
+    en: One turquoise band, no spots along the front wing's edge
+    fr: Une bande turquoise, sans taches au bord de l'aile avant
+    es: Una banda turquesa, sin manchas al borde del ala delantera
+    de: Eine türkise Binde, Vorderflügel ohne Randflecken
   look: black triangular butterfly with one translucent turquoise band and red marks underneath
 
 Iphiclides feisthamelii:
@@ -266,6 +296,11 @@ Iphiclides feisthamelii:
     fr: Plus blanc que le Flambé, il le remplace en Espagne, au Portugal et en Afrique du Nord. Il plane autour des sommets et pond sur les prunelliers, les amandiers et les pêchers.
     es: Más blanca que su pariente europea, la sustituye en España, Portugal y el norte de África. Planea en torno a las cimas y pone sus huevos en endrinos, almendros y otros frutales.
     de: Er ist weißer als der Segelfalter und vertritt ihn in Spanien, Portugal und Nordafrika. Er segelt um Hügelkuppen und legt seine Eier an Schlehe, Mandel und Pfirsich.
+  mark:
+    en: Whitish wings with heavy black stripes and yellow edges
+    fr: Ailes blanchâtres à grosses rayures noires et bords jaunes
+    es: Alas blanquecinas con gruesas rayas negras y bordes amarillos
+    de: Weißliche Flügel, kräftige schwarze Streifen, gelbe Ränder
   look: whitish swallowtail with heavy black stripes, a yellow front edge and very long tails
 
 Iphiclides podalirius:
@@ -280,6 +315,11 @@ Iphiclides podalirius:
     fr: Comme un cerf-volant, il se laisse porter par l'air chaud des coteaux, presque sans un battement. Ses longues queues détournent le bec des oiseaux de sa tête. Sa chenille verte et dodue mange du prunellier et se balance en marchant.
     es: Como una cometa, se deja llevar por el aire cálido de las laderas casi sin aletear. Sus largas colas desvían de su cabeza el pico de las aves. La oruga, verde y rechoncha, come endrino y frutales, y se balancea al andar.
     de: Wie ein Papierdrachen segelt er fast ohne Flügelschlag in der warmen Luft über Sonnenhängen. Seine langen Schwänze lenken Vogelschnäbel vom Kopf ab. Die dicke grüne Raupe frisst an Schlehen und Obstbäumen und schaukelt beim Gehen.
+  mark:
+    en: Creamy yellow wings with tapering black stripes
+    fr: Ailes jaune crème à rayures noires effilées
+    es: Alas amarillo crema con rayas negras afiladas
+    de: Cremegelbe Flügel mit spitz zulaufenden schwarzen Streifen
   look: pale cream swallowtail with tapering black stripes, blue crescents and very long tails
 
 Lamproptera:
@@ -376,6 +416,11 @@ Pachliopta aristolochiae:
     fr: Son corps rouge avertit les oiseaux du poison que sa chenille a tiré des aristoloches. Certaines femelles d'un porte-queue inoffensif, le Mormon commun, copient ses ailes.
     es: Su cuerpo rojo avisa a las aves del veneno que tomó de las aristoloquias cuando era oruga. Algunas hembras de una cola de golondrina inofensiva copian sus alas.
     de: Sein roter Körper warnt Vögel vor dem Gift, das er als Raupe aus Pfeifenwinden aufnahm. Manche Weibchen des harmlosen Kleinen Mormonen ahmen seine Flügel nach.
+  mark:
+    en: A red body, and white patches on tailed back wings
+    fr: Corps rouge, taches blanches sur les ailes arrière à queue
+    es: Cuerpo rojo y manchas blancas en las alas traseras con cola
+    de: Roter Körper, weiße Flecken auf geschwänzten Hinterflügeln
   look: black swallowtail with a red body, white hindwing patches and red marginal spots
   forms:
     underside: black swallowtail butterfly with a red body, white patches and bright red spots
@@ -406,6 +451,11 @@ Papilio aegeus:
     fr: Dans un jardin d'Australie, un citronnier attire tôt ou tard ce grand papillon. Ses jeunes chenilles ressemblent à des fientes, les plus âgées sont vertes. Fâchées, elles sortent des cornes rouges qui sentent l'orange pourrie.
     es: Un limonero en un jardín australiano atrae tarde o temprano a esta gran mariposa. Sus orugas jóvenes parecen excrementos de pájaro, y las mayores son verdes. Si se molestan, sacan unos cuernos rojos que huelen a naranja podrida.
     de: Ein Zitronenbaum in einem australischen Garten lockt früher oder später diesen großen Falter an. Seine jungen Raupen sehen wie Vogelkot aus, die älteren sind grün. Gereizt strecken sie rote Hörner aus, die nach faulen Orangen riechen.
+  mark:
+    en: No tails, and white patches on the front wings
+    fr: Sans queues, taches blanches sur les ailes avant
+    es: Sin colas, con manchas blancas en las alas delanteras
+    de: Ohne Schwänze, weiße Flecken auf den Vorderflügeln
   look: large tailless black swallowtail with white patches, the female with red and blue hindwing crescents
   forms:
     male: large tailless black butterfly with a white forewing spot band and greyish-white hindwing patches
@@ -427,6 +477,11 @@ Papilio anactus:
     fr: Ce petit porte-queue d'Australie plane lentement de long en large sur son territoire. Né sur les agrumes sauvages, il a suivi les citronniers des jardins vers de nouvelles villes.
     es: Esta pequeña cola de golondrina australiana planea despacio por su territorio. Se criaba en cítricos silvestres y ha seguido a los limoneros de jardín hasta nuevas ciudades.
     de: Dieser kleine australische Ritterfalter gleitet langsam in seinem Revier auf und ab. Einst wuchs er an wilden Limetten auf, dann folgte er Gartenzitronen in neue Städte.
+  mark:
+    en: Grey-white patches, red back-wing spots and a yellow-marked body
+    fr: Taches gris-blanc, points rouges à l'arrière, corps marqué de jaune
+    es: Manchas blanquecinas, puntos rojos detrás, cuerpo con amarillo
+    de: Grauweiße Flecken, hinten rote Punkte, gelb gezeichneter Körper
   look: smallish tailless black swallowtail with grey-white patches and red and blue hindwing spots
 
 Papilio anchisiades:
@@ -440,6 +495,11 @@ Papilio anchisiades:
     fr: Ses chenilles se reposent le jour en tas serré sur le tronc d'un oranger et mangent la nuit. L'adulte, noir à taches rubis, imite des papillons toxiques.
     es: Sus orugas descansan de día muy apiñadas en el tronco de un naranjo y comen de noche. La adulta, negra con manchas rubí, imita a mariposas venenosas.
     de: Seine Raupen ruhen tagsüber dicht gedrängt am Stamm eines Orangenbaums und fressen nachts. Der schwarze Falter mit den Rubinflecken ahmt giftige Arten nach.
+  mark:
+    en: No tails, and a pink patch on each back wing
+    fr: Sans queues, une plage rose sur l'aile arrière
+    es: Sin colas, con una mancha rosa en el ala trasera
+    de: Ohne Schwänze, rosa Fleck auf jedem Hinterflügel
   look: tailless black swallowtail with a cluster of pinkish-red spots on each hindwing
 
 Papilio androgeus:
@@ -468,6 +528,11 @@ Papilio bianor:
     fr: Ses ailes noires sont poudrées de paillettes vertes et bleues qui changent avec la lumière. Les mâles boivent aux torrents, et les chenilles mangent le clavalier et ses cousins.
     es: Sus alas negras llevan un polvo verde y azul que cambia con la luz. Los machos beben en arroyos de montaña, y las orugas comen pimentero de Sichuan y plantas afines.
     de: Seine schwarzen Flügel sind mit grünem und blauem Glitzer bestäubt, der sich im Licht ändert. Die Männchen trinken an Bergbächen, die Raupen fressen Szechuanpfeffer und Verwandte.
+  mark:
+    en: Black tailed wings dusted all over with green and blue
+    fr: Ailes noires à queue, poudrées de vert et de bleu
+    es: Alas negras con cola, espolvoreadas de verde y azul
+    de: Schwarze Flügel mit Schwanz, grün und blau bestäubt
   look: black tailed swallowtail sprinkled with green and blue, with red hindwing crescents
 
 Papilio brevicauda:
@@ -491,6 +556,11 @@ Papilio canadensis:
     fr: Au début de l'été, des dizaines de mâles se serrent parfois autour d'une flaque, sur un chemin forestier du Nord. Les chenilles mangent du bouleau et du tremble. La chrysalide fabrique son propre antigel et survit même à l'hiver d'Alaska.
     es: Al empezar el verano, decenas de machos pueden rodear un solo charco en un camino de los bosques del norte. Las orugas comen abedul y álamo. La crisálida fabrica su propio anticongelante y resiste hasta el invierno de Alaska.
     de: Im Frühsommer drängen sich oft Dutzende Männchen um eine Pfütze auf einem nordischen Waldweg. Die Raupen fressen Birken- und Espenlaub. Die Puppe stellt ihr eigenes Frostschutzmittel her und übersteht sogar Alaskas Winter.
+  mark:
+    en: Tiger stripes, with a wide black stripe beside the body
+    fr: Rayures de tigre, large bande noire le long du corps
+    es: Rayas de tigre y franja negra ancha junto al cuerpo
+    de: Tigerstreifen, breiter schwarzer Streifen neben dem Körper
   look: yellow tiger-striped swallowtail with a broad black inner hindwing edge and continuous yellow marginal band underneath
 
 Papilio clytia:
@@ -505,6 +575,11 @@ Papilio clytia:
     fr: Il a deux déguisements, l'un rayé, l'autre brun, et chacun imite un papillon toxique. Sa chrysalide ressemble à s'y méprendre à une brindille cassée.
     es: Tiene dos disfraces, uno rayado y otro pardo, y cada uno imita a una mariposa venenosa. Su crisálida es igualita a una ramita partida.
     de: Es gibt ihn in zwei Verkleidungen, gestreift und braun, und jede ahmt einen giftigen Falter nach. Seine Puppe sieht genau aus wie ein abgebrochener Zweig.
+  mark:
+    en: No tails, and yellow spots along the back wing's edge
+    fr: Sans queues, taches jaunes au bord de l'aile arrière
+    es: Sin colas, con manchas amarillas al borde del ala trasera
+    de: Ohne Schwänze, gelbe Flecken am Hinterflügelrand
   look: tailless swallowtail streaked black and white or plain brown, with yellow hindwing marginal spots
   forms:
     striped form: tailless butterfly streaked black and white with yellow spots along the hindwing edge
@@ -524,6 +599,11 @@ Papilio cresphontes:
     fr: C'est l'un des plus grands papillons d'Amérique du Nord. Il plane dans les jardins et les orangeraies, dont ses chenilles mangent les feuilles. Elles ressemblent à s'y méprendre à des fientes d'oiseau toutes fraîches.
     es: Es una de las mariposas más grandes de Norteamérica. Planea por jardines y naranjales, cuyas hojas comen sus orugas. Estas son idénticas a un excremento de pájaro fresco y brillante.
     de: Er ist einer der größten Tagfalter Nordamerikas. Er gleitet durch Gärten und Orangenhaine, deren Blätter seine Raupen fressen. Sie sehen genau aus wie frischer, glänzender Vogelkot.
+  mark:
+    en: Yellow spot bands that cross, and yellow-centred tails
+    fr: Bandes de taches jaunes croisées, queues à cœur jaune
+    es: Bandas amarillas que se cruzan y colas de centro amarillo
+    de: Gekreuzte gelbe Fleckenbinden, Schwänze mit gelbem Kern
   look: huge dark swallowtail with crossing yellow spot bands, yellow-centred tails and a yellow underside
   forms:
     upperside: huge blackish swallowtail butterfly with crossing bands of yellow spots and yellow-centred tails
@@ -544,6 +624,11 @@ Papilio dardanus:
     fr: Le mâle est crème à longues queues, mais la plupart des femelles ne lui ressemblent pas du tout. Elles ont de nombreuses formes, qui imitent divers papillons toxiques d'Afrique.
     es: El macho es crema con colas largas, pero casi ninguna hembra se le parece. Ellas tienen muchas formas, que imitan a distintas mariposas venenosas de África.
     de: Das Männchen ist cremefarben mit langen Schwänzen, die meisten Weibchen sehen ganz anders aus. Ihre vielen Formen ahmen verschiedene giftige Falter Afrikas nach.
+  mark:
+    en: 'Male: cream wings with black borders and long tails'
+    fr: 'Mâle : ailes crème à bords noirs et longues queues'
+    es: 'Macho: alas crema con bordes negros y colas largas'
+    de: 'Männchen: cremefarben mit schwarzen Rändern und langen Schwänzen'
   look: cream tailed swallowtail with black borders, or tailless female in black with white or orange
 
 Papilio dehaanii:
@@ -564,6 +649,11 @@ Papilio demodocus:
     fr: En Afrique du Sud, on l'appelle papillon de Noël, tant il est commun en décembre. Sur les citronniers, ses chenilles imitent d'abord des fientes, puis deviennent vertes.
     es: En Sudáfrica la llaman mariposa de Navidad, por lo común que es en diciembre. En los limoneros, sus orugas parecen primero excrementos de ave y luego se vuelven verdes.
     de: In Südafrika heißt er Weihnachtsfalter, weil er im Dezember so häufig ist. Seine Raupen auf Zitronenbäumen gleichen erst Vogelkot und werden dann grün.
+  mark:
+    en: No tails; two blue and red eyespots per back wing
+    fr: Sans queues ; deux yeux bleu et rouge par aile arrière
+    es: Sin colas; dos ojos azules y rojos en cada ala trasera
+    de: Ohne Schwänze, zwei blau-rote Augen je Hinterflügel
   look: tailless black swallowtail with yellow spots and two blue and red eyespots per hindwing
 
 Papilio demoleus:
@@ -579,6 +669,11 @@ Papilio demoleus:
     fr: Ce porte-queue n'a pas de queues, mais il vole vite et loin. Il s'est répandu de l'Asie aux Caraïbes en suivant les citronniers et les orangers de ses chenilles. Par temps chaud, il passe de l'œuf au papillon en un mois environ.
     es: No tiene colas como sus parientes, pero vuela rápido y lejos. Se ha extendido de Asia al Caribe siguiendo los limoneros y naranjos que comen sus orugas. Con calor, pasa de huevo a mariposa en cerca de un mes.
     de: Dieser Schwalbenschwanz hat keine Schwänze, fliegt aber schnell und weit. Von Asien bis in die Karibik ist er den Limetten- und Orangenbäumen seiner Raupen gefolgt. Bei Hitze wird in etwa einem Monat aus dem Ei ein Falter.
+  mark:
+    en: No tails; yellow spots and a mostly red corner spot
+    fr: Sans queues ; taches jaunes et tache d'angle surtout rouge
+    es: Sin colas; manchas amarillas y una roja en la esquina
+    de: Ohne Schwänze, gelbe Flecken und ein roter Eckfleck
   look: tailless black swallowtail with many pale yellow spots and a red hindwing corner spot
   forms:
     upperside: tailless black butterfly with many pale yellow spots and a red hindwing spot
@@ -604,6 +699,11 @@ Papilio eurymedon:
     fr: On dirait un papillon tigré dont le jaune aurait déteint. Les mâles patrouillent les sommets et boivent sur les berges boueuses des montagnes de l'Ouest américain. Les chenilles mangent des céanothes et brunissent avant de devenir chrysalides.
     es: Parece una mariposa tigre a la que se le destiñó el amarillo. Los machos patrullan cimas y beben en orillas con barro en las montañas del oeste norteamericano. Las orugas comen ceanotos y se vuelven marrones antes de hacerse crisálidas.
     de: Er sieht aus wie ein Tigerschwalbenschwanz, dessen Gelb ausgewaschen ist. Die Männchen umfliegen Kuppen und trinken an Bachufern in den Bergen des amerikanischen Westens. Die Raupen fressen Säckelblumen und werden vor dem Verpuppen braun.
+  mark:
+    en: Creamy white with thick black stripes and borders
+    fr: Blanc crème à épaisses rayures et bordures noires
+    es: Blanco crema con gruesas rayas y bordes negros
+    de: Cremeweiß mit dicken schwarzen Streifen und Rändern
   look: creamy-white swallowtail with thick black stripes and borders and slender tails
 
 Papilio fuscus:
@@ -625,6 +725,11 @@ Papilio garamas:
     fr: Ce grand porte-queue noir et crème plane dans les forêts de montagne et jusque dans les parcs de Mexico. Ses chenilles mangent des feuilles d'avocatier et de magnolia.
     es: Esta gran mariposa negra y crema planea por bosques de montaña y hasta por los parques de Ciudad de México. Sus orugas comen hojas de aguacate y magnolia.
     de: Dieser große schwarz-cremefarbene Schwalbenschwanz segelt durch Bergwälder und sogar die Parks von Mexiko-Stadt. Seine Raupen fressen Avocado- und Magnolienblätter.
+  mark:
+    en: A cream band, and big cream teeth on back wings
+    fr: Bande crème, et grandes dents crème sur l'aile arrière
+    es: Banda crema y grandes dientes crema en las alas traseras
+    de: Cremefarbene Binde, hinten große cremefarbene Zacken
   look: large black swallowtail with a bold cream band and a toothed band on tailed hindwings
 
 Papilio glaucus:
@@ -642,6 +747,11 @@ Papilio glaucus:
     fr: Ce grand papillon rayé plane autour des cimes et descend vers les fleurs et les flaques. Certaines femelles sont noires et copient un cousin au mauvais goût. La chenille verte a deux faux yeux qui lui donnent l'air d'un petit serpent.
     es: Esta gran mariposa rayada planea entre las copas y baja a flores y charcos. Algunas hembras son negras e imitan a una pariente de mal sabor. La oruga verde tiene dos ojos falsos que la hacen parecer una pequeña serpiente.
     de: Dieser große gestreifte Falter segelt um die Baumkronen und kommt zu Blüten und Pfützen herab. Manche Weibchen sind schwarz und ahmen einen übel schmeckenden Verwandten nach. Die grüne Raupe sieht mit zwei falschen Augen wie eine kleine Schlange aus.
+  mark:
+    en: Yellow with tiger stripes; some females black, faintly striped
+    fr: Jaune tigré ; certaines femelles noires à rayures fantômes
+    es: Amarilla atigrada; algunas hembras negras con rayas tenues
+    de: Gelb getigert; manche Weibchen schwarz mit Schattenstreifen
   look: large yellow swallowtail with black tiger stripes, or all black with blue hindwings
   forms:
     male: large yellow swallowtail butterfly with black tiger stripes and black borders
@@ -665,6 +775,11 @@ Papilio helenus:
     fr: Une grande tache blanche brille sur chaque aile arrière quand il parcourt les sentiers forestiers. Au repos, il la cache sous ses ailes avant noires.
     es: Una gran mancha blanca destella en cada ala trasera cuando recorre los senderos del bosque. En reposo la tapa con sus negras alas delanteras.
     de: Auf jedem Hinterflügel blitzt ein großer weißer Fleck, wenn er Waldwege entlangfegt. In Ruhe schiebt er die schwarzen Vorderflügel darüber.
+  mark:
+    en: Black with a cream back-wing patch and red half-moons
+    fr: Noir, à tache crème et demi-lunes rouges à l'arrière
+    es: Negra, con mancha crema y medias lunas rojas detrás
+    de: Schwarz, hinten ein cremeweißer Fleck und rote Halbmonde
   look: large black tailed swallowtail with a cream-white hindwing patch and red crescents underneath
 
 Papilio hermosanus:
@@ -701,6 +816,11 @@ Papilio machaon:
     fr: Les mâles montent au sommet des collines et y tournoient en attendant les femelles. Les œufs sont pondus un à un sur le fenouil, la carotte et leurs cousins. Si on dérange la chenille rayée, elle sort une fourche orange à l'odeur forte.
     es: Los machos suben a las cimas de las colinas y dan vueltas esperando a las hembras. Estas ponen los huevos de uno en uno en hinojos, zanahorias y rudas. Si algo molesta a la oruga rayada, saca una horquilla naranja de olor fuerte.
     de: Die Männchen fliegen auf Hügelkuppen und kreisen dort, bis ein Weibchen kommt. Die Eier werden einzeln an Fenchel, Möhre und ihre Verwandten gelegt. Stört man die geringelte Raupe, stülpt sie eine orange, stark riechende Gabel aus.
+  mark:
+    en: Yellow wings; red corner spot has no black centre dot
+    fr: Ailes jaunes ; tache d'angle rouge sans point noir central
+    es: Alas amarillas; mancha roja de la esquina sin punto negro
+    de: Gelbe Flügel, roter Eckfleck ohne schwarzen Kern
   look: yellow swallowtail with black veins, a blue-dusted hindwing band and a red corner spot
   larvaLook: smooth green caterpillar with black bands dotted orange, on fennel or carrot
 
@@ -721,6 +841,11 @@ Papilio memnon:
     fr: Le mâle, immense et bleu nuit, traverse forêts et jardins à grands coups d'ailes. Les femelles ont de nombreux dessins, avec ou sans queues, et imitent souvent des papillons toxiques. Les chenilles mangent les feuilles des pamplemoussiers et des orangers.
     es: El macho, enorme y azul noche, cruza bosques y jardines con amplios aleteos. Las hembras tienen muchos diseños, con colas o sin ellas, y suelen imitar a mariposas tóxicas. Las orugas comen hojas de pomelo y naranjo.
     de: Das riesige, nachtblaue Männchen streicht durch Wälder und Gärten. Die Weibchen gibt es in vielen Mustern, mit und ohne Schwänze, und meist ahmen sie giftige Falter nach. Die Raupen fressen an Pampelmusen- und Orangenbäumen.
+  mark:
+    en: Red patches where the wings join the body
+    fr: Taches rouges là où les ailes rejoignent le corps
+    es: Manchas rojas donde las alas se unen al cuerpo
+    de: Rote Flecken am Ansatz der Flügel
   look: very large blue-dusted black swallowtail with red wing bases, females with white hindwing patches
   forms:
     male: very large tailless black butterfly with blue-grey streaks on its open wings
@@ -740,6 +865,11 @@ Papilio multicaudata:
     fr: La plupart des porte-queues ont une queue par aile arrière, mais ce géant en a deux. Il plane dans les canyons et les rues, près des frênes et des cerisiers de ses chenilles. L'Arizona l'a choisi pour emblème.
     es: Casi todas sus parientes tienen una cola en cada ala trasera, pero esta gigante tiene dos. Planea por cañones y calles, cerca de los fresnos y capulines que comen sus orugas. Arizona la eligió como mariposa del estado.
     de: Die meisten Schwalbenschwänze haben einen Schwanz je Hinterflügel, dieser Riese hat zwei. Er segelt durch Schluchten und Straßen, nahe den Eschen und Kirschen seiner Raupen. Arizona hat ihn zu seinem Staatsfalter gewählt.
+  mark:
+    en: Two tails on each back wing, narrow black stripes
+    fr: Deux queues par aile arrière, rayures noires étroites
+    es: Dos colas en cada ala trasera, rayas negras estrechas
+    de: Zwei Schwänze je Hinterflügel, schmale schwarze Streifen
   look: very large yellow swallowtail with narrow black stripes and two tails on each hindwing
 
 Papilio nephelus:
@@ -768,6 +898,11 @@ Papilio palamedes:
     fr: Les marais moites du sud-est des États-Unis sont le domaine de ce grand porte-queue au vol lent. Il butine les chardons et les fleurs des rives. Ses chenilles aux faux yeux fixes dépendent des feuilles d'un laurier sauvage.
     es: Los pantanos calurosos del sureste de Estados Unidos son el dominio de esta gran mariposa de aleteo lento. Visita cardos y flores de la orilla. Sus orugas, con ojos falsos muy abiertos, dependen de las hojas de un laurel silvestre.
     de: Die schwülen Sümpfe im Südosten der USA gehören diesem großen, gemächlich flatternden Ritterfalter. Er besucht Disteln und Uferblumen. Seine Raupen mit den starren Scheinaugen brauchen die Blätter eines wilden Lorbeerbaums.
+  mark:
+    en: A striped body, and a straight yellow line underneath
+    fr: Corps rayé et ligne jaune droite sous l'aile
+    es: Cuerpo rayado y línea amarilla recta bajo el ala
+    de: Gestreifter Körper, unten eine gerade gelbe Linie
   look: large blackish swallowtail with yellow bands, a striped body and a yellow line under the hindwing
   forms:
     upperside: large blackish swallowtail butterfly with yellow forewing spots and a yellow hindwing band
@@ -785,6 +920,11 @@ Papilio paris:
     fr: Une poudre verte couvre ses ailes, et chaque aile arrière porte un miroir bleu-vert. Il doit son nom à Pâris, prince de Troie, et vit en Asie.
     es: Un polvo verde cubre sus alas, y cada ala trasera lleva un espejo verde azulado. Se llama así por Paris, príncipe de Troya, y vive en Asia.
     de: Grüner Staub bedeckt seine Flügel, und jeder Hinterflügel trägt einen blaugrünen Spiegel. Er heißt nach einem Prinzen von Troja und lebt in Asien, nicht in Frankreich.
+  mark:
+    en: One shining blue-green patch on each back wing
+    fr: Une tache bleu-vert brillante sur chaque aile arrière
+    es: Una mancha verde azulada brillante en cada ala trasera
+    de: Ein glänzend blaugrüner Fleck auf jedem Hinterflügel
   look: black swallowtail dusted with green, with a shining blue-green patch on each hindwing
 
 Papilio phorcas:
@@ -807,6 +947,11 @@ Papilio polymnestor:
     fr: C'est l'un des plus grands papillons de l'Inde et du Sri Lanka, qui traverse les jardins sur ses ailes noir et bleu pâle. L'État du Maharashtra en a fait son emblème.
     es: Es de las mayores mariposas de la India y Sri Lanka, y cruza los jardines con sus alas negras y celestes. El estado de Maharashtra la eligió como emblema.
     de: Als einer der größten Falter Indiens und Sri Lankas fegt er auf schwarz-hellblauen Flügeln durch Gärten. Der Bundesstaat Maharashtra wählte ihn zum Wahrzeichen.
+  mark:
+    en: Pale blue back wings with black spots, no tails
+    fr: Ailes arrière bleu pâle à taches noires, sans queues
+    es: Alas traseras azul claro con manchas negras, sin colas
+    de: Hellblaue Hinterflügel mit schwarzen Flecken, ohne Schwänze
   look: huge tailless black swallowtail with pale blue, black-spotted hindwings
 
 Papilio polytes:
@@ -822,6 +967,11 @@ Papilio polytes:
     fr: Tous les mâles se ressemblent, mais les femelles ont plusieurs costumes. Certaines copient si bien des porte-queues toxiques que les oiseaux les évitent. Cherche-les dans les jardins à citronniers, dont les chenilles mangent les feuilles.
     es: Todos los machos son iguales, pero las hembras tienen varios trajes. Algunas copian tan bien a mariposas tóxicas que las aves las dejan en paz. Búscalas en jardines con limoneros, cuyas hojas comen las orugas.
     de: Alle Männchen sehen gleich aus, doch die Weibchen gibt es in mehreren Kostümen. Manche ahmen giftige Ritterfalter so gut nach, dass Vögel sie meiden. Such sie in Gärten mit Limettenbäumen, deren Blätter die Raupen fressen.
+  mark:
+    en: A white spot band or patch on tailed black wings
+    fr: Bande ou plage de taches blanches sur ailes noires à queue
+    es: Banda o mancha blanca en alas negras con cola
+    de: Weiße Fleckenbinde oder weißes Feld auf Schwarz, mit Schwänzen
   look: black swallowtail with a row of white hindwing spots, or with red and white patches
   forms:
     male: black swallowtail butterfly with a band of creamy white spots across the hindwings
@@ -842,6 +992,11 @@ Papilio polyxenes:
     fr: Sème du persil, de l'aneth ou des carottes, et ce papillon pondra peut-être dans ton jardin. Sa chenille ressemble d'abord à une fiente, puis devient rayée de vert et de noir. Inquiète, elle sort des cornes orange qui sentent fort.
     es: Siembra perejil, eneldo o zanahorias y quizá esta mariposa ponga huevos en tu jardín. La oruga empieza pareciendo un excremento de pájaro y acaba rayada de verde y negro. Si se asusta, saca unos cuernos naranjas malolientes.
     de: Säe Petersilie, Dill oder Möhren, dann legt dieser Falter vielleicht Eier in deinen Garten. Die Raupe sieht erst wie Vogelkot aus und ist später grün-schwarz geringelt. Bei Gefahr stülpt sie stinkende orange Hörner aus.
+  mark:
+    en: Mostly black wings with two rows of yellow spots
+    fr: Ailes surtout noires à deux rangs de taches jaunes
+    es: Alas casi negras con dos filas de manchas amarillas
+    de: Überwiegend schwarz mit zwei Reihen gelber Flecken
   look: black swallowtail with rows of yellow spots, blue hindwing dusting and a black-centred orange spot
   forms:
     male: black swallowtail butterfly with a bold yellow spot band and a little blue
@@ -861,6 +1016,11 @@ Papilio protenor:
     fr: Ce porte-queue de velours noir refait sans cesse les mêmes trajets ombragés. Au Japon il a des queues, mais presque partout ailleurs il n'en a pas.
     es: Esta mariposa de terciopelo negro repite una y otra vez las mismas rutas sombreadas. En Japón tiene colas, pero en casi todos los demás lugares no.
     de: Dieser samtschwarze Ritterfalter fliegt immer wieder dieselben schattigen Strecken. In Japan hat er Schwänze, fast überall sonst nicht.
+  mark:
+    en: Velvety black, with red only on the back wings
+    fr: Noir velouté, du rouge aux ailes arrière seulement
+    es: Negro aterciopelado, con rojo solo en las alas traseras
+    de: Samtschwarz, Rot nur auf den Hinterflügeln
   look: large velvety black swallowtail, usually tailless, with blue dusting and red hindwing rings
 
 Papilio rogeri:
@@ -874,6 +1034,11 @@ Papilio rogeri:
     fr: Noir à taches roses, il imite les papillons toxiques qui partagent ses forêts. On le connaît surtout de la péninsule du Yucatán, au Mexique.
     es: Negra con manchas rosas, imita a las venenosas mariposas corazón que comparten su selva. Se la conoce sobre todo de la península de Yucatán.
     de: Schwarz mit rosa Flecken ahmt er giftige Falter nach, die in denselben Wäldern leben. Bekannt ist er vor allem von Mexikos Halbinsel Yucatán.
+  mark:
+    en: Black with pink back-wing spots, tails stubby or missing
+    fr: Noir à taches roses à l'arrière, queues courtes ou absentes
+    es: Negra con manchas rosas detrás, colas cortas o ausentes
+    de: Schwarz, hinten rosa Flecken, Schwänze kurz oder fehlend
   look: black swallowtail with pink spots on the hindwing and very short or no tails
 
 Papilio rumiko:
@@ -887,6 +1052,11 @@ Papilio rumiko:
     fr: Ce géant ressemble tant à son cousin de l'Est qu'il n'a reçu son propre nom qu'en 2014. Il flotte autour des citronniers et des orangers, même en ville. Ses chenilles marbrées en mangent les feuilles, déguisées en fientes d'oiseau.
     es: Esta gigante se parece tanto a su prima del este que no tuvo nombre propio hasta 2014. Flota entre limoneros y naranjos, incluso en grandes ciudades. Sus orugas manchadas comen sus hojas disfrazadas de excremento de pájaro.
     de: Dieser Riese gleicht seinem östlichen Vetter so sehr, dass er erst 2014 einen eigenen Namen bekam. Er schwebt um Zitronen- und Orangenbäume, selbst in Großstädten. Seine fleckigen Raupen fressen deren Blätter, verkleidet als Vogelkot.
+  mark:
+    en: Crossing yellow bands, and narrow tails with a yellow spot
+    fr: Bandes jaunes croisées, queues étroites à tache jaune
+    es: Bandas amarillas cruzadas, colas estrechas con mancha amarilla
+    de: Gekreuzte gelbe Binden, schmale Schwänze mit gelbem Fleck
   look: very large blackish swallowtail with crossing yellow bands and narrow yellow-spotted tails
   forms:
     upperside: very large blackish swallowtail butterfly with crossing yellow bands and yellow-spotted tails
@@ -904,6 +1074,11 @@ Papilio rutulus:
     fr: Les rivières bordées de saules sont ses grandes routes, et une rue plantée d'arbres lui va aussi. Les mâles y vont et viennent, et se réunissent pour boire sur le sable humide. La chenille se repose sur un tapis de soie et montre de faux yeux.
     es: Los ríos con sauces son sus carreteras, y una calle arbolada le sirve igual. Los machos van y vienen, y se juntan a beber en la arena mojada. La oruga descansa en una alfombra de seda sobre una hoja y enseña ojos falsos.
     de: Flüsse mit Weiden sind die Straßen dieses Falters, doch eine Allee tut es auch. Die Männchen fliegen auf und ab und trinken gemeinsam an nassem Sand. Die Raupe ruht auf einer Seidenmatte im Blatt und zeigt falsche Augen.
+  mark:
+    en: Tiger stripes, single tails and mostly yellow edge spots
+    fr: Rayures de tigre, queues simples, taches du bord surtout jaunes
+    es: Rayas de tigre, colas simples, manchas del borde amarillas
+    de: Tigerstreifen, je ein Schwanz, meist gelbe Randflecken
   look: large yellow swallowtail with black tiger stripes, one tail per wing and yellow marginal crescents
 
 Papilio scamander:
@@ -928,6 +1103,11 @@ Papilio thoas:
     fr: Avec ses longues queues en cuillère, ce papillon parcourt les lisières et les jardins tropicaux. Il butine sur la pointe des pattes, en battant des ailes. Ses chenilles, déguisées en fientes, mangent des feuilles de poivrier sauvage et d'agrumes.
     es: Con sus largas colas en forma de cuchara, recorre jardines y bordes de selva. Liba de puntillas, sin dejar de aletear. Sus orugas comen hojas de cítricos y de pimienta silvestre, disfrazadas de excremento de pájaro.
     de: Mit langen, löffelförmigen Schwänzen streift dieser Falter durch tropische Gärten und an Waldrändern entlang. An Blüten steht er flatternd auf Zehenspitzen. Seine als Vogelkot getarnten Raupen fressen wilden Pfeffer und Zitrusblätter.
+  mark:
+    en: A neat band of squarish yellow spots, yellow-centred tails
+    fr: Bande régulière de taches jaunes carrées, queues à cœur jaune
+    es: Banda de manchas amarillas cuadradas, colas de centro amarillo
+    de: Binde eckiger gelber Flecken, Schwänze mit gelbem Kern
   look: very large black swallowtail with a band of squarish yellow spots and long yellow-centred tails
   forms:
     upperside: very large black swallowtail butterfly with a band of squarish yellow spots
@@ -948,6 +1128,11 @@ Papilio troilus:
     fr: Ce porte-queue sombre vole bas dans les bois et les jardins, près du sassafras et du laurier benzoin. Sa chenille plie une feuille pour s'y cacher. L'oiseau qui y jette un œil tombe sur deux énormes faux yeux de serpent vert.
     es: Esta oscura mariposa vuela bajo por bosques y jardines, cerca del sasafrás y otros laureles. Su oruga dobla una hoja para esconderse. El pájaro que se asoma se topa con dos enormes ojos falsos, como de serpiente verde.
     de: Dieser dunkle Ritterfalter flattert niedrig durch Wälder und Gärten, nahe Fieberstrauch und Sassafras. Seine Raupe faltet ein Blatt zum Versteck. Späht ein Vogel hinein, blickt er in zwei riesige falsche Schlangenaugen.
+  mark:
+    en: Black with pale blue-green half-moons along the back edge
+    fr: Noir à demi-lunes bleu-vert pâle au bord arrière
+    es: Negra con medias lunas verde azuladas en el borde trasero
+    de: Schwarz mit hell blaugrünen Halbmonden am Hinterrand
   look: black swallowtail with pale marginal spots, blue-green hindwings and two orange spot rows underneath
   forms:
     male: black swallowtail butterfly with pale marginal spots and a misty blue-green hindwing band
@@ -983,6 +1168,11 @@ Papilio xuthus:
     fr: Les enfants japonais l'élèvent souvent sur des orangers en pot. Grâce à lui, des chercheurs ont montré que les papillons voient les couleurs, même certaines qui nous échappent.
     es: Los niños japoneses suelen criarla en naranjos de maceta. Con ella, los científicos demostraron que las mariposas ven colores, incluso algunos que nosotros no.
     de: Japanische Kinder ziehen ihn oft auf Orangenbäumchen auf. Forscher zeigten an ihm, dass Falter Farben sehen, sogar solche, die wir nicht erkennen.
+  mark:
+    en: Front wings streaked black and yellow near the body
+    fr: Ailes avant striées de noir et de jaune près du corps
+    es: Alas delanteras con rayas negras y amarillas junto al cuerpo
+    de: Vorderflügel am Körper schwarz-gelb gestreift
   look: pale yellow swallowtail with heavy black veins and streaked forewing bases
 
 Papilio zelicaon:
@@ -995,6 +1185,11 @@ Papilio zelicaon:
     fr: Le fenouil sauvage des talus est le meilleur endroit pour trouver ses chenilles rayées. Les adultes se donnent rendez-vous au sommet des collines. En pays sec, une chrysalide peut attendre plusieurs années avant que le papillon en sorte.
     es: El hinojo silvestre de los caminos es el mejor sitio para hallar sus orugas rayadas. Los adultos se citan en las cimas de las colinas. En tierras secas, una crisálida puede esperar varios años antes de que salga la mariposa.
     de: Wilder Fenchel am Straßenrand ist der beste Ort, um seine geringelten Raupen zu finden. Die Falter treffen sich auf Hügelkuppen. In trockenen Gegenden kann eine Puppe mehrere Jahre warten, bis der Falter schlüpft.
+  mark:
+    en: Mostly yellow; orange corner spot has a black centre dot
+    fr: Surtout jaune ; tache d'angle orange à point noir central
+    es: Casi toda amarilla; mancha naranja de la esquina con punto negro
+    de: Überwiegend gelb, oranger Eckfleck mit schwarzem Kern
   look: yellow swallowtail with black shoulders and borders, blue hindwing spots and a black-pupilled orange spot
   larvaLook: green caterpillar with black bands and yellow-orange spots, on fennel
 
@@ -1072,6 +1267,11 @@ Parnassius apollo:
     fr: Sur les pentes rocheuses et ensoleillées, ce grand papillon blanc vole avec un bruit de papier froissé. Son corps velu lui tient chaud en montagne. Ses chenilles mangent de l'orpin, et il est devenu si rare que la loi le protège.
     es: En las laderas rocosas y soleadas, esta gran mariposa blanca aletea con un susurro de papel. Su cuerpo peludo la abriga en la montaña. Sus orugas comen uña de gato, y se ha vuelto tan rara que la ley la protege.
     de: Hoch an sonnigen Felshängen flattert dieser große weiße Falter und raschelt dabei wie Papier. Sein Pelz hält ihn in der Bergluft warm. Seine Raupen fressen Mauerpfeffer, und er ist so selten geworden, dass ihn das Gesetz schützt.
+  mark:
+    en: Big red rings on back wings, black spots in front
+    fr: Grands anneaux rouges à l'arrière, taches noires à l'avant
+    es: Grandes anillos rojos detrás, manchas negras delante
+    de: Hinten große rote Ringe, vorn schwarze Flecken
   look: large white butterfly with translucent edges, black forewing spots and red hindwing rings
 
 Parnassius clodius:
@@ -1084,6 +1284,11 @@ Parnassius clodius:
     fr: Ses ailes blanches sont en partie translucides, comme du papier ciré. Il flotte dans les bois de montagne de l'Ouest américain, où ses chenilles mangent des cœurs-de-Marie sauvages.
     es: Sus alas blancas son en parte translúcidas, como papel encerado. Flota por los bosques de montaña del oeste norteamericano, donde sus orugas comen dicentras silvestres.
     de: Seine weißen Flügel sind teils durchscheinend wie Wachspapier. Er schwebt durch die Bergwälder des westlichen Nordamerika, wo seine Raupen wilde Herzblumen fressen.
+  mark:
+    en: All-black feelers, and red spots on back wings only
+    fr: Antennes toutes noires, taches rouges à l'arrière seulement
+    es: Antenas negras, manchas rojas solo en las alas traseras
+    de: Ganz schwarze Fühler, rote Flecken nur hinten
   look: translucent white butterfly with grey forewing bars, red hindwing spots and all-black antennae
 
 Parnassius mnemosyne:
@@ -1098,6 +1303,11 @@ Parnassius mnemosyne:
     fr: Contrairement à l'Apollon, il n'a aucune tache rouge. Ses chenilles doivent grandir vite, car leur plante, la corydale, n'a de feuilles que quelques semaines au printemps.
     es: A diferencia de la apolo, no tiene ninguna mancha roja. Sus orugas deben crecer deprisa, porque su planta, la coridalis, solo tiene hojas unas semanas en primavera.
     de: Anders als der Apollo hat er gar keine roten Flecken. Seine Raupen müssen schnell wachsen, denn ihr Futter, der Lerchensporn, trägt nur wenige Frühlingswochen Blätter.
+  mark:
+    en: Two black spots on each front wing and no red
+    fr: Deux taches noires par aile avant, sans rouge
+    es: Dos manchas negras en cada ala delantera, sin rojo
+    de: Zwei schwarze Flecken je Vorderflügel, kein Rot
   look: white black-veined butterfly with two black forewing spots, clear tips and no red
 
 Parnassius nomion:
@@ -1120,6 +1330,11 @@ Parnassius smintheus:
     fr: Son corps velu le tient au chaud dans les hauts prés pierreux des Rocheuses. Ses œufs passent l'hiver sous la neige, et les chenilles mangent de l'orpin.
     es: Su cuerpo peludo la abriga en los altos prados pedregosos de las Rocosas. Sus huevos pasan el invierno bajo la nieve, y las orugas comen sedum.
     de: Ein pelziger Körper hält ihn auf den hohen, steinigen Wiesen der Rocky Mountains warm. Seine Eier liegen den Winter über unterm Schnee, und die Raupen fressen Mauerpfeffer.
+  mark:
+    en: Black and white ringed feelers, often red on front wings
+    fr: Antennes annelées de noir et blanc, souvent du rouge à l'avant
+    es: Antenas con anillos blancos y negros, a menudo rojo delante
+    de: Schwarz-weiß geringelte Fühler, vorn oft Rot
   look: white butterfly with black and red spots, translucent tips and black and white ringed antennae
 
 Parnassius stubbendorfii:
@@ -1137,6 +1352,11 @@ Protographium epidaus:
     fr: Avec ses longs rubans et ses ailes blanches à fenêtres, on dirait un cerf-volant. Les mâles se rassemblent sur la boue aux premières pluies, et les chenilles mangent des anones.
     es: Con sus largas colas y sus alas blancas con ventanas, parece una cometa de papel. Los machos se juntan en el lodo con las primeras lluvias, y las orugas comen hojas de anona.
     de: Mit langen Bändern und klaren Fenstern in den weißen Flügeln gleicht er einem Papierdrachen. Die Männchen sammeln sich zum Regenbeginn am Schlamm, die Raupen fressen Annonenblätter.
+  mark:
+    en: White with thin black stripes and see-through wingtips
+    fr: Blanc à fines rayures noires, bout des ailes transparent
+    es: Blanca con finas rayas negras y puntas transparentes
+    de: Weiß mit dünnen schwarzen Streifen, Spitzen durchsichtig
   look: white swallowtail with thin black stripes, clear forewing tips and very long tails
 
 Sericinus:
@@ -1234,10 +1454,20 @@ Zerynthia:
 
 Zerynthia cassandra:
   regions: [europe]
+  mark:
+    en: Deep black edge loops, usually no red on front wings
+    fr: Profonds festons noirs, en général sans rouge à l'avant
+    es: Hondas ondas negras al borde, casi nunca rojo delante
+    de: Tiefe schwarze Randbögen, vorn meist ohne Rot
   look: yellow butterfly with black bars, looping zigzag borders and small red hindwing spots
 
 Zerynthia cerisy:
   regions: [europe, north-africa-middle-east]
+  mark:
+    en: Pale wings with a short tail on each back wing
+    fr: Ailes pâles, une courte queue par aile arrière
+    es: Alas claras con una cola corta en cada ala trasera
+    de: Helle Flügel, ein kurzer Schwanz je Hinterflügel
   look: pale cream butterfly with black bars, red hindwing dots and short scalloped tails
 
 Zerynthia polyxena:
@@ -1250,6 +1480,11 @@ Zerynthia polyxena:
     fr: Des boucles noires bordent ses ailes jaunes comme des guirlandes. Il vole quelques semaines au printemps, près des aristoloches toxiques que mangent ses chenilles.
     es: Unos bucles negros bordean sus alas amarillas como guirnaldas. Vuela unas semanas en primavera, cerca de las aristoloquias venenosas que comen sus orugas.
     de: Schwarze Bögen säumen seine gelben Flügel wie Girlanden. Er fliegt wenige Wochen im Frühling, nah bei der giftigen Osterluzei, die seine Raupen fressen.
+  mark:
+    en: Deep looping wing borders and no see-through wingtip spot
+    fr: Bords à profonds festons, sans tache vitrée au bout
+    es: Bordes con hondas ondas, sin ventanita en la punta
+    de: Tiefe Randbögen, kein Glasfleck an der Flügelspitze
   look: yellow butterfly with deeply looped black borders and red and blue hindwing dots
 
 Zerynthia rumina:
@@ -1266,4 +1501,9 @@ Zerynthia rumina:
     fr: Des taches rouges et une petite fenêtre transparente marquent ses ailes avant à zigzags. Il vole tôt dans l'année sur les coteaux pierreux à aristoloches de l'ouest méditerranéen.
     es: Manchas rojas y una ventanita transparente marcan sus alas delanteras con zigzags. Vuela temprano en el año por laderas pedregosas con aristoloquias del Mediterráneo occidental.
     de: Rote Flecken und ein klares Fensterchen zieren seine Zickzack-Vorderflügel. Er fliegt früh im Jahr an steinigen Hängen am westlichen Mittelmeer, wo Osterluzei wächst.
+  mark:
+    en: Several bold red spots on the front wings
+    fr: Plusieurs taches rouge vif sur les ailes avant
+    es: Varias manchas rojas marcadas en las alas delanteras
+    de: Mehrere kräftige rote Flecken auf den Vorderflügeln
   look: yellow butterfly with black zigzag borders, red spots on all wings and a clear tip window

@@ -44,6 +44,11 @@ Abisara echerius:
     fr: Il se pose sur une feuille, ses ailes prune entrouvertes, puis sautille et pivote comme s'il dansait. Ses yeux sont vert pâle.
     es: Se posa en una hoja con sus alas color ciruela entreabiertas, y luego salta y gira como si bailara. Tiene los ojos verde claro.
     de: Er landet mit halb offenen pflaumenfarbenen Flügeln auf einem Blatt, hüpft und dreht sich wie im Tanz. Seine Augen sind hellgrün.
+  mark:
+    en: Plum-brown wings with angled back edges, and green eyes
+    fr: Ailes brun prune, anguleuses à l'arrière, yeux verts
+    es: Alas pardo ciruela, angulosas detrás, y ojos verdes
+    de: Pflaumenbraune, hinten eckige Flügel und grüne Augen
   look: plum-brown green-eyed butterfly with angled hindwings and small black spots, perching half open
 
 Abisara fylla:
@@ -99,6 +104,11 @@ Apodemia virgulti:
     fr: Orange, noir et pailleté de blanc, ce petit papillon se chauffe sur les collines sèches de Californie et du Mexique. Il s'éloigne peu du sarrasin sauvage, qui nourrit adultes et chenilles. De près, tu verras ses yeux verts.
     es: Naranja, negra y salpicada de blanco, esta mariposita toma el sol en laderas secas de California y México. Se aleja poco del alforfón silvestre, que alimenta a adultos y orugas. De cerca verás sus ojos verdes.
     de: Orange, schwarz und weiß getupft sonnt sich dieser kleine Falter an trockenen Hängen in Kalifornien und Mexiko. Er bleibt beim wilden Buchweizen, der Falter und Raupen ernährt. Aus der Nähe siehst du seine grünen Augen.
+  mark:
+    en: Orange and dark brown wings with many white spots
+    fr: Ailes orange et brun foncé à nombreuses taches blanches
+    es: Alas naranjas y pardas con muchas manchas blancas
+    de: Orange-dunkelbraune Flügel mit vielen weißen Flecken
   look: small orange and dark brown butterfly with many white spots and green eyes
 
 Apodemia walkeri:
@@ -144,6 +154,11 @@ Calephelis nemesis:
     fr: Son nom anglais le dit fatal, mais il est inoffensif. Il se pose à plat, ses ailes brunes rayées d'argent, près des buissons de baccharis des ruisseaux du désert.
     es: Su nombre inglés la llama fatal, pero es inofensiva. Descansa con sus alas pardas de líneas plateadas bien planas, junto a las jarillas de los arroyos del desierto.
     de: Sein englischer Name nennt ihn tödlich, doch er ist ganz harmlos. Er ruht mit flachen, silbern linierten Flügeln bei den Baccharis-Büschen der Wüstenbäche.
+  mark:
+    en: Dull brown with a darker middle band and silver lines
+    fr: Brun terne à bande centrale sombre et lignes argentées
+    es: Pardo apagado con banda central oscura y líneas plateadas
+    de: Mattbraun mit dunkler Mittelbinde und Silberlinien
   look: small flat-winged brown butterfly with a darker middle band and two thin metallic lines
   forms:
     upperside: small flat-winged brown butterfly with a darker band and two thin metallic lines
@@ -163,6 +178,11 @@ Calephelis virginiensis:
     fr: Deux lignes comme des fils d'argent traversent ses petites ailes rouille. Il vit dans les pinèdes herbeuses du sud-est des États-Unis, où ses chenilles mangent un chardon jaune.
     es: Dos líneas como hilos de plata cruzan sus alitas color óxido. Vive en pinares herbosos del sureste de Estados Unidos, donde sus orugas comen cardo amarillo.
     de: Zwei Linien wie Silberdraht queren seine winzigen rostorangen Flügel. Er lebt in grasigen Kiefernwäldern im Südosten der USA, wo seine Raupen Gelbe Disteln fressen.
+  mark:
+    en: Evenly rusty orange with two thin silver lines
+    fr: Orange rouille uniforme à deux fines lignes argentées
+    es: Naranja óxido uniforme con dos finas líneas plateadas
+    de: Gleichmäßig rostorange mit zwei feinen Silberlinien
   look: tiny flat-winged rusty-orange butterfly with dark dashes and two silver lines
 
 Calephelis wrighti:
@@ -179,6 +199,11 @@ Caria ino:
     fr: Sombre dessus, il est rouge brique dessous, semé d'éclats métalliques. Il reste près des micocouliers épineux dans les broussailles du Texas et du Mexique.
     es: Oscura por arriba, es rojo ladrillo por debajo, con chispas metálicas. No se aleja de los granjenos en el matorral espinoso de Texas y México.
     de: Oben dunkel, ist er unten ziegelrot und metallisch gesprenkelt. Er bleibt im Dornbusch von Texas und Mexiko nah bei stacheligen Zürgelsträuchern.
+  mark:
+    en: Dark brown with metallic flecks, red-orange underneath
+    fr: Brun foncé à paillettes métalliques, dessous rouge orangé
+    es: Pardo oscura con motas metálicas, rojiza por debajo
+    de: Dunkelbraun mit Metallsprenkeln, unten orangerot
   look: small dark brown butterfly with reddish borders, metallic flecks and an orange underside
 
 Chalodeta theodora:
@@ -223,6 +248,11 @@ Emesis emesia:
     fr: Le bord avant de ses ailes fauves ondule comme une vague. Il se pose en les étalant, et ses chenilles mangent un petit flamboyant du Mexique.
     es: El borde delantero de sus alas leonadas se curva como una ola. Se posa con ellas extendidas, y sus orugas comen tabachín de monte.
     de: Der Vorderrand seiner gelbbraunen Flügel ist geschwungen wie eine Welle. Er sitzt flach ausgebreitet, und seine Raupen fressen am Mexikanischen Pfauenstrauch.
+  mark:
+    en: Tawny front wings with a curvy edge and hooked tip
+    fr: Ailes avant fauves à bord sinueux et bout crochu
+    es: Alas delanteras leonadas, de borde curvo y punta en gancho
+    de: Gelbbraune Vorderflügel, geschwungen, mit Hakenspitze
   look: small tawny flat-winged butterfly with curved, hooked forewings and a pale front patch
 
 Emesis russula:
@@ -251,6 +281,11 @@ Hamearis lucina:
     fr: On dirait un tout petit damier, mais c'est le seul membre européen d'une famille surtout tropicale. Ses chenilles mangent la nuit les feuilles des primevères.
     es: Parece una doncella en miniatura, pero es la única europea de una familia sobre todo tropical. Sus orugas comen de noche hojas de prímula.
     de: Er gleicht einem winzigen Scheckenfalter, ist aber Europas einziger Vertreter einer meist tropischen Familie. Seine Raupen fressen nachts Schlüsselblumenblätter.
+  mark:
+    en: 'Underside: two rows of white spots on the back wing'
+    fr: 'Dessous : deux rangs de taches blanches sur l''aile arrière'
+    es: 'Por debajo: dos filas de manchas blancas en el ala trasera'
+    de: 'Unterseite: zwei Reihen weißer Flecken im Hinterflügel'
   look: small dark butterfly chequered orange, with two rows of white spots under the hindwing
 
 Helicopis cupido:
@@ -293,6 +328,11 @@ Melanis cephise:
   regions: [central-america]
   habitats: [tropical-forests]
   danger: harmless
+  mark:
+    en: Black with whitish rays, and red dots near the body
+    fr: Noir à rayons blanchâtres, points rouges près du corps
+    es: Negra con rayos blanquecinos y puntos rojos junto al cuerpo
+    de: Schwarz mit weißlichen Strahlen, rote Punkte am Körper
   look: black butterfly with whitish rays on the outer wings and red dots at the base
 
 Melanis electron:
@@ -308,6 +348,11 @@ Melanis pixe:
     fr: Noir à bouts dorés et points rouges, ce lutin volette comme un papillon de nuit et se cache sous les feuilles. Ses chenilles mangent un arbre, le guamúchil, même en ville.
     es: Negra con puntas doradas y lunares rojos, revolotea como una polilla y se esconde bajo las hojas. Sus orugas comen guamúchil, incluso en las ciudades.
     de: Schwarz mit goldenen Spitzen und roten Punkten flattert dieser Kobold wie ein Nachtfalter und versteckt sich unter Blättern. Seine Raupen fressen am Guamúchil-Baum, auch in Städten.
+  mark:
+    en: Black with yellow-orange tips and red edge spots
+    fr: Noir à bouts jaune orangé et taches rouges au bord
+    es: Negra con puntas amarillas y manchas rojas al borde
+    de: Schwarz mit gelborangen Spitzen und roten Randflecken
   look: black butterfly with yellow-orange tips, red basal dots and red spots along the hindwing
 
 Mesosemia:
@@ -346,6 +391,11 @@ Rhetus arcius:
     fr: Avec ses longues queues d'un bleu brillant, on dirait un porte-queue miniature. Il vole très vite, puis se pose à plat sur le sol mouillé.
     es: Con sus largas colas de azul brillante parece una cola de golondrina en miniatura. Vuela muy rápido y luego se posa en el suelo mojado con las alas extendidas.
     de: Mit langen, glänzend blauen Schwänzen gleicht er einem Mini-Schwalbenschwanz. Er fliegt sehr schnell und landet dann flach ausgebreitet auf nassem Boden.
+  mark:
+    en: Two white stripes and very long, shining blue tails
+    fr: Deux rayures blanches et très longues queues bleu brillant
+    es: Dos franjas blancas y colas azules muy largas
+    de: Zwei weiße Streifen und sehr lange blaue Schwänze
   look: black butterfly with two white stripes, red spots and very long shining blue tails
 
 Rhetus dysonii:
@@ -395,4 +445,9 @@ Zemeros flegyas:
     fr: De minuscules points blancs parsèment ses ailes brun-rouge. Il saute de feuille en feuille près des ruisseaux des collines boisées d'Asie, les ailes entrouvertes.
     es: Diminutos puntos blancos salpican sus alas rojizas. Salta de hoja en hoja junto a los arroyos de los montes de Asia, con las alas entreabiertas.
     de: Winzige weiße Punkte sind über seine rotbraunen Flügel gestreut. Mit halb offenen Flügeln hüpft er an Bächen in Asiens Bergwäldern von Blatt zu Blatt.
+  mark:
+    en: Reddish brown, sprinkled with black-edged white dots
+    fr: Brun-roux semé de points blancs bordés de noir
+    es: Pardo rojiza, salpicada de puntos blancos con negro
+    de: Rotbraun, mit schwarz-weißen Pünktchen übersät
   look: small reddish-brown butterfly sprinkled with tiny black-edged white dots

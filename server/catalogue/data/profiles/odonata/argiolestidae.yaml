@@ -50,6 +50,11 @@ Austroargiolestes icteromelas:
     fr: Cette demoiselle sombre se chauffe près des ruisseaux de l'est australien, les ailes à plat comme un petit avion. Elle fonce sur les moucherons et visite souvent les jardins.
     es: Este oscuro caballito toma el sol en arroyos del este de Australia con las alas planas, como un avioncito. Persigue mosquitas y suele visitar jardines.
     de: Diese dunkle Kleinlibelle sonnt sich an Bächen Ostaustraliens mit flachen Flügeln wie ein kleines Flugzeug. Sie jagt Mücken und besucht oft Gärten.
+  mark:
+    en: Thin dark body, resting with wings spread flat
+    fr: Corps fin et sombre, ailes étalées à plat au repos
+    es: Cuerpo fino y oscuro, alas abiertas y planas en reposo
+    de: Dünner dunkler Körper, Flügel in Ruhe flach ausgebreitet
   look: metallic black damselfly with pale thorax markings, perched with wings spread flat
 
 Griseargiolestes albescens:

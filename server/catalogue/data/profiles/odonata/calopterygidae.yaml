@@ -44,6 +44,11 @@ Calopteryx aequabilis:
     fr: Les ailes du mâle semblent trempées dans l'encre. La femelle descend sous l'eau de la rivière pour pondre et peut y rester une demi-heure ou plus.
     es: Las alas del macho parecen mojadas en tinta por la punta. La hembra se sumerge en el río para poner sus huevos y puede quedarse allí media hora o más.
     de: Die Flügel des Männchens wirken wie mit der Spitze in Tinte getaucht. Das Weibchen klettert zur Eiablage unter Wasser und kann dort eine halbe Stunde oder länger bleiben.
+  mark:
+    en: Wings darker at the tips only
+    fr: Ailes sombres au bout seulement
+    es: Alas oscuras solo en la punta
+    de: Flügel nur an den Spitzen dunkel
   look: metallic green damselfly with clear wings tipped black
   forms:
     male: metallic blue-green damselfly with clear wings ending in black tips
@@ -74,6 +79,11 @@ Calopteryx haemorrhoidalis:
     fr: Le mâle luit comme du cuivre sombre au bord des ruisseaux méditerranéens. Pour séduire, il relève le bout de son corps et en montre le dessous rose vif.
     es: El macho reluce como cobre oscuro junto a los arroyos mediterráneos. Para cortejar levanta la cola y enseña su parte inferior, de un rosa vivo.
     de: Das Männchen glänzt an klaren Mittelmeerbächen wie dunkles Kupfer. Bei der Balz biegt es das Hinterende hoch und zeigt dessen leuchtend rosa Unterseite.
+  mark:
+    en: 'Male: coppery black, with pink under the tail tip'
+    fr: 'Mâle : noir cuivré, rose sous le bout de la queue'
+    es: 'Macho: negro cobrizo, con rosa bajo la punta de la cola'
+    de: 'Männchen: kupferschwarz, unter dem Leibende rosa'
   look: coppery purple-black damselfly with dark wings and pink under the tail tip
   forms:
     male: coppery purple-black damselfly with dark wings and pink beneath the tail tip
@@ -95,6 +105,11 @@ Calopteryx maculata:
     fr: Sur ses ailes de velours noir, il chasse les moucherons le long des ruisseaux ombragés. Posé, il ouvre et claque les ailes. La femelle a un point blanc au bout de chacune.
     es: Con sus alas de terciopelo negro, caza mosquitas por arroyos sombríos. Posado, abre y cierra las alas como si aplaudiera. La hembra tiene un punto blanco en cada punta.
     de: Auf samtschwarzen Flügeln jagt sie an schattigen Bächen Mücken. Im Sitzen klappt sie die Flügel auf und zu. Weibchen haben an jeder Flügelspitze einen weißen Punkt.
+  mark:
+    en: Wings dark from base to tip
+    fr: Ailes sombres de la base au bout
+    es: Alas oscuras de la base a la punta
+    de: Flügel vom Ansatz bis zur Spitze dunkel
   look: metallic green damselfly with solid black wings, females with white wing dots
   forms:
     male: brilliant metallic blue-green damselfly with broad solid black wings
@@ -112,6 +127,11 @@ Calopteryx splendens:
     fr: Le mâle semble porter une empreinte de pouce à l'encre sur chaque aile. Il danse sur les rivières lentes pour séduire les femelles vertes. Elles peuvent plonger entièrement pour pondre.
     es: El macho parece llevar una huella de tinta en cada ala. Baila sobre ríos lentos y soleados para impresionar a las hembras verdes. Ellas pueden sumergirse para poner los huevos.
     de: Das Männchen scheint auf jedem Flügel einen Tintenabdruck zu tragen. Es tanzt über langsamen Flüssen für die grünen Weibchen. Diese können zur Eiablage ganz untertauchen.
+  mark:
+    en: 'Male: a dark blue band across each clear wing'
+    fr: 'Mâle : bande bleu foncé sur chaque aile claire'
+    es: 'Macho: banda azul oscuro en cada ala transparente'
+    de: 'Männchen: dunkelblaue Binde auf jedem klaren Flügel'
   look: metallic blue damselfly with a dark band across each wing, females green
   forms:
     male: metallic blue damselfly with a broad dark band across each wing
@@ -130,6 +150,11 @@ Calopteryx virgo:
     fr: 'Il lui faut des ruisseaux frais et propres : le voir est bon signe. Le mâle bleu nuit garde une feuille au soleil et courtise la femelle aux ailes brunes par une danse vibrante.'
     es: Necesita arroyos frescos y limpios, así que verlo es buena señal. El macho azul vigila una hoja soleada y corteja con un baile a la hembra de alas pardas.
     de: Sie braucht kühle, saubere Bäche und ist darum ein gutes Zeichen. Das tiefblaue Männchen bewacht ein sonniges Blatt und umwirbt das braunflügelige Weibchen im Schwirrflug.
+  mark:
+    en: Wings almost wholly dark blue, or brown in females
+    fr: Ailes presque toutes bleu foncé, brunes chez la femelle
+    es: Alas casi enteras azul oscuro, pardas en la hembra
+    de: Flügel fast ganz dunkelblau, beim Weibchen braun
   look: metallic blue-green damselfly with wholly dark blue wings, females with brown wings
   forms:
     male: metallic blue-green damselfly with broad wholly dark blue wings
@@ -158,6 +183,11 @@ Hetaerina americana:
     fr: Les mâles se postent sur les rochers des rivières et se défient en tournoyant. Ceux qui ont les plus grosses taches rubis gagnent souvent. La nuit, ils dorment en groupe sur les plantes.
     es: Los machos se posan en rocas del río y se retan volando en círculos. Suelen ganar los de manchas rubí más grandes. De noche duermen en grupo sobre las plantas.
     de: Die Männchen sitzen auf Flusssteinen und umkreisen sich im Wettflug. Meist siegt, wer die größten Rubinflecken hat. Nachts schlafen sie in Gruppen an Pflanzen.
+  mark:
+    en: 'Male: a ruby patch at the base of clear wings'
+    fr: 'Mâle : tache rubis à la base des ailes claires'
+    es: 'Macho: mancha rubí en la base de las alas transparentes'
+    de: 'Männchen: rubinroter Fleck am Ansatz der klaren Flügel'
   look: bronze-red damselfly with a ruby patch at the base of clear wings
   forms:
     male: dark bronze damselfly with a red thorax and ruby patches at the wing bases
@@ -182,6 +212,11 @@ Hetaerina titia:
     fr: Ses ailes sont presque claires ou presque noires selon la saison. Elle guette les petits insectes depuis les branches qui surplombent les rivières lentes.
     es: Sus alas pueden ser casi transparentes o casi negras, según la estación. Acecha pequeños insectos desde ramas que cuelgan sobre ríos lentos.
     de: Ihre Flügel sind je nach Jahreszeit fast klar oder fast schwarz. Von Zweigen über langsamen Flüssen lauert sie auf kleine Insekten.
+  mark:
+    en: Blackish body, with smoky or dark-tipped wings
+    fr: Corps noirâtre, ailes fumées ou à bout sombre
+    es: Cuerpo negruzco, alas ahumadas o de punta oscura
+    de: Schwärzlicher Körper, Flügel rauchig oder mit dunkler Spitze
   look: blackish damselfly with smoky to black wings, males with red at the base
   forms:
     dark male: slender black damselfly with wings almost entirely black and dark eyes
@@ -207,6 +242,11 @@ Matrona cyanoptera:
     fr: Cette grande demoiselle verte ne vit que le long des ruisseaux forestiers de Taïwan. Le mâle ouvre et ferme ses ailes sombres, qui lancent des éclats bleus.
     es: Este gran caballito verde solo vive en los arroyos de los bosques de Taiwán. El macho abre y cierra sus alas oscuras, que lanzan destellos azules.
     de: Diese große grüne Prachtlibelle lebt nur an Taiwans Waldbächen. Das Männchen öffnet und schließt seine dunklen Flügel, die blau aufblitzen.
+  mark:
+    en: 'Male: metallic green, dark wings pale blue near the body'
+    fr: 'Mâle : vert métallique, ailes sombres bleutées près du corps'
+    es: 'Macho: verde metálico, alas oscuras azuladas junto al cuerpo'
+    de: 'Männchen: metallgrün, dunkle Flügel am Körper hellblau'
   look: large metallic green damselfly with dark wings flashing blue at the base
 
 Mnais mneme:

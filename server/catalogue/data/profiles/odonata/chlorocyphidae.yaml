@@ -53,6 +53,11 @@ Heliocypha perforata:
     fr: Les mâles rivaux volent face à face au-dessus du ruisseau en faisant briller le violet de leurs ailes. Pour séduire une femelle, ils lui montrent leurs pattes blanches.
     es: Los machos rivales se ciernen cara a cara sobre el arroyo, luciendo el morado de sus alas. Para cortejar a una hembra le enseñan sus patas blancas.
     de: Rivalen schweben Kopf an Kopf über dem Bach und lassen die violetten Flügelfenster blitzen. Bei der Balz zeigt das Männchen dem Weibchen seine weißen Beine.
+  mark:
+    en: 'Male: blue side marks and shiny purple wing patches'
+    fr: 'Mâle : flancs marqués de bleu, taches violettes sur les ailes'
+    es: 'Macho: marcas azules al costado y brillos morados en las alas'
+    de: 'Männchen: blaue Seitenflecken, violett glänzende Flügelflecken'
   look: stubby black damselfly with blue side marks and iridescent purple wing patches
 
 Libellago indica:
@@ -69,6 +74,11 @@ Libellago lineata:
     fr: Ce petit bijou doré a les ailes plus longues que le corps. Il se pose sur les brindilles flottantes des rivières lentes, où les mâles se défient en vol sans se toucher.
     es: Esta joyita dorada tiene las alas más largas que el cuerpo. Se posa en ramitas flotantes de ríos lentos, donde los machos se baten en el aire sin tocarse.
     de: Bei diesem gedrungenen Goldjuwel sind die Flügel länger als der Hinterleib. Es sitzt auf Treibholz in trägen Flüssen, wo sich die Männchen im Schwebflug ohne Berührung duellieren.
+  mark:
+    en: 'Male: a stubby golden tail with a black tip'
+    fr: 'Mâle : queue trapue dorée à bout noir'
+    es: 'Macho: cola corta y dorada con punta negra'
+    de: 'Männchen: gedrungener goldener Hinterleib mit schwarzem Ende'
   look: tiny stubby damselfly with golden black-tipped abdomen and dark forewing tips
 
 Platycypha:

@@ -89,6 +89,11 @@ Agriocnemis femina:
     fr: Cette brindille volante change de couleur avec l'âge. Les jeunes mâles sont verts à bout orange, les vieux poudrés de blanc, et les jeunes femelles rouges.
     es: Este hilito cambia de color con la edad. Los machos jóvenes son verdes con la punta naranja; los viejos, de un blanco empolvado, y las hembras jóvenes, rojas.
     de: Dieser Winzling wechselt mit dem Alter die Farbe. Junge Männchen sind grün mit oranger Spitze, alte weiß bepudert und junge Weibchen rot.
+  mark:
+    en: 'Older male: chest powdered thickly with white'
+    fr: 'Mâle âgé : thorax couvert de poudre blanche'
+    es: 'Macho maduro: tórax cubierto de polvo blanco'
+    de: 'Älteres Männchen: Brust dick weiß bepudert'
   look: minute damselfly with powdery white or green thorax and dark or orange-tipped abdomen; females red
 
 Agriocnemis kalinga:
@@ -121,6 +126,11 @@ Agriocnemis pygmaea:
     fr: C'est l'une des plus petites demoiselles, facile à manquer dans l'herbe au bord d'une mare. Elle s'est pourtant répandue de l'Arabie à l'Australie.
     es: Es uno de los caballitos más diminutos, fácil de pasar por alto en la hierba de la orilla. Aun así se ha extendido desde Arabia hasta Australia.
     de: Sie ist eine der winzigsten Libellen und im Gras am Teich leicht zu übersehen. Trotzdem hat sie sich von Arabien bis Australien ausgebreitet.
+  mark:
+    en: 'Male: green and black, with an orange tail tip'
+    fr: 'Mâle : vert et noir, bout de la queue orange'
+    es: 'Macho: verde y negro, con la punta de la cola naranja'
+    de: 'Männchen: grün und schwarz mit orangem Leibende'
   look: minute green and black damselfly with an orange tail tip; young females red
   forms:
     male: minute black damselfly with pale green stripes and an orange tail tip
@@ -146,6 +156,11 @@ Amphiagrion saucium:
     fr: Cette petite demoiselle rouge et trapue vit là où une source suinte parmi les herbes et les laîches. Toute une colonie peut tenir dans un petit coin mouillé.
     es: Este caballito rojo y rechoncho vive donde un manantial rezuma entre hierbas y juncias. Una colonia entera cabe en un pequeño rincón mojado.
     de: Diese stämmige kleine rote Libelle lebt, wo Quellwasser durch Gras und Seggen sickert. Eine ganze Kolonie passt oft auf einen kleinen nassen Fleck.
+  mark:
+    en: Short red tail, and a dark back without stripes
+    fr: Courte queue rouge, dos sombre sans rayures
+    es: Cola corta y roja, dorso oscuro sin rayas
+    de: Kurzer roter Hinterleib, dunkler Rücken ohne Streifen
   look: small stocky red damselfly with a black thorax and black marks near the tail tip
 
 Amphicnemis:
@@ -195,6 +210,11 @@ Argia alberta:
     fr: Cette petite demoiselle sombre vit près des sources et des filets d'eau de l'Ouest américain aride. Elle se reproduit même dans des sources chaudes.
     es: Este caballito pequeño y oscuro vive en manantiales e hilos de agua del árido oeste norteamericano. Se cría incluso en aguas termales.
     de: Diese kleine, dunkle Libelle lebt an Quellen und Rinnsalen im trockenen Westen Amerikas. Sie pflanzt sich sogar an heißen Quellen fort.
+  mark:
+    en: 'Male: forked black shoulder stripe, dark tail with blue tip'
+    fr: 'Mâle : bande d''épaule fourchue, queue sombre à bout bleu'
+    es: 'Macho: franja del hombro bifurcada, cola oscura de punta azul'
+    de: 'Männchen: gegabelter Schulterstreif, dunkler Leib mit blauem Ende'
   look: small dark damselfly with dull blue forked-striped thorax, black abdomen and blue tip
 
 Argia anceps:
@@ -211,6 +231,11 @@ Argia apicalis:
     fr: Les berges boueuses et les sentiers nus sont les perchoirs favoris de cette demoiselle. Elle bondit en l'air pour saisir de petits insectes. Son thorax bleu ciel peut virer au gris, puis redevenir bleu.
     es: Las orillas lodosas y los senderos son sus asientos preferidos. Salta al aire para atrapar insectos pequeños. Su tórax celeste puede ponerse gris y volver a ser azul.
     de: Schlammige Flussufer und kahle Wege sind ihre Lieblingsplätze. Von dort hüpft sie in die Luft und schnappt kleine Insekten. Ihre himmelblaue Brust kann grau und dann wieder blau werden.
+  mark:
+    en: 'Male: sky-blue chest with only hairline black stripes'
+    fr: 'Mâle : thorax bleu ciel à lignes noires très fines'
+    es: 'Macho: tórax azul cielo con líneas negras finísimas'
+    de: 'Männchen: himmelblaue Brust mit nur haarfeinen schwarzen Linien'
   look: damselfly with almost unstriped sky-blue thorax, dark abdomen and blue tip, on bare ground
   forms:
     male: damselfly with an almost unstriped sky-blue thorax, black abdomen and blue tip
@@ -230,6 +255,11 @@ Argia bipunctulata:
     fr: La plupart de ses cousines se posent sur les rochers des rivières, mais elle, bleu vif, préfère les laîches. Elle vit dans les suintements tourbeux, souvent parmi les sarracénies.
     es: Casi todos sus parientes se posan en rocas de río, pero este, azul vivo, prefiere las juncias. Vive en rezumaderos soleados, a menudo entre plantas carnívoras.
     de: Die meisten Verwandten sitzen auf Flusssteinen, diese leuchtend blaue aber auf Seggen. Sie lebt an sonnigen, moorigen Sickerquellen, oft zwischen Schlauchpflanzen.
+  mark:
+    en: Bright blue, with no pale spots behind the eyes
+    fr: Bleu vif, sans taches pâles derrière les yeux
+    es: Azul vivo, sin manchas claras tras los ojos
+    de: Leuchtend blau, ohne helle Flecken hinter den Augen
   look: small bright blue damselfly with broad black shoulder stripes and no eyespots, on sedges
 
 Argia cuprea:
@@ -249,6 +279,11 @@ Argia emma:
     fr: Les mâles lilas se posent sur les pierres des rivières de l'Ouest américain et bondissent sur les moucherons. Les femelles sont beiges ou bleu pâle.
     es: Los machos lilas se posan en las piedras de los ríos del oeste norteamericano y saltan tras los mosquitos. Las hembras son color canela o celestes.
     de: Die lila Männchen sitzen auf Steinen an Flüssen des westlichen Nordamerika und schnappen nach Mücken. Die Weibchen sind hellbraun oder blassblau.
+  mark:
+    en: 'Male: lilac, with only a thin black stripe down back'
+    fr: 'Mâle : lilas, à fine ligne noire sur le dos'
+    es: 'Macho: lila, con solo una fina raya negra en el dorso'
+    de: 'Männchen: lila, mit nur dünnem schwarzem Rückenstreif'
   look: lilac damselfly with thin black thorax stripes and blue tip, on river rocks; females tan
 
 Argia extranea:
@@ -267,6 +302,11 @@ Argia fumipennis:
     fr: Une demoiselle violette qui sautille le long d'un ruisseau, c'est sans doute elle. Elle décolle des pierres et des feuilles pour attraper des moucherons. Ses ailes sont transparentes dans le Nord, mais presque noires en Floride.
     es: Si ves un caballito violeta volando a saltitos junto a un arroyo, puede ser este. Despega de piedras y hojas para atrapar mosquitas. En el norte tiene las alas transparentes, pero en Florida son casi negras.
     de: Eine violette Libelle, die am Bach entlanghüpft, ist oft diese hier. Sie startet von Steinen und Blättern zur Fliegenjagd. Im Norden sind ihre Flügel klar, in Florida dagegen fast schwarz.
+  mark:
+    en: 'Male: violet body, with clear or smoky black wings'
+    fr: 'Mâle : corps violet, ailes claires ou noir fumée'
+    es: 'Macho: cuerpo violeta, alas transparentes o ahumadas'
+    de: 'Männchen: violetter Körper, Flügel klar oder rauchschwarz'
   look: violet damselfly with blue tail tip and clear or smoky black wings; females brown
   forms:
     male: violet damselfly with clear wings, black marks and a blue tail tip
@@ -290,6 +330,11 @@ Argia immunda:
     fr: Le bleu violet et le noir alternent sur le mâle comme les perles d'un collier. Posé sur les pierres des ruisseaux du Texas et du Mexique, il bondit pour saisir de petits insectes en plein vol.
     es: El azul violeta y el negro se alternan en el macho como cuentas de un collar. Se posa en las piedras de los arroyos de Texas y México y salta para atrapar insectos pequeños en el aire.
     de: Violettblau und Schwarz wechseln sich beim Männchen ab wie Perlen auf einer Schnur. Es sitzt auf kahlen Steinen an Bächen in Texas und Mexiko und schnappt kleine Insekten aus der Luft.
+  mark:
+    en: Tail banded pale, black, pale, black all along
+    fr: Queue à bandes claires et noires alternées
+    es: Cola con bandas claras y negras alternas
+    de: Hinterleib abwechselnd hell und schwarz gebändert
   look: violet-blue damselfly with alternating black and blue bands and a forked shoulder stripe
   forms:
     male: violet-blue damselfly with alternating black and pale bands along the abdomen
@@ -322,6 +367,11 @@ Argia moesta:
     fr: Les vieux mâles semblent roulés dans la farine. Posés sur les rochers ensoleillés des rivières, ils bondissent sur les insectes qui passent. Les couples peuvent rester une demi-heure ou plus sous l'eau pendant la ponte.
     es: Los machos mayores parecen rebozados en harina. Se posan en rocas soleadas de los ríos y saltan sobre los insectos que pasan. Las parejas pueden quedarse media hora o más bajo el agua durante la puesta.
     de: Ältere Männchen sehen aus wie in Mehl gewälzt. Sie sitzen auf sonnigen Flusssteinen und schnappen vorbeifliegende Insekten. Bei der Eiablage können die Paare eine halbe Stunde oder länger unter Wasser bleiben.
+  mark:
+    en: 'Male: chalky white chest and a dark tail'
+    fr: 'Mâle : thorax blanc craie et queue sombre'
+    es: 'Macho: tórax blanco tiza y cola oscura'
+    de: 'Männchen: kreideweiße Brust und dunkler Hinterleib'
   look: chalky white damselfly with dark abdomen and pale tip on a rock; females blue or tan
   forms:
     male: damselfly with a chalky white thorax, dark abdomen and pale grey tip
@@ -342,6 +392,11 @@ Argia nahuana:
     fr: Cette demoiselle bleu ciel doit son nom aux Nahuas, le peuple des Aztèques. Elle aime les petits ruisseaux ensoleillés, et sa bande noire à l'épaule est fourchue.
     es: Este caballito celeste debe su nombre a los nahuas, el pueblo de los aztecas. Le gustan los arroyitos soleados, y la raya negra de su hombro es bifurcada.
     de: Diese himmelblaue Libelle ist nach den Nahua benannt, dem Volk der Azteken. Sie mag flache, sonnige Bächlein, und ihr schwarzer Schulterstreif ist gegabelt.
+  mark:
+    en: 'Male: sky blue, with a forked black shoulder stripe'
+    fr: 'Mâle : bleu ciel, à bande d''épaule noire fourchue'
+    es: 'Macho: azul cielo, con franja negra del hombro bifurcada'
+    de: 'Männchen: himmelblau mit gegabeltem schwarzem Schulterstreif'
   look: sky-blue damselfly with a forked black shoulder stripe and narrow black abdominal rings
 
 Argia oculata:
@@ -365,6 +420,11 @@ Argia plana:
     fr: Là où une source fraîche sort de terre, cette demoiselle guette souvent les moucherons sur une pierre. Les mâles sont bleu vif dans l'est de son aire, mais violets en Arizona.
     es: Donde brota un manantial fresco, este caballito suele esperar mosquitas sobre una piedra. Los machos son de un azul vivo en el este de su territorio, pero violetas en Arizona.
     de: Wo kühles Wasser aus dem Boden sprudelt, wartet diese Libelle oft auf einem Stein auf kleine Fliegen. Im Osten ihres Gebiets sind die Männchen leuchtend blau, in Arizona dagegen violett.
+  mark:
+    en: 'Male: vivid blue or violet, shoulder stripe thin and unforked'
+    fr: 'Mâle : bleu vif ou violet, bande d''épaule fine, non fourchue'
+    es: 'Macho: azul vivo o violeta, franja del hombro fina, sin bifurcar'
+    de: 'Männchen: blau oder violett, Schulterstreif dünn und ungegabelt'
   look: vivid blue or violet damselfly with narrow black stripes, perched on stones by a spring
   forms:
     male: vivid blue or violet damselfly with narrow black stripes and rings
@@ -387,6 +447,11 @@ Argia sedula:
     fr: Le mâle porte de fins anneaux bleus sur son corps noir, comme une rangée de bracelets. Il chasse les moucherons depuis les plantes des cours d'eau. La femelle, brun pâle, est bien plus difficile à repérer.
     es: El macho lleva finos anillos azules en su cuerpo negro, como una fila de pulseras. Caza mosquitas desde las plantas de arroyos y ríos. La hembra, de color pardo claro, es mucho más difícil de ver.
     de: Das Männchen trägt schmale blaue Ringe am schwarzen Körper, wie lauter Armreifen. Es jagt von Pflanzen an Bächen und Flüssen aus kleine Fliegen. Das blassbraune Weibchen ist viel schwerer zu entdecken.
+  mark:
+    en: 'Male: black tail with blue rings, and amber-tinted wings'
+    fr: 'Mâle : queue noire annelée de bleu, ailes ambrées'
+    es: 'Macho: cola negra con anillos azules, alas ambarinas'
+    de: 'Männchen: schwarzer Leib mit blauen Ringen, gelbliche Flügel'
   look: dark damselfly with deep blue thorax stripes, thin blue abdominal rings and amber-tinted wings
   forms:
     male: black damselfly with deep blue thorax stripes, thin blue rings and a blue tip
@@ -406,6 +471,11 @@ Argia tibialis:
     fr: À l'ombre d'un ruisseau forestier, tu ne verras peut-être danser que le bout bleu pâle du mâle. Il attend dans une tache de soleil et saute sur les moucherons. Les femelles sont brunes ou bleues.
     es: En la sombra de un arroyo del bosque quizá solo veas bailar la punta celeste de la cola del macho. Espera en los claros de sol y salta sobre las mosquitas. Las hembras son pardas o azules.
     de: Im Schatten eines Waldbachs siehst du oft nur die hellblaue Schwanzspitze des Männchens tanzen. Es wartet in Sonnenflecken und springt Mücken an. Die Weibchen sind braun oder blau.
+  mark:
+    en: 'Male: purple-striped chest, black tail with a pale blue tip'
+    fr: 'Mâle : thorax rayé de violet, queue noire à bout bleu pâle'
+    es: 'Macho: tórax con rayas moradas, cola negra de punta celeste'
+    de: 'Männchen: violett gestreifte Brust, schwarzer Leib mit blauem Ende'
   look: dark damselfly with purple and black thorax, cream sides and a pale blue tail tip
   forms:
     male: dark damselfly with a purple and black thorax and pale blue tail tip
@@ -426,6 +496,11 @@ Argia translata:
     fr: Le mâle fonce avec l'âge jusqu'à devenir presque noir, avec des yeux violet profond. Il guette les moucherons depuis les rochers des rivières. Cette demoiselle vit du Canada jusqu'en Argentine.
     es: El macho se oscurece con la edad hasta quedar casi negro, con ojos de un violeta intenso. Acecha mosquitas desde las rocas de los ríos. Este caballito vive desde Canadá hasta Argentina.
     de: Das Männchen wird mit dem Alter fast schwarz und hat tiefviolette Augen. Es lauert auf Flusssteinen auf kleine Fliegen. Diese Libelle lebt von Kanada bis nach Argentinien.
+  mark:
+    en: 'Male: nearly black, with violet eyes and thin pale rings'
+    fr: 'Mâle : presque noir, yeux violets et fins anneaux pâles'
+    es: 'Macho: casi negro, con ojos violetas y finos anillos claros'
+    de: 'Männchen: fast schwarz, violette Augen, dünne helle Ringe'
   look: nearly black damselfly with deep violet-blue eyes and thin pale abdominal rings
   forms:
     male: nearly black damselfly with deep violet-blue eyes and thin pale abdominal rings
@@ -441,6 +516,11 @@ Argia vivida:
     fr: Ces chasseuses de moucherons toutes bleues animent les sources et les ruisseaux de l'Ouest américain. Elles ternissent au froid et s'avivent au soleil. Leurs larves peuvent même grandir dans l'eau tiède des sources thermales.
     es: Estos azules cazadores de mosquitas alegran los manantiales y arroyos del oeste de Norteamérica. Se apagan con el frío y brillan con el sol. Sus crías pueden crecer incluso en el agua tibia de las termas.
     de: An Quellen und Bächen im Westen Nordamerikas funkeln diese blauen Fliegenjäger. Bei Kälte werden sie matt, in der Sonne leuchten sie wieder. Ihre Larven wachsen sogar im warmen Wasser von Thermalquellen auf.
+  mark:
+    en: Small black arrowheads along the sides of the tail
+    fr: Petites flèches noires sur les côtés de la queue
+    es: Flechitas negras a los lados de la cola
+    de: Kleine schwarze Pfeile an den Seiten des Hinterleibs
   look: intense blue damselfly with pinched black side stripe and small black triangles along the abdomen
   forms:
     male: intense blue damselfly with black rings and small black triangles along the abdomen
@@ -473,6 +553,11 @@ Austroagrion watsoni:
     fr: Elle rase les plantes flottantes des bras morts et des mares d'Australie. Une seule barre bleue relie l'arrière de ses yeux.
     es: Vuela a ras de las plantas flotantes en lagunas y estanques de Australia. Una sola barra azul une sus ojos por detrás.
     de: Sie huscht dicht über die Schwimmpflanzen australischer Altwasser und Teiche. Ein einziger blauer Balken verbindet ihre Augen von hinten.
+  mark:
+    en: One blue bar behind the eyes, not two spots
+    fr: Une barre bleue derrière les yeux, pas deux taches
+    es: Una barra azul tras los ojos, no dos manchas
+    de: Ein blauer Balken hinter den Augen statt zwei Flecken
   look: small blue and black damselfly with a blue bar behind the eyes and blue tail band
 
 Austrocnemis:
@@ -510,6 +595,11 @@ Ceriagrion auranticum:
     fr: Thorax vert et queue orange, elle égaie les mares jusque dans les villes d'Asie. Redoutable pour sa taille, elle mange d'autres demoiselles.
     es: Con el tórax verde y la cola naranja, alegra los estanques hasta en las ciudades de Asia. Es un cazador feroz para su tamaño y come otros caballitos.
     de: Mit grüner Brust und orangem Hinterleib belebt sie Teiche sogar in Asiens Städten. Für ihre Größe jagt sie wild und frisst andere Kleinlibellen.
+  mark:
+    en: 'Male: plain orange-red tail, with green chest and eyes'
+    fr: 'Mâle : queue rouge orangé uni, thorax et yeux verts'
+    es: 'Macho: cola rojo anaranjada lisa, tórax y ojos verdes'
+    de: 'Männchen: rein orangeroter Hinterleib, Brust und Augen grün'
   look: damselfly with a plain orange-red abdomen, green thorax and green eyes
 
 Ceriagrion cerinorubellum:
@@ -522,6 +612,11 @@ Ceriagrion cerinorubellum:
     fr: Sa queue est rouge orangé aux deux bouts et sombre au milieu, derrière un thorax bleu-vert. Elle chasse le long des fossés et des bassins d'Asie tropicale.
     es: Su cola es rojo anaranjada en los dos extremos y oscura en medio, tras un tórax verde azulado. Caza en zanjas y estanques de jardín del Asia tropical.
     de: Hinter der blaugrünen Brust ist ihr Hinterleib an beiden Enden orangerot und in der Mitte dunkel. Sie jagt an Gräben und Gartenteichen im tropischen Asien.
+  mark:
+    en: Blue-green chest, and a dark tail red at both ends
+    fr: Thorax bleu-vert, queue sombre rouge aux deux bouts
+    es: Tórax verde azulado, cola oscura roja en ambos extremos
+    de: Blaugrüne Brust, dunkler Hinterleib an beiden Enden rot
   look: damselfly with blue-green thorax and dark abdomen, orange-red at both base and tip
 
 Ceriagrion coromandelianum:
@@ -535,6 +630,11 @@ Ceriagrion coromandelianum:
     fr: Le mâle ressemble à une aiguille jaune vif aux yeux verts. C'est l'une des demoiselles les plus communes de l'Inde, jusque dans les bassins de jardin.
     es: El macho parece una aguja amarilla de ojos verdes. Es uno de los caballitos más comunes de la India y se cría hasta en depósitos de jardín.
     de: Das Männchen gleicht einer knallgelben Nadel mit grünen Augen. Sie ist eine der häufigsten Kleinlibellen Indiens und lebt sogar in Gartenbecken.
+  mark:
+    en: 'Male: plain bright yellow tail and green eyes'
+    fr: 'Mâle : queue jaune vif uni et yeux verts'
+    es: 'Macho: cola amarillo vivo lisa y ojos verdes'
+    de: 'Männchen: rein gelber Hinterleib und grüne Augen'
   look: damselfly with a plain bright yellow abdomen, olive-green thorax and green eyes
 
 Ceriagrion fallax:
@@ -550,6 +650,11 @@ Ceriagrion glabrum:
     fr: Le mâle tout orange brille parmi les roseaux des mares de presque toute l'Afrique. Les femelles, d'un brun discret, foncent avec l'âge.
     es: El macho, todo naranja, brilla entre los juncos de las charcas de casi toda África. Las hembras son de un pardo discreto y se oscurecen con la edad.
     de: Das ganz orange Männchen leuchtet im Röhricht der Teiche fast ganz Afrikas. Die Weibchen sind schlicht braun und dunkeln mit dem Alter nach.
+  mark:
+    en: 'Male: orange chest and tail, with no black marks'
+    fr: 'Mâle : thorax et queue orange, sans marques noires'
+    es: 'Macho: tórax y cola naranjas, sin marcas negras'
+    de: 'Männchen: Brust und Hinterleib orange, ohne Schwarz'
   look: plain bright orange damselfly with greenish eyes and no black markings; females brownish
 
 Ceriagrion olivaceum:
@@ -578,6 +683,11 @@ Chromagrion conditum:
     fr: Une tache jaune brille sur le côté de son thorax bleu, comme une aurore. Contrairement à la plupart des agrions, il se pose souvent les ailes entrouvertes.
     es: Una mancha amarilla brilla en el costado de su tórax azul, como un amanecer. A diferencia de casi todos sus parientes, suele posarse con las alas entreabiertas.
     de: An ihrer blauen Brustseite leuchtet ein gelber Fleck wie die Morgensonne. Anders als die meisten Schlanklibellen ruht sie oft mit halb offenen Flügeln.
+  mark:
+    en: A yellow patch low on the chest side
+    fr: Une tache jaune en bas du côté du thorax
+    es: Una mancha amarilla en el costado bajo del tórax
+    de: Ein gelber Fleck unten an der Brustseite
   look: blue and black damselfly with a yellow thorax side patch and wings partly spread
 
 Coenagrion:
@@ -643,6 +753,11 @@ Coenagrion puella:
     fr: Ce chasseur de moucherons adore les mares de jardin pleines de plantes. Le mâle a un petit fer à cheval noir derrière les ailes. Pendant la ponte, il tient la femelle par le cou, dressé comme une sentinelle.
     es: A este cazador de mosquitas le encantan los estanques de jardín con muchas plantas. El macho tiene una pequeña herradura negra detrás de las alas. Durante la puesta sujeta a la hembra por el cuello, tieso como un centinela.
     de: Diese Mückenjägerin liebt Gartenteiche voller Pflanzen. Das Männchen trägt hinter den Flügeln ein kleines schwarzes Hufeisen. Bei der Eiablage hält es das Weibchen im Nacken und steht kerzengerade wie ein Wächter.
+  mark:
+    en: 'Male: a black U where the blue tail begins'
+    fr: 'Mâle : un U noir au début de la queue bleue'
+    es: 'Macho: una U negra al inicio de la cola azul'
+    de: 'Männchen: ein schwarzes U am Anfang des blauen Hinterleibs'
   look: sky-blue damselfly with black rings, narrow shoulder stripes and a U mark behind the wings
   forms:
     male: sky-blue damselfly with narrow black rings and a black u-shaped mark behind the wings
@@ -661,6 +776,11 @@ Coenagrion pulchellum:
     fr: Derrière les ailes du mâle, un dessin noir évoque un verre à pied ou une chauve-souris. Il change d'un mâle à l'autre. Cherche cet agrion dans les fossés et les marais à roseaux, où il chasse les moucherons.
     es: La marca negra tras las alas del macho les parece a unos una copa y a otros un murciélago. Cambia de un macho a otro. Búscalo cazando mosquitas en zanjas y pantanos con juncos.
     de: Im schwarzen Zeichen hinter den Flügeln des Männchens sehen manche ein Weinglas, andere eine Fledermaus. Es fällt bei jedem etwas anders aus. Du findest es auf Mückenjagd an schilfigen Gräben und Sümpfen.
+  mark:
+    en: 'Male: broken shoulder stripes, black wineglass at tail''s start'
+    fr: 'Mâle : bandes d''épaule coupées, verre à pied noir au début de la queue'
+    es: 'Macho: franjas del hombro cortadas, copa negra al inicio de la cola'
+    de: 'Männchen: Schulterstreifen unterbrochen, schwarzer Kelch am Leibanfang'
   look: dark blue and black damselfly with broken shoulder stripes and a wineglass or bat mark
 
 Coenagrion resolutum:
@@ -675,6 +795,11 @@ Coenagrion resolutum:
     fr: Il vit plus au nord que presque toutes les demoiselles d'Amérique, jusqu'à l'Arctique. Ses larves peuvent survivre à l'hiver prises dans la glace de leur mare.
     es: Vive más al norte que casi cualquier otro caballito americano, hasta el Ártico. Sus crías pueden sobrevivir al invierno atrapadas en el hielo de su charca.
     de: Sie lebt weiter nördlich als fast jede andere Kleinlibelle Amerikas, bis in die Arktis. Ihre Larven können den Winter im Eis ihres Teichs eingefroren überstehen.
+  mark:
+    en: 'Male: greenish sides, and a long black patch on tail'
+    fr: 'Mâle : flancs verdâtres, longue plage noire sur la queue'
+    es: 'Macho: costados verdosos y largo tramo negro en la cola'
+    de: 'Männchen: grünliche Seiten, langes schwarzes Stück am Hinterleib'
   look: pale blue and black damselfly with greenish thorax sides and a long black abdominal patch
 
 Coenagrion scitulum:
@@ -719,6 +844,11 @@ Enallagma aspersum:
     fr: Cet agrion préfère les mares sans poissons, car ses larves nagent à découvert. Les adultes attrapent des moucherons près du bord. Pour pondre, la femelle descend une tige la tête la première, loin sous l'eau.
     es: Prefiere las charcas sin peces, porque sus crías nadan al descubierto. Los adultos atrapan mosquitas cerca de la orilla. Para poner los huevos, la hembra baja de cabeza por un tallo hasta quedar bien sumergida.
     de: Teiche ohne Fische sind für sie am besten, denn ihre Larven schwimmen frei umher. Die Erwachsenen fangen Mücken am Ufer. Zur Eiablage läuft das Weibchen kopfüber an einem Stängel tief ins Wasser.
+  mark:
+    en: 'Male: mostly black tail with an extra-long blue tip'
+    fr: 'Mâle : queue surtout noire, à très long bout bleu'
+    es: 'Macho: cola casi negra con punta azul muy larga'
+    de: 'Männchen: meist schwarzer Hinterleib mit sehr langem blauem Ende'
   look: damselfly with blue thorax, mostly black abdomen, large eyespots and a long blue tip
   forms:
     male: damselfly with a blue thorax, mostly black abdomen and long blue tip
@@ -734,6 +864,11 @@ Enallagma basidens:
     fr: Un trait bleu fin comme un cheveu partage chaque bande noire de ses épaules. Ce minuscule agrion vole au ras des étangs et mange des moucherons. En un siècle environ, il s'est répandu du Sud-Ouest américain jusqu'au Canada.
     es: Una línea azul fina como un pelo parte en dos cada franja negra de sus hombros. Este diminuto caballito vuela a ras de los estanques y come mosquitas. En cerca de un siglo se ha extendido desde Texas hasta Canadá.
     de: Eine haarfeine blaue Linie teilt jeden ihrer schwarzen Schulterstreifen. Die winzige Libelle schwebt tief über Teichrändern und frisst Mücken. In etwa hundert Jahren hat sie sich von Texas bis nach Kanada ausgebreitet.
+  mark:
+    en: Black shoulder stripe split by a thin pale line
+    fr: Bande d'épaule noire fendue d'une fine ligne claire
+    es: Franja negra del hombro partida por una línea clara
+    de: Schwarzer Schulterstreif, von heller Linie geteilt
   look: very small blue damselfly with black shoulder stripe split by a thin blue line
   forms:
     male: tiny blue damselfly with black shoulder stripes split by a thin pale line
@@ -761,6 +896,11 @@ Enallagma carunculatum:
     fr: Cet agrion habite les grands joncs qui bordent les lacs. Il attrape des moucherons entre les tiges et y glisse ses œufs. Ses larves supportent une eau trop salée pour bien d'autres demoiselles.
     es: Este caballito vive en los juncales altos, o tulares, de los lagos. Atrapa mosquitas entre los tallos y pone los huevos dentro de ellos. Sus crías soportan un agua demasiado salada para muchos otros caballitos.
     de: Hohe Binsen an Seeufern sind das Zuhause dieser Libelle. Sie fängt Mücken zwischen den Halmen und legt ihre Eier hinein. Ihre Larven vertragen Wasser, das vielen anderen Libellen zu salzig ist.
+  mark:
+    en: 'Male: middle of the tail banded more black than blue'
+    fr: 'Mâle : milieu de la queue plus noir que bleu'
+    es: 'Macho: centro de la cola con más negro que azul'
+    de: 'Männchen: Leibmitte mehr schwarz als blau geringelt'
   look: blue damselfly with middle abdominal segments more than half black, on a bulrush
   forms:
     male: blue damselfly with wide black abdominal bands and a blue tail tip
@@ -778,6 +918,11 @@ Enallagma civile:
     fr: Creuse une mare, et cet agrion sera peut-être la première demoiselle à la trouver. Il chasse les moucherons au-dessus de l'eau et de l'herbe. La femelle descend parfois sous l'eau pour pondre dans une tige.
     es: Si se excava un estanque nuevo, este caballito suele ser de los primeros en llegar. Caza mosquitas sobre el agua y la hierba. A veces la hembra se sumerge por completo para poner los huevos en un tallo.
     de: Einen neuen Teich findet diese Libelle oft als eine der Ersten. Sie jagt kleine Fliegen über Wasser und Gras. Zur Eiablage klettert das Weibchen manchmal an einem Stängel ganz unter Wasser.
+  mark:
+    en: 'Male: mostly blue tail, small teardrop spots behind the eyes'
+    fr: 'Mâle : queue surtout bleue, petites larmes derrière les yeux'
+    es: 'Macho: cola casi toda azul, gotitas tras los ojos'
+    de: 'Männchen: meist blauer Leib, kleine Tropfen hinter den Augen'
   look: bright blue damselfly with narrow black abdominal rings and small blue eyespots
   forms:
     male: bright blue damselfly with narrow black rings and black thorax stripes
@@ -799,6 +944,11 @@ Enallagma cyathigerum:
     fr: Des nuées de mâles rasent la surface des lacs, comme une brume bleue. Ils mangent des moucherons et se reposent en rang sur les tiges. Chacun porte une minuscule coupe noire dessinée juste derrière les ailes.
     es: Multitudes de machos vuelan a ras de los lagos, como una neblina azul. Comen mosquitas y descansan en fila sobre los tallos. Cada uno lleva dibujada una copita negra justo detrás de las alas.
     de: Scharen von Männchen schweben weit draußen über Seen wie ein blauer Dunst. Sie fressen Mücken und ruhen aufgereiht an Halmen. Jedes trägt gleich hinter den Flügeln ein winziges schwarzes Becherzeichen.
+  mark:
+    en: 'Male: a black mushroom shape where the blue tail begins'
+    fr: 'Mâle : un champignon noir au début de la queue bleue'
+    es: 'Macho: un hongo negro al inicio de la cola azul'
+    de: 'Männchen: ein schwarzer Pilzfleck am Anfang des blauen Hinterleibs'
   look: bright blue damselfly with black rings, broad blue shoulder stripes and a mushroom-shaped mark
   forms:
     male: bright blue damselfly with black rings and broad blue shoulder stripes
@@ -818,6 +968,11 @@ Enallagma divagans:
     fr: Cet agrion fin, à queue noire et bout turquoise, préfère les ruisseaux lents et ombragés. Il vole à la fin du printemps, presque sur place, au ras de l'eau.
     es: Este fino caballito, de cola negra con punta turquesa, prefiere arroyos lentos y sombreados. Vuela a finales de primavera, cerniéndose a ras del agua.
     de: Diese schlanke Libelle mit schwarzem Hinterleib und türkiser Spitze mag träge, schattige Bäche. Sie fliegt im späten Frühling und schwebt dicht über dem Wasser.
+  mark:
+    en: 'Male: turquoise chest, and a black tail with blue tip'
+    fr: 'Mâle : thorax turquoise, queue noire à bout bleu'
+    es: 'Macho: tórax turquesa y cola negra de punta azul'
+    de: 'Männchen: türkise Brust, schwarzer Hinterleib mit blauem Ende'
   look: slender damselfly with turquoise striped thorax, black abdomen and blue tip, by shaded streams
 
 Enallagma doubledayi:
@@ -830,6 +985,11 @@ Enallagma doubledayi:
     fr: Il vit dans les mares sableuses et peu profondes de la côte atlantique des États-Unis, et aussi à Cuba. Il réussit mieux là où il n'y a pas de poissons.
     es: Vive en charcas arenosas y poco profundas de la costa atlántica de Estados Unidos, y también en Cuba. Le va mejor donde no hay peces.
     de: Sie lebt an flachen Sandteichen nahe der Atlantikküste der USA und auch auf Kuba. Am besten gedeiht sie dort, wo keine Fische sind.
+  mark:
+    en: 'Male: mostly blue, with very thin marks behind the eyes'
+    fr: 'Mâle : surtout bleu, marques très fines derrière les yeux'
+    es: 'Macho: casi todo azul, con marcas muy finas tras los ojos'
+    de: 'Männchen: meist blau, sehr schmale Flecken hinter den Augen'
   look: bright blue damselfly with narrow black rings and thin eyespots, by sandy ponds
 
 Enallagma dubium:
@@ -846,6 +1006,11 @@ Enallagma durum:
     fr: Plus grand que les autres agrions bleus, il brave les rives venteuses des fleuves et des baies. Ses larves peuvent grandir dans une eau un peu salée.
     es: Más grande que otros caballitos azules, aguanta las orillas ventosas de grandes ríos y bahías. Sus crías pueden crecer en agua algo salada.
     de: Sie ist größer als andere Becherjungfern und trotzt den windigen Ufern breiter Flüsse und Buchten. Ihre Larven können in leicht salzigem Wasser aufwachsen.
+  mark:
+    en: 'Male: pointed black arrow marks along a blue tail'
+    fr: 'Mâle : flèches noires pointues sur la queue bleue'
+    es: 'Macho: flechas negras agudas a lo largo de la cola azul'
+    de: 'Männchen: spitze schwarze Pfeile auf blauem Hinterleib'
   look: large blue damselfly with pointed black arrow marks along the abdomen, on coastal reeds
 
 Enallagma ebrium:
@@ -860,6 +1025,11 @@ Enallagma ebrium:
     fr: Son nom latin veut dire « ivre », mais il vole aussi bien que les autres agrions. Il pullule parfois dans les marais du nord, surtout en eau calcaire.
     es: Su nombre latino significa «ebrio», aunque vuela tan bien como los demás. Puede abundar en los pantanos del norte, sobre todo si el agua tiene cal.
     de: Ihr lateinischer Name bedeutet „betrunken“, doch sie fliegt so gut wie jede andere. An Sümpfen des Nordens kann sie wimmeln, besonders bei kalkreichem Wasser.
+  mark:
+    en: 'Male: mostly blue tail, ending in tiny forked claspers'
+    fr: 'Mâle : queue surtout bleue, finie par de petites pinces fourchues'
+    es: 'Macho: cola casi toda azul, con pincitas bifurcadas al final'
+    de: 'Männchen: meist blauer Leib mit winzigen gegabelten Zangen'
   look: small light blue damselfly with black rings and a long black patch before the blue tip
 
 Enallagma eiseni:
@@ -878,6 +1048,11 @@ Enallagma exsulans:
     fr: La plupart de ses cousins aiment l'eau calme, mais cet agrion sombre préfère les rivières. Les mâles font du surplace au ras du courant et mangent des moucherons. La femelle verte descend sous l'eau pour pondre dans les plantes.
     es: Casi todos sus primos buscan agua quieta, pero este caballito oscuro prefiere arroyos y ríos. Los machos se ciernen sobre la corriente y comen mosquitas. La hembra, verde, se sumerge para poner los huevos en las plantas.
     de: Ihre Verwandten mögen meist stilles Wasser, doch diese dunkle Libelle bevorzugt Bäche und Flüsse. Die Männchen schweben dicht über der Strömung und fressen Mücken. Das grüne Weibchen kriecht zur Eiablage an Pflanzen unter Wasser.
+  mark:
+    en: 'Male: black tail with thin blue rings, short blue tip'
+    fr: 'Mâle : queue noire à fins anneaux bleus, court bout bleu'
+    es: 'Macho: cola negra con finos anillos azules y corta punta azul'
+    de: 'Männchen: schwarzer Leib, dünne blaue Ringe, kurzes blaues Ende'
   look: slender mostly black damselfly with thin blue rings and blue tip; females green-striped
   forms:
     male: slender black damselfly with blue thorax stripes, thin blue rings and a blue tip
@@ -895,6 +1070,11 @@ Enallagma geminatum:
     fr: 'Ce petit agrion vole si bas qu''il frôle l''étang. Il chasse les moucherons loin de la rive et atterrit sur les nénuphars : des jumelles t''aideront à le voir.'
     es: Este pequeño caballito vuela tan bajo que casi roza el estanque. Caza mosquitas lejos de la orilla y aterriza en los nenúfares, así que unos binoculares te ayudarán a verlo.
     de: Diese kleine Libelle fliegt so tief, dass sie den Teich fast berührt. Sie jagt Mücken fern vom Ufer und landet auf Seerosenblättern. Mit einem Fernglas siehst du sie besser.
+  mark:
+    en: 'Male: mostly black tail, wavy blue mark where it begins'
+    fr: 'Mâle : queue surtout noire, marque bleue ondulée à sa base'
+    es: 'Macho: cola casi negra, con marca azul ondulada al inicio'
+    de: 'Männchen: meist schwarzer Leib, am Anfang ein blauer Wellenfleck'
   look: small mostly black damselfly with blue thorax and tip, resting flat on a lily pad
 
 Enallagma hageni:
@@ -909,6 +1089,11 @@ Enallagma hageni:
     fr: La femelle descend le long d'une tige pour pondre sous l'eau, parfois pendant une demi-heure. Quand elle remonte, un mâle à l'affût peut la repêcher.
     es: La hembra baja por un tallo para poner sus huevos bajo el agua, a veces durante media hora. Cuando sale a flote, un macho que espera puede rescatarla.
     de: Das Weibchen kriecht zur Eiablage an einem Halm unter Wasser und bleibt dort manchmal eine halbe Stunde. Taucht es auf, zieht ein wartendes Männchen es oft heraus.
+  mark:
+    en: 'Male: blue tail, long black patch before the tip'
+    fr: 'Mâle : queue bleue à longue plage noire avant le bout'
+    es: 'Macho: cola azul con largo tramo negro antes de la punta'
+    de: 'Männchen: blauer Leib mit langem schwarzem Stück vor dem Ende'
   look: small bright blue damselfly with black rings, narrow eyespots and black patch before the tip
 
 Enallagma laterale:
@@ -937,6 +1122,11 @@ Enallagma praevarum:
     fr: Il vit dans les vasques des arroyos, les ruisseaux du sud-ouest aride des États-Unis et du Mexique. Le mâle a plus de noir sur la queue que son voisin l'Agrion civil.
     es: Vive en las pozas de los arroyos del árido suroeste de Estados Unidos y de México. El macho tiene más negro en la cola que el caballito azul más común de la zona.
     de: Sie lebt an Tümpeln der Arroyos, der Bachbetten im trockenen Südwesten der USA und in Mexiko. Das Männchen trägt mehr Schwarz als die häufigste Becherjungfer dort.
+  mark:
+    en: 'Male: long black spear marks over the tail''s blue middle'
+    fr: 'Mâle : longues lances noires sur le milieu bleu de la queue'
+    es: 'Macho: largas lanzas negras en el centro azul de la cola'
+    de: 'Männchen: lange schwarze Spieße auf der blauen Leibmitte'
   look: blue damselfly with long pointed black marks covering much of the middle abdomen
 
 Enallagma risi:
@@ -958,6 +1148,11 @@ Enallagma signatum:
     fr: La plupart de ses cousins sont bleus, mais ce mâle est orange vif ! Il sort en fin d'après-midi pour se poser sur les nénuphars et chasser les moucherons, et reste sur l'étang jusqu'au crépuscule.
     es: Casi todos sus primos son azules, ¡pero este macho es naranja brillante! Sale al final de la tarde a posarse en los nenúfares y cazar mosquitas, y se queda en el estanque hasta el anochecer.
     de: Die meisten ihrer Verwandten sind blau, doch dieses Männchen leuchtet orange! Es erscheint am späten Nachmittag, sitzt auf Seerosenblättern und jagt bis zur Dämmerung Mücken über dem Teich.
+  mark:
+    en: 'Male: orange and black stripes, with an orange tail tip'
+    fr: 'Mâle : rayé d''orange et de noir, bout de la queue orange'
+    es: 'Macho: rayas naranjas y negras, punta de la cola naranja'
+    de: 'Männchen: orange-schwarz gestreift mit orangem Leibende'
   look: slim orange and black striped damselfly with orange eyes and an orange tail tip
   forms:
     male: slim orange and black damselfly with orange eyes and an orange tail tip
@@ -976,6 +1171,11 @@ Enallagma traviatum:
     fr: Très fin et bleu pâle, il a de si grosses taches derrière les yeux que sa tête paraît toute bleue. Il vole sur place parmi les plantes du bord des lacs au début de l'été.
     es: Muy fino y azul claro, tiene manchas tan grandes tras los ojos que su cabeza parece toda azul. Se cierne entre las plantas de la orilla de los lagos a principios de verano.
     de: Sie ist sehr dünn und blassblau, mit so großen Flecken hinter den Augen, dass der Kopf fast ganz blau wirkt. Im Frühsommer schwebt sie zwischen den Pflanzen am Seeufer.
+  mark:
+    en: Mostly pale blue head and chest, very thin dark tail
+    fr: Tête et thorax surtout bleu pâle, queue sombre très fine
+    es: Cabeza y tórax casi celestes, cola oscura muy fina
+    de: Kopf und Brust meist hellblau, sehr dünner dunkler Leib
   look: very slender damselfly with pale blue thorax, big blue eyespots and black abdomen with blue tip
 
 Enallagma vesperum:
@@ -990,6 +1190,11 @@ Enallagma vesperum:
     fr: Cette demoiselle jaune citron sort quand les autres vont dormir. Au coucher du soleil, elle survole les nénuphars, parfois jusqu'à la nuit noire.
     es: Este caballito amarillo limón sale cuando los demás se van a dormir. Al ponerse el sol vuela sobre los nenúfares, a veces hasta ya entrada la noche.
     de: Diese zitronengelbe Libelle kommt heraus, wenn andere schlafen gehen. Bei Sonnenuntergang fliegt sie über den Seerosen, manchmal bis in die Dunkelheit.
+  mark:
+    en: 'Male: lemon-yellow chest and a pale blue tail tip'
+    fr: 'Mâle : thorax jaune citron, bout de la queue bleu pâle'
+    es: 'Macho: tórax amarillo limón y punta de la cola celeste'
+    de: 'Männchen: zitronengelbe Brust und hellblaues Leibende'
   look: slender damselfly with lemon-yellow thorax, dark abdomen and a pale blue tip
 
 Enallagma weewa:
@@ -1017,6 +1222,11 @@ Erythromma najas:
     fr: Chaque mâle aux yeux rouges fait d'un nénuphar son île et en chasse ses rivaux. Il mange des moucherons. Dès que les nuages cachent le soleil, il quitte l'étang pour les arbres voisins.
     es: Cada macho de ojos rojos convierte un nenúfar en su isla y echa de allí a sus rivales. Come mosquitas. Cuando las nubes tapan el sol, deja el estanque y se va a los árboles cercanos.
     de: Jedes rotäugige Männchen macht ein Seerosenblatt zu seiner Insel und vertreibt Rivalen. Es frisst kleine Fliegen. Schieben sich Wolken vor die Sonne, zieht es sich in die nächsten Bäume zurück.
+  mark:
+    en: 'Male: dark red eyes, square-cut blue tail tip'
+    fr: 'Mâle : yeux rouge sombre, bout de queue bleu coupé net'
+    es: 'Macho: ojos rojo oscuro, punta azul de la cola bien cortada'
+    de: 'Männchen: dunkelrote Augen, scharf abgesetztes blaues Leibende'
   look: sturdy dark damselfly with deep red eyes and blue tail tip on a lily pad
   forms:
     male: dark damselfly with deep red eyes, blue thorax sides and a blue tail tip
@@ -1034,6 +1244,11 @@ Erythromma viridulum:
     fr: Les mâles aux yeux rouges se posent au large sur les herbiers flottants, la queue un peu relevée. L'espèce gagne le nord et a atteint l'Angleterre en 1999.
     es: Los machos, de ojos rojos, se posan lejos de la orilla sobre algas flotantes, con la cola algo alzada. Avanza hacia el norte y llegó a Gran Bretaña en 1999.
     de: Die rotäugigen Männchen sitzen weit draußen auf Pflanzenteppichen, den Hinterleib leicht hochgebogen. Sie breitet sich nach Norden aus und erreichte 1999 England.
+  mark:
+    en: 'Male: tomato-red eyes, black X on the blue tail tip'
+    fr: 'Mâle : yeux rouge tomate, X noir sur le bout bleu de la queue'
+    es: 'Macho: ojos rojo tomate, X negra en la punta azul de la cola'
+    de: 'Männchen: tomatenrote Augen, schwarzes X auf blauem Leibende'
   look: small dark damselfly with tomato-red eyes and upcurved blue-tipped abdomen on floating weed
 
 Hesperagrion:
@@ -1072,6 +1287,11 @@ Ischnura aurora:
     fr: 'Vert, orange et bleu : tout tient sur ce minuscule chasseur de moucherons des bords de mare. Il est si léger que le vent le porte au-dessus de l''océan, jusqu''à de lointaines îles du Pacifique.'
     es: 'Verde, naranja y azul: todo cabe en este diminuto cazador de mosquitas de las orillas con hierba. Es tan ligero que viaja con el viento sobre el océano y ha llegado a remotas islas del Pacífico.'
     de: Grün, Orange und Blau passen alle auf diese winzige Mückenjägerin grasiger Teichufer. Sie ist so leicht, dass der Wind sie über den Ozean bis auf ferne Pazifikinseln getragen hat.
+  mark:
+    en: 'Male: green chest, orange-red tail and a blue tip'
+    fr: 'Mâle : thorax vert, queue rouge orangé à bout bleu'
+    es: 'Macho: tórax verde y cola rojo anaranjada de punta azul'
+    de: 'Männchen: grüne Brust, orangeroter Leib mit blauem Ende'
   look: tiny damselfly with green and black thorax, orange-red abdomen and a blue tip
   forms:
     male: tiny damselfly with a green and black thorax, orange-red abdomen and blue tip
@@ -1095,6 +1315,11 @@ Ischnura cervula:
     fr: Le mâle porte quatre points bleus sur le dos, comme sur un dé. Il chasse de minuscules insectes dans les roseaux des étangs et des fossés de l'Ouest américain. C'est l'une des premières demoiselles du printemps.
     es: El macho tiene cuatro puntos azules en la espalda, como un dado. Caza insectos diminutos entre los juncos de estanques y zanjas del oeste de Norteamérica. Es uno de los primeros caballitos de la primavera.
     de: Vier blaue Punkte auf dem Rücken, wie bei einem Würfel, verraten das Männchen. Es jagt winzige Insekten im Schilf von Teichen und Gräben im Westen Nordamerikas. Im Frühling gehört es zu den ersten Libellen.
+  mark:
+    en: 'Male: four pale blue dots on a black back'
+    fr: 'Mâle : quatre points bleu pâle sur le dos noir'
+    es: 'Macho: cuatro puntos celestes en el dorso negro'
+    de: 'Männchen: vier hellblaue Punkte auf schwarzem Rücken'
   look: small black damselfly with four blue dots on the thorax top and a blue tail tip
   forms:
     male: small black damselfly with four blue dots on the thorax and a blue tip
@@ -1119,6 +1344,11 @@ Ischnura denticollis:
     fr: Le dos du mâle est tout noir, sans les rayures ni les points de la plupart de ses cousins. Cette minuscule demoiselle se cache dans les laîches des sources de l'Ouest américain et du Mexique.
     es: El dorso del macho es todo negro, sin las rayas ni los puntos de casi todos sus parientes. Este diminuto caballito se oculta en las juncias de manantiales del oeste norteamericano y México.
     de: Der Rücken des Männchens ist ganz schwarz, ohne die Streifen oder Punkte der meisten Pechlibellen. Der Winzling lebt in Seggen an Quellen im Westen der USA und in Mexiko.
+  mark:
+    en: 'Male: solid black back with no stripes or dots'
+    fr: 'Mâle : dos tout noir, sans rayures ni points'
+    es: 'Macho: dorso todo negro, sin rayas ni puntos'
+    de: 'Männchen: ganz schwarzer Rücken ohne Streifen oder Punkte'
   look: tiny damselfly with solid black thorax top, blue-green sides and blue patch near the tip
 
 Ischnura elegans:
@@ -1133,6 +1363,11 @@ Ischnura elegans:
     fr: Avec sa tache vive au bout d'un corps sombre, il semble porter un feu arrière bleu. Il chasse les moucherons près des mares et des fossés, même par temps gris. Les jeunes femelles peuvent être violettes ou rose saumon.
     es: Con una mancha brillante al final del cuerpo oscuro, parece llevar una luz trasera azul. Caza mosquitas en charcas y acequias, incluso en días nublados. Las hembras jóvenes pueden ser violetas o rosa salmón.
     de: Mit dem hellen Fleck am dunklen Hinterleib scheint sie ein blaues Rücklicht zu tragen. Sie jagt Mücken an Teichen und Gräben, sogar bei trübem Wetter. Junge Weibchen können violett oder lachsrosa sein.
+  mark:
+    en: Black tail with one blue band just before the tip
+    fr: Queue noire à un anneau bleu juste avant le bout
+    es: Cola negra con una banda azul justo antes de la punta
+    de: Schwarzer Hinterleib mit blauem Ring kurz vor dem Ende
   look: black damselfly with a single bright blue band near the tail tip and two-toned wing spots
   forms:
     male: black damselfly with a blue striped thorax and one bright blue tail band
@@ -1176,6 +1411,11 @@ Ischnura hastata:
     fr: Cette minuscule demoiselle jaune chasse les moucherons dans l'herbe des marais, mais le vent peut l'emporter par-delà la mer. Aux Açores, il n'y a que des femelles, qui ont des filles sans aucun mâle.
     es: Este diminuto caballito amarillo caza mosquitas entre la hierba de los pantanos, pero el viento puede llevarlo al otro lado del mar. En las Azores solo hay hembras, que tienen hijas sin necesidad de machos.
     de: Diese winzige gelbe Libelle jagt Mücken tief im Sumpfgras, doch der Wind kann sie übers Meer tragen. Auf den Azoren gibt es nur Weibchen, die ganz ohne Männchen Töchter bekommen.
+  mark:
+    en: 'Male: bright yellow tail and a green-striped chest'
+    fr: 'Mâle : queue jaune vif et thorax rayé de vert'
+    es: 'Macho: cola amarillo vivo y tórax con rayas verdes'
+    de: 'Männchen: leuchtend gelber Hinterleib, grün gestreifte Brust'
   look: tiny damselfly with a bright yellow abdomen and green striped thorax; females orange or grey
   forms:
     male: tiny damselfly with a bright yellow abdomen and green striped thorax
@@ -1195,6 +1435,11 @@ Ischnura heterosticta:
     fr: Mares de ferme, bassins de parc et ruisseaux lents de toute l'Australie plaisent à ce mangeur de moucherons. Les jeunes femelles sont souvent bleues comme les mâles, puis deviennent gris-vert à l'âge de pondre.
     es: Este comedor de mosquitas vive en charcas, estanques de parques y arroyos lentos de toda Australia. Las hembras jóvenes suelen ser azules como los machos, y se vuelven de un verde grisáceo cuando ya pueden poner huevos.
     de: Viehtränken, Parkteiche und träge Bäche in ganz Australien gefallen dieser Mückenjägerin. Junge Weibchen sind oft blau wie die Männchen und werden graugrün, wenn sie Eier legen können.
+  mark:
+    en: 'Male: blue chest stripes and round blue spots behind eyes'
+    fr: 'Mâle : thorax rayé de bleu, points bleus ronds derrière les yeux'
+    es: 'Macho: tórax con rayas azules y puntos azules tras los ojos'
+    de: 'Männchen: blaue Bruststreifen, runde blaue Punkte hinter den Augen'
   look: black-backed damselfly with blue thorax stripes, round blue eyespots and a blue tail tip
   forms:
     male: black-backed damselfly with blue thorax stripes, blue eyespots and a blue tail tip
@@ -1210,6 +1455,11 @@ Ischnura kellicotti:
     fr: Elle passe toute sa vie sur les nénuphars, et ses larves s'accrochent sous les feuilles. L'adulte se tient sur une feuille, le bout de la queue courbé pour la toucher.
     es: Pasa toda su vida en los nenúfares, y sus crías se aferran bajo las hojas. El adulto se posa en una hoja con la punta de la cola doblada hasta tocarla.
     de: Sie verbringt ihr ganzes Leben an Seerosen, die Larven klammern sich unter die Blätter. Die Libelle steht auf einem Blatt und biegt das Hinterende darauf hinab.
+  mark:
+    en: Very big blue or orange spots behind the eyes
+    fr: Très grosses taches bleues ou orange derrière les yeux
+    es: Manchas azules o naranjas muy grandes tras los ojos
+    de: Sehr große blaue oder orange Flecken hinter den Augen
   look: blue or orange and black damselfly with large eyespots, tail bent down on a lily pad
 
 Ischnura perparva:
@@ -1222,6 +1472,11 @@ Ischnura perparva:
     fr: Les jeunes femelles sont orange et noir, mais deviennent vite d'un gris poudré. Elles pondent seules dans les mares herbeuses de l'ouest de l'Amérique du Nord.
     es: Las hembras jóvenes son naranjas y negras, pero pronto se vuelven de un gris empolvado. Ponen solas sus huevos en charcas con plantas del oeste de Norteamérica.
     de: Junge Weibchen sind orange und schwarz, werden aber bald ganz pudergrau. Sie legen ihre Eier allein in krautige Teiche des westlichen Nordamerika.
+  mark:
+    en: 'Male: green-striped chest, blue tip; female: powdery grey'
+    fr: 'Mâle : thorax rayé de vert, bout bleu ; femelle : gris poudré'
+    es: 'Macho: rayas verdes y punta azul; hembra: toda gris empolvada'
+    de: 'Männchen: grüne Streifen, blaues Ende; Weibchen: grau bereift'
   look: small black damselfly with green thorax stripes and blue tip; females powdery grey
 
 Ischnura posita:
@@ -1236,6 +1491,11 @@ Ischnura posita:
     fr: 'Regarde bien ses épaules : chacune porte un minuscule point d''exclamation ! Cette demoiselle se faufile entre les plantes ombragées des mares et des fossés, où elle attrape de tout petits insectes.'
     es: 'Fíjate en sus hombros: ¡cada uno lleva un diminuto signo de exclamación! Este caballito vuela despacio entre las plantas sombreadas de charcas y zanjas, atrapando insectos minúsculos.'
     de: 'Schau dir ihre Schultern an: Auf jeder steht ein winziges Ausrufezeichen! Diese Libelle schwebt durch schattige Pflanzen an Teichen und Gräben und fängt kleinste Insekten.'
+  mark:
+    en: Shoulder stripe broken like an exclamation mark
+    fr: Bande d'épaule coupée en point d'exclamation
+    es: Franja del hombro cortada como un signo de exclamación
+    de: Schulterstreif unterbrochen wie ein Ausrufezeichen
   look: tiny dark damselfly with green or blue shoulder stripes broken like exclamation marks
   forms:
     male: tiny black damselfly with green shoulder stripes broken like exclamation marks
@@ -1266,6 +1526,11 @@ Ischnura ramburii:
     fr: Petite mais féroce, cette demoiselle mange ses cousines aussi bien que des moucherons. Elle vit près des étangs et des marais ensoleillés, même un peu salés. Certaines femelles sont orange, d'autres ressemblent tout à fait aux mâles.
     es: Pequeño pero feroz, come otros caballitos además de mosquitas. Vive en estanques y marismas soleados, aunque sean algo salados. Algunas hembras son naranjas y otras son iguales a los machos.
     de: 'Klein, aber wild: Sie frisst neben Mücken auch andere Kleinlibellen. Sie lebt an sonnigen Teichen und Sümpfen, selbst an leicht salzigen. Manche Weibchen sind orange, andere sehen genau wie Männchen aus.'
+  mark:
+    en: 'Male: green chest, tail yellow below with one blue band'
+    fr: 'Mâle : thorax vert, queue jaune dessous à un anneau bleu'
+    es: 'Macho: tórax verde, cola amarilla debajo con una banda azul'
+    de: 'Männchen: grüne Brust, Leib unten gelb mit einem blauen Ring'
   look: damselfly with green thorax, black-topped yellowish abdomen and blue tail band; females orange or olive
   forms:
     male: damselfly with a green striped thorax, black-topped yellowish abdomen and blue tail band
@@ -1293,6 +1558,11 @@ Ischnura senegalensis:
     fr: De l'Afrique au Japon, cet agrion chasse de petits insectes sur les mares et les rizières. Il supporte l'eau salée ou sale. Ses œufs voyagent sur les plantes aquatiques, si bien qu'il sort parfois d'un aquarium, loin de chez lui.
     es: De África a Japón, este caballito caza insectos pequeños en charcas y arrozales. Aguanta el agua salobre o sucia. Sus huevos viajan en plantas acuáticas, y a veces nace en un acuario muy lejos de casa.
     de: Von Afrika bis Japan jagt sie kleine Insekten über Teichen und Reisfeldern. Salziges oder schmutziges Wasser stört sie kaum. Ihre Eier reisen mit Wasserpflanzen, darum schlüpft manchmal eine fern der Heimat aus einem Aquarium.
+  mark:
+    en: 'Male: green chest, tail yellow below, blue near both ends'
+    fr: 'Mâle : thorax vert, queue jaune dessous, bleue aux deux bouts'
+    es: 'Macho: tórax verde, cola amarilla debajo y azul en los extremos'
+    de: 'Männchen: grüne Brust, Leib unten gelb, an beiden Enden blau'
   look: damselfly with green thorax, black-topped yellowish abdomen and blue tail band; females often orange
   forms:
     male: damselfly with a blue-green thorax, black-topped yellowish abdomen and blue tail band
@@ -1311,6 +1581,11 @@ Ischnura verticalis:
     fr: Ce petit chasseur de moucherons habite presque tous les étangs herbeux du nord-est de l'Amérique du Nord. Les jeunes femelles sont orange et deviennent bleu poudré avec l'âge. La plupart ne s'accouplent qu'une fois, puis repoussent les mâles en battant des ailes.
     es: Este pequeño cazador de mosquitas vive en casi cualquier estanque con plantas del noreste de Norteamérica. Las hembras jóvenes son naranjas y con la edad se vuelven azuladas. Casi todas se aparean una sola vez y luego ahuyentan a los machos aleteando.
     de: Fast jeder bewachsene Teich im Nordosten Nordamerikas beherbergt diesen kleinen Mückenjäger. Junge Weibchen sind orange und werden später puderblau. Die meisten paaren sich nur einmal und scheuchen dann die Männchen mit Flügelschlägen fort.
+  mark:
+    en: 'Male: unbroken green shoulder stripes and a blue tail tip'
+    fr: 'Mâle : bandes d''épaule vertes entières, bout de la queue bleu'
+    es: 'Macho: franjas verdes del hombro enteras, punta de la cola azul'
+    de: 'Männchen: durchgehende grüne Schulterstreifen, blaues Leibende'
   look: small black damselfly with green shoulder stripes and blue tail tip; females powdery grey-blue
   forms:
     male: small black damselfly with green shoulder stripes and a blue tail tip
@@ -1374,6 +1649,11 @@ Nehalennia gracilis:
     fr: Fine comme une aiguille de pin, cette demoiselle verte vit dans les tourbières à sphaignes. On ne remarque souvent que le bout tout bleu de sa queue.
     es: Fino como una aguja de pino, este duendecillo verde vive en turberas de musgo. A menudo solo se nota la punta toda azul de su cola.
     de: Dünn wie eine Kiefernnadel lebt diese grüne Zwerglibelle in Torfmoosmooren. Oft bemerkt man nur die ganz blaue Spitze ihres Hinterleibs.
+  mark:
+    en: 'Male: metallic green, with a solid blue tail tip'
+    fr: 'Mâle : vert métallique, bout de la queue tout bleu'
+    es: 'Macho: verde metálico, con la punta de la cola toda azul'
+    de: 'Männchen: metallgrün mit ganz blauem Leibende'
   look: hair-thin metallic green damselfly with a solid blue tail tip, in a bog
 
 Nehalennia integricollis:
@@ -1392,6 +1672,11 @@ Nehalennia irene:
     fr: Cette minuscule demoiselle vert métallique se faufile entre les laîches et évite l'eau libre. Certaines femelles portent les mêmes couleurs que les mâles.
     es: Este diminuto caballito verde metálico se cuela entre las juncias y evita el agua abierta. Algunas hembras llevan los mismos colores que los machos.
     de: Diese winzige metallgrüne Libelle schlüpft zwischen Seggenhalmen hindurch und meidet offenes Wasser. Manche Weibchen tragen dieselben Farben wie die Männchen.
+  mark:
+    en: 'Male: metallic green, with dark spots in the blue tip'
+    fr: 'Mâle : vert métallique, bout bleu taché de sombre'
+    es: 'Macho: verde metálico, con manchas oscuras en la punta azul'
+    de: 'Männchen: metallgrün, dunkle Flecken im blauen Leibende'
   look: tiny thin metallic green damselfly with pale blue sides and dark-spotted blue tail tip
 
 Nehalennia pallidula:
@@ -1505,6 +1790,11 @@ Pseudagrion microcephalum:
     fr: Le mâle bleu ciel se pose sur les tiges qui dépassent des étangs et des rivières lentes et fonce sur les moucherons. Il paraît trop fragile pour voyager, pourtant on en a vu migrer en masse sur la côte ouest de l'Inde.
     es: El macho celeste se posa en tallos que asoman de estanques y ríos lentos y persigue mosquitas. Parece muy delicado para viajar, pero en la costa oeste de la India se han visto grandes migraciones.
     de: Das himmelblaue Männchen sitzt auf Halmen in Teichen und trägen Flüssen und jagt winzige Fliegen. Es wirkt zu zart zum Reisen, doch an Indiens Westküste wurden schon große Wanderzüge beobachtet.
+  mark:
+    en: 'Male: blue eyes and striped chest, black-topped tail, blue tip'
+    fr: 'Mâle : yeux et thorax bleus, queue noire dessus à bout bleu'
+    es: 'Macho: ojos y tórax azules, cola negra encima con punta azul'
+    de: 'Männchen: Augen und Brust blau, Leib oben schwarz mit blauem Ende'
   look: bright blue damselfly with black thorax stripes, blue eyes and black-topped abdomen with blue tip
   forms:
     male: bright blue damselfly with black thorax stripes and a black-topped abdomen tipped blue
@@ -1521,6 +1811,11 @@ Pseudagrion pilidorsum:
     fr: Le mâle a la face et le thorax rouge feu, et un bout rouge à sa queue noire. Il se pose sur les herbes des ruisseaux ensoleillés, à Taïwan ou aux Philippines par exemple.
     es: El macho tiene la cara y el tórax rojo fuego, y una punta roja en su cola negra. Se posa en hierbas sobre arroyos soleados de islas como Taiwán y Filipinas.
     de: Gesicht und Brust des Männchens sind feuerrot, ebenso die Spitze des schwarzen Hinterleibs. Es sitzt auf Gräsern über sonnigen Bächen, etwa auf Taiwan und den Philippinen.
+  mark:
+    en: 'Male: red face and chest, black tail with red tip'
+    fr: 'Mâle : face et thorax rouges, queue noire à bout rouge'
+    es: 'Macho: cara y tórax rojos, cola negra de punta roja'
+    de: 'Männchen: Gesicht und Brust rot, schwarzer Leib mit rotem Ende'
   look: damselfly with a red face and thorax, black abdomen and red tail tip
 
 Pseudagrion pruinosum:
@@ -1551,6 +1846,11 @@ Pyrrhosoma nymphula:
     fr: Quand cette demoiselle rouge apparaît à la mare, le printemps est vraiment là. Elle se chauffe sur les feuilles et cueille de petits insectes sur les plantes. Sous l'eau, chaque larve défend son petit terrain de chasse.
     es: Cuando este caballito rojo aparece en la charca, ya es primavera de verdad. Toma el sol en las hojas y atrapa insectos pequeños en las plantas. Bajo el agua, cada cría defiende su rincón de caza.
     de: Taucht diese rote Libelle am Teich auf, ist wirklich Frühling. Sie sonnt sich auf Blättern und pflückt kleine Insekten von Pflanzen. Unter Wasser verteidigt jede Larve ihr eigenes kleines Jagdrevier.
+  mark:
+    en: Red with black legs and red or yellow shoulder stripes
+    fr: Rouge à pattes noires, bandes d'épaule rouges ou jaunes
+    es: Rojo con patas negras y franjas del hombro rojas o amarillas
+    de: Rot mit schwarzen Beinen, Schulterstreifen rot oder gelb
   look: deep red damselfly with black legs, red eyes and black bands near the tail tip
   forms:
     male: deep red damselfly with black legs and black bands near the tail tip
@@ -1591,6 +1891,11 @@ Telebasis salva:
     fr: Tel une allumette rougeoyante, le mâle survole les mares herbeuses des régions sèches. Il se nourrit de moucherons. Les couples se posent sur les tapis d'algues flottantes pour pondre.
     es: Como un fósforo encendido, el macho vuela sobre las charcas con plantas de las tierras secas. Se alimenta de mosquitas. Las parejas se posan en las algas flotantes para poner los huevos.
     de: Wie ein glühendes Streichholz schwebt das Männchen über bewachsenen Tümpeln in trockenen Gegenden. Es frisst winzige Fliegen. Zur Eiablage landen die Paare auf treibenden Algenmatten.
+  mark:
+    en: 'Male: red eyes and an all-red tail without black'
+    fr: 'Mâle : yeux rouges et queue toute rouge, sans noir'
+    es: 'Macho: ojos rojos y cola toda roja, sin negro'
+    de: 'Männchen: rote Augen, ganz roter Hinterleib ohne Schwarz'
   look: small damselfly with an entirely bright red abdomen, red eyes and black-marked thorax
   forms:
     male: small damselfly with red eyes and an entirely bright red abdomen
@@ -1610,6 +1915,11 @@ Xanthagrion erythroneurum:
     fr: Rouge devant et bleue au bout, elle ne se confond guère. Elle rase les retenues et les lacs de toute l'Australie, même dans l'intérieur aride.
     es: Rojo por delante y azul en la punta, es difícil de confundir. Vuela a ras de represas y lagos de toda Australia, incluso en el árido interior.
     de: Vorn rot und an der Spitze blau ist sie kaum zu verwechseln. Sie streicht in ganz Australien über Farmteiche und Seen, selbst im trockenen Inland.
+  mark:
+    en: Red face and chest, with blue at the tail tip
+    fr: Face et thorax rouges, du bleu au bout de la queue
+    es: Cara y tórax rojos, con azul en la punta de la cola
+    de: Gesicht und Brust rot, Blau am Leibende
   look: damselfly with red face and thorax, dark abdomen and blue bands at the tip
 
 Xanthocnemis zealandica:
@@ -1625,6 +1935,11 @@ Xanthocnemis zealandica:
     fr: Cette demoiselle rouge ne vit qu'en Nouvelle-Zélande, des bassins de jardin aux lacs de montagne. En altitude, ses larves mettent des années à grandir.
     es: Este caballito rojo solo vive en Nueva Zelanda, desde estanques de jardín hasta lagunas de montaña. En lugares altos y fríos, sus crías tardan años en crecer.
     de: Diese rote Libelle lebt nur in Neuseeland, vom Gartenteich bis zum Bergsee. In kalten Höhen brauchen ihre Larven Jahre zum Wachsen.
+  mark:
+    en: 'Male: red with thin black tail rings and reddish legs'
+    fr: 'Mâle : rouge à fins anneaux noirs, pattes rougeâtres'
+    es: 'Macho: rojo con finos anillos negros y patas rojizas'
+    de: 'Männchen: rot mit dünnen schwarzen Ringen und rötlichen Beinen'
   look: red damselfly with black-striped thorax, thin black rings and dark marks near the tip
   forms:
     male: red damselfly with a black-striped thorax and thin black abdominal rings

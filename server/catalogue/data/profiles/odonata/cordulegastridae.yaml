@@ -67,6 +67,11 @@ Cordulegaster boltonii:
     fr: Annelé d'or, il patrouille les petits ruisseaux des collines et des landes et attrape même guêpes et bourdons. Ses larves restent enfouies au fond jusqu'à cinq ans.
     es: Con sus anillos de oro patrulla arroyos de montes y brezales, y atrapa hasta avispas y abejorros. Sus crías viven enterradas en el fondo hasta cinco años.
     de: Goldgeringelt patrouilliert sie an schmalen Bächen in Hügeln und Heiden und fängt sogar Wespen und Hummeln. Ihre Larven leben bis zu fünf Jahre im Bachgrund vergraben.
+  mark:
+    en: Yellow rings around a black tail
+    fr: Anneaux jaunes autour d'une queue noire
+    es: Anillos amarillos en una cola negra
+    de: Gelbe Ringe um einen schwarzen Hinterleib
   look: very large black dragonfly with paired yellow rings and green eyes meeting at a point
 
 Cordulegaster charpentieri:
@@ -88,6 +93,11 @@ Cordulegaster diastatops:
     fr: Des triangles jaunes courent sur les flancs de son corps noir, et ses yeux verts ne se touchent pas. Il vit près des filets d'eau ensoleillés du nord-est de l'Amérique.
     es: Unos triángulos amarillos recorren los lados de su cuerpo negro, y sus ojos verdes no llegan a tocarse. Vive en hilos de agua soleados del noreste de Norteamérica.
     de: Gelbe Dreiecke laufen an beiden Seiten ihres schwarzen Körpers entlang, und die grünen Augen berühren sich nicht. Sie lebt an sonnigen Rinnsalen im Nordosten Nordamerikas.
+  mark:
+    en: Yellow arrow marks along each side of the tail
+    fr: Flèches jaunes de chaque côté de la queue
+    es: Flechas amarillas a cada lado de la cola
+    de: Gelbe Pfeile an beiden Seiten des Hinterleibs
   look: black dragonfly with green eyes and yellow triangles along each side of the abdomen
 
 Cordulegaster dorsalis:
@@ -100,6 +110,11 @@ Cordulegaster dorsalis:
     fr: Cette grande libellule aux yeux bleus suit les ruisseaux ombragés de l'Ouest américain. La femelle monte et descend comme une machine à coudre pour planter ses œufs dans le sable.
     es: Esta gran libélula de ojos azules sigue los arroyos sombreados del oeste norteamericano. La hembra sube y baja como una máquina de coser para clavar sus huevos en la arena.
     de: Diese große, blauäugige Libelle folgt schattigen Bergbächen im Westen Nordamerikas. Das Weibchen wippt wie eine Nähmaschine, um seine Eier in den Sand zu stechen.
+  mark:
+    en: Blue eyes, and yellow saddle spots along the tail
+    fr: Yeux bleus, selles jaunes le long de la queue
+    es: Ojos azules y manchas amarillas a lo largo de la cola
+    de: Blaue Augen, gelbe Sattelflecken auf dem Hinterleib
   look: large dark dragonfly with blue eyes and yellow saddle spots along the abdomen
 
 Cordulegaster erronea:
@@ -118,6 +133,11 @@ Cordulegaster maculata:
     fr: Des paires de taches jaunes courent le long de son corps sombre. Au printemps, les mâles font de longs trajets au ras des ruisseaux forestiers de l'est de l'Amérique du Nord.
     es: Pares de manchas amarillas recorren su largo cuerpo oscuro. En primavera, los machos hacen largas rondas a ras de los arroyos de bosque del este de Norteamérica.
     de: Paare gelber Flecken laufen über ihren langen, dunklen Körper. Im Frühling fliegen die Männchen lange Strecken dicht über klaren Waldbächen des östlichen Nordamerika.
+  mark:
+    en: Pairs of rounded yellow spots down the tail
+    fr: Paires de taches jaunes arrondies le long de la queue
+    es: Pares de manchas amarillas redondeadas en la cola
+    de: Paare runder gelber Flecken auf dem Hinterleib
   look: large dark dragonfly with blue-green eyes and pairs of rounded yellow spots down the abdomen
 
 Cordulegaster obliqua:
@@ -132,4 +152,9 @@ Cordulegaster obliqua:
     fr: Une file de pointes de flèche jaunes descend le long de son dos. Malgré sa taille, il se reproduit dans des ruisselets forestiers que tu pourrais enjamber.
     es: Una fila de puntas de flecha amarillas baja por su dorso. Con lo grande que es, se cría en arroyitos de bosque que cruzarías de un paso.
     de: Eine Reihe gelber Pfeilspitzen zeigt ihren Rücken hinab. So groß sie ist, wächst sie doch in Waldrinnsalen auf, über die du mit einem Schritt kämst.
+  mark:
+    en: One row of yellow arrowheads on top of the tail
+    fr: Un rang de flèches jaunes sur le dessus de la queue
+    es: Una fila de flechas amarillas sobre la cola
+    de: Eine Reihe gelber Pfeilspitzen oben auf dem Hinterleib
   look: large black dragonfly with a row of yellow arrowheads along the top of the abdomen

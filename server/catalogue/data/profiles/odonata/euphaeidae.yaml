@@ -52,6 +52,11 @@ Euphaea decorata:
     fr: Le mâle noir porte une bande sombre sur chaque aile arrière et garde un rocher dans le torrent. On le voit souvent dans les collines de Hong Kong.
     es: El macho negro lleva una banda oscura en cada ala trasera y vigila una roca del torrente. Se ve a menudo en los montes de Hong Kong.
     de: Das schwarze Männchen trägt ein dunkles Band auf jedem Hinterflügel und bewacht einen Felsen im Wildbach. In Hongkongs Bergen sieht man es oft.
+  mark:
+    en: 'Male: black, with a dark band near each back wingtip'
+    fr: 'Mâle : noir, à bande sombre près du bout de l''aile arrière'
+    es: 'Macho: negro, con banda oscura cerca de la punta del ala trasera'
+    de: 'Männchen: schwarz, dunkle Binde vor der Hinterflügelspitze'
   look: black damselfly with a broad black band near each hindwing tip, on a stream rock
 
 Euphaea formosa:
@@ -65,6 +70,11 @@ Euphaea formosa:
     fr: Elle ne vit qu'à Taïwan, où les mâles rouge et noir se posent sur les rochers des torrents. Ses larves plates s'accrochent sous les pierres et ont des branchies sur les flancs.
     es: Solo vive en Taiwán, donde los machos rojinegros se posan en las rocas de los torrentes. Sus crías, planas, se aferran bajo las piedras y tienen branquias a los lados.
     de: Sie lebt nur auf Taiwan, wo die rot-schwarzen Männchen auf Felsen in schnellen Bächen sitzen. Ihre flachen Larven haften unter Steinen und tragen Kiemen an den Seiten.
+  mark:
+    en: 'Male: red-striped chest and a broad dark back-wing band'
+    fr: 'Mâle : thorax rayé de rouge, large bande sombre sur l''aile arrière'
+    es: 'Macho: tórax con rayas rojas, ancha banda oscura en el ala trasera'
+    de: 'Männchen: rot gestreifte Brust, breite dunkle Hinterflügelbinde'
   look: sturdy damselfly with red-striped black thorax, red abdomen base and broad dark hindwing band
 
 Euphaea fraseri:

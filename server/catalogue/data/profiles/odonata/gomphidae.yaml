@@ -43,6 +43,11 @@ Aphylla angustifolia:
     fr: Ses larves vivent dans la vase des étangs et des rivières lentes et respirent par une longue queue en tuba. L'adulte, fin et roussâtre, vit de la Louisiane et du Texas vers le sud.
     es: Sus crías viven enterradas en el lodo de estanques y ríos lentos y respiran por una cola larga como un esnórquel. La adulta, fina y rojiza, vive de Luisiana y Texas hacia el sur.
     de: Ihre Larven stecken im Schlamm von Teichen und trägen Flüssen und atmen durch ein langes Schnorchelende. Die schlanke, rötliche Libelle lebt von Louisiana und Texas südwärts.
+  mark:
+    en: Long reddish-brown tail with an orange tip, blue eyes
+    fr: Longue queue brun-roux à bout orange, yeux bleus
+    es: Cola larga pardo rojiza de punta naranja, ojos azules
+    de: Langer rotbrauner Leib mit orangem Ende, blaue Augen
   look: long slim reddish-brown clubtail with blue eyes, yellow thorax stripes and orange-brown tip
 
 Aphylla protracta:
@@ -74,6 +79,11 @@ Arigomphus furcifer:
     fr: La plupart des gomphes vivent en rivière, mais lui se pose sur les nénuphars des lacs marécageux. Le mâle a les yeux azur et le bout de la queue fourchu et jaunâtre.
     es: Casi todas sus parientes viven en ríos, pero esta descansa en los nenúfares de lagos pantanosos. El macho tiene ojos celestes y la punta de la cola amarillenta y bifurcada.
     de: Die meisten Flussjungfern leben an Flüssen, diese aber ruht auf Seerosenblättern sumpfiger Seen. Das Männchen hat azurblaue Augen und ein gegabeltes, gelbliches Hinterende.
+  mark:
+    en: 'Male: sky-blue eyes and a yellowish forked tail tip'
+    fr: 'Mâle : yeux bleu ciel, bout de queue fourchu et jaunâtre'
+    es: 'Macho: ojos azul cielo, punta de la cola amarillenta y bifurcada'
+    de: 'Männchen: himmelblaue Augen, gelbliches gegabeltes Leibende'
   look: grey-green and black clubtail with azure eyes and yellowish forked tip, on a lily pad
 
 Arigomphus lentulus:
@@ -94,6 +104,11 @@ Arigomphus submedianus:
     fr: Vert pâle comme le jade, avec le bout de la queue rouille, il se pose sur les rives nues des lacs vaseux. Il vit au centre des États-Unis.
     es: Verde claro como el jade y con la punta color óxido, se posa en las orillas desnudas de lagos fangosos. Vive en el centro de Estados Unidos.
     de: Blassgrün wie Jade und mit rostrotem Hinterende sitzt sie an kahlen Ufern schlammiger Seen. Sie lebt in der Mitte der USA.
+  mark:
+    en: Pale jade-green chest and a rusty brown tail end
+    fr: Thorax vert jade pâle, fin de la queue rousse
+    es: Tórax verde jade claro y final de la cola rojizo
+    de: Hell jadegrüne Brust und rostbraunes Leibende
   look: pale jade-green clubtail with faint thorax stripes and a rusty brown tail end
 
 Arigomphus villosipes:
@@ -106,6 +121,11 @@ Arigomphus villosipes:
     fr: Une minuscule corne entre les yeux lui vaut le nom anglais de licorne. Les mâles attendent sur les bords vaseux des étangs, même ceux creusés par l'homme.
     es: Un cuernito entre los ojos le da su nombre inglés de unicornio. Los machos esperan en las orillas fangosas de los estanques, incluso de los artificiales.
     de: Wegen eines winzigen Horns zwischen den Augen heißt sie auf Englisch Einhorn. Die Männchen warten an schlammigen Teichufern, auch an künstlich angelegten.
+  mark:
+    en: Grey-green chest, and a dark tail with all-yellow tip
+    fr: Thorax gris-vert, queue sombre à bout tout jaune
+    es: Tórax verde grisáceo, cola oscura de punta toda amarilla
+    de: Graugrüne Brust, dunkler Leib mit ganz gelbem Ende
   look: grey-green clubtail with turquoise eyes, dark abdomen and a yellow tail tip
 
 Austroepigomphus:
@@ -165,6 +185,11 @@ Dromogomphus spinosus:
     fr: Ses longues pattes arrière épineuses piègent les insectes que ce gomphe attrape en vol. Il guette sur les rochers et les feuilles au bord des rivières et des lacs. En plein soleil, il pointe son corps vers le ciel pour rester au frais.
     es: Sus largas patas traseras con espinas son una trampa para los insectos que caza al vuelo. Espera en rocas y hojas junto a ríos y lagos. A pleno sol apunta la cola al cielo para no calentarse.
     de: Ihre langen, dornigen Hinterbeine sind eine Falle für die Insekten, die sie im Flug fängt. Sie wartet auf Steinen und Blättern an Flüssen und Seen. Bei Hitze reckt sie den Hinterleib zum Himmel, um kühl zu bleiben.
+  mark:
+    en: Broad dark shoulders and long, spiny black back legs
+    fr: Larges épaules sombres, longues pattes arrière épineuses
+    es: Hombros anchos y oscuros, largas patas traseras con espinas
+    de: Breite dunkle Schultern, lange stachlige Hinterbeine
   look: clubtail with green eyes, broad dark shoulders and very long spiny black hind legs
 
 Dromogomphus spoliatus:
@@ -177,6 +202,11 @@ Dromogomphus spoliatus:
     fr: Le mâle vole en levant sa large queue jaune rouille comme un drapeau. Ses très longues pattes arrière épineuses l'aident à piéger d'autres insectes.
     es: El macho vuela con su ancha cola amarillo óxido alzada como una bandera. Sus larguísimas patas traseras con espinas le ayudan a atrapar insectos.
     de: Das Männchen trägt im Flug sein breites, rostgelbes Hinterende erhoben wie eine Fahne. Mit sehr langen, dornigen Hinterbeinen packt es andere Insekten.
+  mark:
+    en: Very long back legs and a rusty yellow tail club
+    fr: Très longues pattes arrière, massue jaune roux
+    es: Patas traseras muy largas y maza de la cola amarillo óxido
+    de: Sehr lange Hinterbeine, rostgelbe Keule am Leibende
   look: pale yellow-green clubtail with blue eyes, long hind legs and a rusty yellow club
 
 Erpetogomphus:
@@ -201,6 +231,11 @@ Erpetogomphus designatus:
     fr: Il a le thorax vert, la queue annelée et une massue orange vif. Par forte chaleur, au bord des rivières sableuses, il pointe sa queue vers le soleil pour rester au frais.
     es: Tiene el tórax verde, la cola anillada y una maza naranja brillante. En días de calor, junto a ríos arenosos, apunta la cola al sol para refrescarse.
     de: Sie hat eine grüne Brust, einen geringelten Hinterleib und eine leuchtend orange Keule. An heißen Tagen richtet sie am Sandfluss den Hinterleib zur Sonne, um kühl zu bleiben.
+  mark:
+    en: Green chest, pale-ringed tail and an orange club
+    fr: Thorax vert, queue annelée de clair, massue orange
+    es: Tórax verde, cola con anillos claros y maza naranja
+    de: Grüne Brust, hell geringelter Leib, orange Keule
   look: clubtail with yellow-green thorax, pale-ringed brown abdomen, orange club and blue eyes
 
 Erpetogomphus eutainia:
@@ -242,6 +277,11 @@ Gomphurus externus:
     fr: Ce gomphe robuste vit sur les larges rivières boueuses des Grandes Plaines. Il se repose sur la rive nue ou dans l'herbe voisine, et ses larves creusent le limon.
     es: Esta robusta libélula es propia de los anchos ríos turbios de las Grandes Llanuras. Descansa en la orilla desnuda o en la hierba cercana, y sus crías se entierran en el limo.
     de: Diese kräftige Flussjungfer gehört zu den breiten, trüben Flüssen der Great Plains. Sie ruht am kahlen Ufer oder im nahen Gras, und ihre Larven graben im Schlick.
+  mark:
+    en: Broad yellow stripes on top of the tail club
+    fr: Larges traits jaunes sur le dessus de la massue
+    es: Anchas rayas amarillas sobre la maza de la cola
+    de: Breite gelbe Streifen oben auf der Leibkeule
   look: stout yellow-green clubtail with brown stripes and broad yellow marks atop the club
 
 Gomphurus fraternus:
@@ -257,6 +297,11 @@ Gomphurus fraternus:
     fr: Très bon voilier, il patrouille les rapides et les rives des grands lacs battues par les vagues. Il attrape et mange souvent d'autres libellules.
     es: Es una voladora muy potente que patrulla rápidos y orillas de grandes lagos batidas por las olas. A menudo atrapa y se come a otras libélulas.
     de: Als sehr starke Fliegerin patrouilliert sie an Stromschnellen und Brandungsufern großer Seen. Oft fängt und frisst sie andere Libellen.
+  mark:
+    en: Tail club mostly black on top, yellow at the sides
+    fr: Massue surtout noire dessus, jaune sur les côtés
+    es: Maza de la cola casi negra encima, amarilla a los lados
+    de: Leibkeule oben meist schwarz, seitlich gelb
   look: stocky black and yellow-green clubtail with large yellow spots on the club sides
 
 Gomphurus hybridus:
@@ -282,6 +327,11 @@ Gomphurus vastus:
     fr: Le bout de son corps mince s'élargit comme la coiffe d'un cobra, mais il n'a ni venin ni dard. Les mâles le portent relevé en survolant les grandes rivières.
     es: El final de su fino cuerpo se ensancha como la capucha de una cobra, pero no tiene veneno ni aguijón. Los machos lo llevan alzado al sobrevolar grandes ríos.
     de: Das Ende ihres dünnen Körpers ist breit wie die Haube einer Kobra, doch sie hat weder Gift noch Stachel. Die Männchen tragen es über großen Flüssen erhoben.
+  mark:
+    en: Thin black tail with a very wide, cobra-like club
+    fr: Fine queue noire à très large massue, comme un cobra
+    es: Cola fina y negra con maza muy ancha, como una cobra
+    de: Dünner schwarzer Leib mit sehr breiter Keule wie eine Kobra
   look: black and yellow-green clubtail with a thin abdomen and very wide yellow-sided club
 
 Gomphurus ventricosus:
@@ -324,6 +374,11 @@ Gomphus vulgatissimus:
     fr: 'Ses larves creusent la vase des rivières pendant des années, puis sortent presque toutes en quelques jours au printemps. Les adultes gagnent les bois : leurs mues se trouvent mieux qu''eux.'
     es: Sus crías pasan años en el limo del río y salen casi todas en pocos días de primavera. Las adultas se van al bosque, así que es más fácil hallar sus mudas vacías.
     de: Ihre Larven graben jahrelang im Flussschlick und schlüpfen im Frühling fast alle binnen weniger Tage. Die Libellen ziehen in den Wald, darum findet man eher die leeren Häute.
+  mark:
+    en: All-black legs, and a tail club black on top
+    fr: Pattes toutes noires, massue noire dessus
+    es: Patas negras y maza de la cola negra por encima
+    de: Ganz schwarze Beine, Leibkeule oben schwarz
   look: black and yellow-green dragonfly with separated eyes, all-black legs and a clubbed tail
   forms:
     male: black and pale green dragonfly with separated eyes and a broad clubbed tail
@@ -346,6 +401,11 @@ Hagenius brevistylus:
     fr: Ce géant des rivières forestières chasse d'autres libellules, parfois presque aussi grosses que lui. Il attrape aussi de grands papillons. Sa larve, plate et ronde, ressemble à une feuille morte au fond de l'eau.
     es: Este gigante de los ríos del bosque caza otras libélulas, algunas casi de su tamaño. También atrapa mariposas grandes. Su cría es plana y redonda, igual que una hoja seca en el fondo del río.
     de: Dieser Riese der Waldflüsse jagt andere Libellen, manche fast so groß wie er selbst. Auch große Falter fängt er. Seine Larve ist flach und rund und sieht aus wie ein totes Blatt am Flussgrund.
+  mark:
+    en: Small head, very long legs and a thick black body
+    fr: Petite tête, très longues pattes, corps noir épais
+    es: Cabeza pequeña, patas muy largas y cuerpo negro grueso
+    de: Kleiner Kopf, sehr lange Beine, dicker schwarzer Körper
   look: huge black and yellow dragonfly with small head, long legs and down-curved tail tip
   larvaLook: very flat round dark brown nymph shaped like a dead leaf, with long legs
 
@@ -400,6 +460,11 @@ Ictinogomphus rapax:
     fr: Rayé comme un tigre, il guette au bout d'un bâton au-dessus des étangs de l'Inde. Il fonce sur une proie ou un rival, puis revient au même perchoir.
     es: Rayada como un tigre, vigila desde la punta de un palo sobre los estanques de la India. Se lanza tras presas o rivales y vuelve a la misma percha.
     de: Getigert hält sie auf der Spitze eines kahlen Stocks über Indiens Teichen Wache. Sie stürzt sich auf Beute oder Rivalen und kehrt zum selben Ansitz zurück.
+  mark:
+    en: Yellow-ringed black tail with flaps near the tip
+    fr: Queue noire annelée de jaune, à volets près du bout
+    es: Cola negra con anillos amarillos y aletas cerca de la punta
+    de: Schwarzer, gelb geringelter Leib mit Lappen vor dem Ende
   look: large black and yellow ringed dragonfly with grey-blue eyes and flaps on the club
 
 Lanthus:
@@ -451,6 +516,11 @@ Onychogomphus forcipatus:
     fr: Le mâle se tient sur un galet de rivière, le corps relevé, montrant une grosse pince. Elle impressionne, mais ne sert qu'à tenir la femelle. Il s'élance sur les mouches et revient souvent à la même pierre.
     es: El macho se posa en una piedra del río con la cola levantada y muestra unas grandes pinzas. Parecen temibles, pero solo sirven para sujetar a su pareja. Persigue moscas y suele volver a la misma piedra.
     de: Das Männchen sitzt mit erhobenem Hinterleib auf einem Flusskiesel und zeigt seine große Zange. Sie sieht gefährlich aus, hält aber nur das Weibchen fest. Es jagt Fliegen und kehrt oft zum selben Stein zurück.
+  mark:
+    en: 'Male: big hooked pincers at the tail tip'
+    fr: 'Mâle : grosses pinces crochues au bout de la queue'
+    es: 'Macho: grandes pinzas curvas en la punta de la cola'
+    de: 'Männchen: große Hakenzangen am Leibende'
   look: yellow and black dragonfly with separated green eyes and big tail pincers, on pebbles
   forms:
     male: yellow and black dragonfly with separated green eyes and big tail pincers
@@ -551,6 +621,11 @@ Phanogomphus exilis:
     fr: Une rangée de poignards jaunes orne le dos de ce petit gomphe. Il guette les insectes à plat sur les sentiers et les pontons ensoleillés près des lacs. Surpris, il s'enfuit en montant et descendant comme sur des montagnes russes.
     es: Una fila de dagas amarillas recorre el dorso de esta pequeña libélula. Espera insectos aplastada sobre senderos y muelles soleados junto a los lagos. Si se asusta, huye subiendo y bajando como una montaña rusa.
     de: Eine Reihe gelber Dolche zieht sich über den Rücken dieser kleinen Flussjungfer. Sie lauert flach auf sonnigen Wegen und Stegen an Seen auf Insekten. Aufgeschreckt fliegt sie auf und ab davon wie eine Achterbahn.
+  mark:
+    en: Yellow dagger marks down the tail, right to the end
+    fr: Dagues jaunes sur la queue, jusqu'au bout
+    es: Dagas amarillas por la cola, hasta el final
+    de: Gelbe Dolchflecken auf dem Leib, bis zum Ende
   look: small slim brown clubtail with blue-grey eyes and yellow dagger marks down the back
 
 Phanogomphus graslinellus:
@@ -577,6 +652,11 @@ Phanogomphus lividus:
     fr: Terne comme la cendre, il se voit mal sur les sentiers ensoleillés près des ruisseaux, au printemps. Dérangé, il file parfois en montagnes russes.
     es: Apagada como la ceniza, cuesta verla en primavera en los senderos soleados junto a los arroyos. Si se la molesta, puede huir subiendo y bajando como en una montaña rusa.
     de: Matt wie Asche ist sie im Frühling auf sonnigen Wegen am Bach schwer zu sehen. Aufgescheucht fliegt sie oft auf und ab wie eine Achterbahn.
+  mark:
+    en: Drab brown with blurry stripes and hardly any club
+    fr: Brun terne à rayures floues, presque sans massue
+    es: Pardo apagado con rayas borrosas, casi sin maza
+    de: Mattbraun mit verwaschenen Streifen, kaum eine Keule
   look: drab brown clubtail with blurry grey-yellow stripes and a very slight club
 
 Phanogomphus militaris:
@@ -590,6 +670,11 @@ Phanogomphus militaris:
     fr: C'est l'un des gomphes les plus jaunes, jusqu'au bout de la queue. Dans le sud des Grandes Plaines, il se pose au sol près des mares à bétail et des rivières lentes.
     es: Es de las más amarillas de su familia, hasta la punta de la cola. En el sur de las Grandes Llanuras se posa en el suelo junto a abrevaderos y arroyos lentos.
     de: Sie ist eine der gelbsten Flussjungfern, bis in die Hinterleibsspitze. In den südlichen Great Plains ruht sie am Boden bei Viehteichen und trägen Bächen.
+  mark:
+    en: Blue eyes and a mostly yellow tail club
+    fr: Yeux bleus, massue de la queue surtout jaune
+    es: Ojos azules y maza de la cola casi toda amarilla
+    de: Blaue Augen und überwiegend gelbe Leibkeule
   look: yellow clubtail with brown stripes, blue eyes and a mostly yellow club
 
 Phanogomphus minutus:
@@ -622,6 +707,11 @@ Phanogomphus spicatus:
     fr: Ce gomphe sombre n'a presque pas de massue. À la fin du printemps, il se chauffe sur les chemins sableux et les quais autour des lacs du nord.
     es: Esta libélula oscura apenas tiene la maza de sus parientes. A finales de primavera toma el sol en caminos de arena y muelles de los lagos del norte.
     de: Diese düstere Flussjungfer hat kaum eine Keule. Im späten Frühling sonnt sie sich auf Sandwegen und Stegen an Seen des Nordens.
+  mark:
+    en: Dull brown and grey-green, with a dark, narrow tail end
+    fr: Brun terne et gris-vert, fin de queue étroite et sombre
+    es: Pardo y verde grisáceo, final de la cola estrecho y oscuro
+    de: Mattbraun und graugrün, Leibende schmal und dunkel
   look: dull brown and grey-green clubtail with blue eyes and barely any club, on the ground
 
 Phyllogomphoides albrighti:
@@ -634,6 +724,11 @@ Phyllogomphoides albrighti:
     fr: De larges volets au bout du corps du mâle ressemblent à une petite feuille. Il se perche au-dessus des rivières du Texas et du nord-est du Mexique, le thorax marqué de cinq raies claires.
     es: Unas anchas aletas al final del cuerpo del macho parecen una hojita. Se posa en ramitas sobre los ríos de Texas y el noreste de México, con cinco rayas claras a cada lado del tórax.
     de: Breite Lappen am Hinterende des Männchens gleichen einem Blättchen. Sie sitzt auf Zweigen über Flüssen in Texas und Nordostmexiko und hat fünf helle Streifen je Brustseite.
+  mark:
+    en: Five pale chest stripes, wide leaf-like flaps on the tail
+    fr: Cinq bandes pâles au thorax, larges volets sur la queue
+    es: Cinco franjas claras en el tórax, aletas anchas en la cola
+    de: Fünf helle Bruststreifen, breite Blattlappen am Leibende
   look: slender dark clubtail with blue eyes, whitish rings and a wide leaf-like flanged club
 
 Phyllogomphoides stigmatus:
@@ -646,6 +741,11 @@ Phyllogomphoides stigmatus:
     fr: Ce grand gomphe aux yeux bleus a une raie de moins au thorax que son cousin à cinq raies. Il chasse depuis les hautes tiges près des étangs et des rivières lentes, au Texas et alentour.
     es: Esta gran libélula de ojos azules tiene una raya menos en el tórax que su prima de cinco rayas. Caza desde tallos altos junto a estanques y ríos lentos de Texas y alrededores.
     de: Diese große, blauäugige Flussjungfer hat einen Bruststreifen weniger als ihre fünfstreifige Verwandte. Sie jagt in und um Texas von hohen Halmen an Teichen und trägen Flüssen.
+  mark:
+    en: Four pale chest stripes, ringed tail with an orange-brown club
+    fr: Quatre bandes pâles au thorax, queue annelée à massue rousse
+    es: Cuatro franjas claras en el tórax, cola anillada con maza rojiza
+    de: Vier helle Bruststreifen, geringelter Leib mit rostiger Keule
   look: large clubtail with blue eyes, pale-ringed abdomen and a flanged orange-brown club
 
 Progomphus:
@@ -666,6 +766,11 @@ Progomphus obscurus:
     fr: Ses larves s'enfouissent en quelques secondes dans le sable des ruisseaux et y laissent des pistes sinueuses. Les adultes se posent sur les bancs de sable, queue levée.
     es: Sus crías se entierran en segundos en la arena del arroyo y dejan rastros sinuosos en el fondo. Las adultas se posan en los bancos de arena con la cola alzada.
     de: Ihre Larven graben sich in Sekunden in den Bachsand ein und hinterlassen gewundene Spuren. Die Libellen sitzen mit erhobenem Hinterleib auf Sandbänken.
+  mark:
+    en: Cream prongs at the tail tip, and brown wing bases
+    fr: Pointes crème au bout de la queue, base des ailes brune
+    es: Puntas crema al final de la cola, base de las alas parda
+    de: Cremeweiße Spitzen am Leibende, brauner Flügelansatz
   look: brown and yellow clubtail with cream tail appendages and dark wing bases, on sand
 
 Sieboldius:
@@ -709,6 +814,11 @@ Stylogomphus albistylus:
     fr: C'est l'un des plus petits gomphes, posé sur les pierres au milieu des ruisseaux clairs et vifs. On repère souvent d'abord le bout blanc de sa queue.
     es: Es de las más pequeñas de su familia y se posa en piedras en medio de arroyos claros y rápidos. La punta blanca de su cola suele ser lo primero que ves.
     de: Als eine der kleinsten Flussjungfern sitzt sie auf Steinen mitten in klaren, plätschernden Bächen. Oft siehst du zuerst ihre weiße Hinterleibsspitze.
+  mark:
+    en: Black tail with thin pale rings and white tip prongs
+    fr: Queue noire à fins anneaux pâles et pointes blanches
+    es: Cola negra con finos anillos claros y puntas blancas
+    de: Schwarzer Leib mit dünnen hellen Ringen und weißen Spitzen
   look: tiny black clubtail with green eyes, thin pale rings and white tail appendages
 
 Stylurus:
@@ -748,6 +858,11 @@ Stylurus plagiatus:
     fr: Il se pose sur une feuille, qui plie jusqu'à le laisser pendre presque à la verticale. Les mâles à massue rousse patrouillent au large des grandes rivières en fin d'été.
     es: Se posa en una hoja, que se dobla hasta dejarla colgando casi vertical. Los machos, de maza rojiza, patrullan el centro de los ríos anchos a finales de verano.
     de: Sie landet auf einem Blatt, das sich biegt, bis sie fast senkrecht hängt. Die Männchen mit der rostroten Keule patrouillieren im Spätsommer weit draußen über breiten Flüssen.
+  mark:
+    en: Grey-green chest, and a long tail with rusty orange club
+    fr: Thorax gris-vert, longue queue à massue orange rouille
+    es: Tórax verde grisáceo, cola larga con maza naranja óxido
+    de: Graugrüne Brust, langer Leib mit rostoranger Keule
   look: long grey-green clubtail with blue eyes and a rusty orange club, hanging from a leaf
 
 Stylurus scudderi:

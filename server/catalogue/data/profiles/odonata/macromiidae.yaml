@@ -39,6 +39,11 @@ Didymops transversa:
     fr: Au printemps, cette libellule brune file le long des rives des ruisseaux et des lacs. Ses larves à longues pattes d'araignée marchent parfois loin de l'eau avant de se transformer.
     es: En primavera, esta libélula parda recorre veloz las orillas de arroyos y lagos. Sus crías, de patas largas como arañas, pueden alejarse mucho del agua antes de transformarse.
     de: Im Frühling kreuzt diese braune Libelle schnell an Bach- und Seeufern. Ihre langbeinigen Larven gleichen Spinnen und laufen vor dem Schlüpfen oft weit vom Wasser fort.
+  mark:
+    en: Brown, with one white side stripe and a pale-banded tail
+    fr: Brun, une bande latérale blanche, queue annelée de clair
+    es: Parda, con una franja lateral blanca y cola de bandas claras
+    de: Braun, ein weißer Seitenstreif, hell gebänderter Leib
   look: long-legged brown dragonfly with one white thorax stripe and a pale-banded slightly clubbed abdomen
 
 Epophthalmia:
@@ -70,6 +75,11 @@ Macromia illinoiensis:
     fr: Elle fonce au milieu des rivières et des chemins, avec ses yeux vert brillant et une tache jaune vif sur la queue. Pour se reposer, elle se suspend à une branche.
     es: Vuela a toda velocidad por el centro de ríos y caminos, con ojos verde brillante y una mancha amarilla en la cola. Para descansar se cuelga de una ramita.
     de: Sie rast mitten über Flüsse und Landstraßen, mit leuchtend grünen Augen und einem gelben Fleck am Hinterleib. Zum Ruhen hängt sie sich an einen Zweig.
+  mark:
+    en: Green eyes, one bold yellow spot near the tail's end
+    fr: Yeux verts, une grosse tache jaune vers le bout de la queue
+    es: Ojos verdes, una gran mancha amarilla casi al final de la cola
+    de: Grüne Augen, ein großer gelber Fleck vor dem Leibende
   look: large black dragonfly with green eyes, one yellow thorax stripe and a yellow tail spot
 
 Macromia magnifica:
@@ -86,4 +96,9 @@ Macromia taeniolata:
     fr: C'est la plus grande macromie d'Amérique du Nord, et le mâle n'a pas de massue au bout de la queue. Il fait de longs allers-retours sur les grandes rivières lentes.
     es: Es la mayor de su familia en Norteamérica, y el macho no tiene maza en la cola. Hace largas rondas sobre ríos grandes y lentos.
     de: Sie ist der größte Flusskreuzer Nordamerikas, und das Männchen hat keine Keule am Hinterleib. Es fliegt lange, stete Bahnen über großen, trägen Flüssen.
+  mark:
+    en: Green eyes, small paired yellow spots on an unclubbed tail
+    fr: Yeux verts, queue sans massue à petites taches jaunes par paires
+    es: Ojos verdes, cola sin maza con pares de manchitas amarillas
+    de: Grüne Augen, kleine gelbe Fleckenpaare, Leib ohne Keule
   look: very large unclubbed black dragonfly with green eyes and small paired yellow abdominal spots

@@ -45,6 +45,11 @@ Tachopteryx thoreyi:
     fr: Grise comme l'écorce, elle se pose sur les troncs et prend parfois un promeneur pour un arbre. Ses larves vivent dans les feuilles mouillées des suintements, pas en eau libre.
     es: Gris como la corteza, se posa en los troncos y a veces confunde a una persona con uno. Sus crías viven entre hojas mojadas de rezumaderos, no en agua abierta.
     de: Grau wie Rinde sitzt sie an Stämmen und hält manchmal einen Menschen für einen Baum. Ihre Larven leben im nassen Laub von Hangquellen, nicht im offenen Wasser.
+  mark:
+    en: Grey and black all over, with eyes set apart
+    fr: Tout gris et noir, aux yeux écartés
+    es: Toda gris y negra, con los ojos separados
+    de: Ganz grau und schwarz, Augen weit getrennt
   look: large grey and black dragonfly with separated dark eyes, flat against a tree trunk
 
 Tanypteryx:

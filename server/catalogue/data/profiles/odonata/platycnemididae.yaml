@@ -61,6 +61,11 @@ Copera marginipes:
     fr: Le mâle a les pattes jaune orangé et reste bas près des fossés et des ruisseaux ombragés. Les jeunes adultes sont si blancs qu'on les appelle des fantômes.
     es: El macho tiene las patas de un amarillo anaranjado vivo y vuela bajo junto a zanjas y arroyos sombreados. Los adultos jóvenes son tan blancos que los llaman fantasmas.
     de: Das Männchen hat leuchtend gelborange Beine und bleibt tief an schattigen Gräben und Bächen. Junge Tiere sind so weiß, dass man sie Gespenster nennt.
+  mark:
+    en: 'Male: yellow-orange legs and a white tail tip'
+    fr: 'Mâle : pattes jaune orangé, bout de la queue blanc'
+    es: 'Macho: patas amarillo anaranjadas y punta de la cola blanca'
+    de: 'Männchen: gelborange Beine und weißes Leibende'
   look: black damselfly with yellow thorax markings, yellow-orange legs and a white tail tip
   forms:
     male: black damselfly with yellow thorax markings, yellow-orange legs and a white tail tip
@@ -113,6 +118,11 @@ Nososticta solida:
     fr: Son corps est fin comme un fil, avec un thorax orange et des ailes teintées de jaune. Elles se reposent en groupe à l'ombre, le long des rivières de l'est de l'Australie.
     es: Su cuerpo es fino como un hilo, con el tórax naranja y las alas teñidas de amarillo. Descansan en grupo a la sombra junto a los ríos del este de Australia.
     de: Ihr Körper ist fadendünn, mit oranger Brust und gelb getönten Flügeln. Gruppen ruhen im Schatten an den Flüssen Ostaustraliens.
+  mark:
+    en: 'Male: orange-patterned chest and a thread-thin black tail'
+    fr: 'Mâle : thorax à dessins orange, queue noire fine comme un fil'
+    es: 'Macho: tórax con dibujo naranja y cola negra como un hilo'
+    de: 'Männchen: orange gemusterte Brust, fadendünner schwarzer Leib'
   look: thread-thin black damselfly with an orange-patterned thorax and yellow-tinted wing bases
 
 Nososticta solitaria:
@@ -162,6 +172,11 @@ Platycnemis pennipes:
     fr: Ses pattes blanches sont plates et frangées comme de petites plumes. Le mâle les laisse pendre en volant en zigzag. Cherche-le dans les hautes herbes des rivières lentes et des canaux, où il attrape des moucherons.
     es: Sus patas blancas son planas y con flecos, como plumitas. El macho las deja colgar mientras vuela en zigzag. Búscalo cazando mosquitas en la hierba alta junto a ríos lentos y canales.
     de: Ihre weißen Beine sind flach und gefranst wie winzige Federn. Das Männchen lässt sie im hüpfenden Zickzackflug baumeln. Du findest sie auf Fliegenjagd im hohen Gras an ruhigen Flüssen und Kanälen.
+  mark:
+    en: Flattened white legs with bristles, like feathers
+    fr: Pattes blanches aplaties et ciliées, comme des plumes
+    es: Patas blancas aplanadas y con cerdas, como plumas
+    de: Flache weiße Beine mit Borsten, wie Federn
   look: pale blue or cream damselfly with a wide head and flattened white bristly legs
   forms:
     male: pale blue damselfly with thin black lines and flattened white bristly legs
