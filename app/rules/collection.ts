@@ -118,6 +118,11 @@ function searchTextOf(species: Species): string {
   return text;
 }
 
+/** Does ahead of time what the first letter of a search would wait for. */
+export function prepareSearch(entries: CollectionEntry[]): void {
+  entries.forEach(({species}) => searchTextOf(species));
+}
+
 function allows<T>(wanted: T[], value: T): boolean {
   return wanted.length === 0 || wanted.includes(value);
 }

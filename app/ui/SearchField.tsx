@@ -9,9 +9,15 @@ interface Props {
   label: string;
   value: string;
   onChange(value: string): void;
+  onFocus?(): void;
 }
 
-export function SearchField({label, value, onChange}: Props): ReactElement {
+export function SearchField({
+  label,
+  value,
+  onChange,
+  onFocus,
+}: Props): ReactElement {
   const {fill, text, secondary} = usePalette();
   return (
     <Row gap={8} style={[styles.field, {backgroundColor: fill}]}>
@@ -22,6 +28,7 @@ export function SearchField({label, value, onChange}: Props): ReactElement {
         placeholderTextColor={secondary}
         value={value}
         onChangeText={onChange}
+        onFocus={onFocus}
         inputMode="search"
         enterKeyHint="search"
         autoCorrect={false}

@@ -1,8 +1,8 @@
-import {type ReactElement, useDeferredValue, useState} from 'react';
+import {memo, type ReactElement, useDeferredValue, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useStack} from '../../navigation/routes';
-import {countFilters} from '../../rules/collection';
+import {countFilters, prepareSearch} from '../../rules/collection';
 import {countSpecies} from '../../rules/speciesRecords';
 import {useStoreValue} from '../../store/hooks';
 import {selectIsCollectionRead} from '../../store/selectors';
@@ -41,6 +41,7 @@ function Browser({view}: {view: CollectionView}): ReactElement {
           label={t('collection.search')}
           value={view.search}
           onChange={view.setSearch}
+          onFocus={() => prepareSearch(view.all)}
         />
         <Spread>
           <Wrap>
@@ -92,6 +93,20 @@ function Browser({view}: {view: CollectionView}): ReactElement {
   );
 }
 
+const Header = memo((): ReactElement => {
+  const {t} = useTranslation();
+  const stack = useStack();
+  return (
+    <TitleBar title={t('tabs.Collection')}>
+      <IconButton
+        icon="book-outline"
+        label={t('search.title')}
+        onPress={() => stack.navigate('Search')}
+      />
+    </TitleBar>
+  );
+});
+
 export function CollectionScreen(): ReactElement {
   const {t} = useTranslation();
   const stack = useStack();
@@ -99,17 +114,7 @@ export function CollectionScreen(): ReactElement {
   const unreadable = useStoreValue(state => state.ledger.unreadable);
   const view = useCollection();
   return (
-    <Page
-      inTabs
-      header={
-        <TitleBar title={t('tabs.Collection')}>
-          <IconButton
-            icon="book-outline"
-            label={t('search.title')}
-            onPress={() => stack.navigate('Search')}
-          />
-        </TitleBar>
-      }>
+    <Page inTabs header={<Header />}>
       {unreadable > 0 && (
         <Stack style={[pageStyles.column, styles.tools]}>
           <Notice text={t('collection.unreadable', {count: unreadable})} />

@@ -29,7 +29,7 @@ function Offer({
   isLatest: boolean;
 }): ReactElement | null {
   const {t} = useTranslation();
-  const {surface, secondary} = usePalette();
+  const {fill, secondary} = usePalette();
   const dispatch = useStoreDispatch();
   const status = useStoreValue(state => selectWaitingById(state, id)?.status);
   const [isOver, setIsOver] = useState(false);
@@ -57,10 +57,7 @@ function Offer({
   };
   return (
     <Spread
-      style={[
-        styles.offer,
-        {backgroundColor: surface, borderColor: secondary},
-      ]}>
+      style={[styles.offer, {backgroundColor: fill, borderColor: secondary}]}>
       <Type variant="small">{t('identifying.discarded')}</Type>
       <Button kind="plain" label={t('identifying.undo')} onPress={undo} />
     </Spread>

@@ -10,15 +10,17 @@ const aspects = new Map<string, number>();
 export function usePhotoAspect(localPhotoUri: string): number | undefined {
   const uri = useFileUri(pathOf(localPhotoUri, 'thumbnail'));
   const [, setMeasured] = useState<string>();
+  // As drawn: another component may measure it before the effect runs.
+  const aspect = aspects.get(localPhotoUri);
   useEffect(() => {
     const remember = (width: number, height: number): void => {
       aspects.set(localPhotoUri, width / height);
       setMeasured(localPhotoUri);
     };
-    if (uri && !aspects.has(localPhotoUri)) {
+    if (uri && aspect === undefined) {
       // A file that is gone leaves its frame grey.
       Image.getSize(uri, remember, () => undefined);
     }
-  }, [localPhotoUri, uri]);
-  return aspects.get(localPhotoUri);
+  }, [aspect, localPhotoUri, uri]);
+  return aspect;
 }
