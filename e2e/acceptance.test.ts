@@ -236,7 +236,7 @@ test('10. Location off', async () => {
 
   // The same phone does give its place once asked to.
   await phone.openSettings();
-  await phone.page.getByRole('switch').click();
+  await phone.page.getByRole('switch', {name: /^Location/}).click();
   await phone.page.getByRole('switch', {checked: true}).waitFor();
   await phone.tap('actions.back');
   await phone.shoot();
