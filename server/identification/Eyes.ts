@@ -1,7 +1,7 @@
 import type {Box} from '../../contract';
 import {Picture} from '../images';
 import type {Likeness, Recogniser} from '../recogniser';
-import type {Size} from './scout/boxes';
+import type {Size} from './scout/Crops';
 import {detailOf} from './scout/heatMaps';
 
 export interface View extends Likeness {

@@ -3,7 +3,7 @@ import {canHurt, gravest, type Warning} from './danger';
 import type {Eyes} from './Eyes';
 import type {Assessment, Looks} from './Judge';
 import {contains, middleOf} from './scout/boxes';
-import {Search} from './scout/Search';
+import {orderOf, Search} from './scout/Search';
 import type {Sighting} from './scout/Sighting';
 import type {Team} from './Team';
 import {ownWarning, warningOf} from './warning';
@@ -69,9 +69,7 @@ function insect(
 
 async function name(
   sighting: Sighting,
-  eyes: Eyes,
-  team: Team,
-  region?: Region,
+  {eyes, team, region}: Search,
 ): Promise<NamedInsect> {
   const {namer, naming, scouting, judge} = team;
   const view = namer && (await eyes.look(namer.recogniser, sighting.box));
@@ -119,34 +117,28 @@ function chanceOfHurt({risks}: Assessment): number {
 /** Another animal in the photo, if there clearly is one. */
 async function bystander(
   sighting: Sighting,
+  subject: Sighting,
   search: Search,
-  eyes: Eyes,
-  team: Team,
-  region?: Region,
 ): Promise<Animal | undefined> {
   const {lookedLike, noInsect, hurtingNonInsect, bestSimilarity, assessment} =
     sighting;
   if (lookedLike && hurtingNonInsect >= BYSTANDER_IS_ANIMAL_FROM) {
     return nonInsect(sighting, lookedLike);
   }
-  const {ofCrop, ofClear} = team.scouting.similarity;
-  if (
-    1 - noInsect + hurtingNonInsect < BYSTANDER_IS_ANIMAL_FROM ||
-    bestSimilarity < ofCrop
-  ) {
-    return undefined;
+  const isAnimal =
+    1 - noInsect + hurtingNonInsect >= BYSTANDER_IS_ANIMAL_FROM &&
+    bestSimilarity >= search.team.scouting.similarity.ofCrop;
+  // One of the subject's own order may be only its head or its tail.
+  const isClear =
+    search.isClearInsect(sighting) && orderOf(sighting) !== orderOf(subject);
+  if (!isAnimal || chanceOfHurt(assessment) < BYSTANDER_WORTH_NAMING_FROM) {
+    return isClear
+      ? insect(sighting, assessment, ownWarning(assessment))
+      : undefined;
   }
-  if (chanceOfHurt(assessment) >= BYSTANDER_WORTH_NAMING_FROM) {
-    const named = await name(sighting, eyes, team, region);
-    if (chanceOfHurt(named.assessment) >= BYSTANDER_CAN_HURT_FROM) {
-      return named;
-    }
-  }
-  const own = ownWarning(assessment);
-  const isClear = search.holdsInsect(sighting) && bestSimilarity >= ofClear;
-  return isClear && !canHurt(own.level)
-    ? insect(sighting, assessment, own)
-    : undefined;
+  const named = await name(sighting, search);
+  const least = isClear ? BYSTANDER_WORTH_NAMING_FROM : BYSTANDER_CAN_HURT_FROM;
+  return chanceOfHurt(named.assessment) >= least ? named : undefined;
 }
 
 function isSameAnimal(a: Box, b: Box): boolean {
@@ -156,9 +148,6 @@ function isSameAnimal(a: Box, b: Box): boolean {
 async function findingsOf(
   [subject, ...rest]: Sighting[],
   search: Search,
-  eyes: Eyes,
-  team: Team,
-  region?: Region,
 ): Promise<Findings> {
   const others: Animal[] = [];
   for (const sighting of rest) {
@@ -166,13 +155,12 @@ async function findingsOf(
       ({outline, warning}) =>
         canHurt(warning.level) && contains(outline, middleOf(sighting.outline)),
     );
-    const other =
-      !isKnown && (await bystander(sighting, search, eyes, team, region));
+    const other = !isKnown && (await bystander(sighting, subject, search));
     others.push(...(other ? [other] : []));
   }
   return search.holdsInsect(subject)
-    ? {subject, others, named: await name(subject, eyes, team, region)}
-    : {subject, others: [...refusedSubject(subject, team), ...others]};
+    ? {subject, others, named: await name(subject, search)}
+    : {subject, others: [...refusedSubject(subject, search.team), ...others]};
 }
 
 /** Finds the animals in a photo, names one, and weighs the danger of each. */
@@ -182,26 +170,14 @@ export async function examine(
   {region, focus}: Hints = {},
 ): Promise<Findings> {
   const search = new Search(eyes, team, region);
-  const unaided = await findingsOf(
-    await search.everywhere(),
-    search,
-    eyes,
-    team,
-    region,
-  );
+  const unaided = await findingsOf(await search.everywhere(), search);
   const pointedAt = focus && (await search.at(focus));
   if (!pointedAt || pointedAt.box === unaided.subject.box) {
     return unaided;
   }
 
   // Pointing takes no warning away, so all that was found without it still counts.
-  const {named, others} = await findingsOf(
-    [pointedAt],
-    search,
-    eyes,
-    team,
-    region,
-  );
+  const {named, others} = await findingsOf([pointedAt], search);
   const earlier = [
     ...(unaided.named ? [unaided.named] : []),
     ...unaided.others,

@@ -1,28 +1,14 @@
 import type {Box, Point, Region} from '../../../contract';
 import type {Team} from '../Team';
 import type {Eyes, View} from '../Eyes';
-import {
-  areaOf,
-  contains,
-  inPixels,
-  middleOf,
-  placedIn,
-  squareAt,
-} from './boxes';
+import {areaOf, contains, middleOf, placedIn} from './boxes';
+import {Crops} from './Crops';
 import {animalSpots, type Spot, spotsBesideWings} from './heatMaps';
 import {isRefused, mayBeStinger, type Sighting, sightingOf} from './Sighting';
 
-/** A crop's side, over the longer side of its spot. */
-const MARGIN = 1.15;
-/** An animal whose crop would take this much of a view is seen well already. */
-const FILLS_FROM = 0.25;
 /** A second, closer crop is made when a warm spot takes less of the first. */
 const RECROP_BELOW = 0.3;
 const LEAST_HEAT_IN_CROP = 0.3;
-/** Of the frame's shorter side: the crop where only a point is known. */
-const POINT_CROP = 0.3;
-/** A smaller crop than this many pixels is only a blur. */
-const SMALLEST_CROP = 150;
 /** Each further spot costs a pass, so it must be worth one. */
 const MOST_SPOTS = 3;
 const LEAST_HEAT = 0.06;
@@ -39,13 +25,16 @@ interface Look {
 
 /** Finds the animals in one photo, with the scout alone. */
 export class Search {
+  private readonly crops: Crops;
   private whole?: Promise<Look>;
 
   constructor(
-    private readonly eyes: Eyes,
-    private readonly team: Team,
-    private readonly region?: Region,
-  ) {}
+    readonly eyes: Eyes,
+    readonly team: Team,
+    readonly region?: Region,
+  ) {
+    this.crops = new Crops(eyes.frame, eyes.size);
+  }
 
   holdsInsect(sighting: Sighting): boolean {
     const {scouting, floor} = this.team;
@@ -57,6 +46,13 @@ export class Search {
     return (
       !isRefused(sighting, scouting.refuseAbove) &&
       sighting.bestSimilarity >= least
+    );
+  }
+
+  isClearInsect({noInsect, bestSimilarity}: Sighting): boolean {
+    return (
+      1 - noInsect >= CLEARLY &&
+      bestSimilarity >= this.team.scouting.similarity.ofClear
     );
   }
 
@@ -73,15 +69,14 @@ export class Search {
 
     const found: Sighting[] = [];
     for (const {box} of worthALook) {
-      if (found.length === 0 && this.fills(box)) {
-        found.push({...whole, outline: this.within(box)});
+      if (found.length === 0 && this.crops.fillsFrame(box)) {
+        found.push({...whole, outline: this.crops.clipped(box)});
       } else if (!found.some(({outline}) => contains(outline, middleOf(box)))) {
-        found.push(await this.closeIn(this.cropOf(box)));
+        found.push(await this.closeIn(this.crops.around(box)));
       }
     }
     const subject = this.subjectAmong([...found, whole]);
-    const others =
-      subject === whole ? [] : found.filter(one => one !== subject);
+    const others = found.filter(one => one !== subject);
     const beside = this.hasWideWings(subject)
       ? await this.besideWings(view, others)
       : [];
@@ -96,7 +91,7 @@ export class Search {
   /** The animal that someone points at. */
   async at(focus: Point): Promise<Sighting> {
     const {view, sighting: whole} = await this.wholeFrame();
-    const near = await this.closeIn(this.cropAt(focus), focus);
+    const near = await this.closeIn(this.crops.at(focus), focus);
     const spot = this.spotsOf(view, whole.box).find(({box}) =>
       contains(box, focus),
     );
@@ -107,25 +102,22 @@ export class Search {
     if (!spot || isAnother) {
       return near;
     }
-    if (this.fills(spot.box)) {
-      return {...whole, outline: this.within(spot.box)};
+    if (this.crops.fillsFrame(spot.box)) {
+      return {...whole, outline: this.crops.clipped(spot.box)};
     }
-    const crop = this.cropOf(spot.box);
-    const isLarger = crop.width > 1.5 * this.cropAt(focus).width;
+    const crop = this.crops.around(spot.box);
+    const isLarger = crop.width > 1.5 * this.crops.at(focus).width;
     return isLarger ? (await this.look(crop)).sighting : near;
   }
 
   /** An insect, but beside a clear spider only a clear one: a leg can pass for a stick insect. */
   private subjectAmong(sightings: Sighting[]): Sighting {
-    const {similarity} = this.team.scouting;
     const spider = sightings.find(
       ({hurtingNonInsect}) => hurtingNonInsect >= CLEARLY,
     );
-    const isClear = ({noInsect, bestSimilarity}: Sighting): boolean =>
-      1 - noInsect >= CLEARLY && bestSimilarity >= similarity.ofClear;
     return (
       sightings.find(
-        one => this.holdsInsect(one) && (!spider || isClear(one)),
+        one => this.holdsInsect(one) && (!spider || this.isClearInsect(one)),
       ) ??
       spider ??
       sightings.find(
@@ -156,7 +148,7 @@ export class Search {
     if (!spot || spot.heat < LEAST_HEAT_IN_CROP) {
       return sighting;
     }
-    const closer = this.cropOf(spot.box);
+    const closer = this.crops.around(spot.box);
     const isWorthIt = areaOf(closer) < RECROP_BELOW * areaOf(crop);
     return isWorthIt && (!focus || contains(closer, focus))
       ? (await this.look(closer)).sighting
@@ -172,7 +164,7 @@ export class Search {
       .filter(({heat}) => heat >= LEAST_CONTRAST)
       .map(({box}) => middleOf(placedIn(this.eyes.frame, box)))
       .filter(point => !known.some(({outline}) => contains(outline, point)))
-      .map(point => this.look(this.cropAt(point)));
+      .map(point => this.look(this.crops.at(point)));
     return (await Promise.all(looks)).map(({sighting}) => sighting);
   }
 
@@ -190,38 +182,8 @@ export class Search {
       box: placedIn(of, box),
     }));
   }
-
-  private fills(spot: Box): boolean {
-    return areaOf(this.cropOf(spot)) >= FILLS_FROM * areaOf(this.eyes.frame);
-  }
-
-  private within(spot: Box): Box {
-    const {frame} = this.eyes;
-    const [x, y] = [Math.max(spot.x, frame.x), Math.max(spot.y, frame.y)];
-    return {
-      x,
-      y,
-      width: Math.min(spot.x + spot.width, frame.x + frame.width) - x,
-      height: Math.min(spot.y + spot.height, frame.y + frame.height) - y,
-    };
-  }
-
-  private cropOf(spot: Box): Box {
-    const {width, height} = inPixels(spot, this.eyes.size);
-    return this.square(middleOf(spot), MARGIN * Math.max(width, height));
-  }
-
-  private cropAt(point: Point): Box {
-    const {width, height} = inPixels(this.eyes.frame, this.eyes.size);
-    return this.square(point, POINT_CROP * Math.min(width, height));
-  }
-
-  private square(middle: Point, side: number): Box {
-    const {frame, size} = this.eyes;
-    return squareAt(middle, Math.max(side, SMALLEST_CROP), frame, size);
-  }
 }
 
-function orderOf({assessment}: Sighting): string {
+export function orderOf({assessment}: Sighting): string {
   return assessment.ranking.named.species.order.scientificName;
 }
