@@ -11,7 +11,7 @@ const RULES: Rule[] = [
   ['005', 'south-america'],
   ['419', 'central-america'],
   ['RU', 'northern-asia', ({lng}) => lng > 60 || lng < 0],
-  ['IC', 'north-africa-middle-east'],
+  ['IC', 'europe'],
   ['150', 'europe'],
   ['015', 'north-africa-middle-east'],
   ['145', 'north-africa-middle-east'],

@@ -5,7 +5,7 @@ test.each([
   ['Europe/Kiev', 'europe'],
   ['Iceland', 'europe'],
   ['Europe/Istanbul', 'north-africa-middle-east'],
-  ['Atlantic/Canary', 'north-africa-middle-east'],
+  ['Atlantic/Canary', 'europe'],
   ['Asia/Tehran', 'north-africa-middle-east'],
   ['Indian/Antananarivo', 'sub-saharan-africa'],
   ['America/Chicago', 'eastern-north-america'],

@@ -2,6 +2,7 @@ import {regionOf} from '../regions';
 
 test.each([
   ['Paris', 48.86, 2.35, 'europe'],
+  ['Tenerife', 28.3, -16.6, 'europe'],
   ['Moscow', 55.75, 37.6, 'europe'],
   ['Novosibirsk', 55, 82.9, 'northern-asia'],
   ['Seattle', 47.6, -122.3, 'western-north-america'],

@@ -61,10 +61,10 @@ Cerura:
   regions: [europe, north-africa-middle-east, northern-asia]
   danger: mild
   dangerNote:
-    en: If teased, the caterpillar can squirt acid that stings the eyes. Keep your face away, and rinse with water if splashed.
-    fr: Agacée, la chenille peut projeter un acide qui brûle les yeux. Éloigne ton visage et rince à l'eau en cas d'éclaboussure.
-    es: Si la molestan, la oruga puede lanzar un ácido que irrita los ojos. Aparta la cara y enjuágate con agua si te salpica.
-    de: Gereizt kann die Raupe Säure spritzen, die in den Augen brennt. Halte das Gesicht fern und spül Spritzer mit Wasser ab.
+    en: If teased, the caterpillar can squirt acid that stings the eyes. Keep your face away; if it gets in an eye, rinse with plenty of water and have an adult call a doctor at once.
+    fr: Agacée, la chenille peut projeter un acide qui brûle les yeux. Éloigne ton visage ; si un œil est touché, rince à grande eau et demande à un adulte d'appeler aussitôt un médecin.
+    es: Si la molestan, la oruga puede lanzar un ácido que irrita los ojos. Aparta la cara; si te entra en un ojo, enjuaga con mucha agua y pide a un adulto que llame enseguida a un médico.
+    de: Gereizt kann die Raupe Säure spritzen, die in den Augen brennt. Halte das Gesicht fern; ist ein Auge getroffen, spül mit viel Wasser und lass einen Erwachsenen sofort einen Arzt rufen.
   adultDanger: harmless
   larvaLook: fat green caterpillar with dark saddle, red-ringed face and two whip tails
 
