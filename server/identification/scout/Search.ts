@@ -40,9 +40,9 @@ export class Search {
     const {scouting, floor} = this.team;
     const {ofHint, ofCrop} = scouting.similarity;
     // Among several scraps of a plant, one will always resemble an insect a little.
-    const ofPart = mayBeStinger(sighting) ? ofHint : ofCrop;
-    const least =
-      sighting.box === this.eyes.frame ? floor : Math.max(floor, ofPart);
+    const ofStinger = 1 - sighting.noInsect >= CLEARLY ? floor : ofHint;
+    const ofPart = mayBeStinger(sighting) ? ofStinger : ofCrop;
+    const least = sighting.box === this.eyes.frame ? floor : Math.max(floor, ofPart);
     return (
       !isRefused(sighting, scouting.refuseAbove) &&
       sighting.bestSimilarity >= least
