@@ -30,7 +30,9 @@ function whyRaised({
   worstDangerReason: reason,
 }: IdentifyReply): string | undefined {
   const opening =
-    cause?.kind === 'neighbour' ? 'The photo also shows' : 'It could also be';
+    cause?.kind === 'neighbour'
+      ? 'The photo also seems to show'
+      : 'It could also be';
   if (cause?.lookedLike) {
     return `${opening} ${LOOKED_LIKE[cause.lookedLike]}.`;
   }

@@ -138,7 +138,12 @@ async function bystander(
   }
   const named = await name(sighting, search);
   const least = isClear ? BYSTANDER_WORTH_NAMING_FROM : BYSTANDER_CAN_HURT_FROM;
-  return chanceOfHurt(named.assessment) >= least ? named : undefined;
+  if (chanceOfHurt(named.assessment) < least) {
+    return undefined;
+  }
+  // A wasp is pointed out as a wasp, not as the hornet that it faintly resembles.
+  const own = ownWarning(named.assessment);
+  return canHurt(own.level) ? {...named, warning: own} : named;
 }
 
 function isSameAnimal(a: Box, b: Box): boolean {

@@ -42,7 +42,8 @@ export class Search {
     // Among several scraps of a plant, one will always resemble an insect a little.
     const ofStinger = 1 - sighting.noInsect >= CLEARLY ? floor : ofHint;
     const ofPart = mayBeStinger(sighting) ? ofStinger : ofCrop;
-    const least = sighting.box === this.eyes.frame ? floor : Math.max(floor, ofPart);
+    const least =
+      sighting.box === this.eyes.frame ? floor : Math.max(floor, ofPart);
     return (
       !isRefused(sighting, scouting.refuseAbove) &&
       sighting.bestSimilarity >= least

@@ -226,8 +226,9 @@ describe('preparing', () => {
   });
 
   const zeroed = (bytes: Buffer) =>
-    bytes.fill(0, bytes.length >> 2, bytes.length >> 1);
-  const cutShort = (bytes: Buffer) => bytes.subarray(0, bytes.length >> 1);
+    bytes.fill(0, Math.floor(bytes.length / 4), Math.floor(bytes.length / 2));
+  const cutShort = (bytes: Buffer) =>
+    bytes.subarray(0, Math.floor(bytes.length / 2));
 
   test.each([zeroed, cutShort])(
     'repairs every prepared file that is %p',
