@@ -18,6 +18,7 @@ import {
 import {calibrated, type Curve, type Naming} from './calibration';
 import {canHurt, gravest, type Warning} from './danger';
 import type {Animal, Findings, NamedInsect} from './findings';
+import type {Assessment} from './Judge';
 import type {Match, Ranking} from './ranking';
 import {ownWarning} from './warning';
 
@@ -39,16 +40,25 @@ function roundedBox({x, y, width, height}: Box): Box {
   };
 }
 
-function subjectOf(
-  {outline, scientificName, warning}: Animal,
-  named: boolean,
-): Subject {
-  return {
-    box: roundedBox(outline),
-    named,
-    scientificName,
-    dangerLevel: warning.level,
-  };
+function subjectsOf({subject, named, others}: Findings): Subject[] {
+  const animals: Animal[] = [...(named ? [named] : []), ...others];
+  // A close-up of one animal needs no mark, so its box is the whole frame.
+  const isAlone =
+    animals.length === 1 && animals[0].outline === subject.outline;
+  return animals.map(animal => ({
+    box: roundedBox(isAlone ? subject.box : animal.outline),
+    named: animal === named,
+    scientificName: animal.scientificName,
+    dangerLevel: animal.warning.level,
+  }));
+}
+
+function highestRisk(risks: Assessment['risks']): number {
+  const {weighted, anywhere, ofKinds, unweighted} = risks;
+  return Math.max(
+    ...[weighted, anywhere, ofKinds].map(({canHurt: {chance}}) => chance),
+    unweighted.dangerous.chance,
+  );
 }
 
 function sureGroupOf(
@@ -104,10 +114,8 @@ function causeOf({
     : null;
 }
 
-function refusal(
-  {subject, others}: Findings,
-  language: Language,
-): IdentifyReply {
+function refusal(findings: Findings, language: Language): IdentifyReply {
+  const {subject, others} = findings;
   const worst = gravest<Raised>([
     {level: 'mild', kind: 'lookAlike'},
     ...others.map(({outline, warning}): Raised => ({
@@ -122,7 +130,7 @@ function refusal(
     lookedLike:
       others.find(({warning}) => warning.lookedLike)?.warning.lookedLike ??
       null,
-    subjects: others.map(other => subjectOf(other, false)),
+    subjects: subjectsOf(findings),
     ...(canHurt(worst.level) && {
       worstDangerLevel: worst.level,
       worstDangerReason: reasonOf(worst, language),
@@ -133,11 +141,13 @@ function refusal(
 
 function identification(
   named: NamedInsect,
-  {subject, others}: Findings,
+  findings: Findings,
   {speciesCurve, groupCurve}: Naming,
   language: Language,
 ): InsectReply {
+  const {subject, others} = findings;
   const {ranking, risks} = named.assessment;
+  const sureGroup = sureGroupOf(ranking, groupCurve, language);
   const candidate = ({species, chance}: Match): Candidate => ({
     ...profileOf(species, language),
     confidence: rounded(calibrated(chance, speciesCurve)),
@@ -163,26 +173,17 @@ function identification(
     worstDangerLevel: worst.level,
     worstDangerReason: isRaised ? reasonOf(worst, language) : null,
     worstDangerCause: isRaised ? causeOf(worst) : null,
-    sureGroup: sureGroupOf(ranking, groupCurve, language),
+    sureGroup,
     lifeStage: subject.looksAdult ? 'adult' : 'larva',
     isPlainlyAdult: own.isPlainlyAdult,
     cannotHurtChance: rounded(
-      (1 - subject.hurtingNonInsect) *
-        (1 -
-          Math.max(
-            risks.weighted.canHurt.chance,
-            risks.anywhere.canHurt.chance,
-            risks.unweighted.dangerous.chance,
-          )),
-    ),
-    // A close-up of one animal needs no mark.
-    subjects: [
-      subjectOf(
-        others.length > 0 ? named : {...named, outline: subject.box},
-        true,
+      // With no group that we are sure of, no figure is good enough to invite a touch.
+      Math.min(
+        sureGroup ? 1 : SURE_FROM,
+        (1 - subject.hurtingNonInsect) * (1 - highestRisk(risks)),
       ),
-      ...others.map(other => subjectOf(other, false)),
-    ],
+    ),
+    subjects: subjectsOf(findings),
   };
 }
 

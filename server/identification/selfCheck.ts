@@ -37,6 +37,12 @@ const HARMLESS = [
   'mantis',
 ];
 const MOST_FALSE_ALARMS = 1;
+/** These photos are easy, so real doubt about them means alarms on ordinary ones. */
+const LEAST_TRUST = 0.9;
+
+const alarmed: Check[1] = reply =>
+  warns(reply) ||
+  (reply.isInsect && (reply.cannotHurtChance ?? 0) < LEAST_TRUST);
 
 const FLOOR_MARGIN = 0.002;
 
@@ -94,8 +100,8 @@ export async function selfCheck(team: Team): Promise<void> {
       );
     }
   }
-  const alarms = HARMLESS.filter(sample => warns(replies[sample]));
+  const alarms = HARMLESS.filter(sample => alarmed(replies[sample]));
   if (alarms.length > MOST_FALSE_ALARMS) {
-    fail(`it warned of harmless insects (${alarms.join(', ')})`);
+    fail(`it warned of, or doubted, harmless insects (${alarms.join(', ')})`);
   }
 }

@@ -156,7 +156,7 @@ test('a model that cries wolf fails the self-check', async () => {
       naming: blurred,
       scouting: {...real.team.scouting, naming: blurred},
     }),
-  ).rejects.toThrow('it warned of harmless insects');
+  ).rejects.toThrow('it warned of, or doubted, harmless insects');
 });
 
 test('MODEL takes an id or a repository, and a wrong setting is named', () => {

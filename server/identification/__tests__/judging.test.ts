@@ -64,6 +64,10 @@ function pretend(model: ModelEntry, role: Role) {
         for (const row of [rows[at].name, ...(rows[at].looks ?? [])]) {
           similarities[row] = cosine;
         }
+        const {family} = rows[at];
+        if (family !== undefined) {
+          similarities[family] = Math.max(similarities[family], cosine);
+        }
       }
     });
     return similarities;
@@ -196,6 +200,7 @@ describe.each(Object.entries(ASKERS))('with %s', (_, ask) => {
     ).toMatchObject({
       worstDangerLevel: 'caution',
       worstDangerCause: null,
+      cannotHurtChance: 0.8,
       sureGroup: null,
     });
   });
