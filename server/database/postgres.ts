@@ -1,8 +1,11 @@
 import {
   CompiledQuery,
   type DatabaseConnection,
+  type Kysely,
+  PostgresAdapter,
   PostgresDialect,
   PostgresDriver,
+  sql,
   type TransactionSettings,
 } from 'kysely';
 import {Pool, TypeOverrides, types as builtIn} from 'pg';
@@ -27,6 +30,24 @@ class Driver extends PostgresDriver {
   }
 }
 
+/** Kysely's own, so that replicas of any version wait for each other. */
+const MIGRATION_LOCK = sql.raw('3853314791062309107');
+
+/**
+ * Kysely's lock belongs to a session, which PgBouncer shares among clients. This
+ * one belongs to the transaction, which the migration then joins and ends.
+ */
+class Adapter extends PostgresAdapter {
+  override async acquireMigrationLock(db: Kysely<unknown>): Promise<void> {
+    await sql`begin`.execute(db);
+    await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(db);
+  }
+
+  override async releaseMigrationLock(db: Kysely<unknown>): Promise<void> {
+    await sql`rollback`.execute(db);
+  }
+}
+
 export function openPostgres(url: string): Engine {
   const types = new TypeOverrides();
   types.setTypeParser(builtIn.builtins.INT8, Number);
@@ -41,6 +62,7 @@ export function openPostgres(url: string): Engine {
   pool.on('error', ignore).on('connect', client => client.on('error', ignore));
   return {
     dialect: Object.assign(new PostgresDialect({pool}), {
+      createAdapter: () => new Adapter(),
       createDriver: () => new Driver({pool}),
     }),
   };
