@@ -1,6 +1,7 @@
 export * from './auth';
 export * from './backup';
 export * from './backupRecords';
+export * from './boxes';
 export * from './danger';
 export * from './errors';
 export * from './health';

@@ -1,4 +1,5 @@
-import {answerNext, answerOf, candidate} from './support/answers';
+import {replyOf} from '../app/testing/fixtures';
+import {answerNext, candidate} from './support/answers';
 import type {Phone} from './support/Phone';
 import {withRealServer} from './support/session';
 
@@ -12,7 +13,7 @@ async function wrongGuess(): Promise<Phone> {
   const profile = await candidate(phone, 'Syrphidae');
   await answerNext(
     phone,
-    answerOf(await candidate(phone, 'Syrphus ribesii', 0.4), {
+    replyOf(await candidate(phone, 'Syrphus ribesii', 0.4), {
       alternatives: [
         {...(await candidate(phone, RIGHT, 0.3)), fieldMark: MARK},
       ],
@@ -64,7 +65,7 @@ test('a guess is put right by a mark, and the choice outlives Back and a restart
 test("a larva is not compared with the adult's marks", async () => {
   const phone = await signedInPhone();
   const named = {...(await candidate(phone, RIGHT, 0.4)), fieldMark: MARK};
-  await answerNext(phone, answerOf(named, {lifeStage: 'larva'}));
+  await answerNext(phone, replyOf(named, {lifeStage: 'larva'}));
   await phone.pick('hoverfly');
   await phone.sees(phone.t('result.larva'));
   expect(await phone.text(MARK).count()).toBe(0);

@@ -1,9 +1,5 @@
-import {
-  answerNext,
-  answerOf,
-  candidate,
-  watchRequests,
-} from './support/answers';
+import {replyOf} from '../app/testing/fixtures';
+import {answerNext, candidate, watchRequests} from './support/answers';
 import type {Phone} from './support/Phone';
 import {eventually, withRealServer} from './support/session';
 
@@ -99,7 +95,7 @@ test('both animals are marked, and pointing or a new region keeps the warning', 
     scientificName: wasp.scientificName,
     dangerLevel: wasp.dangerLevel,
   }));
-  await answerNext(phone, answerOf(wasp, {subjects}));
+  await answerNext(phone, replyOf(wasp, {subjects}));
   await phone.pick('flower');
   await page.getByTestId('named-mark').waitFor();
   await page.getByTestId('neighbour-mark').waitFor();
@@ -111,11 +107,11 @@ test('both animals are marked, and pointing or a new region keeps the warning', 
     expect((await wholePhoto(phone)).width).toBeCloseTo(width * 3),
   );
   await page.mouse.click(...(await onScreen(phone, {x: 0.5, y: 0.1})));
-  await answerNext(phone, answerOf(ladybird));
+  await answerNext(phone, replyOf(ladybird));
   await phone.tap('viewer.identify');
   await phone.sees(`There may also be ${wasp.phrase} in the photo.`);
 
-  await answerNext(phone, answerOf(ladybird));
+  await answerNext(phone, replyOf(ladybird));
   await phone.control('button', 'Region: Europe').click();
   await phone.tap('regions.australia', 'radio');
   await phone.sees('Region: Australia');

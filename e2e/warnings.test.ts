@@ -1,4 +1,5 @@
-import {answerNext, answerOf, candidate} from './support/answers';
+import {replyOf} from '../app/testing/fixtures';
+import {answerNext, candidate} from './support/answers';
 import type {Phone} from './support/Phone';
 import {withRealServer} from './support/session';
 
@@ -12,7 +13,7 @@ test("the species' own note comes first, and the cause follows the language", as
   const hornet = await candidate(phone, 'Vespa crabro');
   await answerNext(
     phone,
-    answerOf(wasp, {
+    replyOf(wasp, {
       worstDangerLevel: 'dangerous',
       worstDangerReason: {phrase: hornet.phrase!, note: hornet.dangerNote!},
       worstDangerCause: {
@@ -51,7 +52,7 @@ test('an adult moth gets its own level, and a line on its caterpillar', async ()
   const {dangerLevel} = moth.adult!;
   await answerNext(
     phone,
-    answerOf(moth, {isPlainlyAdult: true, worstDangerLevel: dangerLevel}),
+    replyOf(moth, {isPlainlyAdult: true, worstDangerLevel: dangerLevel}),
   );
   await phone.pick('moth');
   await phone.sees('The caterpillar: Dangerous');

@@ -1,11 +1,12 @@
 import {
+  contains,
   type IdentifyReply,
   type IdentifyRequest,
   type Profile,
   profileSchema,
 } from '../../contract';
 import type {WaitingObservation} from './records';
-import {contains, namedBoxOf} from './subjects';
+import {namedBoxOf} from './subjects';
 import {
   asNeighbour,
   gravestOf,

@@ -1,5 +1,4 @@
-import type {Box, Point} from '../../contract';
-import {middleOf} from './subjects';
+import {type Box, middleOf, type Point} from '../../contract';
 
 export interface Size {
   width: number;

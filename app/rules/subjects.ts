@@ -1,8 +1,8 @@
 import {
+  areaOf,
   type Box,
   type DangerLevel,
   type IdentifyReply,
-  type Point,
   type Subject,
   worstOf,
 } from '../../contract';
@@ -12,8 +12,8 @@ import {canHurt} from './warning';
 /** Of the frame's area. A larger box is a close-up's, and points at nothing. */
 const CLOSE_UP_FROM = 0.6;
 
-export function isCloseUp({width, height}: Box): boolean {
-  return width * height >= CLOSE_UP_FROM;
+export function isCloseUp(box: Box): boolean {
+  return areaOf(box) >= CLOSE_UP_FROM;
 }
 
 export type Mark = Omit<Subject, 'scientificName'>;
@@ -52,19 +52,6 @@ export function thumbnailOf(photo: AnyPhoto): {
 } {
   const box = photo.speciesId === null ? namedBoxOf(photo.reply) : photo.box;
   return {localPhotoUri: photo.localPhotoUri, box};
-}
-
-export function middleOf({x, y, width, height}: Box): Point {
-  return {x: x + width / 2, y: y + height / 2};
-}
-
-export function contains({x, y, width, height}: Box, point: Point): boolean {
-  return (
-    point.x >= x &&
-    point.x <= x + width &&
-    point.y >= y &&
-    point.y <= y + height
-  );
 }
 
 /** The smallest box that holds them all. */

@@ -1,8 +1,14 @@
-import type {Box, LookedLike, Point, Region} from '../../contract';
+import {
+  type Box,
+  contains,
+  type LookedLike,
+  middleOf,
+  type Point,
+  type Region,
+} from '../../contract';
 import {canHurt, gravest, type Warning} from './danger';
 import type {Eyes} from './Eyes';
 import type {Assessment, Looks} from './Judge';
-import {contains, middleOf} from './scout/boxes';
 import {orderOf, Search} from './scout/Search';
 import type {Sighting} from './scout/Sighting';
 import type {Team} from './Team';

@@ -6,6 +6,7 @@ import {
   startIdentifier,
 } from '..';
 import {
+  contains,
   identifyReplySchema,
   type InsectReply,
   type Point,
@@ -13,7 +14,6 @@ import {
 import {loadCatalogue} from '../../catalogue';
 import {cleanJpeg, emptyPictures} from '../../images';
 import {sample, VARIANTS} from '../../images/testing/photos';
-import {contains} from '../scout/boxes';
 
 const FIRST_START_MS = 600_000;
 const catalogue = loadCatalogue();

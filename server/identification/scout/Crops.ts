@@ -1,5 +1,4 @@
-import type {Box, Point} from '../../../contract';
-import {areaOf, middleOf} from './boxes';
+import {areaOf, type Box, middleOf, type Point} from '../../../contract';
 
 export interface Size {
   width: number;

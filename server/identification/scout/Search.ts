@@ -1,7 +1,14 @@
-import type {Box, Point, Region} from '../../../contract';
+import {
+  areaOf,
+  type Box,
+  contains,
+  middleOf,
+  placedIn,
+  type Point,
+  type Region,
+} from '../../../contract';
 import type {Team} from '../Team';
 import type {Eyes, View} from '../Eyes';
-import {areaOf, contains, middleOf, placedIn} from './boxes';
 import {Crops} from './Crops';
 import {animalSpots, type Spot, spotsBesideWings} from './heatMaps';
 import {isRefused, mayBeStinger, type Sighting, sightingOf} from './Sighting';

@@ -1,4 +1,4 @@
-import type {Box, Point} from '../../../contract';
+import type {Box, Point} from './identification';
 
 export function middleOf({x, y, width, height}: Box): Point {
   return {x: x + width / 2, y: y + height / 2};
